@@ -1,0 +1,67 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const i18next = require('eslint-plugin-i18next');
+const typescript = require('typescript-eslint');
+
+const TESTS = ['**/__tests__/**', 'e2e/**'];
+const SPOKEN_PROPS = '(.*([lL]abel|[tT]itle|Hint|[dD]escription)|placeholder|message)';
+
+module.exports = defineConfig([
+    globalIgnores(['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'packages/mobile/{android,ios}/', 'test-results/']),
+    expo,
+    {
+        rules: {
+            // The compiler checks imports, and knows the path aliases.
+            'import/no-unresolved': 'off',
+            'import/namespace': 'off',
+            'import/no-named-as-default': 'off',
+            'import/no-named-as-default-member': 'off',
+            'import/order': [
+                'error',
+                {
+                    groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+                    pathGroups: [{ pattern: '@/**', group: 'internal' }],
+                    alphabetize: { order: 'asc', caseInsensitive: true },
+                },
+            ],
+        },
+    },
+    {
+        files: ['**/*.{ts,tsx}'],
+        rules: Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
+    },
+    {
+        files: ['**/*.{ts,tsx}'],
+        ignores: TESTS,
+        rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+    },
+    {
+        files: TESTS,
+        rules: { '@typescript-eslint/no-explicit-any': 'off', '@typescript-eslint/no-require-imports': 'off' },
+    },
+    {
+        files: ['packages/mobile/{app,src}/**/*.tsx'],
+        ignores: TESTS,
+        plugins: { i18next },
+        rules: {
+            'i18next/no-literal-string': [
+                'error',
+                {
+                    mode: 'jsx-only',
+                    'jsx-attributes': { include: [SPOKEN_PROPS] },
+                    'object-properties': { include: [SPOKEN_PROPS] },
+                },
+            ],
+        },
+    },
+    {
+        files: ['packages/mobile/{app,src}/**/*.{ts,tsx}'],
+        ignores: [...TESTS, 'packages/mobile/src/styles/**'],
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours come from the theme.' },
+            ],
+        },
+    },
+]);

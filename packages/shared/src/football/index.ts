@@ -1,0 +1,3 @@
+export * from './snapshot';
+export * from './time';
+export * from './types';
