@@ -1,0 +1,16 @@
+import { AFRICA } from './africa';
+import { ASIA } from './asia';
+import { EUROPE } from './europe';
+import { NORTH_AMERICA } from './northAmerica';
+import { OCEANIA } from './oceania';
+import { SOUTH_AMERICA } from './southAmerica';
+import type { CatalogueLeague } from './types';
+
+/** Every competition the backend knows. A country's leagues come in order of rank, and then its cups. */
+export const CATALOGUE: readonly CatalogueLeague[] = [EUROPE, SOUTH_AMERICA, NORTH_AMERICA, AFRICA, ASIA, OCEANIA].flat();
+
+const BY_ID = new Map(CATALOGUE.map((league) => [league.id, league]));
+
+export function findLeague(id: string): CatalogueLeague | undefined {
+    return BY_ID.get(id);
+}

@@ -1,0 +1,46 @@
+import { COUNTRY_SPELLINGS } from './countries';
+import { CATALOGUE } from './leagues';
+import type { CatalogueLeague } from './types';
+
+/** A name without case, accents, spaces or punctuation, so that `Süper Lig` and `super-lig` are one. */
+export function nameKey(name: string): string {
+    return name
+        .normalize('NFKD')
+        .toLowerCase()
+        .replaceAll('ı', 'i')
+        .replaceAll('&', 'and')
+        .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+const ENGLISH_NAMES = new Intl.DisplayNames('en', { type: 'region' });
+
+function spellingsOf(countryCode: string): string[] {
+    const usualName = countryCode.length === 2 ? ENGLISH_NAMES.of(countryCode) : undefined;
+    return [countryCode, usualName ?? [], COUNTRY_SPELLINGS[countryCode]?.split('|') ?? []].flat();
+}
+
+const COUNTRIES = new Map(Object.keys(COUNTRY_SPELLINGS).flatMap((code) => spellingsOf(code).map((name) => [nameKey(name), code])));
+
+/** The code of `Spain`, `España`, `ESP` or `es`. */
+export function countryNamed(name: string): string | undefined {
+    return COUNTRIES.get(nameKey(name));
+}
+
+function namesOf(league: CatalogueLeague): string[] {
+    const ownNames = [league.name, ...league.knownAs, ...(league.id.endsWith('.cup') ? ['Cup'] : [])];
+    const countries = spellingsOf(league.countryCode);
+    const withCountry = countries.flatMap((country) => ownNames.map((name) => `${country} ${name}`));
+    // A country's name alone stands for its top division. Its codes do not: `SC` and `EC` are divisions elsewhere.
+    const countryAlone = league.id.endsWith('.1') ? countries.filter((country) => country.length > 3) : [];
+    return [league.id, ...ownNames, ...withCountry, ...countryAlone];
+}
+
+const LEAGUES = new Map<string, CatalogueLeague[]>();
+for (const league of CATALOGUE) {
+    for (const key of new Set(namesOf(league).map(nameKey))) LEAGUES.set(key, [...(LEAGUES.get(key) ?? []), league]);
+}
+
+/** The leagues that go by a name: one for `E0`, `eng.1` or `English Premier League`, and dozens for `Premier League`. */
+export function leaguesNamed(name: string): readonly CatalogueLeague[] {
+    return LEAGUES.get(nameKey(name)) ?? [];
+}
