@@ -1,2 +1,5 @@
+export * from './filters';
 export * from './football';
 export * from './http';
+export * from './measures';
+export * from './text';

@@ -1,0 +1,27 @@
+import type { Formula, MatchMeasure, MeasureCategory, TeamFigure } from './types';
+
+type Needs = readonly TeamFigure[];
+type Define<Value> = (needs: Needs, notable: number, formula: Formula<Value>) => MatchMeasure;
+
+export const SCORE: Needs = ['goalsFor', 'goalsAgainst'];
+export const HALF_TIME: Needs = ['goalsForHT', 'goalsAgainstHT'];
+export const BOTH_HALVES: Needs = [...SCORE, ...HALF_TIME];
+
+export function pointsFor(scored: number, conceded: number): number {
+    if (scored === conceded) return 1;
+    return scored > conceded ? 3 : 0;
+}
+
+/** The three shapes that a per-match measure of this category can take. */
+export function measuresOf(category: MeasureCategory): {
+    yesNo: Define<boolean>;
+    amount: Define<number | null>;
+    signed: Define<number>;
+} {
+    const plain = { category, kind: 'perMatch', yesNo: false, signed: false } as const;
+    return {
+        yesNo: (needs, notable, formula) => ({ ...plain, needs, notable, formula, yesNo: true }),
+        amount: (needs, notable, formula) => ({ ...plain, needs, notable, formula }),
+        signed: (needs, notable, formula) => ({ ...plain, needs, notable, formula, signed: true }),
+    };
+}

@@ -1,0 +1,3 @@
+export * from './measures';
+export * from './rounding';
+export * from './types';

@@ -1,0 +1,32 @@
+import { roundedQuotient } from './rounding';
+import type { TableMeasure } from './types';
+
+type Traits = Partial<Pick<TableMeasure, 'signed' | 'comparedTo' | 'lowIsNotable' | 'fromSeasonStart'>>;
+
+function table(notable: number, formula: TableMeasure['formula'], traits: Traits = {}): TableMeasure {
+    const usual = { yesNo: false, signed: false, comparedTo: null, lowIsNotable: false, fromSeasonStart: false };
+    return { category: 'table', kind: 'table', notable, formula, ...usual, ...traits };
+}
+
+export const TABLE_MEASURES = {
+    tablePosition: table(6, ({ own }) => own.position, { lowIsNotable: true }),
+    tablePositionFromBottom: table(6, ({ own, teamCount }) => teamCount + 1 - own.position, { lowIsNotable: true }),
+    tablePlayed: table(5, ({ own }) => own.played, { fromSeasonStart: true }),
+    tablePoints: table(20, ({ own }) => own.points),
+    tablePointsPerMatch: table(1.8, ({ own }) => roundedQuotient(own.points, own.played)),
+    tableGoalDifference: table(10, ({ own }) => own.goalDiff, { signed: true }),
+    tableGoalDeficit: table(10, ({ own }) => Math.max(0, -own.goalDiff)),
+    tableGoalDifferencePerMatch: table(0.5, ({ own }) => roundedQuotient(own.goalDiff, own.played), { signed: true }),
+    tablePointsBehindLeader: table(6, ({ own, leader }) => leader.points - own.points, {
+        comparedTo: 'leader',
+        lowIsNotable: true,
+    }),
+    tablePointsAboveLast: table(6, ({ own, last }) => own.points - last.points, { comparedTo: 'last', lowIsNotable: true }),
+    tablePlacesAboveOpponent: table(5, ({ own, opponent }) => opponent && opponent.position - own.position, {
+        comparedTo: 'opponent',
+        signed: true,
+    }),
+    tablePointsGapToOpponent: table(10, ({ own, opponent }) => opponent && Math.abs(own.points - opponent.points), {
+        comparedTo: 'opponent',
+    }),
+};
