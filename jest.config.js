@@ -1,12 +1,12 @@
+// `import()` stays as it is, since it is how a package that is only an ES module gets loaded.
+const NODE_SYNTAX = { targets: { node: 'current' }, exclude: ['transform-dynamic-import'] };
+
 const nodeProject = (name) => ({
     displayName: name,
     rootDir: `<rootDir>/packages/${name}`,
     testMatch: ['**/__tests__/**/*.test.ts'],
     transform: {
-        '\\.ts$': [
-            'babel-jest',
-            { presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'] },
-        ],
+        '\\.ts$': ['babel-jest', { presets: [['@babel/preset-env', NODE_SYNTAX], '@babel/preset-typescript'] }],
     },
 });
 

@@ -1,0 +1,17 @@
+import pino, { type Logger } from 'pino';
+import type { Settings } from './settings';
+
+/** JSON lines on standard error, which leaves standard output to a command's own answer. */
+export function createLogger(level: Settings['logLevel']): Logger {
+    return pino(
+        {
+            level,
+            base: null,
+            timestamp: pino.stdTimeFunctions.isoTime,
+            formatters: { level: (label) => ({ level: label }) },
+            // A driver's error carries the query's values, which can be e-mail addresses and tokens.
+            serializers: { err: ({ name, message, stack }: Error) => ({ name, message, stack }) },
+        },
+        pino.destination({ fd: process.stderr.fd, sync: true })
+    );
+}

@@ -1,0 +1,8 @@
+import type { Router } from 'express';
+import type { Services } from '../services';
+import { healthRoutes } from './health.routes';
+
+/** Every call of the API. Each router spells out its full paths. */
+export function apiRoutes(services: Services): Router[] {
+    return [healthRoutes(services)];
+}

@@ -1,0 +1,27 @@
+import type { Clock } from '@football-filter/shared';
+import type { Logger } from 'pino';
+import type { Database } from '../db/database';
+import { createHealthService, type HealthService } from './health.service';
+
+/** All that the services take from outside. */
+export interface Surroundings {
+    database: Database;
+    clock: Clock;
+    logger: Logger;
+    /** Whether the database holds the sample world. */
+    sample: boolean;
+    /** The feed is off without one. The sample world is never given one. */
+    feedToken?: string;
+}
+
+export interface Services {
+    health: HealthService;
+}
+
+/** The one place where services are made and handed to each other. */
+export function createServices(surroundings: Surroundings): Services {
+    const { database } = surroundings;
+    return {
+        health: createHealthService(database),
+    };
+}
