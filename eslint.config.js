@@ -4,7 +4,7 @@ const i18next = require('eslint-plugin-i18next');
 const typescript = require('typescript-eslint');
 
 const TESTS = ['**/__tests__/**', 'e2e/**'];
-const SPOKEN_PROPS = '(.*([lL]abel|[tT]itle|Hint|[dD]escription)|placeholder|message)';
+const SPOKEN_PROPS = '(.*([lL]abel|[tT]itle|accessibilityHint|[dD]escription)|placeholder|message)';
 
 module.exports = defineConfig([
     globalIgnores(['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'packages/mobile/{android,ios}/', 'test-results/']),

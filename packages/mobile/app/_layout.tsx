@@ -1,0 +1,15 @@
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { AppRoot } from '@/components/shell/AppRoot';
+import { services, store } from '@/instance';
+
+export { CrashNotice as ErrorBoundary } from '@/components/shell/CrashNotice';
+
+// A link that opens the app still has the tabs to go back to.
+export const unstable_settings = { anchor: '(tabs)' };
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement {
+    return <AppRoot services={services} store={store} />;
+}

@@ -1,0 +1,55 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, useAppTheme } from '@/styles';
+
+interface AppDialogProps {
+    title: string;
+    actions: ReactNode;
+    onDismiss(): void;
+}
+
+/** Open for as long as it is rendered. The platform's modal holds the focus and takes the back button. */
+export function AppDialog({ title, actions, onDismiss, children }: PropsWithChildren<AppDialogProps>): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const { top, bottom } = useSafeAreaInsets();
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            animationType="fade"
+            aria-label={title}
+            onRequestClose={onDismiss}
+        >
+            <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+                <View
+                    style={[
+                        styles.dialog,
+                        { backgroundColor: colors.surface, marginTop: top + space.page, marginBottom: bottom + space.page },
+                    ]}
+                >
+                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                        <Text role="heading" variant="titleLarge">
+                            {title}
+                        </Text>
+                        {children}
+                        <View style={styles.actions}>{actions}</View>
+                    </ScrollView>
+                </View>
+                <Pressable role="button" aria-label={t('common.close')} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.page },
+    dialog: { zIndex: 1, flexShrink: 1, width: '100%', maxWidth: 440, borderRadius: 20 },
+    content: { padding: space.section, gap: space.page },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.s },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { radius, space, useAppTheme, type Tone } from '@/styles';
+
+interface InlineNoteProps {
+    message: string;
+    tone?: Tone;
+    icon?: string;
+}
+
+/** An explanation or an error, in the place it is about. Errors are announced. */
+export function InlineNote({ message, tone = 'neutral', icon }: InlineNoteProps): ReactElement {
+    const { fill, text } = useAppTheme().tints[tone];
+    const isError = tone === 'fail';
+    return (
+        <View role={isError ? 'alert' : undefined} style={[styles.note, { backgroundColor: fill }]}>
+            <Icon source={icon ?? (isError ? 'alert-circle-outline' : 'information-outline')} size={16} color={text} />
+            <Text variant="bodySmall" style={[styles.message, { color: text }]}>
+                {message}
+            </Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    note: {
+        flexDirection: 'row',
+        gap: space.s,
+        borderRadius: radius.control,
+        paddingHorizontal: space.m,
+        paddingVertical: space.s,
+    },
+    message: { flex: 1 },
+});

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { radius, space, useAppTheme } from '@/styles';
+
+/** The app's card: a surface with a hairline round it. */
+export function Panel({ style, ...props }: ViewProps): ReactElement {
+    const { colors } = useAppTheme();
+    return (
+        <View {...props} style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }, style]} />
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { borderRadius: radius.card, borderWidth: 1, padding: space.page, gap: space.m, overflow: 'hidden' },
+});

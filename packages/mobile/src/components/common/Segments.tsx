@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
+
+export interface Segment<Value> {
+    value: Value;
+    label: string;
+    /** For a label that is a symbol. */
+    accessibilityLabel?: string;
+}
+
+interface SegmentsProps<Value> {
+    /** Names the group for screen readers. */
+    label: string;
+    options: readonly Segment<Value>[];
+    value: Value;
+    onChange(value: Value): void;
+}
+
+/** Segmented buttons that keep a full touch target, and flow onto a second line where Paper's would cut their labels. */
+export function Segments<Value extends string>({ label, options, value, onChange }: SegmentsProps<Value>): ReactElement {
+    const { colors } = useAppTheme();
+    return (
+        <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
+            {options.map((option) => {
+                const chosen = option.value === value;
+                return (
+                    <TouchableRipple
+                        key={option.value}
+                        borderless
+                        role="radio"
+                        aria-checked={chosen}
+                        aria-label={option.accessibilityLabel ?? option.label}
+                        onPress={() => onChange(option.value)}
+                        style={[styles.segment, chosen && { backgroundColor: colors.primary }]}
+                    >
+                        <Text
+                            variant="labelLarge"
+                            style={[styles.label, { color: chosen ? colors.onPrimary : colors.onSurfaceVariant }]}
+                        >
+                            {option.label}
+                        </Text>
+                    </TouchableRipple>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
+    segment: {
+        flexGrow: 1,
+        minHeight: TOUCH_TARGET,
+        minWidth: TOUCH_TARGET,
+        maxWidth: '100%',
+        justifyContent: 'center',
+        paddingHorizontal: space.s,
+        borderRadius: radius.control,
+    },
+    label: { textAlign: 'center' },
+});

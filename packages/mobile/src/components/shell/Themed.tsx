@@ -1,0 +1,44 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { ThemeProvider, type DefaultTheme } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ComponentProps, type PropsWithChildren, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useAppSelector } from '@/state/hooks';
+import { selectAppearance } from '@/state/preferences/preferencesSlice';
+import { dayTheme, nightTheme, regular, strong, type AppTheme } from '@/styles';
+
+type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+    // Icons only ever decorate a labelled control, so screen readers pass over them.
+    icon: ({ name, size, color }) => <MaterialCommunityIcons aria-hidden name={name as IconName} size={size} color={color} />,
+};
+
+function navigatorTheme({ dark, colors }: AppTheme): typeof DefaultTheme {
+    return {
+        dark,
+        fonts: { regular, medium: strong, bold: strong, heavy: strong },
+        colors: {
+            primary: colors.primary,
+            background: colors.background,
+            card: colors.surface,
+            text: colors.onSurface,
+            border: colors.outlineVariant,
+            notification: colors.error,
+        },
+    };
+}
+
+export function Themed({ children }: PropsWithChildren): ReactElement {
+    const appearance = useAppSelector(selectAppearance);
+    const systemIsDark = useColorScheme() === 'dark';
+    const theme = appearance === 'night' || (appearance === 'system' && systemIsDark) ? nightTheme : dayTheme;
+    const navigator = useMemo(() => navigatorTheme(theme), [theme]);
+    return (
+        <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+            <StatusBar style="light" />
+            <ThemeProvider value={navigator}>{children}</ThemeProvider>
+        </PaperProvider>
+    );
+}

@@ -1,0 +1,14 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { renderApp } from '@/__tests__/support/renderApp';
+import { createTestServices } from '@/__tests__/support/testServices';
+
+it('leads from an unknown page to Filters', async () => {
+    await renderApp('/nowhere');
+    fireEvent.press(screen.getByRole('button', { name: 'Go to Filters' }));
+    expect(await screen.findByRole('heading', { name: 'Filters' })).toBeOnTheScreen();
+});
+
+it('speaks the device’s language', async () => {
+    await renderApp('/nowhere', createTestServices({ deviceLocale: { languageTag: 'tr-TR', regionCode: 'TR' } }));
+    expect(screen.getByText('Böyle bir sayfa yok')).toBeOnTheScreen();
+});

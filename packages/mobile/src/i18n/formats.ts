@@ -1,0 +1,50 @@
+import type { Kickoff } from '@football-filter/shared';
+import { countryName } from './countries';
+import type { Language } from './languages';
+
+export interface Formats {
+    /** `2.67`, or `2,67`; at most two decimals. */
+    number(value: number): string;
+    /** `2.50`; always two decimals. */
+    average(value: number): string;
+    /** `15:00`. */
+    time(time: number): string;
+    /** `6 Jan, 15:00`. */
+    moment(time: number): string;
+    /** `Wed 6 Jan`. */
+    day(kickoff: Kickoff): string;
+    /** `06/01/27`, for tables. */
+    shortDate(kickoff: Kickoff): string;
+    /** `Wed 6 Jan, 15:00`, or the day alone where the time is unknown. */
+    kickoff(kickoff: Kickoff): string;
+    country(countryCode: string): string;
+}
+
+const TIME: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+const DAY: Intl.DateTimeFormatOptions = { weekday: 'short', day: 'numeric', month: 'short' };
+
+/** Formatters are slow to make on Hermes, so each is made once, when first used. */
+function dateFormat(locale: string, options: Intl.DateTimeFormatOptions): (time: number) => string {
+    let format: Intl.DateTimeFormat | undefined;
+    return (time) => (format ??= new Intl.DateTimeFormat(locale, options)).format(time);
+}
+
+/** A date without a time is the same date everywhere; all else shows in the device's zone. */
+function kickoffFormat(locale: string, date: Intl.DateTimeFormatOptions, withTime = date): (kickoff: Kickoff) => string {
+    const timed = dateFormat(locale, withTime);
+    const untimed = dateFormat(locale, { ...date, timeZone: 'UTC' });
+    return ({ kickoff, timeKnown }) => (timeKnown ? timed(kickoff) : untimed(kickoff));
+}
+
+export function createFormats(language: Language, locale: string): Formats {
+    return {
+        number: new Intl.NumberFormat(locale, { maximumFractionDigits: 2 }).format,
+        average: new Intl.NumberFormat(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 }).format,
+        time: dateFormat(locale, TIME),
+        moment: dateFormat(locale, { day: 'numeric', month: 'short', ...TIME }),
+        day: kickoffFormat(locale, DAY),
+        shortDate: kickoffFormat(locale, { day: '2-digit', month: '2-digit', year: '2-digit' }),
+        kickoff: kickoffFormat(locale, DAY, { ...DAY, ...TIME }),
+        country: (countryCode) => countryName(countryCode, language),
+    };
+}

@@ -1,0 +1,19 @@
+import { restorePreferences } from './preferences/preferencesSlice';
+import type { AppThunk } from './store';
+
+type Stop = () => void;
+
+/** What the first screen needs from the phone's storage. None of it waits for the network. */
+const RESTORERS: (() => AppThunk)[] = [restorePreferences];
+
+/** What runs for as long as the app does. */
+const BACKGROUND_SERVICES: (() => AppThunk<Stop>)[] = [];
+
+export const restoreApp = (): AppThunk => async (dispatch) => {
+    await Promise.all(RESTORERS.map((restore) => dispatch(restore())));
+};
+
+export const startBackgroundServices = (): AppThunk<Stop> => (dispatch) => {
+    const stops = BACKGROUND_SERVICES.map((start) => dispatch(start()));
+    return () => stops.forEach((stop) => stop());
+};

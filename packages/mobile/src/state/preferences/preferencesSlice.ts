@@ -1,0 +1,67 @@
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { i18n } from '@/i18n';
+import { createFormats } from '@/i18n/formats';
+import { LANGUAGES, supportedLanguage, type Language } from '@/i18n/languages';
+import type { DeviceLocale } from '@/services/deviceLocale';
+import { readStored, writeStored } from '@/services/storage';
+import type { AppThunk, RootState } from '../store';
+
+const STORAGE_KEY = 'preferences';
+
+export const APPEARANCES = ['system', 'day', 'night'] as const;
+
+/** Only what the user chose is stored, so that the rest keeps following the device. */
+const choicesSchema = z.object({ theme: z.enum(APPEARANCES), language: z.enum(LANGUAGES) }).partial();
+type Choices = z.infer<typeof choicesSchema>;
+
+interface PreferencesState {
+    choices: Choices;
+    device: DeviceLocale;
+}
+
+const initialState: PreferencesState = { choices: {}, device: { languageTag: 'en', regionCode: null } };
+
+export const preferencesSlice = createSlice({
+    name: 'preferences',
+    initialState,
+    reducers: {
+        preferencesChanged: (state, action: PayloadAction<Partial<PreferencesState>>) => ({ ...state, ...action.payload }),
+    },
+});
+
+export const selectAppearance = (state: RootState): (typeof APPEARANCES)[number] => state.preferences.choices.theme ?? 'system';
+
+export const selectLanguage = ({ preferences }: RootState): Language =>
+    preferences.choices.language ?? supportedLanguage(preferences.device.languageTag);
+
+export const selectRegion = (state: RootState): string | null => state.preferences.device.regionCode;
+
+/** The interface's language with the device's regional habits: English in Germany reads `6 Jan, 15:00`. */
+export const selectFormats = createSelector([selectLanguage, selectRegion], (language, region) =>
+    createFormats(language, region ? `${language}-${region}` : language)
+);
+
+const applyPreferences =
+    (change: Partial<PreferencesState>): AppThunk =>
+    async (dispatch, getState) => {
+        dispatch(preferencesSlice.actions.preferencesChanged(change));
+        const language = selectLanguage(getState());
+        if (language !== i18n.language) await i18n.changeLanguage(language);
+    };
+
+export const restorePreferences =
+    (): AppThunk =>
+    async (dispatch, _getState, { deviceLocale }) => {
+        const choices = (await readStored(STORAGE_KEY, choicesSchema)) ?? {};
+        await dispatch(applyPreferences({ choices, device: deviceLocale }));
+    };
+
+/** Applies at once, and rejects if the choice could not be stored. */
+export const choosePreference =
+    (choice: Choices): AppThunk =>
+    async (dispatch, getState) => {
+        const choices = { ...getState().preferences.choices, ...choice };
+        await dispatch(applyPreferences({ choices }));
+        await writeStored(STORAGE_KEY, choices);
+    };

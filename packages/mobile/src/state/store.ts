@@ -1,0 +1,24 @@
+import {
+    combineSlices,
+    configureStore,
+    type Store,
+    type ThunkAction,
+    type ThunkDispatch,
+    type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Services } from '@/services';
+import { preferencesSlice } from './preferences/preferencesSlice';
+
+const rootReducer = combineSlices(preferencesSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
+
+export function createAppStore(services: Services): AppStore {
+    return configureStore({
+        reducer: rootReducer,
+        middleware: (defaults) => defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false }),
+    });
+}

@@ -1,0 +1,22 @@
+import FontAwesome from '@expo/vector-icons/FontAwesome';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import type { TextStyle } from 'react-native';
+import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+export const fontFiles = { Inter_400Regular, Inter_600SemiBold, ...FontAwesome.font, ...MaterialCommunityIcons.font };
+
+// Each weight is a family of its own. Asking for a weight as well would make Android fall back to the system font.
+export const regular = { fontFamily: 'Inter_400Regular', fontWeight: 'normal' } as const;
+export const strong = { fontFamily: 'Inter_600SemiBold', fontWeight: 'normal' } as const;
+
+/** Digits of one width, so that columns line up and a changing score does not shift its row. */
+export const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
+
+export const typeScale = Object.fromEntries(
+    Object.entries(MD3LightTheme.fonts).map(([variant, style]) => [
+        variant,
+        { ...style, ...(/^(body|default)/.test(variant) ? regular : strong), letterSpacing: 0 },
+    ])
+) as MD3Theme['fonts'];

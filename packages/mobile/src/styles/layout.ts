@@ -1,0 +1,13 @@
+import type { ViewStyle } from 'react-native';
+
+export const space = { xs: 4, s: 8, m: 12, page: 16, section: 24 };
+export const radius = { chip: 6, control: 10, card: 12 };
+
+/** The least height and width of anything that can be tapped. */
+export const TOUCH_TARGET = 44;
+
+/** On tablets, cards wrap at this width. */
+export const CARD_WIDTH = 320;
+
+/** On tablets, forms and lists keep a readable width in the middle. */
+export const centredColumn: ViewStyle = { width: '100%', maxWidth: 600, alignSelf: 'center' };
