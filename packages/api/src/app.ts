@@ -6,6 +6,7 @@ import { answerRefusals, refuseUnknownPath } from './middleware/refusal';
 import { logRequests } from './middleware/requestLog';
 import { securityHeaders } from './middleware/securityHeaders';
 import { apiRoutes } from './routes';
+import { webRoutes } from './routes/web.routes';
 import type { Services } from './services';
 
 export function createApp(services: Services, settings: Settings, logger: Logger): Express {
@@ -17,6 +18,7 @@ export function createApp(services: Services, settings: Settings, logger: Logger
     app.use(cors({ origin: settings.corsOrigins, exposedHeaders: ['ETag', 'Retry-After'] }));
 
     app.use(apiRoutes(services));
+    app.use(webRoutes(settings.webFolder));
 
     app.use(refuseUnknownPath);
     app.use(answerRefusals(logger));

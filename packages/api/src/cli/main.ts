@@ -1,5 +1,8 @@
-import { Command } from 'commander';
+import { Command, InvalidArgumentError } from 'commander';
 import dotenv from 'dotenv';
+
+const DEFAULT_PORT = 4646;
+const MAX_PORT = 65535;
 
 dotenv.config({ quiet: true });
 
@@ -9,7 +12,19 @@ function databaseCommand(name: string): Command {
     return program.command(name).option('--db <location>', 'a postgres:// URL or a folder (or set DATABASE_URL)');
 }
 
+function parsePort(text: string): number {
+    if (/^\d+$/.test(text) && Number(text) <= MAX_PORT) return Number(text);
+    throw new InvalidArgumentError(`Expected a whole number from 0 to ${MAX_PORT}.`);
+}
+
 // Each command is loaded only when it runs, which keeps start-up quick.
+
+databaseCommand('serve')
+    .description('serve the API and the web app')
+    .option('--port <number>', 'the port to listen on; 0 takes any free one', parsePort, DEFAULT_PORT)
+    .option('--host <address>', 'the address to listen on; 0.0.0.0 lets other devices in', '127.0.0.1')
+    .option('--watch <folder>', 'import this folder, and each file in it again when it changes')
+    .action(async (options) => (await import('./serve.command')).serveCommand(options));
 
 databaseCommand('import')
     .description('import files and folders of football data')

@@ -2,6 +2,8 @@ import type { Clock } from '@football-filter/shared';
 import type { Logger } from 'pino';
 import type { Database } from '../db/database';
 import { createHealthService, type HealthService } from './health.service';
+import { createLeagueService, type LeagueService } from './leagues/league.service';
+import { createLiveService, type LiveService } from './live.service';
 
 /** All that the services take from outside. */
 export interface Surroundings {
@@ -16,6 +18,8 @@ export interface Surroundings {
 
 export interface Services {
     health: HealthService;
+    leagues: LeagueService;
+    live: LiveService;
 }
 
 /** The one place where services are made and handed to each other. */
@@ -23,5 +27,7 @@ export function createServices(surroundings: Surroundings): Services {
     const { database } = surroundings;
     return {
         health: createHealthService(database),
+        leagues: createLeagueService(surroundings),
+        live: createLiveService(database),
     };
 }

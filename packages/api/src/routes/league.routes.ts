@@ -1,0 +1,11 @@
+import compression from 'compression';
+import { Router } from 'express';
+import { listLeagues, sendSnapshot } from '../controllers/league.controller';
+import { revalidate } from '../middleware/revalidate';
+import type { Services } from '../services';
+
+export function leagueRoutes({ leagues }: Services): Router {
+    return Router()
+        .get('/leagues/:id/snapshot', revalidate, sendSnapshot(leagues))
+        .get('/leagues', revalidate, compression(), listLeagues(leagues));
+}

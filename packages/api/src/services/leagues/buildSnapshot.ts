@@ -1,0 +1,58 @@
+import { MATCH_FIGURES, MATCH_STATUSES, MINUTE, SNAPSHOT_FORMAT, type MatchFigure, type Snapshot } from '@football-filter/shared';
+import type { CatalogueLeague } from '../../catalogue';
+import type { LeagueRecords } from './leagueRecords';
+import { listReferees, refereeId } from './referees';
+import { computeStandings } from './standings';
+import { tableStage } from './tableStage';
+
+/** Raise it whenever the same records would give another snapshot, so that stored ones are built again. */
+export const BUILDER_VERSION = 1;
+
+export interface BuiltSnapshot {
+    snapshot: Snapshot;
+    /** The times at which another season or stage takes over, with no change to the records. */
+    handovers: number[];
+}
+
+export function buildSnapshot(league: CatalogueLeague, records: LeagueRecords, now: number, sample: boolean): BuiltSnapshot {
+    const { id, name, countryCode, kind } = league;
+    const { season, teams, matches, players } = records;
+
+    const stage = tableStage(kind === 'cup' ? [] : matches.filter((match) => match.season === season), now);
+    const referees = listReferees(countryCode, records);
+    const teamPosition = positionsIn(teams);
+    const refereePosition = positionsIn(referees);
+    const figures = MATCH_FIGURES.map((figure) => [figure, matches.map((match) => match[figure])]);
+
+    const snapshot: Snapshot = {
+        format: SNAPSHOT_FORMAT,
+        sample,
+        league: { id, name, countryCode, season, kind, stage: stage.name },
+        teams: teams.map((team) => ({ ...team, leagueId: id })),
+        standings: computeStandings(league, { ...records, matches: stage.matches }),
+        referees,
+        matches: {
+            id: matches.map((match) => match.id),
+            kickoff: matches.map((match) => match.kickoff / MINUTE),
+            timeKnown: matches.map((match) => (match.timeKnown ? 1 : 0)),
+            inSeason: matches.map((match) => (match.season === season ? 1 : 0)),
+            home: matches.map((match) => teamPosition[match.home]),
+            away: matches.map((match) => teamPosition[match.away]),
+            status: matches.map((match) => MATCH_STATUSES.indexOf(match.status)),
+            referee: matches.map(({ referee }) => (referee === null ? null : refereePosition[refereeId(countryCode, referee)])),
+            ...(Object.fromEntries(figures) as Record<MatchFigure, (number | null)[]>),
+        },
+        players: {
+            name: players.map((player) => player.name),
+            team: players.map((player) => teamPosition[player.teamId]),
+            goals: players.map((player) => player.goals),
+            assists: players.map((player) => player.assists),
+            yellowCards: players.map((player) => player.yellowCards),
+        },
+    };
+    return { snapshot, handovers: [...records.seasonHandovers, ...stage.handovers] };
+}
+
+function positionsIn(rows: { id: string }[]): Record<string, number> {
+    return Object.fromEntries(rows.map(({ id }, position) => [id, position]));
+}

@@ -1,0 +1,67 @@
+import type { CatalogueLeague } from '../../catalogue';
+import type { Database } from '../../db/database';
+import { coalesce } from '../../utils/coalesce';
+import { publishEdition, readStoredEditions, stillStands, type Edition, type Occasion } from './editions';
+
+/** The current edition of each of these leagues that has data, in their order. */
+export type EditionShelf = (leagues: readonly CatalogueLeague[]) => Promise<Edition[]>;
+
+/**
+ * Keeps editions in memory. Every call first asks the database which leagues have changed, so that no instance
+ * serves what another has replaced. A stale edition is read from the database, or failing that built.
+ */
+export function createEditionShelf(database: Database, occasionNow: () => Occasion): EditionShelf {
+    const shelf = new Map<string, Edition>();
+    const builds = new Map<string, Promise<Edition | undefined>>();
+    const readRevisions = coalesce(revisionReader(database));
+
+    function build(league: CatalogueLeague): Promise<Edition | undefined> {
+        const underWay =
+            builds.get(league.id) ?? publishEdition(database, league, occasionNow()).finally(() => builds.delete(league.id));
+        builds.set(league.id, underWay);
+        return underWay;
+    }
+
+    return async (leagues) => {
+        const revisions = await readRevisions();
+        const occasion = occasionNow();
+        const ifCurrent = (league: CatalogueLeague, edition?: Edition): Edition | undefined =>
+            edition && stillStands(edition, league, revisions[league.id], occasion) ? edition : undefined;
+
+        const withData = leagues.filter(({ id }) => id in revisions);
+        const staleIds = withData.filter((league) => !ifCurrent(league, shelf.get(league.id))).map(({ id }) => id);
+        const stored = staleIds.length > 0 ? await readStoredEditions(database, staleIds) : undefined;
+
+        // One league at a time, so that other requests get their turn in between.
+        const editions: Edition[] = [];
+        for (const league of withData) {
+            const edition =
+                ifCurrent(league, shelf.get(league.id)) ??
+                ifCurrent(league, stored?.get(league.id)) ??
+                // A build that is already under way may have read its records too early. Any later one is new enough.
+                ifCurrent(league, await builds.get(league.id)) ??
+                (await build(league));
+            if (!edition) continue;
+            shelf.set(league.id, edition);
+            editions.push(edition);
+        }
+        return editions;
+    };
+}
+
+/** Revisions only go up, so their sum tells cheaply whether any has changed. */
+function revisionReader(database: Database): () => Promise<Record<string, number>> {
+    let known = { total: 0, revisions: {} };
+    return async () => {
+        const [{ total }] = await database.query<{ total: number }>(
+            `SELECT coalesce(sum(revision), 0) AS total FROM league_revisions`
+        );
+        if (total !== known.total) {
+            [known] = await database.query<typeof known>(
+                `SELECT coalesce(sum(revision), 0) AS total, coalesce(json_object_agg(league_id, revision), '{}') AS revisions
+                 FROM league_revisions`
+            );
+        }
+        return known.revisions;
+    };
+}
