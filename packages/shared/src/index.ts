@@ -1,3 +1,4 @@
+export * from './engine';
 export * from './filters';
 export * from './football';
 export * from './http';

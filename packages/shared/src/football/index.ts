@@ -1,3 +1,7 @@
+export * from './packLeague';
+export * from './parseSnapshot';
+export { DamagedLeagueError } from './sections';
 export * from './snapshot';
+export * from './storedLeague';
 export * from './time';
 export * from './types';

@@ -1,0 +1,92 @@
+import { isValidCriterion, type Criterion, type FilterQuery } from '../filters';
+import type { MatchSummary, StoredLeague } from '../football';
+import { MEASURES, type Measure, type MeasureKey } from '../measures';
+import { dayOf, latestKickoff, Matchday } from './matchday';
+import { rankMisses } from './misses';
+import { proofOf, verdictOn } from './proof';
+import type { FilterRun, Miss, Proof, Verdict } from './types';
+
+const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
+
+/**
+ * Answers every question about filters over one set of leagues. It never changes: for new data, make a new one.
+ * Making one costs next to nothing, since the work waits for the first question.
+ */
+export class FootballIndex {
+    /** By country, then id. */
+    readonly leagues: readonly StoredLeague[];
+    private latest?: Matchday;
+
+    constructor(leagues: Iterable<StoredLeague>) {
+        this.leagues = [...leagues].sort(
+            ({ league: a }, { league: b }) => compareText(a.countryCode, b.countryCode) || compareText(a.id, b.id)
+        );
+    }
+
+    /** A criterion that does not validate passes no fixture. */
+    run(query: FilterQuery, now: number): FilterRun {
+        const matchday = this.matchday(now);
+        const { fixtures, values } = matchday;
+        const candidates = matchday.candidates(query, now);
+        const matched = query.criteria.reduce((remaining, criterion) => values.passing(criterion, remaining), candidates);
+        return {
+            until: latestKickoff(query, now),
+            candidateCount: candidates.length,
+            matches: matched.map((position) => fixtures[position].summary),
+        };
+    }
+
+    /** How many candidates pass each criterion on its own; `null` for one that does not validate. */
+    countAlone(query: FilterQuery, now: number): (number | null)[] {
+        const matchday = this.matchday(now);
+        const candidates = matchday.candidates(query, now);
+        return query.criteria.map((criterion) =>
+            isValidCriterion(criterion) ? matchday.values.passing(criterion, candidates).length : null
+        );
+    }
+
+    /** The candidates that did not match, nearest first. */
+    misses(query: FilterQuery, now: number): Miss[] {
+        const matchday = this.matchday(now);
+        return rankMisses(matchday, query.criteria, matchday.candidates(query, now));
+    }
+
+    /** What a row on screen shows. `null` if no league has the match. */
+    verdict(criteria: readonly Criterion[], matchId: string, now: number): Verdict | null {
+        const fixture = this.matchday(now).find(matchId);
+        return fixture && verdictOn(fixture, criteria, now);
+    }
+
+    /** The verdict with the matches and table rows behind it, for any match. `null` if no league has it. */
+    proof(criteria: readonly Criterion[], matchId: string, now: number): Proof | null {
+        const fixture = this.matchday(now).find(matchId);
+        return fixture && proofOf(fixture, criteria, now);
+    }
+
+    /** Naming the match's league, where it is known, saves searching the others. */
+    findMatch(matchId: string, leagueId?: string): MatchSummary | null {
+        for (const stored of this.leagues) {
+            const match = leagueId === undefined || stored.league.id === leagueId ? stored.findMatch(matchId) : -1;
+            if (match >= 0) return stored.summary(match);
+        }
+        return null;
+    }
+
+    findLeague(leagueId: string): StoredLeague | null {
+        return this.leagues.find(({ league }) => league.id === leagueId) ?? null;
+    }
+
+    /** In how many of `leagues` the measure has data. A cup's teams bring their own tables. */
+    leaguesWithData(measureKey: MeasureKey): number {
+        const measure: Measure = MEASURES[measureKey];
+        const hasData = (stored: StoredLeague): boolean =>
+            measure.kind === 'table' ? stored.hasTable || stored.league.kind === 'cup' : stored.hasFigures(measure.needs);
+        return this.leagues.filter(hasData).length;
+    }
+
+    private matchday(now: number): Matchday {
+        const day = dayOf(now);
+        if (this.latest?.day !== day) this.latest = new Matchday(this.leagues, day);
+        return this.latest;
+    }
+}

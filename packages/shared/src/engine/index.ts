@@ -1,0 +1,2 @@
+export * from './footballIndex';
+export * from './types';

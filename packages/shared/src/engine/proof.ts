@@ -1,0 +1,89 @@
+import { modeOf, satisfies, type Criterion, type Subject } from '../filters';
+import { findMeasure } from '../measures';
+import { evaluatorOf, passes } from './evaluator';
+import type { Fixture } from './fixtures';
+import type { Reading } from './history';
+import { placeOf, proveTable } from './table';
+import type { CriterionProof, CriterionVerdict, Proof, ProofRow, Verdict } from './types';
+import { countUnresolved } from './unresolved';
+
+function judge(fixture: Fixture, criterion: Criterion, now: number, readings: Reading[] = []): CriterionVerdict {
+    const mode = modeOf(criterion);
+    const value = evaluatorOf(criterion)(fixture, readings);
+    const skipped = readings.filter((reading) => reading.value === null).length;
+    return {
+        passed: passes(value, criterion),
+        value,
+        available: mode === 'table' ? Number(value !== null) : readings.length - skipped,
+        skipped,
+        fillsWindow: mode === 'streak' && value === criterion.window,
+        unresolved: mode === 'table' ? 0 : countUnresolved(fixture, criterion, readings[0], now),
+    };
+}
+
+function isMet({ value, counted }: Reading, criterion: Criterion): boolean {
+    const mode = modeOf(criterion);
+    if (value === null || mode === 'count' || mode === 'streak') return counted;
+    return satisfies(mode === 'sum' ? value * criterion.window : value, criterion.comparator, criterion.threshold);
+}
+
+function rowsOf(readings: Reading[], criterion: Criterion): ProofRow[] {
+    const streakEnd = modeOf(criterion) === 'streak' ? readings.find(({ value }) => value === 0) : undefined;
+    return readings.map((reading) => {
+        const { id, kickoff, timeKnown, leagueId, leagueName, home, away, homeGoals, awayGoals } = reading.league.summary(
+            reading.side >> 1
+        );
+        const atHome = reading.side % 2 === 0;
+        return {
+            matchId: id,
+            kickoff,
+            timeKnown,
+            opponent: atHome ? away : home,
+            leagueId,
+            competition: leagueName,
+            venue: atHome ? 'home' : 'away',
+            goalsFor: atHome ? homeGoals : awayGoals,
+            goalsAgainst: atHome ? awayGoals : homeGoals,
+            value: reading.value,
+            met: isMet(reading, criterion),
+            endedStreak: reading === streakEnd,
+        };
+    });
+}
+
+function prove(fixture: Fixture, criterion: Criterion, now: number): CriterionProof {
+    const readings: Reading[] = [];
+    const verdict = judge(fixture, criterion, now, readings);
+    const measure = findMeasure(criterion.measureKey);
+    const place = measure?.kind === 'table' ? placeOf(fixture, criterion.subject) : null;
+    return {
+        ...verdict,
+        team: fixture.summary[criterion.subject],
+        rows: rowsOf(readings, criterion),
+        table: place && measure?.kind === 'table' ? proveTable(place, measure) : null,
+    };
+}
+
+function conclude<Detail extends CriterionVerdict>(
+    fixture: Fixture,
+    criteria: readonly Criterion[],
+    detail: (criterion: Criterion) => Detail
+): Verdict<Detail> {
+    const details = criteria.map(detail);
+    const unresolvedOf = (subject: Subject): number =>
+        Math.max(0, ...details.filter((_, position) => criteria[position].subject === subject).map(({ unresolved }) => unresolved));
+    return {
+        match: fixture.summary,
+        passed: details.every(({ passed }) => passed),
+        criteria: details,
+        unresolved: { home: unresolvedOf('home'), away: unresolvedOf('away') },
+    };
+}
+
+export function verdictOn(fixture: Fixture, criteria: readonly Criterion[], now: number): Verdict {
+    return conclude(fixture, criteria, (criterion) => judge(fixture, criterion, now));
+}
+
+export function proofOf(fixture: Fixture, criteria: readonly Criterion[], now: number): Proof {
+    return conclude(fixture, criteria, (criterion) => prove(fixture, criterion, now));
+}

@@ -1,0 +1,34 @@
+import type { SnapshotLeague } from './snapshot';
+import { MATCH_STATUSES } from './types';
+
+// What `packLeague` and `unpackLeague` agree on. Raise the version when the sections or their meaning change.
+
+export const LAYOUT_VERSION = 1;
+export const SECTION_COUNT = 17;
+
+/** Stands for a missing figure. */
+export const MISSING = -1;
+
+/** One byte a match holds its position in `MATCH_STATUSES`, and these two flags above it. */
+export const STATUS_BITS = 0b111;
+export const TIME_KNOWN = 0b1000;
+export const IN_SEASON = 0b10000;
+
+export const FINISHED = MATCH_STATUSES.indexOf('finished');
+
+/** Each team has three lists of its finished matches, in this order. */
+export const HISTORY_LISTS = { home: 0, away: 1, all: 2 } as const;
+export const LISTS_PER_TEAM = 3;
+
+export interface LeagueHead {
+    layout: number;
+    sample: boolean;
+    league: SnapshotLeague;
+    /** Match ids are padded with spaces to this width. */
+    idWidth: number;
+    hasTable: boolean;
+    /** Each combination of figures that some finished match has, with one bit for each of `MATCH_FIGURES`. */
+    figureSets: number[];
+}
+
+export type StandingTuple = [team: number, position: number, played: number, points: number, goalDiff: number];

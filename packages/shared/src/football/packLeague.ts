@@ -1,0 +1,98 @@
+import { asciiBytes, jsonBytes } from './ascii';
+import {
+    FINISHED,
+    HISTORY_LISTS,
+    IN_SEASON,
+    LAYOUT_VERSION,
+    LISTS_PER_TEAM,
+    MISSING,
+    TIME_KNOWN,
+    type LeagueHead,
+    type StandingTuple,
+} from './layout';
+import { joinSections } from './sections';
+import type { MatchColumns, Snapshot } from './snapshot';
+import { MATCH_FIGURES } from './types';
+
+/** Newest first, ties by id. */
+function finishedMatches({ id, kickoff, status }: MatchColumns): number[] {
+    const finished: number[] = [];
+    for (let match = id.length - 1; match >= 0; match--) if (status[match] === FINISHED) finished.push(match);
+    return finished.sort((a, b) => kickoff[b] - kickoff[a] || (id[a] < id[b] ? -1 : 1));
+}
+
+/** Worked out once here, so that no start of the app has to. */
+function historySections({ matches, teams }: Snapshot, finished: number[]): [sides: Uint16Array, starts: Uint32Array] {
+    const lists = Array.from({ length: teams.length * LISTS_PER_TEAM }, (): number[] => []);
+    for (const match of finished) {
+        const hosts = matches.home[match] * LISTS_PER_TEAM;
+        const visitors = matches.away[match] * LISTS_PER_TEAM;
+        lists[hosts + HISTORY_LISTS.home].push(2 * match);
+        lists[hosts + HISTORY_LISTS.all].push(2 * match);
+        lists[visitors + HISTORY_LISTS.away].push(2 * match + 1);
+        lists[visitors + HISTORY_LISTS.all].push(2 * match + 1);
+    }
+    const starts = new Uint32Array(lists.length + 1);
+    lists.forEach((list, position) => (starts[position + 1] = starts[position] + list.length));
+    return [new Uint16Array(lists.flat()), starts];
+}
+
+function figureSections(matches: MatchColumns): Int8Array[] {
+    return Array.from({ length: MATCH_FIGURES.length / 2 }, (_, pair) => {
+        const home = matches[MATCH_FIGURES[2 * pair]];
+        const away = matches[MATCH_FIGURES[2 * pair + 1]];
+        const sides = new Int8Array(2 * home.length);
+        for (let match = 0; match < home.length; match++) {
+            sides[2 * match] = home[match] ?? MISSING;
+            sides[2 * match + 1] = away[match] ?? MISSING;
+        }
+        return sides;
+    });
+}
+
+function figureSets(matches: MatchColumns, finished: number[]): number[] {
+    const columns = MATCH_FIGURES.map((figure) => matches[figure]);
+    const setOf = (match: number): number =>
+        columns.reduce((set, cells, bit) => (cells[match] === null ? set : set | (1 << bit)), 0);
+    return [...new Set(finished.map(setOf))];
+}
+
+function standingTuples({ standings, teams }: Snapshot): StandingTuple[] {
+    const positions = new Map(teams.map((team, position) => [team.id, position]));
+    return [...standings]
+        .sort((a, b) => a.position - b.position)
+        .map((row) => [positions.get(row.teamId)!, row.position, row.played, row.points, row.goalDiff]);
+}
+
+/** The one row that a phone stores for a league. The snapshot must be one that `parseSnapshot` accepts. */
+export function packLeague(snapshot: Snapshot): Uint8Array {
+    const { sample, league, teams, matches } = snapshot;
+    const finished = finishedMatches(matches);
+    const idWidth = matches.id.reduce((width, id) => Math.max(width, id.length), 1);
+    const head: LeagueHead = {
+        layout: LAYOUT_VERSION,
+        sample,
+        league,
+        idWidth,
+        hasTable: snapshot.standings.length > 0,
+        figureSets: figureSets(matches, finished),
+    };
+    const states = matches.status.map(
+        (status, match) => status + matches.timeKnown[match] * TIME_KNOWN + matches.inSeason[match] * IN_SEASON
+    );
+
+    return joinSections([
+        jsonBytes(head),
+        new Int32Array(matches.kickoff),
+        new Uint16Array(matches.home),
+        new Uint16Array(matches.away),
+        new Uint8Array(states),
+        ...figureSections(matches),
+        ...historySections(snapshot, finished),
+        asciiBytes(matches.id.map((id) => id.padEnd(idWidth)).join('')),
+        jsonBytes(teams.map((team) => team.id)),
+        jsonBytes(teams.map((team) => team.name)),
+        jsonBytes(standingTuples(snapshot)),
+        jsonBytes({ referees: snapshot.referees, players: snapshot.players }),
+    ]);
+}

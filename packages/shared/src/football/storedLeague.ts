@@ -1,0 +1,194 @@
+import { TEAM_FIGURES, type TeamFigure, type TeamFigures } from '../measures/types';
+import { asciiText, jsonValue } from './ascii';
+import {
+    IN_SEASON,
+    LAYOUT_VERSION,
+    MISSING,
+    SECTION_COUNT,
+    STATUS_BITS,
+    TIME_KNOWN,
+    type LeagueHead,
+    type StandingTuple,
+} from './layout';
+import { DamagedLeagueError, readSections } from './sections';
+import type { PlayerColumns, SnapshotLeague } from './snapshot';
+import { MINUTE } from './time';
+import { MATCH_FIGURES, MATCH_STATUSES, type MatchStatus, type MatchSummary, type Referee, type Standing } from './types';
+
+interface People {
+    referees: Referee[];
+    players: PlayerColumns;
+}
+
+const figureOrNull = (figure: number): number | null => (figure === MISSING ? null : figure);
+
+/**
+ * A packed league, read in place. Text is decoded when it is first asked for.
+ *
+ * A `match` is a position in the columns, which are ordered by kick-off, and a `team` is a position in `teamIds`.
+ * A `side` is one team in one match: `2 × match` for the hosts and the next number for the visitors, so `side ^ 1` is the opponent.
+ */
+export class StoredLeague {
+    readonly league: SnapshotLeague;
+    readonly sample: boolean;
+    readonly hasTable: boolean;
+    readonly matchCount: number;
+    /** By match, in minutes since 1970. */
+    readonly kickoffs: Int32Array;
+    /** By match, a team. */
+    readonly home: Uint16Array;
+    readonly away: Uint16Array;
+    /** Goals, half-time goals, corners, yellow cards and red cards, each by side. Below zero is missing. */
+    readonly figures: Int8Array[];
+    /** Every team's lists of finished sides, newest first, end to end; and where each list starts. */
+    readonly histories: Uint16Array;
+    readonly historyStarts: Uint32Array;
+
+    private readonly head: LeagueHead;
+    private readonly states: Uint8Array;
+    private readonly text: Record<'matchIds' | 'teamIds' | 'teamNames' | 'standings' | 'people', Uint8Array>;
+    private readonly decoded: { teamIds?: string[]; teamNames?: string[]; standings?: Standing[]; people?: People } = {};
+
+    constructor(bytes: Uint8Array) {
+        const next = readSections(bytes, SECTION_COUNT);
+        this.head = jsonValue(next(Uint8Array));
+        if (this.head.layout !== LAYOUT_VERSION) throw new DamagedLeagueError('another version of the app wrote it');
+
+        this.league = this.head.league;
+        this.sample = this.head.sample;
+        this.hasTable = this.head.hasTable;
+        this.kickoffs = next(Int32Array);
+        this.matchCount = this.kickoffs.length;
+        this.home = next(Uint16Array);
+        this.away = next(Uint16Array);
+        this.states = next(Uint8Array);
+        this.figures = Array.from({ length: MATCH_FIGURES.length / 2 }, () => next(Int8Array));
+        this.histories = next(Uint16Array);
+        this.historyStarts = next(Uint32Array);
+        this.text = {
+            matchIds: next(Uint8Array),
+            teamIds: next(Uint8Array),
+            teamNames: next(Uint8Array),
+            standings: next(Uint8Array),
+            people: next(Uint8Array),
+        };
+    }
+
+    get teamIds(): readonly string[] {
+        return (this.decoded.teamIds ??= jsonValue<string[]>(this.text.teamIds));
+    }
+
+    get teamNames(): readonly string[] {
+        return (this.decoded.teamNames ??= jsonValue<string[]>(this.text.teamNames));
+    }
+
+    /** From first to last. */
+    get standings(): readonly Standing[] {
+        const { league, teamIds } = this;
+        return (this.decoded.standings ??= jsonValue<StandingTuple[]>(this.text.standings).map(
+            ([team, position, played, points, goalDiff]) => ({
+                leagueId: league.id,
+                teamId: teamIds[team],
+                position,
+                played,
+                points,
+                goalDiff,
+            })
+        ));
+    }
+
+    get referees(): readonly Referee[] {
+        return this.people.referees;
+    }
+
+    get players(): PlayerColumns {
+        return this.people.players;
+    }
+
+    private get people(): People {
+        return (this.decoded.people ??= jsonValue<People>(this.text.people));
+    }
+
+    status(match: number): MatchStatus {
+        return MATCH_STATUSES[this.states[match] & STATUS_BITS];
+    }
+
+    /** Whether the match belongs to `league.season`. */
+    inSeason(match: number): boolean {
+        return (this.states[match] & IN_SEASON) !== 0;
+    }
+
+    matchId(match: number): string {
+        const { idWidth } = this.head;
+        return asciiText(this.text.matchIds, match * idWidth, (match + 1) * idWidth).trimEnd();
+    }
+
+    /** The match with this id, or -1. It compares bytes, so that looking leaves no decoded ids behind. */
+    findMatch(id: string): number {
+        const { idWidth } = this.head;
+        const { matchIds } = this.text;
+        if (id.length === 0 || id.length > idWidth) return -1;
+
+        const last = id.length - 1;
+        const lastLetter = id.charCodeAt(last);
+        const middle = last >> 1;
+        const middleLetter = id.charCodeAt(middle);
+        for (let at = matchIds.length - idWidth; at >= 0; at -= idWidth) {
+            const alike = matchIds[at + last] === lastLetter && matchIds[at + middle] === middleLetter;
+            if (alike && this.matchId(at / idWidth) === id) return at / idWidth;
+        }
+        return -1;
+    }
+
+    /** The first match that kicks off at this time or later; `matchCount` if there is none. */
+    firstMatchFrom(time: number): number {
+        let low = 0;
+        let high = this.matchCount;
+        while (low < high) {
+            const middle = (low + high) >> 1;
+            if (this.kickoffs[middle] * MINUTE < time) low = middle + 1;
+            else high = middle;
+        }
+        return low;
+    }
+
+    summary(match: number): MatchSummary {
+        const { league, teamNames } = this;
+        const goals = this.figures[0];
+        return {
+            id: this.matchId(match),
+            leagueId: league.id,
+            leagueName: league.name,
+            countryCode: league.countryCode,
+            kickoff: this.kickoffs[match] * MINUTE,
+            timeKnown: (this.states[match] & TIME_KNOWN) !== 0,
+            home: teamNames[this.home[match]],
+            away: teamNames[this.away[match]],
+            status: this.status(match),
+            minute: null,
+            homeGoals: figureOrNull(goals[2 * match]),
+            awayGoals: figureOrNull(goals[2 * match + 1]),
+        };
+    }
+
+    /** The match as one of its teams sees it, for `readMatchMeasure`. */
+    teamFigures(match: number, venue: 'home' | 'away'): TeamFigures {
+        const side = 2 * match + (venue === 'home' ? 0 : 1);
+        const view = {} as TeamFigures;
+        TEAM_FIGURES.forEach(
+            (figure, position) => (view[figure] = figureOrNull(this.figures[position >> 1][side ^ (position & 1)]))
+        );
+        return view;
+    }
+
+    /** Whether some finished match has all of these, for its hosts at least. */
+    hasFigures(needs: readonly TeamFigure[]): boolean {
+        const wanted = needs.reduce((set, figure) => set | (1 << TEAM_FIGURES.indexOf(figure)), 0);
+        return this.head.figureSets.some((set) => (set & wanted) === wanted);
+    }
+}
+
+/** Throws a `DamagedLeagueError` unless the bytes are as `packLeague` wrote them. They must not change afterwards. */
+export function unpackLeague(bytes: Uint8Array): StoredLeague {
+    return new StoredLeague(bytes);
+}

@@ -1,0 +1,9 @@
+import { FootballIndex } from '../engine';
+import { packLeague, unpackLeague } from '../football';
+import { buildSnapshot, type LeagueSketch } from './buildSnapshot';
+
+export * from './buildSnapshot';
+
+export function buildIndex(...leagues: LeagueSketch[]): FootballIndex {
+    return new FootballIndex(leagues.map((league) => unpackLeague(packLeague(buildSnapshot(league)))));
+}
