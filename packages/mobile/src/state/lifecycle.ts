@@ -1,10 +1,11 @@
+import { restoreFilters } from './filters/filterThunks';
 import { restorePreferences } from './preferences/preferencesSlice';
 import type { AppThunk } from './store';
 
 type Stop = () => void;
 
 /** What the first screen needs from the phone's storage. None of it waits for the network. */
-const RESTORERS: (() => AppThunk)[] = [restorePreferences];
+const RESTORERS: (() => AppThunk)[] = [restorePreferences, restoreFilters];
 
 /** What runs for as long as the app does. */
 const BACKGROUND_SERVICES: (() => AppThunk<Stop>)[] = [];

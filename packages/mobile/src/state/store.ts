@@ -7,9 +7,10 @@ import {
     type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Services } from '@/services';
+import { filtersSlice } from './filters/filtersSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 
-const rootReducer = combineSlices(preferencesSlice);
+const rootReducer = combineSlices(filtersSlice, preferencesSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

@@ -1,0 +1,80 @@
+import {
+    MAX_SAVED_FILTERS,
+    tidyName,
+    validateFilter,
+    validateName,
+    type Filter,
+    type NamedFilter,
+    type NameProblem,
+} from '@football-filter/shared';
+import { randomUUID } from 'expo-crypto';
+import type { AppThunk } from '../store';
+import { filtersSlice, selectSavedFiltersById, selectTakenNames } from './filtersSlice';
+import { filterStorage } from './filterStorage';
+import { sameQuery } from './sameQuery';
+
+const { filtersRestored, filterSaved, filterDeleted, lastCountRecorded, lastCountForgotten } = filtersSlice.actions;
+
+export type SaveRefusal = NameProblem | 'invalidFilter' | 'tooManyFilters' | 'storageFailed';
+
+/** A count that fails to be stored is back with the next run, so it is not worth an error. */
+const ignore = (): void => undefined;
+
+export const restoreFilters = (): AppThunk => async (dispatch) => {
+    const [filters, lastCounts] = await Promise.all([filterStorage.readFilters(), filterStorage.readLastCounts()]);
+    dispatch(filtersRestored({ filters, lastCounts }));
+};
+
+export const recordLastCount =
+    (filterId: string, count: number): AppThunk =>
+    (dispatch) => {
+        dispatch(lastCountRecorded({ filterId, count }));
+        return filterStorage.writeLastCount({ filterId, count }).catch(ignore);
+    };
+
+const forgetLastCount =
+    (filterId: string): AppThunk =>
+    (dispatch) => {
+        dispatch(lastCountForgotten(filterId));
+        return filterStorage.removeLastCount(filterId).catch(ignore);
+    };
+
+/** Adds a filter, or replaces the one with this id. The list changes only once the filter is stored. */
+export const saveFilter =
+    ({ name, criteria, daysAhead, leagueIds }: NamedFilter, id?: string): AppThunk<Promise<SaveRefusal | null>> =>
+    async (dispatch, getState, { clock }) => {
+        const query = { criteria, daysAhead, leagueIds };
+        const otherNames = selectTakenNames(getState(), id);
+        if (validateFilter(query).length > 0) return 'invalidFilter';
+        if (otherNames.length >= MAX_SAVED_FILTERS) return 'tooManyFilters';
+        const nameProblem = validateName(name, otherNames);
+        if (nameProblem) return nameProblem;
+
+        const now = clock();
+        const replaced = id === undefined ? undefined : selectSavedFiltersById(getState())[id];
+        const filter: Filter = {
+            id: id ?? randomUUID(),
+            name: tidyName(name),
+            ...query,
+            isTemplate: false,
+            createdAt: replaced?.createdAt ?? now,
+            updatedAt: now,
+        };
+        try {
+            await filterStorage.writeFilter(filter);
+        } catch {
+            return 'storageFailed';
+        }
+        dispatch(filterSaved(filter));
+        if (replaced && !sameQuery(replaced, filter)) await dispatch(forgetLastCount(filter.id));
+        return null;
+    };
+
+/** Rejects, and keeps the filter, if storage fails. */
+export const deleteFilter =
+    (id: string): AppThunk =>
+    async (dispatch) => {
+        await filterStorage.removeFilter(id);
+        dispatch(filterDeleted(id));
+        await dispatch(forgetLastCount(id));
+    };

@@ -1,0 +1,60 @@
+import type { Filter } from '@football-filter/shared';
+import { createEntityAdapter, createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { RootState } from '../store';
+import type { LastCount } from './filterStorage';
+
+export const SHELVES = ['templates', 'mine'] as const;
+export type Shelf = (typeof SHELVES)[number];
+
+const savedFilters = createEntityAdapter<Filter>({ sortComparer: (a, b) => b.createdAt - a.createdAt });
+
+const initialState = {
+    saved: savedFilters.getInitialState(),
+    /** By a saved filter's id or a template's key. */
+    lastCounts: {} as Partial<Record<string, number>>,
+    shelf: 'templates' as Shelf,
+};
+
+export const filtersSlice = createSlice({
+    name: 'filters',
+    initialState,
+    reducers: {
+        filtersRestored(state, { payload }: PayloadAction<{ filters: Filter[]; lastCounts: LastCount[] }>) {
+            savedFilters.setAll(state.saved, payload.filters);
+            state.lastCounts = Object.fromEntries(payload.lastCounts.map(({ filterId, count }) => [filterId, count]));
+            state.shelf = payload.filters.length > 0 ? 'mine' : 'templates';
+        },
+        filterSaved(state, { payload: filter }: PayloadAction<Filter>) {
+            savedFilters.setOne(state.saved, filter);
+            state.shelf = 'mine';
+        },
+        filterDeleted(state, { payload: id }: PayloadAction<string>) {
+            savedFilters.removeOne(state.saved, id);
+        },
+        lastCountRecorded(state, { payload }: PayloadAction<LastCount>) {
+            state.lastCounts[payload.filterId] = payload.count;
+        },
+        lastCountForgotten(state, { payload: filterId }: PayloadAction<string>) {
+            delete state.lastCounts[filterId];
+        },
+        shelfChosen(state, { payload: shelf }: PayloadAction<Shelf>) {
+            state.shelf = shelf;
+        },
+    },
+});
+
+export const { shelfChosen } = filtersSlice.actions;
+
+export const { selectAll: selectSavedFilters, selectEntities: selectSavedFiltersById } = savedFilters.getSelectors(
+    (state: RootState) => state.filters.saved
+);
+
+export const selectShelf = (state: RootState): Shelf => state.filters.shelf;
+
+export const selectLastCount = (state: RootState, filterId: string): number | undefined => state.filters.lastCounts[filterId];
+
+/** The names that a filter cannot have: those of all the others. */
+export const selectTakenNames = createSelector(
+    [selectSavedFilters, (_state: RootState, ownId?: string) => ownId],
+    (filters, ownId) => filters.filter(({ id }) => id !== ownId).map(({ name }) => name)
+);
