@@ -1,5 +1,5 @@
 import { COUNTRY_SPELLINGS } from './countries';
-import { CATALOGUE } from './leagues';
+import { CATALOGUE, findLeague } from './leagues';
 import type { CatalogueLeague } from './types';
 
 /** A name without case, accents, spaces or punctuation, so that `Süper Lig` and `super-lig` are one. */
@@ -30,17 +30,22 @@ function namesOf(league: CatalogueLeague): string[] {
     const ownNames = [league.name, ...league.knownAs, ...(league.id.endsWith('.cup') ? ['Cup'] : [])];
     const countries = spellingsOf(league.countryCode);
     const withCountry = countries.flatMap((country) => ownNames.map((name) => `${country} ${name}`));
-    // A country's name alone stands for its top division. Its codes do not: `SC` and `EC` are divisions elsewhere.
+    // A country's name alone stands for its top division. Its codes do not: `EC` is an English division.
     const countryAlone = league.id.endsWith('.1') ? countries.filter((country) => country.length > 3) : [];
-    return [league.id, ...ownNames, ...withCountry, ...countryAlone];
+    return [...ownNames, ...withCountry, ...countryAlone];
 }
 
 const LEAGUES = new Map<string, CatalogueLeague[]>();
 for (const league of CATALOGUE) {
     for (const key of new Set(namesOf(league).map(nameKey))) LEAGUES.set(key, [...(LEAGUES.get(key) ?? []), league]);
 }
+// File names write an id without its point. Where that is a name already, as Scotland's `SC1` is, the name wins.
+for (const league of CATALOGUE) {
+    if (!LEAGUES.has(nameKey(league.id))) LEAGUES.set(nameKey(league.id), [league]);
+}
 
 /** The leagues that go by a name: one for `E0`, `eng.1` or `English Premier League`, and dozens for `Premier League`. */
 export function leaguesNamed(name: string): readonly CatalogueLeague[] {
-    return LEAGUES.get(nameKey(name)) ?? [];
+    const byId = findLeague(name);
+    return byId ? [byId] : (LEAGUES.get(nameKey(name)) ?? []);
 }

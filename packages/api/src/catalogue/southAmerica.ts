@@ -8,7 +8,6 @@ export const SOUTH_AMERICA = [
     league('bo.1', 'División Profesional', 'America/La_Paz', 'calendar', GD, 'Primera División'),
     league('br.1', 'Série A', 'America/Sao_Paulo', 'calendar', GD, 'Série A Betano', 'Brasileirão'),
     league('br.2', 'Série B', 'America/Sao_Paulo', 'calendar', GD),
-    league('br.3', 'Série C', 'America/Sao_Paulo', 'calendar', GD),
     cup('br.cup', 'Copa do Brasil', 'America/Sao_Paulo', 'calendar'),
     league('cl.1', 'Primera División', 'America/Santiago', 'calendar', GD),
     league('co.1', 'Primera A', 'America/Bogota', 'calendar', GD),

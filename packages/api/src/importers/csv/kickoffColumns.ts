@@ -1,0 +1,62 @@
+import { parse } from 'node:path';
+import type { Kickoff } from '@football-filter/shared';
+import { Info } from 'luxon';
+import type { CatalogueLeague } from '../../catalogue';
+import { quoted, UnreadableLine } from '../errors';
+import { dateOrderOf, readDay } from '../fields/dates';
+import { isBlank, orMissing } from '../fields/figures';
+import { kickoffOf, readTime } from '../fields/kickoff';
+import type { Note, Reading } from '../Reading';
+import type { Header, Row } from './table';
+
+const DATE_THEN_TIME = /^(.{5,40}?)(?:T|,?\s(?:- |at )?)(\d\d?(?:[:h]\d\d|\.\d\d$| ?[ap]m).{0,40})$/i;
+const MIDNIGHT = /^(0?0:00(:00(\.0+)?)?|12:00(:00)? AM)(?<zone>Z|\+00:00)?$/;
+
+/** A date cell's two parts. A spreadsheet writes the time as the fraction of a day number. */
+function dateAndTime(cell: string): [date: string, time: string] {
+    const [, dayNumber, fraction] = /^(\d{5})[.,](\d+)$/.exec(cell) ?? [];
+    if (dayNumber) return [dayNumber, Number(fraction) === 0 ? '' : `0.${fraction.padEnd(3, '0')}`];
+    const [, date = cell, time = ''] = DATE_THEN_TIME.exec(cell) ?? [];
+    return [date, time];
+}
+
+/** Exports pad plain dates with `00:00:00`. One real kick-off at midnight UTC is told from that by its zone. */
+function isPadding(times: string[]): boolean {
+    return times.every((time) => MIDNIGHT.test(time)) && (times.length > 1 || !MIDNIGHT.exec(times[0])?.groups?.zone);
+}
+
+/** The zone of all the file's times, where that is not each league's own. */
+function zoneOfFile({ keys, columns }: Header, { batch, options, path }: Reading): string | undefined {
+    if (batch.source === 'football-data') return 'Europe/London';
+    if ([columns.date, columns.time].some((position) => /utc|gmt/.test(keys[position ?? -1] ?? ''))) return 'UTC';
+    return options.timezone ?? (/[-_ ]UTC\b/i.test(parse(path).name) ? 'UTC' : undefined);
+}
+
+function zoneOfRow(row: Row): string | undefined {
+    const zone = row.get('timezone');
+    if (isBlank(zone)) return undefined;
+    if (!Info.normalizeZone(zone).isValid) throw new UnreadableLine(`the time zone ${quoted(zone)} is unknown`);
+    return zone;
+}
+
+/** Reads each row's kick-off, in the order of day and month and the zone that hold for the whole file. */
+export function kickoffReader(
+    rows: Row[],
+    header: Header,
+    reading: Reading
+): (row: Row, league: CatalogueLeague, note: Note) => Kickoff {
+    const cells = new Map([...new Set(rows.map((row) => row.get('date')))].map((cell) => [cell, dateAndTime(cell)]));
+    const order = dateOrderOf(cells.keys());
+    const padded = isPadding([...cells.values()].map(([, time]) => time).filter(Boolean));
+    const fileZone = zoneOfFile(header, reading);
+    const days = new Map<string, number>();
+
+    return (row, league, note) => {
+        const [date, timeInDate] = cells.get(row.get('date')) ?? ['', ''];
+        const day = days.get(date) ?? readDay(date, order);
+        days.set(date, day);
+        const timeText = dateAndTime(row.get('time'))[1] || row.get('time') || (padded ? '' : timeInDate);
+        const time = orMissing(() => readTime(timeText), note);
+        return kickoffOf(day, time, league.timeZone, zoneOfRow(row) ?? fileZone);
+    };
+}

@@ -1,0 +1,84 @@
+import { basename } from 'node:path';
+import { type CatalogueLeague, countryNamed } from '../../catalogue';
+import { quoted, UnreadableLine } from '../errors';
+import { isBlank, orMissing, readFigure, wholeNumber } from '../fields/figures';
+import { readName, readTeamName } from '../fields/names';
+import { readSeason, seasonLabel, seasonOfPath, seasonWithin } from '../fields/seasons';
+import type { Reading } from '../Reading';
+import { leagueFinder } from './leagueColumn';
+import type { Row } from './table';
+
+const MOST_POINTS_DEDUCTED = 200;
+
+/** With no dates to go by, a lone year could be either half of a split season. */
+function seasonOf(row: Row, league: CatalogueLeague): string | undefined {
+    if (isBlank(row.get('season'))) return undefined;
+    const season = readSeason(row.get('season'));
+    if (season.kind === 'calendar' && league.seasonKind === 'split') {
+        throw new UnreadableLine(
+            `seasons of ${league.id} span two years; write ${seasonLabel({ ...season, kind: 'split' })} or the like`
+        );
+    }
+    return seasonLabel(season);
+}
+
+export function readPlayers(rows: Row[], reading: Reading): void {
+    // A country column here is the player's own.
+    const leagueOf = leagueFinder(rows, reading, () => '');
+    const fileSeason = seasonWithin(basename(reading.path));
+    for (const row of rows) {
+        reading.line(row.line, (note) => {
+            const [name, team] = [readName(row.get('player'), 'player'), { name: readTeamName(row.get('team')) }];
+            const league = leagueOf(row);
+            reading.batch.players.push({
+                line: row.line,
+                leagueId: league.id,
+                season: seasonOf(row, league) ?? (fileSeason?.kind === league.seasonKind ? seasonLabel(fileSeason) : null),
+                name,
+                team,
+                goals: orMissing(() => readFigure(row.get('goals'), 'goals'), note),
+                assists: orMissing(() => readFigure(row.get('assists'), 'assists'), note),
+                yellowCards: orMissing(() => readFigure(row.get('yellowCards'), 'yellow cards'), note),
+            });
+        });
+    }
+}
+
+export function readDeductions(rows: Row[], reading: Reading): void {
+    const leagueOf = leagueFinder(rows, reading);
+    const fileSeason = seasonOfPath(reading.path);
+    for (const row of rows) {
+        reading.line(row.line, () => {
+            const team = { name: readTeamName(row.get('team')) };
+            const league = leagueOf(row);
+            const season = seasonOf(row, league) ?? (fileSeason?.kind === league.seasonKind ? seasonLabel(fileSeason) : undefined);
+            if (!season) throw new UnreadableLine('the season is missing');
+            reading.batch.deductions.push({ line: row.line, leagueId: league.id, season, team, points: pointsOf(row) });
+        });
+    }
+}
+
+function pointsOf(row: Row): number {
+    const text = row.get('deducted') || row.get('points');
+    const points = wholeNumber(text);
+    if (points === undefined || Math.abs(points) > MOST_POINTS_DEDUCTED)
+        throw new UnreadableLine(`${quoted(text)} is not a number of points`);
+    if (points > 0 && row.get('deducted') === '') throw new UnreadableLine(`a deduction is negative: write -${points}`);
+    return 0 - Math.abs(points);
+}
+
+export function readAliases(rows: Row[], reading: Reading): void {
+    const leagueOf = leagueFinder(rows, reading);
+    for (const row of rows) {
+        reading.line(row.line, () => {
+            const name = readTeamName(row.get('team') || row.get('player'));
+            const aliases = row
+                .get('alias')
+                .split('|')
+                .map((alias) => readName(alias, 'alias'));
+            const countryCode = row.get('country') === '' ? leagueOf(row).countryCode : countryNamed(row.get('country'));
+            if (!countryCode) throw new UnreadableLine(`the country ${quoted(row.get('country'))} is unknown`);
+            reading.batch.aliases.push({ line: row.line, countryCode, name, aliases });
+        });
+    }
+}

@@ -1,0 +1,105 @@
+import type { MatchFigure } from '@football-filter/shared';
+import { type CatalogueLeague, countryNamed } from '../../catalogue';
+import type { TeamName } from '../../services/ingest/records';
+import { UnreadableFile } from '../errors';
+import { isBlank, orMissing, readFigure } from '../fields/figures';
+import { readName, readTeamName } from '../fields/names';
+import { type Outcome, readOutcome, readScore, type Score, statusNamed } from '../fields/outcome';
+import { readRound } from '../fields/rounds';
+import { readSeason, type Season } from '../fields/seasons';
+import { MatchList } from '../MatchList';
+import type { Note, Reading } from '../Reading';
+import { kickoffReader } from './kickoffColumns';
+import { leagueFinder } from './leagueColumn';
+import type { Header, Row } from './table';
+
+const OPTIONAL_FIGURES = Object.entries({
+    homeGoalsHT: 'home half-time goals',
+    awayGoalsHT: 'away half-time goals',
+    homeCorners: 'home corners',
+    awayCorners: 'away corners',
+    homeYellowCards: 'home yellow cards',
+    awayYellowCards: 'away yellow cards',
+    homeRedCards: 'home red cards',
+    awayRedCards: 'away red cards',
+}) as [MatchFigure, string][];
+
+/** Who publishes a file, by the headings that only their files have. */
+function sourceOf({ keys }: Header): string {
+    const has = (...headings: string[]): boolean => headings.every((heading) => keys.includes(heading));
+    if (has('div', 'hometeam') || has('div', 'ht', 'at') || has('country', 'league', 'home', 'hg', 'res')) return 'football-data';
+    if (has('country', 'league', 'home', 'psh')) return 'football-data';
+    if (has('homeident')) return 'schochastics';
+    return has('matchnumber', 'roundnumber') ? 'fixturedownload' : 'csv';
+}
+
+export function readMatches(rows: Row[], reading: Reading, header: Header): void {
+    if ('homeGoals' in header.columns !== 'awayGoals' in header.columns) {
+        throw new UnreadableFile('only one team has a goals column; name them home_goals and away_goals', header.line);
+    }
+    reading.batch.source = sourceOf(header);
+    const leagueOf = leagueFinder(rows, reading);
+    const kickoffOf = kickoffReader(rows, header, reading);
+    const matches = new MatchList();
+
+    for (const row of rows) {
+        reading.line(row.line, (note) => {
+            const [home, away] = [teamOf(row, 'home'), teamOf(row, 'away')];
+            const league = leagueOf(row);
+            matches.add(league, seasonOf(row, league, reading, note), {
+                line: row.line,
+                home,
+                away,
+                referee: isBlank(row.get('referee')) ? null : orMissing(() => readName(row.get('referee'), 'referee'), note),
+                ...kickoffOf(row, league, note),
+                ...readRound(`${row.get('stage')}, ${row.get('round')}`, league),
+                ...outcomeOf(row, note),
+            });
+        });
+    }
+    reading.batch.matches = matches.records();
+}
+
+function teamOf(row: Row, side: 'home' | 'away'): TeamName {
+    const team: TeamName = { name: readTeamName(row.get(side), `${side} team`) };
+    const [ident, country] = [row.get(`${side}Ident`), row.get(`${side}Country`)];
+    if (!isBlank(ident)) team.ident = readName(ident, `${side} team`);
+    if (country !== '') team.countryCode = countryNamed(country);
+    return team;
+}
+
+/** `undefined` leaves the season to the dates. So does a lone year in a league of split seasons, as it may be either of the two. */
+function seasonOf(row: Row, league: CatalogueLeague, { batch }: Reading, note: Note): Season | undefined {
+    const season = isBlank(row.get('season')) ? null : orMissing(() => readSeason(row.get('season')), note);
+    const isHalfNamed = season?.kind === 'calendar' && league.seasonKind === 'split' && batch.source !== 'football-data';
+    return season && !isHalfNamed ? season : undefined;
+}
+
+function outcomeOf(row: Row, note: Note): Outcome {
+    // `Postponed` or `P-P` often stands in the place of the score.
+    const wordForScore = [row.get('score'), row.get('homeGoals')].find((cell) => /^\D\D/.test(cell) && statusNamed(cell));
+    if (wordForScore) return readOutcome({ figures: {} }, wordForScore, note);
+
+    const score = scoreOf(row);
+    if (!isBlank(row.get('halfTimeScore'))) {
+        const halfTime = orMissing(() => readScore(row.get('halfTimeScore').replace(/^\(|\)$/g, '')).figures, note);
+        Object.assign(score.figures, { homeGoalsHT: halfTime?.homeGoals ?? null, awayGoalsHT: halfTime?.awayGoals ?? null });
+    }
+    for (const [figure, label] of OPTIONAL_FIGURES) {
+        if (row.get(figure) !== '') score.figures[figure] = orMissing(() => readFigure(row.get(figure), label), note);
+    }
+    return readOutcome(score, row.get('status') || (/\d/.test(row.get('ending')) ? '' : row.get('ending')), note);
+}
+
+function scoreOf(row: Row): Score {
+    if (!isBlank(row.get('homeGoals')) || !isBlank(row.get('awayGoals'))) {
+        return {
+            figures: {
+                homeGoals: readFigure(row.get('homeGoals'), 'home goals'),
+                awayGoals: readFigure(row.get('awayGoals'), 'away goals'),
+            },
+        };
+    }
+    const written = row.get('score') || (/\d/.test(row.get('ending')) ? row.get('ending') : '');
+    return readScore(/^vs?\.?$/i.test(written) ? '' : written);
+}

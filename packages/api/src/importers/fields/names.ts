@@ -1,0 +1,29 @@
+import { quoted, UnreadableFile, UnreadableLine } from '../errors';
+
+const LONGEST_NAME = 100;
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+/** What `ü` or `ş` turns into when UTF-8 is read as a Western encoding, and the mark of a letter that was lost. */
+const GARBLED = /[ÂÃÄÅ][\u0080-\u009f¡-¿€‚ƒ„…†‡ˆ‰‹Œ‘“”•–—˜™›œŸ]|\ufffd/;
+const PLACEHOLDER =
+    /^(n\.? ?n\.?|tb[acd]|to be (announced|confirmed|decided|determined)|bye|(winner|loser|runner-up)s? (of )?(match|game|group|[sq]f|semi|quarter|play|\d).*)$/i;
+
+/** The name of a club or a person, with its spacing and accents in one form. */
+export function readName(text: string, role: string): string {
+    if (text.length > LONGEST_NAME) throw new UnreadableLine(`the ${role} ${quoted(text)} is too long for a name`);
+    if (GARBLED.test(text)) throw new UnreadableFile(`the name ${quoted(text)} is garbled; check --encoding against the file`);
+
+    const name = text
+        .replace(INVISIBLE, '')
+        .replace(/[^\S\n]+/g, ' ')
+        .trim()
+        .normalize();
+    if (name === '') throw new UnreadableLine(`the ${role} is missing`);
+    if (!/\p{L}/u.test(name) || /[\p{Cc}\p{Cs}]/u.test(name)) throw new UnreadableLine(`the ${role} ${quoted(name)} is not a name`);
+    return name;
+}
+
+export function readTeamName(text: string, role = 'team'): string {
+    const name = readName(text, role);
+    if (PLACEHOLDER.test(name)) throw new UnreadableLine(`${quoted(name)} stands for a team that is not known yet`);
+    return name;
+}

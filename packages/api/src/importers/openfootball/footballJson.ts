@@ -1,0 +1,104 @@
+import { MAX_FIGURE } from '@football-filter/shared';
+import { z } from 'zod';
+import { UnreadableFile, UnreadableLine } from '../errors';
+import { dateOrderOf, readDay } from '../fields/dates';
+import { orMissing } from '../fields/figures';
+import { kickoffOf, readTime } from '../fields/kickoff';
+import { leagueOfFile } from '../fields/leagues';
+import { readOutcome, type Score } from '../fields/outcome';
+import { readRound } from '../fields/rounds';
+import { seasonOfPath, seasonWithin } from '../fields/seasons';
+import { MatchList } from '../MatchList';
+import type { Reading } from '../Reading';
+import { readTaggedTeam } from './teams';
+
+const optionalText = z
+    .union([z.string(), z.number()])
+    .nullish()
+    .transform((value) => String(value ?? '').trim());
+const goals = z.union([z.number(), z.string().regex(/^\d+$/).transform(Number)]).pipe(z.int().min(0).max(MAX_FIGURE));
+const pair = z.tuple([goals, goals]);
+const team = z.union([z.string(), z.object({ name: z.string() }).transform(({ name }) => name)]);
+const periods = z.strictObject({
+    ht: pair.nullish(),
+    ft: pair.nullish(),
+    et: pair.nullish(),
+    p: pair.nullish(),
+    agg: z.unknown().optional(),
+});
+
+const matchSchema = z.object({
+    stage: optionalText,
+    round: optionalText,
+    date: optionalText,
+    time: optionalText,
+    status: optionalText,
+    team1: team,
+    team2: team,
+    score: z.union([periods, pair.transform((ft): z.infer<typeof periods> => ({ ft }))]).nullish(),
+    score1: goals.nullish(),
+    score2: goals.nullish(),
+});
+
+const entries = z.array(z.unknown());
+const fileSchema = z.union([
+    z.object({ name: optionalText, matches: entries }),
+    z
+        .object({ name: optionalText, rounds: z.array(z.object({ name: optionalText, matches: z.array(z.looseObject({})) })) })
+        .transform(({ name, rounds }) => ({
+            name,
+            matches: rounds.flatMap((round) => round.matches.map((match) => ({ round: round.name, ...match }))),
+        })),
+]);
+
+function parseFile(text: string): z.infer<typeof fileSchema> {
+    try {
+        return fileSchema.parse(JSON.parse(text));
+    } catch (error) {
+        throw new UnreadableFile(
+            error instanceof SyntaxError
+                ? 'it is not valid JSON; it may have been cut off'
+                : 'it is JSON, but has no "matches" list'
+        );
+    }
+}
+
+/** The line of each match, which `JSON.parse` does not keep. A file on one line numbers its matches instead. */
+function linesOf(text: string, count: number): number[] {
+    const lines = text.split('\n').flatMap((content, index) => (content.includes('"team1"') ? [index + 1] : []));
+    return lines.length === count ? lines : Array.from({ length: count }, (_, index) => index + 1);
+}
+
+function scoreOf({ score, score1, score2 }: z.infer<typeof matchSchema>): Score {
+    const [homeGoals = null, awayGoals = null] = score?.ft ?? [score1, score2];
+    const [homeGoalsHT = null, awayGoalsHT = null] = score?.ht ?? [];
+    return { figures: { homeGoals, awayGoals, homeGoalsHT, awayGoalsHT }, prolonged: Boolean(score?.et ?? score?.p) };
+}
+
+export function readFootballJson(text: string, reading: Reading): void {
+    const file = parseFile(text);
+    const league = leagueOfFile(file.name, reading);
+    const season = seasonWithin(file.name) ?? seasonOfPath(reading.path);
+    const lines = linesOf(text, file.matches.length);
+    const parsed = file.matches.map((entry) => matchSchema.safeParse(entry));
+    const order = dateOrderOf(parsed.map(({ data }) => data?.date ?? ''));
+    const matches = new MatchList();
+
+    parsed.forEach(({ data: match, error }, index) =>
+        reading.line(lines[index], (note) => {
+            if (!match) throw new UnreadableLine(`"${String(error.issues[0].path[0] ?? 'match')}" is missing or cannot be read`);
+            const time = orMissing(() => readTime(match.time), note);
+            matches.add(league, season, {
+                line: lines[index],
+                home: readTaggedTeam(match.team1, 'home team'),
+                away: readTaggedTeam(match.team2, 'away team'),
+                referee: null,
+                ...kickoffOf(readDay(match.date, order), time, league.timeZone),
+                ...readRound(`${match.stage}, ${match.round}`, league),
+                ...readOutcome(scoreOf(match), match.status, note),
+            });
+        })
+    );
+    reading.batch.source = 'openfootball';
+    reading.batch.matches = matches.records();
+}

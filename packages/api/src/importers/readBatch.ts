@@ -1,0 +1,65 @@
+import { basename } from 'node:path';
+import { Info } from 'luxon';
+import { findLeague } from '../catalogue';
+import type { Batch } from '../services/ingest/records';
+import { readCsv } from './csv/readCsv';
+import { findHeader } from './csv/table';
+import { quoted, UnreadableFile } from './errors';
+import { isClubList, readClubList } from './openfootball/clubs';
+import { readFootballJson } from './openfootball/footballJson';
+import { isFootballTxt, readFootballTxt } from './openfootball/footballTxt';
+import { REFERENCE_LIST } from './passedOver';
+import { Reading, type ReadOptions } from './Reading';
+
+export const MAX_FILE_BYTES = 100 * 1024 * 1024;
+
+/** The format is told from this many characters, so that a large file of something else is refused at once. */
+const OPENING_LENGTH = 64 * 1024;
+
+/** Turns a file of any known format into plain records, or throws `UnreadableFile`. */
+export function readBatch(file: { path: string; bytes: Uint8Array }, options: ReadOptions = {}): Batch {
+    checkOptions(options);
+    if (file.bytes.length > MAX_FILE_BYTES) throw new UnreadableFile('it is larger than 100 MB; split it by league or season');
+    if (REFERENCE_LIST.test(basename(file.path))) throw new UnreadableFile('it is a reference list, with no matches or aliases');
+
+    const text = decode(file.bytes, options.encoding ?? 'utf-8').replace(/\r\n?/g, '\n');
+    const reading = new Reading(file.path, options);
+    readerFor(text.slice(0, OPENING_LENGTH), file.path)(text, reading);
+    return reading.finish();
+}
+
+function checkOptions({ league, timezone }: ReadOptions): void {
+    if (league !== undefined && !findLeague(league)) {
+        throw new UnreadableFile(`--league ${quoted(league)} is not a league id, such as eng.1`);
+    }
+    if (timezone !== undefined && !Info.normalizeZone(timezone).isValid) {
+        throw new UnreadableFile(`--timezone ${quoted(timezone)} is not a time zone, such as Europe/Madrid or UTC`);
+    }
+}
+
+function decode(bytes: Uint8Array, encoding: string): string {
+    try {
+        return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    } catch (error) {
+        if (error instanceof RangeError) throw new UnreadableFile(`--encoding ${quoted(encoding)} is not a known encoding`);
+        throw new UnreadableFile(
+            `it is not ${encoding} text; name its encoding with --encoding, such as windows-1252 or utf-16le, or save it as UTF-8 CSV`
+        );
+    }
+}
+
+function readerFor(opening: string, path: string): (text: string, reading: Reading) => void {
+    const start = opening.trimStart();
+    if (start === '') throw new UnreadableFile('it is empty');
+    if (start.startsWith('<')) throw new UnreadableFile('it is a web page, not data; download the file again');
+    if (start.includes('\0')) throw new UnreadableFile('it is not plain text; if it is UTF-16, add --encoding utf-16le');
+    if (/^(\{|\[\s*\{)/.test(start)) return readFootballJson;
+
+    const header = findHeader(opening);
+    if (header) return (text, reading) => readCsv(text, header, reading);
+    if (isClubList(opening, path)) return readClubList;
+    if (isFootballTxt(opening)) return readFootballTxt;
+    throw new UnreadableFile(
+        'it is not Football.TXT, football.json, a club list, or CSV with known columns (matches need date, home and away)'
+    );
+}
