@@ -1,8 +1,8 @@
-import pino, { type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 import type { Settings } from './settings';
 
 /** JSON lines on standard error, which leaves standard output to a command's own answer. */
-export function createLogger(level: Settings['logLevel']): Logger {
+export function createLogger(level: Settings['logLevel'], destination: DestinationStream = process.stderr): Logger {
     return pino(
         {
             level,
@@ -12,6 +12,6 @@ export function createLogger(level: Settings['logLevel']): Logger {
             // A driver's error carries the query's values, which can be e-mail addresses and tokens.
             serializers: { err: ({ name, message, stack }: Error) => ({ name, message, stack }) },
         },
-        pino.destination({ fd: process.stderr.fd, sync: true })
+        destination
     );
 }
