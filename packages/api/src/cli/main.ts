@@ -34,6 +34,14 @@ databaseCommand('import')
     .option('--encoding <name>', 'the encoding of files that are not UTF-8, such as windows-1252')
     .action(async (paths, options) => (await import('./import.command')).importCommand(paths, options));
 
+databaseCommand('run')
+    .description('list the fixtures that meet a filter, with their proof')
+    .argument('<filter>', 'a JSON file or a share link')
+    .option('--at <time>', 'run it as things stood at this ISO time')
+    .option('--all', 'also list the fixtures that fail')
+    .option('--json', 'print JSON')
+    .action(async (filter, options) => (await import('./run.command')).runCommand(filter, options));
+
 program.parseAsync().catch((error: Error) => {
     console.error(`error: ${error.message}`);
     process.exitCode = 1;
