@@ -1,6 +1,7 @@
 import type { Clock } from '@football-filter/shared';
 import type { Logger } from 'pino';
 import type { Database } from '../db/database';
+import { createFollowingServices, type FollowingServices } from './following';
 import { createHealthService, type HealthService } from './health.service';
 import { createLeagueService, type LeagueService } from './leagues/league.service';
 import { createLiveService, type LiveService } from './live.service';
@@ -17,6 +18,7 @@ export interface Surroundings {
 }
 
 export interface Services {
+    following: FollowingServices;
     health: HealthService;
     leagues: LeagueService;
     live: LiveService;
@@ -26,6 +28,7 @@ export interface Services {
 export function createServices(surroundings: Surroundings): Services {
     const { database } = surroundings;
     return {
+        following: createFollowingServices(database, surroundings.clock),
         health: createHealthService(database),
         leagues: createLeagueService(surroundings),
         live: createLiveService(database),

@@ -1,0 +1,21 @@
+import type { FavouriteChoice } from '@football-filter/shared';
+import { z } from 'zod';
+import type { SessionHandler } from '../middleware/signedIn';
+import type { FavouriteService } from '../services/following/favourite.service';
+
+export const favouriteParamsSchema = z.object({ matchId: z.string().max(200) });
+type FavouriteParams = z.infer<typeof favouriteParamsSchema>;
+
+export function putFavourite(favourites: FavouriteService): SessionHandler<FavouriteChoice, FavouriteParams> {
+    return async (request, response) => {
+        await favourites.put(response.locals.session.accountId, request.params.matchId, request.body);
+        response.status(204).end();
+    };
+}
+
+export function removeFavourite(favourites: FavouriteService): SessionHandler<unknown, FavouriteParams> {
+    return async (request, response) => {
+        await favourites.remove(response.locals.session.accountId, request.params.matchId);
+        response.status(204).end();
+    };
+}

@@ -1,0 +1,20 @@
+import type { RequestHandler } from 'express';
+import type { FollowingServices } from '../services/following';
+import type { Session } from '../services/following/session.service';
+import { Refusal } from './refusal';
+
+/** A handler that stands after `signedIn`, and so finds the session in `response.locals`. */
+export type SessionHandler<Body = unknown, Params = object> = RequestHandler<Params, unknown, Body, object, { session: Session }>;
+
+export function signedIn({ sessions, pruneOldRows }: FollowingServices): SessionHandler {
+    return async (request, response, next) => {
+        const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+        const session = token && (await sessions.resume(token));
+        if (!session) throw new Refusal('unauthorized', 'Sign in, and send the token as Authorization: Bearer <token>.');
+
+        // Old rows come only from signed-in use, so that use also clears them away.
+        await pruneOldRows();
+        response.set('Cache-Control', 'no-store').locals.session = session;
+        next();
+    };
+}

@@ -1,0 +1,14 @@
+import { favouriteChoiceSchema } from '@football-filter/shared';
+import { Router } from 'express';
+import { favouriteParamsSchema, putFavourite, removeFavourite } from '../controllers/favourite.controller';
+import { signedIn } from '../middleware/signedIn';
+import { validBody, validParams } from '../middleware/validate';
+import type { Services } from '../services';
+
+export function favouriteRoutes({ following }: Services): Router {
+    const { favourites } = following;
+    const validMatchId = validParams(favouriteParamsSchema);
+    return Router()
+        .put('/favourites/:matchId', signedIn(following), validMatchId, validBody(favouriteChoiceSchema), putFavourite(favourites))
+        .delete('/favourites/:matchId', signedIn(following), validMatchId, removeFavourite(favourites));
+}

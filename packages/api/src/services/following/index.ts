@@ -1,0 +1,26 @@
+import type { Clock } from '@football-filter/shared';
+import type { Database } from '../../db/database';
+import { createAccountService, type AccountService } from './account.service';
+import { createFavouriteService, type FavouriteService } from './favourite.service';
+import { createNotificationService, type NotificationService } from './notification.service';
+import { createPruning } from './pruning';
+import { createSessionService, type SessionService } from './session.service';
+
+export interface FollowingServices {
+    accounts: AccountService;
+    sessions: SessionService;
+    favourites: FavouriteService;
+    notifications: NotificationService;
+    pruneOldRows(): Promise<void>;
+}
+
+export function createFollowingServices(database: Database, clock: Clock): FollowingServices {
+    const sessions = createSessionService(database, clock);
+    return {
+        accounts: createAccountService(database, sessions),
+        sessions,
+        favourites: createFavouriteService(database, clock),
+        notifications: createNotificationService(database),
+        pruneOldRows: createPruning(database, clock),
+    };
+}
