@@ -3,6 +3,7 @@ import { createLogger } from '../config/logger';
 import { readSettings } from '../config/settings';
 import { listen } from '../server';
 import { createServices } from '../services';
+import { watchFolder } from '../services/files/watchFolder';
 import { chooseDatabase } from './chooseDatabase';
 import type { DatabaseOption } from './context';
 
@@ -27,6 +28,7 @@ export async function serveCommand(options: ServeOptions): Promise<void> {
 
         const feedToken = sample ? undefined : settings.feedToken;
         const services = createServices({ database, clock: settings.clock, logger, sample, feedToken });
+        if (options.watch !== undefined) closers.unshift(await watchFolder(options.watch, services.imports, logger));
 
         const { leagues } = await services.leagues.list();
         server.answerWith(createApp(services, settings, logger));

@@ -4,6 +4,30 @@ CREATE TABLE teams (
     country_code text NOT NULL
 );
 
+-- Each name that a source has used, and what is known about it. Teams are worked out from these and the aliases.
+CREATE TABLE spellings (
+    id text PRIMARY KEY,
+    country_code text NOT NULL,
+    position integer NOT NULL,
+    name text NOT NULL,
+    ident_source text,
+    team_id text NOT NULL,
+    appearances jsonb NOT NULL,
+    opponents jsonb NOT NULL,
+    same_as jsonb NOT NULL
+);
+
+CREATE INDEX spellings_by_country ON spellings (country_code);
+
+-- Clubs and aliases are kept without case, accents or punctuation. A club is an alias of itself.
+CREATE TABLE club_aliases (
+    country_code text NOT NULL,
+    alias text NOT NULL,
+    list text NOT NULL,
+    club text NOT NULL,
+    PRIMARY KEY (country_code, alias, list, club)
+);
+
 CREATE TABLE matches (
     id text PRIMARY KEY,
     league_id text NOT NULL,
@@ -26,7 +50,14 @@ CREATE TABLE matches (
     away_yellow_cards smallint,
     home_red_cards smallint,
     away_red_cards smallint,
-    referee text
+    referee text,
+    home_spelling_id text NOT NULL DEFAULT '',
+    away_spelling_id text NOT NULL DEFAULT '',
+    source text NOT NULL DEFAULT '',
+    -- The facts that came from another source than `source`, and from which.
+    credits jsonb,
+    -- What has since been corrected, so that old content cannot bring it back.
+    superseded jsonb
 );
 
 CREATE INDEX matches_by_league ON matches (league_id, kickoff);
@@ -39,6 +70,7 @@ CREATE TABLE players (
     goals smallint,
     assists smallint,
     yellow_cards smallint,
+    spelling_id text NOT NULL DEFAULT '',
     PRIMARY KEY (league_id, season, team_id, name)
 );
 
@@ -47,6 +79,7 @@ CREATE TABLE deductions (
     season text NOT NULL,
     team_id text NOT NULL,
     points smallint NOT NULL,
+    spelling_id text NOT NULL DEFAULT '',
     PRIMARY KEY (league_id, season, team_id)
 );
 
@@ -54,4 +87,11 @@ CREATE TABLE deductions (
 CREATE TABLE league_revisions (
     league_id text PRIMARY KEY,
     revision integer NOT NULL
+);
+
+-- Content that has been stored, with its report, so that it need not be read again.
+CREATE TABLE imported_content (
+    fingerprint text PRIMARY KEY,
+    imported_at timestamptz NOT NULL,
+    report jsonb NOT NULL
 );

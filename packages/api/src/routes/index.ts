@@ -2,6 +2,7 @@ import type { Router } from 'express';
 import type { Services } from '../services';
 import { accountRoutes } from './account.routes';
 import { favouriteRoutes } from './favourite.routes';
+import { feedRoutes } from './feed.routes';
 import { healthRoutes } from './health.routes';
 import { leagueRoutes } from './league.routes';
 import { liveRoutes } from './live.routes';
@@ -15,6 +16,7 @@ export function apiRoutes(services: Services): Router[] {
         accountRoutes(services),
         favouriteRoutes(services),
         notificationRoutes(services),
+        feedRoutes(services),
         healthRoutes(services),
     ];
 }

@@ -1,8 +1,11 @@
 import type { Clock } from '@football-filter/shared';
 import type { Logger } from 'pino';
 import type { Database } from '../db/database';
+import { createFeedService, type FeedService } from './feed/feed.service';
+import { createImportService, type ImportService } from './files/import.service';
 import { createFollowingServices, type FollowingServices } from './following';
 import { createHealthService, type HealthService } from './health.service';
+import { createIngestService, type IngestService } from './ingest';
 import { createLeagueService, type LeagueService } from './leagues/league.service';
 import { createLiveService, type LiveService } from './live.service';
 
@@ -19,7 +22,10 @@ export interface Surroundings {
 
 export interface Services {
     following: FollowingServices;
+    feed: FeedService;
     health: HealthService;
+    imports: ImportService;
+    ingest: IngestService;
     leagues: LeagueService;
     live: LiveService;
 }
@@ -27,9 +33,13 @@ export interface Services {
 /** The one place where services are made and handed to each other. */
 export function createServices(surroundings: Surroundings): Services {
     const { database } = surroundings;
+    const ingest = createIngestService({ database, clock: surroundings.clock });
     return {
+        feed: createFeedService(ingest, surroundings.feedToken),
         following: createFollowingServices(database, surroundings.clock),
         health: createHealthService(database),
+        imports: createImportService(ingest),
+        ingest,
         leagues: createLeagueService(surroundings),
         live: createLiveService(database),
     };

@@ -1,0 +1,17 @@
+import type { RequestHandler } from 'express';
+import { bearerToken } from '../middleware/bearerToken';
+import type { FeedService } from '../services/feed/feed.service';
+import type { FeedMatch } from '../services/feed/feedSchema';
+
+export function admitOperator(feed: FeedService): RequestHandler {
+    return (request, _response, next) => {
+        feed.admit(bearerToken(request));
+        next();
+    };
+}
+
+export function takeMatches(feed: FeedService): RequestHandler<Record<string, string>, unknown, { matches: FeedMatch[] }> {
+    return async (request, response) => {
+        response.json(await feed.take(request.body.matches));
+    };
+}

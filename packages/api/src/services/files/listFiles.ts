@@ -1,0 +1,26 @@
+import { readdir, realpath, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { isPassedOver } from '../../importers';
+
+/** The named files and all that the named folders hold, each once. A path that leads nowhere is listed, to be refused by name. */
+export async function listFiles(paths: string[]): Promise<string[]> {
+    const files: string[] = [];
+    const seen = new Set<string>();
+
+    async function visit(entry: string): Promise<void> {
+        const real = await realpath(entry).catch(() => entry);
+        if (seen.has(real)) return;
+        seen.add(real);
+
+        const isFolder = await stat(real).then(
+            (status) => status.isDirectory(),
+            () => false
+        );
+        const names = isFolder ? await readdir(entry).catch(() => undefined) : undefined;
+        if (!names) files.push(entry);
+        for (const name of names?.sort() ?? []) if (!isPassedOver(name)) await visit(path.join(entry, name));
+    }
+
+    for (const entry of paths) await visit(entry);
+    return files;
+}

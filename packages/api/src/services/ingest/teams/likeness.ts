@@ -1,0 +1,81 @@
+import { isClubWord, type NameParts } from './names';
+
+/** `Málaga` and `Málaga CF`. */
+export function haveSameCore(one: NameParts, other: NameParts): boolean {
+    return haveSameWords(one, other) && one.numbers.join() === other.numbers.join();
+}
+
+/** `FC St. Pauli` and `FC St. Pauli 1910`, but not `UD Ibiza` and `CD Ibiza`. */
+export function haveSameWords(one: NameParts, other: NameParts): boolean {
+    return one.words.length > 0 && one.words.join('') === other.words.join('') && areCompatible(one, other);
+}
+
+/** `SC Cambuur` and `SC Cambuur-Leeuwarden`, but not `Dundee` and `Dundee United`, or `FC Sofia` and `Levski Sofia`. */
+export function differByPlace(one: NameParts, other: NameParts): boolean {
+    const [short, long] = byLength(one, other);
+    // A Spanish club's formal name takes a `Real` that its everyday name, if long enough, does without.
+    const words =
+        long.words[0] === 'real' && short.words[0] !== 'real' && short.words.length > 1 ? long.words.slice(1) : long.words;
+    return isOpeningOf(short.words, words) && !words.slice(short.words.length).some(isClubWord) && areCompatible(one, other);
+}
+
+/** `Leeds` and `Leeds United FC`, as one source shortens what another writes out. */
+export function isShortened(one: NameParts, other: NameParts): boolean {
+    const [short, long] = byLength(one, other);
+    return short.form === '' && isOpeningOf(short.words, long.words) && areCompatible(one, other);
+}
+
+/** `Man City` and `Manchester City FC`, or `Rennes` and `Stade Rennais`. Too loose to go by without other evidence. */
+export function resemble(one: NameParts, other: NameParts): boolean {
+    const [short, long] = byLength(one, other);
+    const inLong = (word: string, test: (one: string, other: string) => boolean): boolean =>
+        long.words.some((candidate) => test(word, candidate)) || long.form.includes(word);
+    const telling = short.words.every(isClubWord) ? short.words : short.words.filter((word) => !isClubWord(word));
+    return (
+        telling.some((word) => inLong(word, areOneWord)) &&
+        short.words.every((word) => inLong(word, (a, b) => areOneWord(a, b) || sharedStart(a, b) >= 2)) &&
+        areCompatible(one, other)
+    );
+}
+
+/** Names that could be alike share one of these, which spares comparing every name with every other. */
+export function likenessBuckets({ words, form }: NameParts): string[] {
+    return [
+        ...words.flatMap((word) => [word.slice(0, 3), word.slice(-5)]),
+        words.join('').slice(0, 3),
+        form.length > 2 ? form : '',
+    ].filter(Boolean);
+}
+
+function areOneWord(one: string, other: string): boolean {
+    const shortest = Math.min(one.length, other.length);
+    const sameEnding = shortest >= 7 && (one.endsWith(other.slice(1)) || other.endsWith(one.slice(1)));
+    return one === other || sharedStart(one, other) >= Math.max(3, Math.min(4, shortest)) || sameEnding;
+}
+
+function areCompatible(one: NameParts, other: NameParts): boolean {
+    const numbersAgree =
+        one.numbers.length === 0 || other.numbers.length === 0 || one.numbers.some((number) => other.numbers.includes(number));
+    return one.squad === other.squad && numbersAgree && (occursIn(one.form, other.form) || occursIn(other.form, one.form));
+}
+
+/** Whether the letters all occur in order, as `fc` does in `afc`. */
+function occursIn(letters: string, text: string): boolean {
+    let found = 0;
+    for (const letter of text) if (letter === letters[found]) found++;
+    return found === letters.length;
+}
+
+function isOpeningOf(opening: string[], words: string[]): boolean {
+    return !opening.every(isClubWord) && opening.every((word, position) => word === words[position]);
+}
+
+function sharedStart(one: string, other: string): number {
+    let length = 0;
+    while (length < one.length && one[length] === other[length]) length++;
+    return length;
+}
+
+function byLength(one: NameParts, other: NameParts): [NameParts, NameParts] {
+    return one.words.length <= other.words.length ? [one, other] : [other, one];
+}

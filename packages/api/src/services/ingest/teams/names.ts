@@ -1,0 +1,72 @@
+import { foldText } from '@football-filter/shared';
+
+/** `FC Bayern München II 1900` is the form `fc`, the words `bayern munchen`, the squad `b` and the number `1900`. */
+export interface NameParts {
+    words: string[];
+    /** The initials of the club's legal form, run together. */
+    form: string;
+    numbers: string[];
+    /** Empty for a first team. */
+    squad: string;
+}
+
+const wordSet = (words: string): Set<string> => new Set(words.split(' '));
+
+const FILLERS = wordSet(
+    `al and balompie calcio club clube da de del di do dos e el fodbold foot football fotball futbol futebol la of the`
+);
+const FORMS = wordSet('ac afc bk cd fc if sc sk sv ud vfb vfl vfr spvgg tus');
+
+/** Words that tell a town's clubs from each other, and so say nothing by themselves. */
+const CLUB_WORDS = wordSet(
+    'albion athletic atletic atletico borough city county deportivo dinamo dynamo fortuna inter lokomotiv nacional north olympique ' +
+        'racing rangers real rovers south spartak sport sporting stade town union united wanderers wednesday'
+);
+
+const SQUADS = new Map([
+    ...['2', 'academy', 'am', 'amateure', 'b', 'castilla', 'futuro', 'gen', 'ii', 'j', 'jong', 'promesas', 'reserves', 'youth'].map(
+        (word) => [word, 'b'] as const
+    ),
+    ...['3', 'c', 'iii'].map((word) => [word, 'c'] as const),
+    ...['femenino', 'feminino', 'frauen', 'ladies', 'w', 'women'].map((word) => [word, 'w'] as const),
+]);
+const AGE_GROUP = /^u\d\d$/;
+
+const VARIANTS = new Map(Object.entries({ cf: 'fc', fk: 'fc', saint: 'st', sankt: 'st', utd: 'united' }));
+
+/** A name without case, accents or punctuation. */
+export function spellingKey(name: string): string {
+    return tokensOf(foldText(name)).join(' ');
+}
+
+export function isClubWord(word: string): boolean {
+    return CLUB_WORDS.has(word);
+}
+
+export function nameParts(name: string): NameParts {
+    const parts: NameParts = { words: [], form: '', numbers: [], squad: '' };
+    const initials: string[] = [];
+    // In a name that is all capitals, capitals mark nothing.
+    const mixedCase = /\p{Ll}/u.test(name);
+
+    tokensOf(name).forEach((written, position) => {
+        const folded = foldText(written);
+        const token = VARIANTS.get(folded) ?? folded;
+        const squad = position > 0 || token === 'jong' ? SQUADS.get(token) : undefined;
+        if (squad || AGE_GROUP.test(token)) parts.squad = squad ?? token;
+        else if (/^\d+$/.test(token)) parts.numbers.push(token);
+        else if (FORMS.has(token) || (mixedCase && /^\p{Lu}{2,5}$/u.test(written))) initials.push(token);
+        else if (!FILLERS.has(token)) parts.words.push(token);
+    });
+
+    // `PSV` and `AIK FC` have nothing but initials to go by.
+    if (parts.words.length === 0) parts.words = initials.filter((token) => !FORMS.has(token));
+    parts.form = initials.filter((token) => !parts.words.includes(token)).join('');
+    return parts;
+}
+
+function tokensOf(name: string): string[] {
+    // `F.C.` and `Nott'm` are one word each, and `St.Pauli` is two.
+    const joined = name.normalize('NFC').replace(/(?<=(?<![\p{L}\p{N}])\p{L})\.(?=\p{L}(?!\p{L}))|['’]/gu, '');
+    return joined.match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+}
