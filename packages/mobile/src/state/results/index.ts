@@ -1,0 +1,2 @@
+export * from './resultsSlice';
+export * from './resultsThunks';
