@@ -1,7 +1,7 @@
+import { DEFAULT_PORT } from '@football-filter/shared';
 import { Command, InvalidArgumentError } from 'commander';
 import dotenv from 'dotenv';
 
-const DEFAULT_PORT = 4646;
 const MAX_PORT = 65535;
 
 dotenv.config({ quiet: true });

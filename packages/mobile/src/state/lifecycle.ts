@@ -1,14 +1,17 @@
 import { restoreFilters } from './filters/filterThunks';
 import { restorePreferences } from './preferences/preferencesSlice';
 import type { AppThunk } from './store';
+import { restoreLeagues } from './sync/ledger';
+import { startLeagueSync } from './sync/syncService';
+import { restoreWelcome } from './welcome/welcomeSlice';
 
 type Stop = () => void;
 
 /** What the first screen needs from the phone's storage. None of it waits for the network. */
-const RESTORERS: (() => AppThunk)[] = [restorePreferences, restoreFilters];
+const RESTORERS: (() => AppThunk)[] = [restorePreferences, restoreWelcome, restoreLeagues, restoreFilters];
 
 /** What runs for as long as the app does. */
-const BACKGROUND_SERVICES: (() => AppThunk<Stop>)[] = [];
+const BACKGROUND_SERVICES: (() => AppThunk<Stop>)[] = [startLeagueSync];
 
 export const restoreApp = (): AppThunk => async (dispatch) => {
     await Promise.all(RESTORERS.map((restore) => dispatch(restore())));

@@ -9,8 +9,10 @@ import {
 import type { Services } from '@/services';
 import { filtersSlice } from './filters/filtersSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
+import { syncSlice } from './sync/syncSlice';
+import { welcomeSlice } from './welcome/welcomeSlice';
 
-const rootReducer = combineSlices(filtersSlice, preferencesSlice);
+const rootReducer = combineSlices(syncSlice, welcomeSlice, filtersSlice, preferencesSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

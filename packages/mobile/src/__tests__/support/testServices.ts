@@ -1,11 +1,14 @@
 import type { Services } from '@/services';
+import { createTestFootball, type TestFootballOptions } from './testFootball';
 
 export const TEST_NOW = Date.parse('2027-01-06T12:00:00Z');
 
-export function createTestServices(overrides: Partial<Services> = {}): Services {
-    return {
+/** Call it inside a test, since it writes to the phone's storage. The stand-ins keep their own types, so a test can steer them. */
+export function createTestServices({ snapshots, firstRun, ...overrides }: TestFootballOptions & Partial<Services> = {}) {
+    const standIns = {
         clock: () => TEST_NOW,
         deviceLocale: { languageTag: 'en-GB', regionCode: 'GB' },
-        ...overrides,
-    };
+        ...createTestFootball({ snapshots, firstRun }, overrides.clock?.() ?? TEST_NOW),
+    } satisfies Services;
+    return Object.assign(standIns, overrides);
 }

@@ -1,0 +1,120 @@
+import type { SqlConnection, SqlFile, StorageProblem } from './sqlFile';
+
+/** A file of any other version is started afresh, since all that it holds can be downloaded again. */
+const SCHEMA_VERSION = 1;
+
+const SCHEMA = `
+    PRAGMA auto_vacuum = FULL;
+    BEGIN;
+    CREATE TABLE leagues (id TEXT PRIMARY KEY, version TEXT NOT NULL, synced_at INTEGER NOT NULL, packed BLOB NOT NULL) STRICT;
+    PRAGMA user_version = ${SCHEMA_VERSION};
+    COMMIT;`;
+
+export interface LeagueRow {
+    id: string;
+    version: string;
+    syncedAt: number;
+    packed: Uint8Array;
+}
+
+async function readPragma(connection: SqlConnection, name: string): Promise<unknown> {
+    const [row] = await connection.getAllAsync<Record<string, unknown>>(`PRAGMA ${name}`);
+    return row[name];
+}
+
+/** One row per league, on one connection, one task at a time. Each write is one statement, so it lands whole or not at all. */
+export class LeagueTable {
+    /** Set where the file cannot be had. The table then stays empty, whatever is written to it. */
+    problem: StorageProblem | null = null;
+    private connection: SqlConnection | null = null;
+    private queue: Promise<unknown> = Promise.resolve();
+
+    constructor(private readonly file: SqlFile) {}
+
+    /** Opens the file and reads every row. A file that cannot be read is started afresh. */
+    load(): Promise<LeagueRow[]> {
+        return this.inTurn(async () => {
+            this.problem = await this.file.claim();
+            if (this.problem) return [];
+            try {
+                return await this.readAll().catch(() => this.rebuild([]));
+            } catch {
+                this.problem = 'unavailable';
+                this.connection = null;
+                return [];
+            }
+        });
+    }
+
+    /** Rejects where there is no room. If the file turns out to be damaged, it is rebuilt with this row and the `others`. */
+    save(row: LeagueRow, others: () => LeagueRow[]): Promise<void> {
+        return this.inTurn(async () => {
+            if (this.problem) return;
+            try {
+                await this.write(row);
+            } catch (error) {
+                if (await this.isSound()) throw error;
+                await this.rebuild([...others(), row]);
+            }
+        });
+    }
+
+    remove(ids: string[]): Promise<void> {
+        return this.inTurn(async () => {
+            const sql = 'DELETE FROM leagues WHERE id IN (SELECT value FROM json_each(?))';
+            await this.connection?.runAsync(sql, [JSON.stringify(ids)]);
+        });
+    }
+
+    /** The size of the file. */
+    bytes(): Promise<number> {
+        return this.inTurn(async () => {
+            const sql = 'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size';
+            return (await this.connection?.getAllAsync<{ bytes: number }>(sql))?.[0].bytes ?? 0;
+        });
+    }
+
+    private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+        const result = this.queue.then(task);
+        this.queue = result.catch(() => undefined);
+        return result;
+    }
+
+    private async connect(): Promise<SqlConnection> {
+        return (this.connection ??= await this.file.open());
+    }
+
+    private async readAll(): Promise<LeagueRow[]> {
+        const connection = await this.connect();
+        const version = await readPragma(connection, 'user_version');
+        if (version === 0) await connection.execAsync(SCHEMA);
+        else if (version !== SCHEMA_VERSION) throw new Error('Another version of the app wrote the database.');
+        return connection.getAllAsync<LeagueRow>('SELECT id, version, synced_at AS syncedAt, packed FROM leagues');
+    }
+
+    private async write({ id, version, syncedAt, packed }: LeagueRow): Promise<void> {
+        const connection = await this.connect();
+        await connection.runAsync('REPLACE INTO leagues VALUES (?, ?, ?, ?)', [id, version, syncedAt, packed]);
+    }
+
+    /** Platforms word their errors differently, so the file itself is asked. */
+    private async isSound(): Promise<boolean> {
+        try {
+            const connection = await this.connect();
+            const hasSchema = (await readPragma(connection, 'user_version')) === SCHEMA_VERSION;
+            return hasSchema && (await readPragma(connection, 'quick_check')) === 'ok';
+        } catch {
+            return false;
+        }
+    }
+
+    private async rebuild(rows: LeagueRow[]): Promise<LeagueRow[]> {
+        const damaged = this.connection;
+        this.connection = null;
+        await damaged?.closeAsync();
+        await this.file.erase();
+        await (await this.connect()).execAsync(SCHEMA);
+        for (const row of rows) await this.write(row);
+        return rows;
+    }
+}

@@ -1,0 +1,48 @@
+import { foldText, searchFor, type League } from '@football-filter/shared';
+
+export interface CountryGroup<Entry extends League> {
+    countryCode: string;
+    /** In the interface's language. */
+    name: string;
+    own: boolean;
+    leagues: Entry[];
+}
+
+interface Grouping {
+    /** The device's region: `selectRegion`. */
+    region: string | null;
+    /** `formats.country`. */
+    countryName(countryCode: string): string;
+    query?: string;
+}
+
+/** The region GB owns the home nations: `GB-ENG` and the rest. */
+export function isOwnCountry(countryCode: string, region: string | null): boolean {
+    return countryCode.split('-')[0] === region;
+}
+
+/** Own country first, then by name. A country's leagues keep their order, and a search looks at both names. */
+export function groupByCountry<Entry extends League>(
+    leagues: readonly Entry[],
+    { region, countryName, query = '' }: Grouping
+): CountryGroup<Entry>[] {
+    const isFound = searchFor(query);
+    const groups = new Map<string, CountryGroup<Entry>>();
+    for (const league of leagues) {
+        const { countryCode } = league;
+        const group = groups.get(countryCode) ?? {
+            countryCode,
+            name: countryName(countryCode),
+            own: isOwnCountry(countryCode, region),
+            leagues: [],
+        };
+        groups.set(countryCode, group);
+        if (isFound(league.name, group.name)) group.leagues.push(league);
+    }
+    // Sorting folded names spares a phone its slow collator.
+    return [...groups.values()]
+        .filter((group) => group.leagues.length > 0)
+        .map((group) => ({ group, key: foldText(group.name) }))
+        .sort((a, b) => Number(b.group.own) - Number(a.group.own) || (a.key < b.key ? -1 : 1))
+        .map(({ group }) => group);
+}

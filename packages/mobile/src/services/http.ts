@@ -1,0 +1,60 @@
+import { refusalSchema, SECOND, type RefusalCode } from '@football-filter/shared';
+import axios, { AxiosError, type AxiosInstance } from 'axios';
+import type { z } from 'zod';
+import { backendAddress } from './backendAddress';
+
+/** `garbled` is an answer that is not the backend's whole answer: a body cut off, or a Wi-Fi login page. */
+export type FailureKind = 'timeout' | 'unreachable' | 'refused' | 'garbled';
+
+/** What every failed call rejects with. Only a refusal has a code. */
+export class BackendFailure extends Error {
+    constructor(
+        readonly kind: FailureKind,
+        readonly code?: RefusalCode
+    ) {
+        super(`The call to the backend failed: ${code ?? kind}`);
+    }
+}
+
+/** A proxy in front of the backend refuses with these, in a body of its own. */
+const PROXY_REFUSALS: Partial<Record<number, RefusalCode>> = {
+    429: 'tooManyRequests',
+    500: 'internal',
+    502: 'unavailable',
+    503: 'unavailable',
+    504: 'unavailable',
+};
+
+function sortFailure({ code, response }: AxiosError): BackendFailure {
+    if (code === AxiosError.ETIMEDOUT) return new BackendFailure('timeout');
+    if (!response) return new BackendFailure('unreachable');
+    const refusal = refusalSchema.safeParse(response.data).data?.error.code ?? PROXY_REFUSALS[response.status];
+    return refusal ? new BackendFailure('refused', refusal) : new BackendFailure('garbled');
+}
+
+let readToken = (): string | null => null;
+
+/** Says where the session's token is kept. Every request from then on carries it. */
+export function setTokenSource(source: typeof readToken): void {
+    readToken = source;
+}
+
+export function createHttp(baseURL: string, timeout = 15 * SECOND): AxiosInstance {
+    const instance = axios.create({ baseURL, timeout, transitional: { clarifyTimeoutError: true } });
+    instance.interceptors.request.use((request) => {
+        const token = readToken();
+        if (token && !request.headers.Authorization) request.headers.Authorization = `Bearer ${token}`;
+        return request;
+    });
+    instance.interceptors.response.use(undefined, (error: AxiosError) => Promise.reject(sortFailure(error)));
+    return instance;
+}
+
+export const http = createHttp(backendAddress());
+
+/** The body of an answer, if it is what the backend would send. */
+export function readAnswer<Body>(schema: z.ZodType<Body>, { data }: { data: unknown }): Body {
+    const answer = schema.safeParse(data);
+    if (!answer.success) throw new BackendFailure('garbled');
+    return answer.data;
+}

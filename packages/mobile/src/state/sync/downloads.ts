@@ -1,0 +1,76 @@
+import type { ListedLeague } from '@football-filter/shared';
+import { selectRegion } from '../preferences/preferencesSlice';
+import type { AppThunk } from '../store';
+import { saveLedger } from './ledger';
+import { canSync, pendingLeagues } from './schedule';
+import { faultOf, type Fault } from './setbacks';
+import { downloadFailed, downloadsQueued, downloadStarted, downloadStored, syncChanged } from './syncSlice';
+
+const AT_ONCE = 4;
+
+/** After this many failures in a row, it is not the leagues that are at fault. */
+const FAILURES_OF_AN_OUTAGE = 8;
+
+/** The system may report a lost connection later than the requests that it broke, so it is asked. */
+export const checkOnline =
+    (): AppThunk<Promise<boolean>> =>
+    async (dispatch, _getState, { network }) => {
+        const online = await network.isOnline();
+        dispatch(syncChanged({ online }));
+        return online;
+    };
+
+const fetchAndKeep =
+    ({ id, version }: ListedLeague): AppThunk<Promise<Fault | null>> =>
+    async (_dispatch, getState, { backend, football, clock }) => {
+        const parsed = await backend.snapshot(id);
+        if (parsed.status !== 'ok') return parsed.status === 'newerFormat' ? 'newerFormat' : 'garbled';
+
+        const { snapshot } = parsed;
+        if (snapshot.league.id !== id) return 'garbled';
+        // Real and invented clubs never mix: the backend has turned since it gave its list.
+        if (snapshot.sample !== getState().sync.list.sample) return 'moved';
+        return football.keep(snapshot, version, clock()).then(
+            () => null,
+            () => 'noRoom'
+        );
+    };
+
+/** Resolves to the fault, if the league failed. Being offline is no failure: the league goes back in the queue. */
+const downloadLeague =
+    (league: ListedLeague): AppThunk<Promise<Fault | null>> =>
+    async (dispatch, _getState, { clock }) => {
+        const { id, version } = league;
+        dispatch(downloadStarted(id));
+        const fault = await dispatch(fetchAndKeep(league)).catch(faultOf);
+        if (!fault) {
+            dispatch(downloadStored({ id, version, at: clock() }));
+        } else if (await dispatch(checkOnline())) {
+            dispatch(downloadFailed({ id, fault, at: clock() }));
+            await dispatch(saveLedger());
+            return fault;
+        } else {
+            dispatch(downloadsQueued({ ids: [id] }));
+        }
+        return null;
+    };
+
+/** Works through the pending leagues, a few at a time. Resolves to the fault that made it stop early, if one did. */
+export const downloadPending = (): AppThunk<Promise<Fault | null>> => async (dispatch, getState) => {
+    const queue = pendingLeagues(getState().sync, selectRegion(getState()));
+    let failuresInARow = 0;
+    let outage: Fault | null = null;
+
+    const mayGoOn = (): boolean => !outage && canSync(getState().sync) && !getState().sync.listWanted;
+
+    async function work(): Promise<void> {
+        while (queue.length > 0 && mayGoOn()) {
+            const fault = await dispatch(downloadLeague(queue.shift()!));
+            failuresInARow = fault ? failuresInARow + 1 : 0;
+            if (fault === 'busy' || failuresInARow >= FAILURES_OF_AN_OUTAGE) outage ??= fault;
+        }
+    }
+
+    await Promise.all(Array.from({ length: AT_ONCE }, work));
+    return outage;
+};

@@ -1,0 +1,3 @@
+export * from './selectors';
+export { refreshLeagues, resyncLeague } from './syncService';
+export { sampleWorldLeft, type LeagueDownload } from './syncSlice';

@@ -1,0 +1,44 @@
+import type { ListedLeague } from '@football-filter/shared';
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../store';
+import { NOT_DOWNLOADED, type LeagueDownload } from './syncSlice';
+
+export interface SyncProgress {
+    total: number;
+    /** Leagues that filters cannot read, since no version of them is on the phone. */
+    missing: number;
+    /** Pending or downloading. */
+    waiting: number;
+    failed: number;
+}
+
+export const selectIsOffline = (state: RootState): boolean => !state.sync.online;
+
+export const selectIsSample = (state: RootState): boolean => state.sync.list.sample;
+
+export const selectIsSyncing = (state: RootState): boolean => state.sync.running;
+
+/** Every league that the backend has, downloaded or not. It changes only with a new list. */
+export const selectListedLeagues = (state: RootState): ListedLeague[] => state.sync.list.leagues;
+
+export const selectLeagueDownload = (state: RootState, leagueId: string): LeagueDownload =>
+    state.sync.downloads[leagueId] ?? NOT_DOWNLOADED;
+
+export const selectSyncProgress = createSelector([(state: RootState) => state.sync.downloads], (downloads): SyncProgress => {
+    const progress = { total: 0, missing: 0, waiting: 0, failed: 0 };
+    for (const { syncState, heldVersion } of Object.values(downloads)) {
+        progress.total++;
+        if (heldVersion === null) progress.missing++;
+        if (syncState === 'failed') progress.failed++;
+        else if (syncState !== 'ready') progress.waiting++;
+    }
+    return progress;
+});
+
+export const selectMissingCount = (state: RootState): number => selectSyncProgress(state).missing;
+
+/** How fresh the data is; `null` while there is none. */
+export function selectDataTime(state: RootState): number | null {
+    const { total, missing } = selectSyncProgress(state);
+    return missing === total ? null : (state.sync.syncedAt ?? state.sync.listedAt);
+}
