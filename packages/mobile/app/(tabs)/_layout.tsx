@@ -1,10 +1,13 @@
 import FontAwesome from '@expo/vector-icons/FontAwesome';
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppHeader } from '@/components/shell/AppHeader';
+import { useAppSelector } from '@/state/hooks';
+import { selectIsFirstRun } from '@/state/welcome/welcomeSlice';
 import { useAppTheme } from '@/styles';
 
 const TAB_BAR_HEIGHT = 58;
@@ -22,6 +25,8 @@ export default function TabLayout(): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { bottom } = useSafeAreaInsets();
+    // It redirects only once the tabs are in front, so a link that opens the app gets its own screen first.
+    if (useAppSelector(selectIsFirstRun)) return <Redirect href="/welcome" />;
     return (
         <Tabs
             screenOptions={{

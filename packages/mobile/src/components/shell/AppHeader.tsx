@@ -6,6 +6,7 @@ import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useAppTheme } from '@/styles';
 import { IconAction } from '../common';
+import { SyncNotices } from '../sync';
 
 interface AppHeaderProps {
     options: {
@@ -21,8 +22,8 @@ export function AppHeader({ options, canGoBack }: AppHeaderProps): ReactElement 
     const { colors } = useAppTheme();
     const { top, left, right } = useSafeAreaInsets();
     return (
-        <View style={{ backgroundColor: colors.header, paddingTop: top, paddingLeft: left, paddingRight: right }}>
-            <View style={styles.bar}>
+        <View style={{ backgroundColor: colors.header, paddingTop: top }}>
+            <View style={[styles.bar, { marginLeft: left, marginRight: right }]}>
                 {canGoBack && (
                     <IconAction
                         icon={Platform.OS === 'ios' ? 'chevron-left' : 'arrow-left'}
@@ -42,6 +43,7 @@ export function AppHeader({ options, canGoBack }: AppHeaderProps): ReactElement 
                 </Text>
                 {options.headerRight?.({ tintColor: colors.onHeader, canGoBack })}
             </View>
+            <SyncNotices />
         </View>
     );
 }

@@ -1,6 +1,8 @@
 import type { ListedLeague } from '@football-filter/shared';
 import { createSelector } from '@reduxjs/toolkit';
+import type { StorageProblem } from '@/db/sqlFile';
 import type { RootState } from '../store';
+import type { Setback } from './setbacks';
 import { NOT_DOWNLOADED, type LeagueDownload } from './syncSlice';
 
 export interface SyncProgress {
@@ -12,11 +14,17 @@ export interface SyncProgress {
     failed: number;
 }
 
+export type SyncStatus = 'offline' | 'checking' | 'downloading' | 'outage' | 'failed' | 'upToDate';
+
 export const selectIsOffline = (state: RootState): boolean => !state.sync.online;
 
 export const selectIsSample = (state: RootState): boolean => state.sync.list.sample;
 
 export const selectIsSyncing = (state: RootState): boolean => state.sync.running;
+
+export const selectOutage = (state: RootState): Setback | null => state.sync.outage;
+
+export const selectStorageProblem = (state: RootState): StorageProblem | null => state.sync.storageProblem;
 
 /** Every league that the backend has, downloaded or not. It changes only with a new list. */
 export const selectListedLeagues = (state: RootState): ListedLeague[] => state.sync.list.leagues;
@@ -41,4 +49,14 @@ export const selectMissingCount = (state: RootState): number => selectSyncProgre
 export function selectDataTime(state: RootState): number | null {
     const { total, missing } = selectSyncProgress(state);
     return missing === total ? null : (state.sync.syncedAt ?? state.sync.listedAt);
+}
+
+export function selectSyncStatus(state: RootState): SyncStatus {
+    const { online, running, outage, listedAt } = state.sync;
+    const { waiting, failed } = selectSyncProgress(state);
+    if (!online) return 'offline';
+    if (outage) return running ? 'checking' : 'outage';
+    if (waiting > 0) return 'downloading';
+    if (running || listedAt === null) return 'checking';
+    return failed > 0 ? 'failed' : 'upToDate';
 }

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCountryGroups } from '@/hooks/useCountryGroups';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { refreshLeagues, selectIsOffline, selectListedLeagues } from '@/state/sync';
+import { centredColumn, space } from '@/styles';
+import { EmptyNotice, IconAction, SearchField } from '../common';
+import { OverallProgress } from '../sync';
+import { LeagueDirectory } from './LeagueDirectory';
+import { NoLeaguesYet } from './NoLeaguesYet';
+
+const openLeague = (id: string): void => router.push(`/competition/${encodeURIComponent(id)}`);
+
+export function LeagueBrowser(): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const offline = useAppSelector(selectIsOffline);
+    const hasLeagues = useAppSelector(selectListedLeagues).length > 0;
+    const [typed, setTyped] = useState('');
+    const query = useDeferredValue(typed);
+    const countries = useCountryGroups(query);
+
+    const refresh = (): void => void dispatch(refreshLeagues());
+    const nothingFound = (
+        <EmptyNotice icon="magnify-close" title={t('leagues.notFound.title')} message={t('leagues.notFound.message')} />
+    );
+
+    return (
+        <>
+            <Tabs.Screen
+                options={{
+                    headerRight: ({ tintColor }) =>
+                        !offline && <IconAction icon="refresh" label={t('leagues.refresh')} color={tintColor} onPress={refresh} />,
+                }}
+            />
+            {hasLeagues && (
+                <View style={styles.tools}>
+                    <SearchField label={t('leagues.search')} value={typed} onChange={setTyped} />
+                    <OverallProgress />
+                </View>
+            )}
+            <LeagueDirectory
+                key={query}
+                countries={countries}
+                onOpen={openLeague}
+                onRefresh={refresh}
+                ListEmptyComponent={hasLeagues ? nothingFound : <NoLeaguesYet />}
+            />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    tools: { ...centredColumn, gap: space.xs, paddingHorizontal: space.page, paddingTop: space.m, paddingBottom: space.xs },
+});

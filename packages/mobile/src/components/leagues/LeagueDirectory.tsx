@@ -1,0 +1,89 @@
+import type { ListedLeague } from '@football-filter/shared';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { CountryGroup } from '@/i18n/groupByCountry';
+import { centredColumn, space } from '@/styles';
+import { ToneChip } from '../common';
+import { LeagueListRow } from './LeagueListRow';
+
+type Country = CountryGroup<ListedLeague>;
+
+/** A country's heading, or one of its leagues. */
+interface Line {
+    country: Country;
+    league?: ListedLeague;
+}
+
+interface LeagueDirectoryProps extends Pick<FlashListProps<Line>, 'ListHeaderComponent' | 'ListEmptyComponent' | 'onRefresh'> {
+    countries: Country[];
+    onOpen?(leagueId: string): void;
+}
+
+const keyOf = ({ country, league }: Line): string => (league ? `league ${league.id}` : country.countryCode);
+const typeOf = ({ league }: Line): string => (league ? 'league' : 'country');
+
+// A new search starts from its first result, not from whichever row was in view.
+const NO_ANCHORING = { disabled: true };
+
+function CountryHeading({ country }: { country: Country }): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <View style={styles.heading}>
+            <Text role="heading" variant="titleSmall" style={styles.name}>
+                {country.name}
+            </Text>
+            {country.own && <ToneChip icon="map-marker" label={t('leagues.ownCountry')} />}
+        </View>
+    );
+}
+
+/** Leagues by country. Each row follows its own download, so the list itself is still while they arrive. */
+export function LeagueDirectory({ countries, onOpen, ...list }: LeagueDirectoryProps): ReactElement {
+    const lines = useMemo(
+        () => countries.flatMap((country): Line[] => [{ country }, ...country.leagues.map((league) => ({ country, league }))]),
+        [countries]
+    );
+    const renderLine = useCallback(
+        ({ item: { country, league } }: { item: Line }) => (
+            <View style={styles.line}>
+                {league ? (
+                    <LeagueListRow
+                        league={league}
+                        country={country.name}
+                        first={league === country.leagues[0]}
+                        last={league === country.leagues[country.leagues.length - 1]}
+                        onOpen={onOpen}
+                    />
+                ) : (
+                    <CountryHeading country={country} />
+                )}
+            </View>
+        ),
+        [onOpen]
+    );
+    return (
+        <FlashList
+            {...list}
+            data={lines}
+            renderItem={renderLine}
+            keyExtractor={keyOf}
+            getItemType={typeOf}
+            refreshing={false}
+            tabIndex={0}
+            maintainVisibleContentPosition={NO_ANCHORING}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.list}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { paddingBottom: space.section },
+    line: { ...centredColumn, paddingHorizontal: space.page },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingTop: space.page, paddingBottom: space.s },
+    name: { flexShrink: 1 },
+});

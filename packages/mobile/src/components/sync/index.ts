@@ -1,0 +1,3 @@
+export * from './OverallProgress';
+export * from './SyncNotices';
+export * from './SyncPill';
