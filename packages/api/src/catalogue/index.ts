@@ -1,3 +1,3 @@
-export { CATALOGUE, findLeague } from './leagues';
+export { CATALOGUE, CONTINENTS, findLeague } from './leagues';
 export { countryNamed, leaguesNamed, nameKey } from './names';
 export type { CatalogueLeague, TieBreak } from './types';

@@ -6,8 +6,10 @@ import { OCEANIA } from './oceania';
 import { SOUTH_AMERICA } from './southAmerica';
 import type { CatalogueLeague } from './types';
 
+export const CONTINENTS = [EUROPE, SOUTH_AMERICA, NORTH_AMERICA, AFRICA, ASIA, OCEANIA];
+
 /** Every competition the backend knows. A country's leagues come in order of rank, and then its cups. */
-export const CATALOGUE: readonly CatalogueLeague[] = [EUROPE, SOUTH_AMERICA, NORTH_AMERICA, AFRICA, ASIA, OCEANIA].flat();
+export const CATALOGUE: readonly CatalogueLeague[] = CONTINENTS.flat();
 
 const BY_ID = new Map(CATALOGUE.map((league) => [league.id, league]));
 

@@ -1,0 +1,1 @@
+export { startSampleWorld, type SampleWorld } from './runner';

@@ -1,0 +1,53 @@
+import { INTERNATIONAL } from '@football-filter/shared';
+import { CATALOGUE, CONTINENTS, type CatalogueLeague } from '../catalogue';
+import { playsOn } from './character';
+import { clubsOf, type Club } from './clubs';
+import { Dice } from './dice';
+import { play } from './play';
+import { kickoffOn, type Fixture, type Season } from './seasons';
+
+const ENTRANTS = 16;
+const WEEKS_BETWEEN_ROUNDS = 11;
+
+interface Entrant {
+    club: Club;
+    league: CatalogueLeague;
+}
+
+/** A country's leagues, or a continent's top ones. A cup with neither has clubs of its own. */
+function feedersOf(cup: CatalogueLeague): CatalogueLeague[] {
+    const feeders =
+        cup.countryCode === INTERNATIONAL
+            ? CONTINENTS.find((leagues) => leagues.some(({ id }) => id === cup.id))!.filter(({ id }) => id.endsWith('.1'))
+            : CATALOGUE.filter(({ countryCode, kind }) => countryCode === cup.countryCode && kind === 'league');
+    return feeders.length > 0 ? feeders : [cup];
+}
+
+function winnerOf(fixture: Fixture, hosts: Entrant, visitors: Entrant, dice: Dice): Entrant {
+    const { homeGoals, awayGoals } = play(fixture);
+    const hostsWin = homeGoals.length === awayGoals.length ? dice.chance(0.5) : homeGoals.length > awayGoals.length;
+    return hostsWin ? hosts : visitors;
+}
+
+/** Every tie up to the final, each on a day when neither club's league plays. */
+export function cupFixtures(season: Season): Fixture[] {
+    const { league: cup, year, firstDay } = season;
+    const dice = new Dice('draw', cup.id, year);
+    const feeders = dice.shuffled(feedersOf(cup)).slice(0, ENTRANTS);
+    const eligible = feeders.flatMap((league) => clubsOf(league, year).map((club) => ({ club, league })));
+    const waiting = dice.shuffled(eligible).slice(0, ENTRANTS);
+    const firstWeek = 3 + dice.below(WEEKS_BETWEEN_ROUNDS);
+
+    const fixtures: Fixture[] = [];
+    while (waiting.length > 1) {
+        const round = Math.log2(ENTRANTS) - Math.ceil(Math.log2(waiting.length));
+        const [hosts, visitors] = waiting.splice(0, 2);
+        let day = firstDay + 7 * (firstWeek + round * WEEKS_BETWEEN_ROUNDS);
+        while (playsOn(hosts.league, day) || playsOn(visitors.league, day)) day++;
+
+        const fixture = { season, home: hosts.club, away: visitors.club, kickoff: kickoffOn(day, cup, dice) };
+        fixtures.push(fixture);
+        waiting.push(winnerOf(fixture, hosts, visitors, dice));
+    }
+    return fixtures;
+}

@@ -1,0 +1,50 @@
+import { DAY } from '@football-filter/shared';
+import type { CatalogueLeague } from '../catalogue';
+import type { PlayerRecord } from '../services/ingest/records';
+import { characterOf } from './character';
+import { clubsOf } from './clubs';
+import { Dice } from './dice';
+import { peopleNames } from './names';
+import { play } from './play';
+import { progressAt } from './progress';
+import { leagueFixtures } from './roundRobin';
+import { seasonAt } from './seasons';
+
+/** The most that a club's striker, playmaker and stopper each take of its goals, assists and yellow cards. */
+const ROLES = [
+    { goals: 0.42, assists: 0.12, yellowCards: 0.08 },
+    { goals: 0.2, assists: 0.3, yellowCards: 0.12 },
+    { goals: 0.08, assists: 0.1, yellowCards: 0.2 },
+];
+
+/** The season's figures so far, as shares of each club's own. Only major leagues have them. */
+export function playersOf(league: CatalogueLeague, time: number): PlayerRecord[] {
+    if (league.kind === 'cup' || !characterOf(league).major) return [];
+
+    const season = seasonAt(league, time);
+    const totals = new Map(clubsOf(league, season.year).map((club) => [club, { goals: 0, yellowCards: 0 }]));
+    for (const fixture of leagueFixtures(season, { from: season.firstDay * DAY, to: time })) {
+        const story = play(fixture);
+        if (progressAt(fixture, story, time).status !== 'finished') continue;
+        [fixture.home, fixture.away].forEach((club, side) => {
+            const total = totals.get(club)!;
+            total.goals += (side === 0 ? story.homeGoals : story.awayGoals).length;
+            total.yellowCards += story.yellowCards?.[side] ?? 0;
+        });
+    }
+
+    return [...totals].flatMap(([{ team }, { goals, yellowCards }]) => {
+        const dice = new Dice('squad', team.ident);
+        const share = (total: number, most: number): number => Math.floor(total * most * dice.between(0.5, 1));
+        return peopleNames(league.countryCode, ROLES.length, dice).map((name, role) => ({
+            line: 0,
+            leagueId: league.id,
+            season: season.label,
+            name,
+            team,
+            goals: share(goals, ROLES[role].goals),
+            assists: share(goals, ROLES[role].assists),
+            yellowCards: share(yellowCards, ROLES[role].yellowCards),
+        }));
+    });
+}

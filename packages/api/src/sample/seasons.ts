@@ -1,0 +1,67 @@
+import { DAY, HOUR, MINUTE } from '@football-filter/shared';
+import type { CatalogueLeague } from '../catalogue';
+import { characterOf } from './character';
+import type { Club } from './clubs';
+import type { Dice } from './dice';
+
+export interface Season {
+    league: CatalogueLeague;
+    /** The year in which it starts. */
+    year: number;
+    label: string;
+    /** In days since 1970. */
+    firstDay: number;
+}
+
+export interface Fixture {
+    season: Season;
+    home: Club;
+    away: Club;
+    kickoff: number;
+}
+
+export interface Period {
+    from: number;
+    to: number;
+}
+
+/** Sample seasons have next to no break, so that there are fixtures to find on every day of the year. */
+export const SEASON_WEEKS = 51;
+
+function seasonStarting(league: CatalogueLeague, year: number): Season {
+    const { weekday, openingDelay } = characterOf(league);
+    const split = league.seasonKind === 'split';
+    const opening = Date.UTC(year, split ? 6 : 0, split ? 2 + openingDelay : 2) / DAY;
+    return {
+        league,
+        year,
+        label: split ? `${year}/${String(year + 1).slice(2)}` : String(year),
+        firstDay: opening + ((((weekday - opening) % 7) + 7) % 7),
+    };
+}
+
+/** The last season to have started. */
+export function seasonAt(league: CatalogueLeague, time: number): Season {
+    const year = new Date(time).getUTCFullYear();
+    const season = seasonStarting(league, year);
+    return season.firstDay * DAY <= time ? season : seasonStarting(league, year - 1);
+}
+
+export function seasonsDuring(league: CatalogueLeague, { from, to }: Period): Season[] {
+    const first = seasonAt(league, from).year;
+    // East of Greenwich, a first day begins before it does in UTC.
+    const last = seasonAt(league, to + DAY).year;
+    return Array.from({ length: last - first + 1 }, (_, later) => seasonStarting(league, first + later));
+}
+
+/** The far west plays late and the far east early, which fills the quiet hours: some match is on at any time. */
+function localHours(utcOffset: number): [first: number, count: number] {
+    if (utcOffset <= -5 * HOUR) return [18, 4];
+    return utcOffset >= 8 * HOUR ? [11, 6] : [11, 11];
+}
+
+export function kickoffOn(day: number, league: CatalogueLeague, dice: Dice): number {
+    const { utcOffset } = characterOf(league);
+    const [first, count] = localHours(utcOffset);
+    return day * DAY + first * HOUR + dice.below(4 * count) * 15 * MINUTE - utcOffset;
+}
