@@ -57,7 +57,7 @@ export function seasonsDuring(league: CatalogueLeague, { from, to }: Period): Se
 /** The far west plays late and the far east early, which fills the quiet hours: some match is on at any time. */
 function localHours(utcOffset: number): [first: number, count: number] {
     if (utcOffset <= -5 * HOUR) return [18, 4];
-    return utcOffset >= 8 * HOUR ? [11, 6] : [11, 11];
+    return utcOffset >= 8 * HOUR ? [10, 7] : [11, 12];
 }
 
 export function kickoffOn(day: number, league: CatalogueLeague, dice: Dice): number {
