@@ -4,6 +4,7 @@ import type { Database } from '../db/database';
 import { createFeedService, type FeedService } from './feed/feed.service';
 import { createImportService, type ImportService } from './files/import.service';
 import { createFollowingServices, type FollowingServices } from './following';
+import { queueEvents } from './following/queueEvents';
 import { createHealthService, type HealthService } from './health.service';
 import { createIngestService, type IngestService } from './ingest';
 import { createLeagueService, type LeagueService } from './leagues/league.service';
@@ -33,7 +34,11 @@ export interface Services {
 /** The one place where services are made and handed to each other. */
 export function createServices(surroundings: Surroundings): Services {
     const { database } = surroundings;
-    const ingest = createIngestService({ database, clock: surroundings.clock });
+    const ingest = createIngestService({
+        database,
+        clock: surroundings.clock,
+        onMatchesChanged: (transaction, changes) => queueEvents(transaction, changes, surroundings.clock()),
+    });
     return {
         feed: createFeedService(ingest, surroundings.feedToken),
         following: createFollowingServices(database, surroundings.clock),
