@@ -1,13 +1,14 @@
 import type { Clock } from '@football-filter/shared';
 import { footballFile } from '@/db/footballFile';
 import { readDeviceLocale, type DeviceLocale } from './deviceLocale';
+import { createFollowingServices, type FollowingServices } from './following';
 import { createFootballClient, type FootballClient } from './footballClient';
 import { FootballLibrary } from './footballLibrary';
 import { http } from './http';
 import { deviceNetwork, type Network } from './network';
 
 /** All that the app needs from the world outside it. Thunks receive it as their extra argument; tests pass stand-ins. */
-export interface Services {
+export interface Services extends FollowingServices {
     clock: Clock;
     deviceLocale: DeviceLocale;
     network: Network;
@@ -16,11 +17,13 @@ export interface Services {
 }
 
 export function createServices(): Services {
+    const clock = (): number => Date.now();
     return {
-        clock: () => Date.now(),
+        clock,
         deviceLocale: readDeviceLocale(),
         network: deviceNetwork,
         backend: createFootballClient(http),
         football: new FootballLibrary(footballFile),
+        ...createFollowingServices(http, clock, __DEV__ ? 'local' : 'backend'),
     };
 }

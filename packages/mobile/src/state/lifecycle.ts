@@ -1,3 +1,6 @@
+import { restoreAccount } from './account/accountThunks';
+import { restoreFavourites } from './favourites/favouriteThunks';
+import { startFollowing } from './favourites/following';
 import { restoreFilters } from './filters/filterThunks';
 import { restorePreferences } from './preferences/preferencesSlice';
 import type { AppThunk } from './store';
@@ -8,10 +11,17 @@ import { restoreWelcome } from './welcome/welcomeSlice';
 type Stop = () => void;
 
 /** What the first screen needs from the phone's storage. None of it waits for the network. */
-const RESTORERS: (() => AppThunk)[] = [restorePreferences, restoreWelcome, restoreLeagues, restoreFilters];
+const RESTORERS: (() => AppThunk)[] = [
+    restorePreferences,
+    restoreWelcome,
+    restoreLeagues,
+    restoreFilters,
+    restoreAccount,
+    restoreFavourites,
+];
 
 /** What runs for as long as the app does. */
-const BACKGROUND_SERVICES: (() => AppThunk<Stop>)[] = [startLeagueSync];
+const BACKGROUND_SERVICES: (() => AppThunk<Stop>)[] = [startFollowing, startLeagueSync];
 
 export const restoreApp = (): AppThunk => async (dispatch) => {
     await Promise.all(RESTORERS.map((restore) => dispatch(restore())));

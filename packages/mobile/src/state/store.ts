@@ -1,18 +1,30 @@
 import {
     combineSlices,
     configureStore,
+    createListenerMiddleware,
     type Store,
     type ThunkAction,
     type ThunkDispatch,
     type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Services } from '@/services';
+import { accountSlice } from './account/accountSlice';
+import { favouritesSlice } from './favourites/favouritesSlice';
 import { filtersSlice } from './filters/filtersSlice';
+import { liveSlice } from './live/liveSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { syncSlice } from './sync/syncSlice';
 import { welcomeSlice } from './welcome/welcomeSlice';
 
-const rootReducer = combineSlices(syncSlice, welcomeSlice, filtersSlice, preferencesSlice);
+const rootReducer = combineSlices(
+    accountSlice,
+    favouritesSlice,
+    liveSlice,
+    syncSlice,
+    welcomeSlice,
+    filtersSlice,
+    preferencesSlice
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
@@ -22,6 +34,9 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispa
 export function createAppStore(services: Services): AppStore {
     return configureStore({
         reducer: rootReducer,
-        middleware: (defaults) => defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false }),
+        middleware: (defaults) =>
+            defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false }).prepend(
+                createListenerMiddleware().middleware
+            ),
     });
 }

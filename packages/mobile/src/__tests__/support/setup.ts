@@ -1,9 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import 'react-native-gesture-handler/jestSetup';
+import { keychain } from './fakeKeychain';
+import { phone } from './fakeNotifications';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
+jest.mock('expo-notifications', () => require('./fakeNotifications').fakeNotificationsModule);
+jest.mock('expo-secure-store', () => require('./fakeKeychain').fakeSecureStoreModule);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
@@ -16,3 +20,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 beforeEach(() => AsyncStorage.clear());
+beforeEach(() => keychain.clear());
+beforeEach(() => phone.reset());

@@ -1,0 +1,62 @@
+import type { NotificationRequestInput } from 'expo-notifications';
+import { Platform } from 'react-native';
+
+type Request = NotificationRequestInput & { identifier: string };
+
+const IOS_LIMIT = 64;
+
+const untouched = () => ({
+    permission: 'undetermined' as 'undetermined' | 'granted' | 'denied',
+    /** What the user answers to the prompt. */
+    answer: 'granted' as 'granted' | 'denied',
+    channels: new Set<string>(),
+    showsInFront: false,
+    scheduled: new Map<string, Request>(),
+    /** The title of each notification that the user has seen, in order. */
+    shown: [] as string[],
+});
+
+const timeOf = ({ trigger }: Request) => (trigger && 'date' in trigger ? Number(trigger.date) : null);
+
+function show({ content, trigger }: Request) {
+    const hasChannel = Platform.OS !== 'android' || phone.channels.has(trigger?.channelId ?? '');
+    if (phone.permission === 'granted' && phone.showsInFront && hasChannel) phone.shown.push(content.title!);
+}
+
+/** The operating system's side of notifications, for a test to steer and to look at. */
+export const phone = {
+    ...untouched(),
+    reset: () => void Object.assign(phone, untouched()),
+    scheduledTimes: () => [...phone.scheduled.values()].map(timeOf),
+    /** Shows what is scheduled up to this time. */
+    reach(time: number) {
+        for (const request of [...phone.scheduled.values()].filter((request) => timeOf(request)! <= time)) {
+            phone.scheduled.delete(request.identifier);
+            show(request);
+        }
+    },
+};
+
+const permissionStatus = () => ({ granted: phone.permission === 'granted', canAskAgain: phone.permission !== 'denied' });
+
+/** Stands in for expo-notifications, with the limits that its documentation gives. */
+export const fakeNotificationsModule = {
+    AndroidImportance: { HIGH: 6 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationHandler: () => void (phone.showsInFront = true),
+    setNotificationChannelAsync: async (id: string) => void phone.channels.add(id),
+    getPermissionsAsync: async () => permissionStatus(),
+    async requestPermissionsAsync() {
+        const canPrompt = Platform.OS !== 'android' || phone.channels.size > 0;
+        if (phone.permission === 'undetermined' && canPrompt) phone.permission = phone.answer;
+        return permissionStatus();
+    },
+    async scheduleNotificationAsync(request: Request) {
+        const hasRoom = Platform.OS !== 'ios' || phone.scheduled.size < IOS_LIMIT || phone.scheduled.has(request.identifier);
+        if (timeOf(request) === null) show(request);
+        else if (hasRoom) phone.scheduled.set(request.identifier, request);
+        return request.identifier;
+    },
+    cancelScheduledNotificationAsync: async (id: string) => void phone.scheduled.delete(id),
+    getAllScheduledNotificationsAsync: async () => [...phone.scheduled.values()],
+};

@@ -1,0 +1,32 @@
+import { MAX_FAVOURITES, type MatchSummary } from '@football-filter/shared';
+import { useTranslation } from 'react-i18next';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import type { Favourite } from '@/services/following/favouriteStorage';
+import { changeFavourite, setBell, starMatch, type FavouriteRefusal } from '@/state/favourites/favouriteThunks';
+import { useAppDispatch } from '@/state/hooks';
+
+interface FavouriteChanges {
+    star(match: MatchSummary): Promise<boolean>;
+    unstar(matchId: string): Promise<boolean>;
+    putBack(favourite: Favourite): Promise<boolean>;
+    ring(matchId: string, on: boolean): Promise<boolean>;
+}
+
+/** Each resolves to whether it worked, and tells the user where it did not. */
+export function useFavouriteChanges(): FavouriteChanges {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const tell = useSnackbar();
+
+    function report(refusal: FavouriteRefusal | null): boolean {
+        if (refusal) tell(refusal === 'tooMany' ? t('favourites.tooMany', { limit: MAX_FAVOURITES }) : t('common.saveFailed'));
+        return refusal === null;
+    }
+
+    return {
+        star: (match) => dispatch(starMatch(match)).then(report),
+        unstar: (matchId) => dispatch(changeFavourite(matchId)).then(report),
+        putBack: (favourite) => dispatch(changeFavourite(favourite.match.id, favourite)).then(report),
+        ring: (matchId, on) => dispatch(setBell(matchId, on)).then(report),
+    };
+}

@@ -1,0 +1,39 @@
+import { isInPlay, type Clock, type MatchState, type MatchSummary } from '@football-filter/shared';
+import { favouriteStorage } from '../following/favouriteStorage';
+import { inTurn } from '../following/inTurn';
+import { withNews } from '../following/matchProgress';
+import type { SessionKeeper } from '../following/sessionKeeper';
+import { announce } from './announce';
+import { osNotifications } from './osNotifications';
+import type { PushService } from './pushService';
+
+/** Works from what the phone knows: kick-off by the clock, and full time once the final score is seen. */
+export function createLocalPush(session: SessionKeeper, clock: Clock): PushService {
+    const handlers = new Set<(match: MatchState) => void>();
+
+    async function followedMatches(news: MatchState[]): Promise<MatchSummary[]> {
+        if (!session.token || (await osNotifications.permission()) !== 'granted') return [];
+        await osNotifications.prepare();
+        const newsById = new Map(news.map((state) => [state.id, state]));
+        const favourites = await favouriteStorage.readAll();
+        return favourites.filter(({ notify }) => notify).map(({ match }) => withNews(match, newsById.get(match.id)));
+    }
+
+    const bringUpToDate = inTurn(async (news: MatchState[], justFollowedId?: string) => {
+        // Whoever rings the bell during a match knows that it has begun.
+        const isKnown = ({ id, status }: MatchState): boolean => id === justFollowedId && isInPlay(status);
+        const announced = await announce(await followedMatches(news), clock(), isKnown);
+        announced.forEach((match) => handlers.forEach((handler) => handler(match)));
+    });
+
+    return {
+        registerDevice: () => osNotifications.prepare(),
+        setNotify: (matchId, on) => bringUpToDate([], on ? matchId : undefined),
+        deliver: (news = []) => bringUpToDate(news),
+        collect: () => bringUpToDate([]),
+        onReceive(handler) {
+            handlers.add(handler);
+            return () => handlers.delete(handler);
+        },
+    };
+}

@@ -1,0 +1,35 @@
+import { isInPlay, NEWS_LIFETIME, type MatchEventKind, type MatchSummary } from '@football-filter/shared';
+import { i18n } from '@/i18n';
+
+export interface Notice {
+    /** The same each time, so that the system replaces a notification instead of adding another. */
+    id: string;
+    kind: MatchEventKind;
+    match: MatchSummary;
+    text: string;
+    /** When to show it; `null` for now. */
+    at: number | null;
+}
+
+function wording(kind: MatchEventKind, { home, away, homeGoals, awayGoals }: MatchSummary): string {
+    if (kind === 'kickoff') return i18n.t('favourites.notice.kickoff', { home, away });
+    if (homeGoals === null || awayGoals === null) return i18n.t('favourites.notice.fullTimeWithoutScore', { home, away });
+    return i18n.t('favourites.notice.fullTime', { home, away, homeGoals, awayGoals });
+}
+
+/** What there is to say about a match as it stands. Nothing if it is postponed, cancelled or long past. */
+export function noticeOf(match: MatchSummary, now: number): Notice | null {
+    const { id, status, kickoff, timeKnown } = match;
+    const notice = (kind: MatchEventKind, at: number | null): Notice => ({
+        id: `${kind}:${id}`,
+        kind,
+        match,
+        text: wording(kind, match),
+        at,
+    });
+
+    if (now - kickoff > NEWS_LIFETIME) return null;
+    if (status === 'finished') return notice('fullTime', null);
+    if (isInPlay(status)) return notice('kickoff', null);
+    return status === 'scheduled' && timeKnown ? notice('kickoff', kickoff) : null;
+}

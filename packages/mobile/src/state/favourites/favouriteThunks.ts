@@ -1,0 +1,85 @@
+import { MAX_FAVOURITES, type MatchSummary } from '@football-filter/shared';
+import { shallowEqual } from 'react-redux';
+import { favouriteStorage, type Favourite } from '@/services/following/favouriteStorage';
+import { withNews } from '@/services/following/matchProgress';
+import { exchangeWithBackend } from '../account/exchange';
+import { selectFreshest } from '../live/liveSlice';
+import type { AppThunk } from '../store';
+import { favouritesSlice, selectFavourite, selectFavourites } from './favouritesSlice';
+
+const { favouritesRestored, favouriteChanged } = favouritesSlice.actions;
+
+export type FavouriteRefusal = 'tooMany' | 'storageFailed';
+type FavouriteThunk = AppThunk<Promise<FavouriteRefusal | null>>;
+
+/** A minute is worth nothing after a restart, and storing it would mean a write each minute. */
+const copyOf = (match: MatchSummary): MatchSummary => ({ ...match, minute: null });
+
+/** Notifications are worked out anew every minute, so a failure heals by itself. */
+const ignore = (): void => undefined;
+
+export const restoreFavourites = (): AppThunk => async (dispatch) => {
+    dispatch(favouritesRestored(await favouriteStorage.readAll()));
+};
+
+/** Shows the change at once, and takes it back if it cannot be stored. Resolves to whether it was. */
+export const storeFavourite =
+    (matchId: string, favourite?: Favourite): AppThunk<Promise<boolean>> =>
+    async (dispatch, getState) => {
+        const before = selectFavourite(getState(), matchId);
+        dispatch(favouriteChanged({ matchId, favourite }));
+        try {
+            await (favourite ? favouriteStorage.write(favourite) : favouriteStorage.remove(matchId));
+            return true;
+        } catch {
+            dispatch(favouriteChanged({ matchId, favourite: before }));
+            return false;
+        }
+    };
+
+/** The user's own change, which the notifications and the backend then follow. Without a favourite, it unstars. */
+export const changeFavourite =
+    (matchId: string, favourite?: Favourite): FavouriteThunk =>
+    async (dispatch, getState, { session, outbox, push }) => {
+        if (!(await dispatch(storeFavourite(matchId, favourite)))) return 'storageFailed';
+        if (!session.token) return null;
+
+        const notify = selectFavourite(getState(), matchId)?.notify;
+        const choice = notify === undefined ? null : { notify };
+        await Promise.allSettled([push.setNotify(matchId, notify === true), outbox.add([{ matchId, choice }])]);
+        void dispatch(exchangeWithBackend());
+        return null;
+    };
+
+export const starMatch =
+    (match: MatchSummary): FavouriteThunk =>
+    async (dispatch, getState, { clock }) => {
+        if (selectFavourites(getState()).length >= MAX_FAVOURITES) return 'tooMany';
+        const favourite = { match: copyOf(selectFreshest(getState(), match)), starredAt: clock(), notify: false };
+        return dispatch(changeFavourite(match.id, favourite));
+    };
+
+export const setBell =
+    (matchId: string, notify: boolean): FavouriteThunk =>
+    async (dispatch, getState) => {
+        const favourite = selectFavourite(getState(), matchId);
+        return favourite ? dispatch(changeFavourite(matchId, { ...favourite, notify })) : null;
+    };
+
+/** Brings the favourites' own copies of these matches up to date, and announces what has happened to them. */
+export const renewCopies =
+    (matches: MatchSummary[]): AppThunk =>
+    async (dispatch, getState, { session, push }) => {
+        const writes = matches.flatMap((news) => {
+            const favourite = selectFavourite(getState(), news.id);
+            if (!favourite) return [];
+            const match = copyOf(withNews(favourite.match, news));
+            return shallowEqual(match, favourite.match) ? [] : [dispatch(storeFavourite(match.id, { ...favourite, match }))];
+        });
+        await Promise.all(writes);
+        if (writes.length > 0 && session.token) await push.deliver().catch(ignore);
+    };
+
+export const dropAllFavourites = (): AppThunk => async (dispatch, getState) => {
+    await Promise.all(selectFavourites(getState()).map(({ match }) => dispatch(changeFavourite(match.id))));
+};

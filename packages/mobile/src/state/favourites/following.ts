@@ -1,0 +1,61 @@
+import { MINUTE, NEWS_LIFETIME } from '@football-filter/shared';
+import { addListener } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
+import { i18n } from '@/i18n';
+import { isOver } from '@/services/following/matchProgress';
+import { onForeground } from '@/services/foreground';
+import { readPermission, restoreAccount } from '../account/accountThunks';
+import { exchangeWithBackend } from '../account/exchange';
+import { followSnapshots, refreshMatches, takePushedMatch } from '../live/liveThunks';
+import { restorePreferences } from '../preferences/preferencesSlice';
+import type { AppThunk, RootState } from '../store';
+import { sampleWorldLeft, selectIsOffline } from '../sync';
+import { selectStarredMatches } from './favouritesSlice';
+import { dropAllFavourites, restoreFavourites } from './favouriteThunks';
+
+/** Asks about every favourite that can still change. A fresh result can, since scores get corrected. */
+export const refreshFavourites =
+    (): AppThunk =>
+    async (dispatch, getState, { clock }) => {
+        if (selectIsOffline(getState())) return;
+        const open = selectStarredMatches(getState()).filter((match) => !isOver(match) || clock() - match.kickoff < NEWS_LIFETIME);
+        await dispatch(refreshMatches(open));
+    };
+
+/** All that may have happened while the app was closed, asleep or offline. One step's failure does not stop the next. */
+const catchUp =
+    (): AppThunk =>
+    async (dispatch, _getState, { push }) => {
+        await Promise.allSettled([dispatch(readPermission()), dispatch(exchangeWithBackend()), dispatch(refreshFavourites())]);
+        await Promise.allSettled([push.deliver()]);
+    };
+
+/** For when the system wakes the app with no screen, and so with nothing restored. */
+export const catchUpInBackground = (): AppThunk => async (dispatch) => {
+    await Promise.all([dispatch(restorePreferences()), dispatch(restoreAccount()), dispatch(restoreFavourites())]);
+    await dispatch(catchUp());
+};
+
+/** Keeps favourites and their notifications up to date until the function that it returns is called. */
+export const startFollowing =
+    (): AppThunk<() => void> =>
+    (dispatch, _getState, { push }) => {
+        const onOpened = (): void => void dispatch(catchUp());
+        const reword = (): void => void Promise.allSettled([push.deliver()]);
+        const cameOnline = (_action: unknown, now: unknown, before: unknown): boolean =>
+            selectIsOffline(before as RootState) && !selectIsOffline(now as RootState);
+
+        const timer = setInterval(() => AppState.currentState !== 'background' && void dispatch(exchangeWithBackend()), MINUTE);
+        i18n.on('languageChanged', reword);
+        const stops = [
+            () => clearInterval(timer),
+            () => i18n.off('languageChanged', reword),
+            onForeground(onOpened),
+            push.onReceive((match) => void dispatch(takePushedMatch(match))),
+            dispatch(followSnapshots()),
+            dispatch(addListener({ predicate: cameOnline, effect: onOpened })),
+            dispatch(addListener({ actionCreator: sampleWorldLeft, effect: () => dispatch(dropAllFavourites()) })),
+        ];
+        onOpened();
+        return () => stops.forEach((stop) => stop());
+    };

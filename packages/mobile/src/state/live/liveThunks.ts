@@ -1,0 +1,77 @@
+import { isInPlay, type MatchState, type MatchSummary } from '@football-filter/shared';
+import { isLiveOrDue, withNews } from '@/services/following/matchProgress';
+import { renewCopies } from '../favourites/favouriteThunks';
+import { selectFavourite, selectStarredMatches } from '../favourites/favouritesSlice';
+import type { AppThunk } from '../store';
+import { resyncLeague } from '../sync';
+import { liveSlice, selectFreshest } from './liveSlice';
+
+const { matchesSeen, contactLost } = liveSlice.actions;
+
+/** Every piece of news about a match comes in through here. */
+const takeNews =
+    (matches: MatchSummary[]): AppThunk =>
+    (dispatch) => {
+        dispatch(matchesSeen(matches));
+        return dispatch(renewCopies(matches));
+    };
+
+/** A result changes its league's table and every record in it, so a league that lacks one is downloaded again. */
+const takeBackendNews =
+    (matches: MatchSummary[]): AppThunk =>
+    (dispatch, _getState, { football }) => {
+        const lacksResult = ({ id, leagueId, status }: MatchSummary): boolean =>
+            status === 'finished' && (football.index().findMatch(id, leagueId)?.status ?? status) !== status;
+        for (const leagueId of new Set(matches.filter(lacksResult).map((match) => match.leagueId))) {
+            void dispatch(resyncLeague(leagueId));
+        }
+        return dispatch(takeNews(matches));
+    };
+
+/** Asks the backend how these matches stand. Where it does not answer, they stay as last known. */
+export const refreshMatches =
+    (matches: readonly MatchSummary[]): AppThunk =>
+    async (dispatch, _getState, { backend }) => {
+        if (matches.length === 0) return;
+        const states = await backend.live(matches.map(({ id }) => id)).catch(() => null);
+        if (!states) return void dispatch(contactLost());
+
+        const statesById = new Map(states.map((state) => [state.id, state]));
+        const answered = matches.filter(({ id }) => statesById.has(id));
+        await dispatch(takeBackendNews(answered.map((match) => withNews(match, statesById.get(match.id)))));
+    };
+
+export const pollLiveMatches =
+    (listed: readonly MatchSummary[]): AppThunk =>
+    (dispatch, getState, { clock }) => {
+        const freshest = listed.map((match) => selectFreshest(getState(), match));
+        return dispatch(refreshMatches(freshest.filter((match) => isLiveOrDue(match, clock()))));
+    };
+
+export const takePushedMatch =
+    (state: MatchState): AppThunk =>
+    async (dispatch, getState) => {
+        const favourite = selectFavourite(getState(), state.id);
+        if (favourite) await dispatch(takeBackendNews([withNews(selectFreshest(getState(), favourite.match), state)]));
+    };
+
+/** Passes on what each newly downloaded league says of the matches that the app is keeping track of. */
+export const followSnapshots =
+    (): AppThunk<() => void> =>
+    (dispatch, getState, { football }) => {
+        let seen = new Set(football.announced().leagues);
+        return football.subscribe(() => {
+            const index = football.announced();
+            const renewed = new Set(index.leagues.filter((league) => !seen.has(league)).map(({ league }) => league.id));
+            seen = new Set(index.leagues);
+
+            const tracked = [...Object.values(getState().live), ...selectStarredMatches(getState())];
+            const news = tracked.flatMap(({ id, leagueId, status }) => {
+                const match = renewed.has(leagueId) ? index.findMatch(id, leagueId) : null;
+                // A snapshot has no minute and may be seconds old, so of a match in play it can only tell that it has stopped.
+                const isBehind = match && isInPlay(status) && (match.status === 'scheduled' || isInPlay(match.status));
+                return match && !isBehind ? [match] : [];
+            });
+            if (news.length > 0) void dispatch(takeNews(news));
+        });
+    };
