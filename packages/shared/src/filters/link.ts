@@ -78,8 +78,11 @@ export function decodeFilterPayload(payload: string): DecodedLink {
     return { status: 'ok', filter: { name: data.n, criteria: data.c, daysAhead: data.d, leagueIds: data.l } };
 }
 
-/** Reads a whole link, also from the middle of a pasted message. */
+/** The `f` parameter of a link, also from the middle of a pasted message. Empty where there is no link. */
+export function payloadOfLink(text: string): string {
+    return LINK_IN_TEXT.exec(text)?.[1] ?? '';
+}
+
 export function decodeFilterLink(text: string): DecodedLink {
-    const found = LINK_IN_TEXT.exec(text);
-    return found ? decodeFilterPayload(found[1]) : { status: 'invalid' };
+    return decodeFilterPayload(payloadOfLink(text));
 }
