@@ -1,16 +1,23 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centredColumn, space } from '@/styles';
 
+interface PageProps {
+    ref?: Ref<KeyboardAwareScrollViewRef>;
+    /** The height of a footer that rides on the keyboard. */
+    footerHeight?: number;
+}
+
 /** A scrolling screen that stays clear of the keyboard and the home bar. */
-export function Page({ children }: PropsWithChildren): ReactElement {
+export function Page({ ref, footerHeight = 0, children }: PropsWithChildren<PageProps>): ReactElement {
     const { bottom } = useSafeAreaInsets();
     return (
         <KeyboardAwareScrollView
+            ref={ref}
             tabIndex={0}
-            bottomOffset={2 * space.section}
+            bottomOffset={footerHeight + 2 * space.section}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: bottom + space.section }]}
         >

@@ -7,6 +7,7 @@ export * from './InlineNote';
 export * from './MutedText';
 export * from './Page';
 export * from './Panel';
+export * from './PickerSheet';
 export * from './SearchField';
 export * from './SectionHeading';
 export * from './Segments';

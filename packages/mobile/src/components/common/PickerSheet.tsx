@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { centredColumn, space, useAppTheme } from '@/styles';
+import { IconAction } from './IconAction';
+
+interface PickerSheetProps {
+    title: string;
+    /** Stays above the list: a search field, say. */
+    controls: ReactNode;
+    onClose(): void;
+}
+
+/** A full-screen sheet round a long list of choices. Open for as long as it is rendered. */
+export function PickerSheet({ title, controls, onClose, children }: PropsWithChildren<PickerSheetProps>): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const { top, bottom, left, right } = useSafeAreaInsets();
+    const sides = { paddingLeft: left, paddingRight: right };
+    return (
+        <Modal statusBarTranslucent navigationBarTranslucent animationType="slide" aria-label={title} onRequestClose={onClose}>
+            <View style={[sides, { backgroundColor: colors.header, paddingTop: top }]}>
+                <View style={styles.bar}>
+                    <IconAction icon="close" label={t('common.close')} color={colors.onHeader} onPress={onClose} />
+                    <Text
+                        role="heading"
+                        variant="titleLarge"
+                        maxFontSizeMultiplier={1.5}
+                        style={[styles.title, { color: colors.onHeader }]}
+                    >
+                        {title}
+                    </Text>
+                </View>
+            </View>
+            <View style={[styles.body, sides, { backgroundColor: colors.surface, paddingBottom: bottom }]}>
+                <KeyboardAvoidingView automaticOffset behavior="padding" style={[styles.body, centredColumn]}>
+                    <View style={styles.controls}>{controls}</View>
+                    {children}
+                </KeyboardAvoidingView>
+            </View>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 56, padding: space.xs },
+    title: { flex: 1, fontSize: 19, lineHeight: 24 },
+    body: { flex: 1 },
+    controls: { gap: space.s, paddingHorizontal: space.page, paddingVertical: space.m },
+});
