@@ -1,31 +1,39 @@
 import { existsSync } from 'node:fs';
+import type { Logger } from 'pino';
 import { defaultDatabaseFolder, sampleDatabaseFolder } from '../config/locations';
 import type { Settings } from '../config/settings';
 import type { Database } from '../db/database';
 import { openDatabase } from '../db/open';
-
-interface ChosenDatabase {
-    database: Database;
-    sample: boolean;
-}
+import { adoptSampleAccounts } from './adoptSampleAccounts';
 
 /**
  * The sample world is served only when nothing says that real data is wanted: no database is named, no folder is
  * watched and the default database has no imports. The default one is then left free, so that `import` can fill it.
  */
-export async function chooseDatabase(options: { db?: string; watch?: string }, settings: Settings): Promise<ChosenDatabase> {
-    const named = options.db ?? settings.databaseLocation;
+export async function chooseDatabase(
+    { db, watch }: { db?: string; watch?: string },
+    { databaseLocation, dataFolder }: Settings,
+    logger: Logger
+): Promise<{ database: Database; sample: boolean }> {
+    const named = db ?? databaseLocation;
     if (named !== undefined) return { database: await openDatabase(named), sample: false };
 
-    const folder = defaultDatabaseFolder(settings.dataFolder);
-    if (options.watch !== undefined || existsSync(folder)) {
-        const database = await openDatabase(folder);
-        if (options.watch !== undefined || (await hasImports(database))) return { database, sample: false };
-        await database.close();
-    }
-    return { database: await openDatabase(sampleDatabaseFolder(settings.dataFolder)), sample: true };
+    const defaultFolder = defaultDatabaseFolder(dataFolder);
+    const sampleFolder = sampleDatabaseFolder(dataFolder);
+    const database = await (watch === undefined ? openIfImported(defaultFolder) : openDatabase(defaultFolder));
+    if (!database) return { database: await openDatabase(sampleFolder), sample: true };
+
+    await adoptSampleAccounts(database, sampleFolder).catch((error) =>
+        logger.warn({ err: error }, 'The accounts made in the sample world are not moved yet. The next start tries again.')
+    );
+    return { database, sample: false };
 }
 
-async function hasImports(database: Database): Promise<boolean> {
-    return (await database.query('SELECT FROM league_revisions LIMIT 1')).length > 0;
+async function openIfImported(folder: string): Promise<Database | undefined> {
+    if (!existsSync(folder)) return undefined;
+    const database = await openDatabase(folder);
+    const imported = await database.query('SELECT FROM league_revisions LIMIT 1');
+    if (imported.length > 0) return database;
+    await database.close();
+    return undefined;
 }

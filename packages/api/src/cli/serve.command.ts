@@ -1,11 +1,15 @@
 import { createApp } from '../app';
 import { createLogger } from '../config/logger';
 import { readSettings } from '../config/settings';
+import { startSampleWorld } from '../sample';
 import { listen } from '../server';
 import { createServices } from '../services';
 import { watchFolder } from '../services/files/watchFolder';
 import { chooseDatabase } from './chooseDatabase';
 import type { DatabaseOption } from './context';
+
+const SAMPLE_NOTICE = 'Nothing has been imported, so this is the sample world. For real data, run "import" and start again.';
+const FEED_NOTICE = 'The feed is off in the sample world. To use it, name a database with --db.';
 
 interface ServeOptions extends DatabaseOption {
     host: string;
@@ -13,30 +17,33 @@ interface ServeOptions extends DatabaseOption {
     watch?: string;
 }
 
-/** Serves until it is interrupted, and then closes all that it opened. */
+/** Serves until it is interrupted. The address is printed once every league is ready. */
 export async function serveCommand(options: ServeOptions): Promise<void> {
     const settings = readSettings();
+    const { clock, feedToken } = settings;
     const logger = createLogger(settings.logLevel);
-    const closers: (() => Promise<unknown>)[] = [];
 
+    const server = await listen(options.host, options.port);
+    const closers: (() => Promise<void>)[] = [];
     try {
-        const server = await listen(options.host, options.port);
-        closers.push(server.close);
-
-        const { database, sample } = await chooseDatabase(options, settings);
+        const { database, sample } = await chooseDatabase(options, settings, logger);
         closers.push(database.close);
 
-        const feedToken = sample ? undefined : settings.feedToken;
-        const services = createServices({ database, clock: settings.clock, logger, sample, feedToken });
-        if (options.watch !== undefined) closers.unshift(await watchFolder(options.watch, services.imports, logger));
+        const services = createServices({ database, clock, logger, sample, feedToken: sample ? undefined : feedToken });
+        if (sample) {
+            console.log(feedToken ? `${SAMPLE_NOTICE}\n${FEED_NOTICE}` : SAMPLE_NOTICE);
+            closers.push((await startSampleWorld({ database, ingest: services.ingest, clock, logger })).stop);
+        }
+        server.answerWith(createApp(services, settings, logger));
+        if (options.watch !== undefined) closers.push(await watchFolder(options.watch, services.imports, logger));
 
         const { leagues } = await services.leagues.list();
-        server.answerWith(createApp(services, settings, logger));
         const interrupted = interruption();
-        console.log(`Serving ${leagues.length} leagues at ${server.url}`);
+        console.log(`Serving ${leagues.length} ${leagues.length === 1 ? 'league' : 'leagues'} at ${server.url}`);
         await interrupted;
     } finally {
-        for (const close of closers) await close();
+        await server.close();
+        for (const close of closers.reverse()) await close();
     }
 }
 
