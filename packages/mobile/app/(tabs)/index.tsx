@@ -1,10 +1,15 @@
+import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { Disclaimer, Page } from '@/components/common';
+import { FiltersHome } from '@/components/filters/FiltersHome';
+import { PasteLinkButton } from '@/components/sharing/PasteLinkButton';
 
-export default function TabRoute(): ReactElement {
+const OPTIONS = { headerRight: () => <PasteLinkButton /> };
+
+export default function FiltersRoute(): ReactElement {
     return (
-        <Page>
-            <Disclaimer />
-        </Page>
+        <>
+            <Tabs.Screen options={OPTIONS} />
+            <FiltersHome />
+        </>
     );
 }

@@ -6,7 +6,7 @@ import { readStoredRecords, removeStored, writeStored } from '@/services/storage
 const FILTER_PREFIX = 'filter:';
 const LAST_COUNT_PREFIX = 'lastCount:';
 
-const lastCountSchema = z.object({ filterId: z.string(), count: z.int().min(0) });
+const lastCountSchema = z.object({ filterId: z.string(), count: z.int().min(0), sample: z.boolean() });
 export type LastCount = z.infer<typeof lastCountSchema>;
 
 export const filterStorage = {

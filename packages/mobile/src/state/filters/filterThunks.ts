@@ -9,6 +9,7 @@ import {
 } from '@football-filter/shared';
 import { randomUUID } from 'expo-crypto';
 import type { AppThunk } from '../store';
+import { selectIsSample } from '../sync/selectors';
 import { filtersSlice, selectSavedFiltersById, selectTakenNames } from './filtersSlice';
 import { filterStorage } from './filterStorage';
 import { sameQuery } from './sameQuery';
@@ -27,9 +28,10 @@ export const restoreFilters = (): AppThunk => async (dispatch) => {
 
 export const recordLastCount =
     (filterId: string, count: number): AppThunk =>
-    (dispatch) => {
-        dispatch(lastCountRecorded({ filterId, count }));
-        return filterStorage.writeLastCount({ filterId, count }).catch(ignore);
+    (dispatch, getState) => {
+        const lastCount = { filterId, count, sample: selectIsSample(getState()) };
+        dispatch(lastCountRecorded(lastCount));
+        return filterStorage.writeLastCount(lastCount).catch(ignore);
     };
 
 const forgetLastCount =

@@ -1,6 +1,7 @@
 import type { Filter } from '@football-filter/shared';
 import { createEntityAdapter, createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from '../store';
+import { selectIsSample } from '../sync/selectors';
 import type { LastCount } from './filterStorage';
 
 export const SHELVES = ['templates', 'mine'] as const;
@@ -11,7 +12,7 @@ const savedFilters = createEntityAdapter<Filter>({ sortComparer: (a, b) => b.cre
 const initialState = {
     saved: savedFilters.getInitialState(),
     /** By a saved filter's id or a template's key. */
-    lastCounts: {} as Partial<Record<string, number>>,
+    lastCounts: {} as Partial<Record<string, LastCount>>,
     shelf: 'templates' as Shelf,
 };
 
@@ -21,7 +22,7 @@ export const filtersSlice = createSlice({
     reducers: {
         filtersRestored(state, { payload }: PayloadAction<{ filters: Filter[]; lastCounts: LastCount[] }>) {
             savedFilters.setAll(state.saved, payload.filters);
-            state.lastCounts = Object.fromEntries(payload.lastCounts.map(({ filterId, count }) => [filterId, count]));
+            state.lastCounts = Object.fromEntries(payload.lastCounts.map((lastCount) => [lastCount.filterId, lastCount]));
             state.shelf = payload.filters.length > 0 ? 'mine' : 'templates';
         },
         filterSaved(state, { payload: filter }: PayloadAction<Filter>) {
@@ -32,7 +33,7 @@ export const filtersSlice = createSlice({
             savedFilters.removeOne(state.saved, id);
         },
         lastCountRecorded(state, { payload }: PayloadAction<LastCount>) {
-            state.lastCounts[payload.filterId] = payload.count;
+            state.lastCounts[payload.filterId] = payload;
         },
         lastCountForgotten(state, { payload: filterId }: PayloadAction<string>) {
             delete state.lastCounts[filterId];
@@ -51,7 +52,11 @@ export const { selectAll: selectSavedFilters, selectEntities: selectSavedFilters
 
 export const selectShelf = (state: RootState): Shelf => state.filters.shelf;
 
-export const selectLastCount = (state: RootState, filterId: string): number | undefined => state.filters.lastCounts[filterId];
+/** `null` before the first run. A count of the sample world's matches says nothing about real ones. */
+export function selectLastCount(state: RootState, filterId: string): number | null {
+    const lastCount = state.filters.lastCounts[filterId];
+    return lastCount?.sample === selectIsSample(state) ? lastCount.count : null;
+}
 
 /** The names that a filter cannot have: those of all the others. */
 export const selectTakenNames = createSelector(

@@ -1,0 +1,105 @@
+import { AGGREGATIONS, countsMatches, modeOf, validateCriterion, VENUES, type Measure } from '@football-filter/shared';
+import type { Dispatch, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { draftActions, type DraftCard, type DraftEdit, type NumberField } from '@/state/builder/draft';
+import { perMatchSteps, thresholdSteps, WINDOW_STEPS, type Steps } from '@/state/builder/steps';
+import { ActionButton, Segments } from '../common';
+import { ComparisonField } from './ComparisonField';
+import { Field } from './Field';
+import { ProblemNote } from './ProblemNote';
+import { Stepper } from './Stepper';
+
+const { aggregationChosen, conditionReset, numberEntered, optionChosen } = draftActions;
+
+interface CriterionControlsProps {
+    card: DraftCard;
+    measure: Measure;
+    edit: Dispatch<DraftEdit>;
+}
+
+/** What follows the measure in the sentence, in the sentence's order. Whatever the measure ignores is left out. */
+export function CriterionControls({ card: { criterion, typed }, measure, edit }: CriterionControlsProps): ReactElement {
+    const { t } = useTranslation();
+    const mode = modeOf(criterion);
+    const problems = validateCriterion(criterion);
+    const { window } = criterion;
+
+    const stepper = (field: NumberField, label: string, steps: Steps, whole?: boolean): ReactElement => (
+        <Stepper
+            label={label}
+            value={typed[field] ?? criterion[field] ?? ''}
+            steps={steps}
+            whole={whole}
+            invalid={field in problems}
+            onChange={(text) => edit(numberEntered({ field, text }))}
+        />
+    );
+
+    return (
+        <>
+            {measure.kind === 'perMatch' && (
+                <Segments
+                    label={t('builder.aggregation')}
+                    options={AGGREGATIONS.map((value) => ({ value, label: t(`builder.aggregations.${value}`) }))}
+                    value={criterion.aggregation}
+                    onChange={(aggregation) => edit(aggregationChosen(aggregation))}
+                />
+            )}
+
+            {/* Only a link or a stored filter can bring these two, and no control on the card could mend them. */}
+            {problems.perMatchValue === 'conditionMissing' || problems.perMatchValue === 'yesNoCondition' ? (
+                <>
+                    <ProblemNote problem={problems.perMatchValue} />
+                    <ActionButton mode="outlined" label={t('builder.resetCondition')} onPress={() => edit(conditionReset())} />
+                </>
+            ) : (
+                mode === 'count' &&
+                !measure.yesNo && (
+                    <ComparisonField
+                        label={t('builder.perMatch')}
+                        comparator={criterion.perMatchComparator ?? 'gte'}
+                        problem={problems.perMatchValue}
+                        window={window}
+                        onCompare={(perMatchComparator) => edit(optionChosen({ perMatchComparator }))}
+                    >
+                        {stepper('perMatchValue', t('builder.perMatch'), perMatchSteps(measure))}
+                    </ComparisonField>
+                )
+            )}
+
+            <ComparisonField
+                label={t(`builder.thresholds.${mode}`)}
+                comparator={criterion.comparator}
+                problem={problems.threshold}
+                window={window}
+                onCompare={(comparator) => edit(optionChosen({ comparator }))}
+            >
+                {stepper(
+                    'threshold',
+                    t(`builder.thresholds.${mode}`),
+                    thresholdSteps(criterion, measure),
+                    countsMatches(criterion)
+                )}
+            </ComparisonField>
+
+            {mode !== 'table' && (
+                <Field label={t('builder.window')} problem={problems.window}>
+                    {stepper('window', t('builder.window'), WINDOW_STEPS, true)}
+                    <View style={styles.venues}>
+                        <Segments
+                            label={t('builder.venue')}
+                            options={VENUES.map((value) => ({ value, label: t(`builder.venues.${value}`) }))}
+                            value={criterion.venue}
+                            onChange={(venue) => edit(optionChosen({ venue }))}
+                        />
+                    </View>
+                </Field>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    venues: { flexGrow: 1, maxWidth: '100%' },
+});

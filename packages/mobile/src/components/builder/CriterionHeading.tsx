@@ -1,0 +1,87 @@
+import { isValidCriterion, type Criterion } from '@football-filter/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { useFormats } from '@/hooks/useFormats';
+import { useCriterionWording } from '@/i18n/describeCriterion';
+import { space, tabular, useAppTheme } from '@/styles';
+import { MutedText, ToneChip } from '../common';
+
+export interface AloneCount {
+    /** How many of the candidates pass this criterion on its own; `null` where there is nothing to count. */
+    passing: number | null;
+    candidates: number;
+}
+
+interface CriterionHeadingProps extends AloneCount {
+    criterion: Criterion;
+    number: number;
+    open: boolean;
+    onPress(): void;
+}
+
+/** The sentence and what it lets through. Folded, it is the whole card. */
+export function CriterionHeading({ criterion, number, open, passing, candidates, onPress }: CriterionHeadingProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors, tints } = useAppTheme();
+    const formats = useFormats();
+    const wording = useCriterionWording();
+    const valid = isValidCriterion(criterion);
+
+    return (
+        <TouchableRipple
+            role="button"
+            aria-expanded={open}
+            onPress={onPress}
+            style={open && { backgroundColor: tints.neutral.fill }}
+        >
+            <View style={styles.heading}>
+                <View style={styles.row}>
+                    <View style={styles.words}>
+                        <MutedText variant="labelMedium">{t('builder.criterion', { number })}</MutedText>
+                        <Text variant={open ? 'titleMedium' : 'bodyMedium'} style={open ? styles.hero : styles.folded}>
+                            {wording.sentence(criterion)}
+                        </Text>
+                    </View>
+                    <Icon source={open ? 'chevron-up' : 'pencil-outline'} size={20} color={colors.onSurfaceVariant} />
+                </View>
+
+                <View style={styles.reach}>
+                    {!valid && <ToneChip tone="fail" icon="alert-circle-outline" label={t('builder.needsFixing')} />}
+                    {valid && passing === 0 && (
+                        <ToneChip tone="warning" icon="filter-remove-outline" label={t('builder.nonePass')} />
+                    )}
+                    {valid && !!passing && (
+                        <>
+                            <View style={[styles.track, { backgroundColor: colors.outlineVariant }]}>
+                                <View
+                                    style={[
+                                        styles.share,
+                                        { backgroundColor: tints.neutral.mark, width: `${(100 * passing) / candidates}%` },
+                                    ]}
+                                />
+                            </View>
+                            <MutedText style={styles.count}>
+                                {t('builder.passAlone', { count: passing, passing: formats.number(passing) })}
+                            </MutedText>
+                        </>
+                    )}
+                </View>
+            </View>
+        </TouchableRipple>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: { gap: space.s, padding: space.m },
+    row: { flexDirection: 'row', gap: space.s },
+    words: { flex: 1, gap: 2 },
+    hero: { fontSize: 17, lineHeight: 24 },
+    folded: { fontSize: 15, lineHeight: 21 },
+    // As high as a chip, so that the controls below stay under the thumb when the count gives way to one.
+    reach: { flexDirection: 'row', alignItems: 'center', gap: space.s, minHeight: 22 },
+    track: { width: 72, height: 6, borderRadius: 3, overflow: 'hidden' },
+    share: { height: '100%', minWidth: 3, borderRadius: 3 },
+    count: { ...tabular, flex: 1 },
+});

@@ -1,0 +1,117 @@
+import { freeName, MAX_CRITERIA, nameForCopy, validateFilter } from '@football-filter/shared';
+import { router, Stack } from 'expo-router';
+import { useEffect, useReducer, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { draftActions, draftReducer, queryOf, startDraft } from '@/state/builder/draft';
+import { selectTakenNames } from '@/state/filters/filtersSlice';
+import { sameQuery } from '@/state/filters/sameQuery';
+import { useAppSelector } from '@/state/hooks';
+import { IconAction, InlineNote, Page, SectionHeading } from '../common';
+import { NameDialog } from '../filters/NameDialog';
+import { useRunFilter } from '../filters/useRunFilter';
+import { ShareDialog } from '../sharing/ShareDialog';
+import { AddCriterion } from './AddCriterion';
+import { BuilderFooter } from './BuilderFooter';
+import { CriterionCard } from './CriterionCard';
+import { ProblemNote } from './ProblemNote';
+import { ScopePanel } from './ScopePanel';
+import { Tally } from './Tally';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useLiveCounts } from './useLiveCounts';
+import { useRevealOpenCard } from './useRevealOpenCard';
+import type { StartingPoint } from './useStartingPoint';
+
+export function FilterBuilder({ origin, filter: original, id }: StartingPoint): ReactElement {
+    const { t } = useTranslation();
+    const run = useRunFilter();
+    const replacesId = origin === 'saved' ? id : undefined;
+    const takenNames = useAppSelector((state) => selectTakenNames(state, replacesId));
+
+    const [draft, edit] = useReducer(draftReducer, original, startDraft);
+    const [name, setName] = useState(() => (origin === 'template' ? nameForCopy : freeName)(original.name, takenNames));
+    const [step, setStep] = useState<'editing' | 'naming' | 'sharing' | 'saved'>('editing');
+    const [footerHeight, setFooterHeight] = useState(0);
+    const [page, onShownAt] = useRevealOpenCard();
+
+    const query = queryOf(draft);
+    const problems = validateFilter(query);
+    const counts = useLiveCounts(draft);
+    const changed = !sameQuery(query, original);
+    const invalid = problems.length > 0;
+    const full = draft.cards.length >= MAX_CRITERIA;
+    const criteriaProblem = problems.find(({ field }) => field === 'criteria');
+    // An edited template or link is no longer what its name says.
+    const current = { ...query, name: changed && origin !== 'saved' ? '' : original.name };
+
+    useLeaveGuard(changed && step !== 'saved');
+    useEffect(() => {
+        if (step === 'saved') router.dismissTo('/');
+    }, [step]);
+
+    const runDraft = (): void => {
+        Keyboard.dismiss();
+        run({ ...current, id });
+    };
+
+    return (
+        <>
+            <Stack.Screen
+                options={{
+                    title: original.name || t(origin === 'link' ? 'sharing.sharedFilter' : 'filters.new'),
+                    headerRight: ({ tintColor }) =>
+                        !invalid && (
+                            <IconAction
+                                icon="share-variant-outline"
+                                label={t('sharing.share')}
+                                color={String(tintColor)}
+                                onPress={() => setStep('sharing')}
+                            />
+                        ),
+                }}
+            />
+            <Page ref={page} footerHeight={footerHeight}>
+                {origin === 'template' && <InlineNote message={t('builder.fromTemplate')} />}
+                {origin === 'link' && <InlineNote icon="link-variant" message={t('builder.fromLink')} />}
+                {criteriaProblem && <ProblemNote problem={criteriaProblem.code} />}
+                {draft.cards.map((card, position) => (
+                    <CriterionCard
+                        key={card.id}
+                        card={card}
+                        position={position}
+                        open={card.id === draft.openId}
+                        canCopy={!full}
+                        canRemove={draft.cards.length > 1}
+                        passing={counts.alone[card.id] ?? null}
+                        candidates={counts.candidates}
+                        edit={edit}
+                        onShownAt={onShownAt}
+                    />
+                ))}
+                <AddCriterion full={full} onAdd={(measureKey) => edit(draftActions.cardAdded(measureKey))} />
+                <SectionHeading title={t('builder.scope')} />
+                <ScopePanel
+                    typedDays={draft.typedDays}
+                    daysProblem={problems.find(({ field }) => field === 'daysAhead')?.code}
+                    leagueIds={draft.leagueIds}
+                    edit={edit}
+                />
+            </Page>
+            <BuilderFooter disabled={invalid} onSave={() => setStep('naming')} onRun={runDraft} onHeight={setFooterHeight}>
+                <Tally counts={counts} daysAhead={query.daysAhead} problem={problems[0]} />
+            </BuilderFooter>
+
+            {step === 'naming' && (
+                <NameDialog
+                    title={t('builder.saveTitle')}
+                    filter={{ ...query, name }}
+                    replacesId={replacesId}
+                    onRename={setName}
+                    onSaved={() => setStep('saved')}
+                    onDismiss={() => setStep('editing')}
+                />
+            )}
+            {step === 'sharing' && <ShareDialog filter={current} onDismiss={() => setStep('editing')} />}
+        </>
+    );
+}

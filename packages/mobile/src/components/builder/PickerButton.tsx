@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { MutedText } from '../common';
+
+interface PickerButtonProps {
+    label: string;
+    value: string;
+    detail?: string;
+    invalid?: boolean;
+    onPress(): void;
+}
+
+/** Shows what is chosen, and opens the sheet to choose from. */
+export function PickerButton({ label, value, detail, invalid, onPress }: PickerButtonProps): ReactElement {
+    const { colors } = useAppTheme();
+    return (
+        <TouchableRipple
+            borderless
+            role="button"
+            aria-label={`${label}: ${value}`}
+            onPress={onPress}
+            style={[styles.button, { borderColor: invalid ? colors.error : colors.outline }]}
+        >
+            <View style={styles.content}>
+                <View style={styles.words}>
+                    <Text variant="titleMedium">{value}</Text>
+                    {detail && <MutedText>{detail}</MutedText>}
+                </View>
+                <Icon source="chevron-right" size={22} color={colors.onSurfaceVariant} />
+            </View>
+        </TouchableRipple>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', borderWidth: 1, borderRadius: radius.control },
+    content: { flexDirection: 'row', alignItems: 'center', gap: space.s, padding: space.s, paddingLeft: space.m },
+    words: { flex: 1 },
+});

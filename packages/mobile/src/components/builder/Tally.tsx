@@ -1,0 +1,63 @@
+import type { FilterProblem } from '@football-filter/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useFormats } from '@/hooks/useFormats';
+import { useAppSelector } from '@/state/hooks';
+import { selectSyncProgress } from '@/state/sync';
+import { tabular, useAppTheme } from '@/styles';
+import { MutedText } from '../common';
+import type { LiveCounts } from './useLiveCounts';
+
+interface TallyProps {
+    counts: LiveCounts;
+    daysAhead: number;
+    /** The first thing that stops the filter from running. */
+    problem?: FilterProblem;
+}
+
+function useTallyLines({ counts: { matches, candidates }, daysAhead, problem }: TallyProps): [headline: string, detail: string] {
+    const { t } = useTranslation();
+    const { number } = useFormats();
+    const { total, missing } = useAppSelector(selectSyncProgress);
+
+    if (problem) {
+        const { criterion, field } = problem;
+        const wholeFilter = field === 'daysAhead' ? t('builder.count.fixDays') : t('builder.count.fixCriteria');
+        return [
+            criterion === null ? wholeFilter : t('builder.count.fixCriterion', { number: criterion + 1 }),
+            t('builder.count.blocked'),
+        ];
+    }
+    if (missing === total) return [t('builder.count.noLeagues'), t('builder.count.awaited')];
+    if (candidates === 0 && missing === 0) return [t('builder.count.noFixtures'), t('builder.count.widen')];
+    return [
+        t('builder.count.matches', { count: candidates, matches: number(matches), candidates: number(candidates) }),
+        missing > 0 ? t('builder.count.missing', { count: missing }) : t('filters.days', { count: daysAhead }),
+    ];
+}
+
+/** "37 of 912 fixtures", or what is in the way of a count. */
+export function Tally(props: TallyProps): ReactElement {
+    const { colors } = useAppTheme();
+    const [headline, detail] = useTallyLines(props);
+    return (
+        <View role="status" aria-live="polite" style={styles.tally}>
+            <Text
+                variant="titleMedium"
+                maxFontSizeMultiplier={1.5}
+                style={[styles.headline, props.problem && { color: colors.error }]}
+            >
+                {headline}
+            </Text>
+            <MutedText maxFontSizeMultiplier={1.5}>{detail}</MutedText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    // The buttons beside it grow only once they have a line of their own.
+    tally: { flexGrow: 100, flexBasis: 140 },
+    headline: { ...tabular, lineHeight: 20 },
+});

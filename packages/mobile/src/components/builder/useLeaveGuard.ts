@@ -1,0 +1,24 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useUnloadWarning } from './useUnloadWarning';
+
+/** Asks before the builder closes. A screen that opens over it, as Results does, closes nothing. */
+export function useLeaveGuard(unsaved: boolean): void {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const confirm = useConfirmation();
+
+    useUnloadWarning(unsaved);
+    usePreventRemove(unsaved, async ({ data }) => {
+        const discard = await confirm({
+            title: t('builder.leave.title'),
+            message: t('builder.leave.message'),
+            confirmLabel: t('builder.leave.discard'),
+            cancelLabel: t('builder.leave.stay'),
+            destructive: true,
+        });
+        if (discard) navigation.dispatch(data.action);
+    });
+}

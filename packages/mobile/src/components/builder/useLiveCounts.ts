@@ -1,0 +1,32 @@
+import { validateFilter, type FilterQuery } from '@football-filter/shared';
+import { useDeferredValue, useMemo } from 'react';
+import { useFootballIndex } from '@/hooks/useFootball';
+import { useNow } from '@/hooks/useNow';
+import { queryOf, type Draft } from '@/state/builder/draft';
+
+export interface LiveCounts {
+    candidates: number;
+    matches: number;
+    /** By card: how many candidates pass it alone. A card that cannot be counted has no entry. */
+    alone: Partial<Record<string, number | null>>;
+}
+
+const hasValidDays = (query: FilterQuery): boolean => validateFilter(query).every(({ field }) => field !== 'daysAhead');
+
+/** Counts a moment behind the draft, so that a key press is on screen before the engine runs. */
+export function useLiveCounts(draft: Draft): LiveCounts {
+    const index = useFootballIndex();
+    const now = useNow();
+    const settled = useDeferredValue(draft);
+
+    return useMemo(() => {
+        const query = queryOf(settled);
+        const { candidateCount, matches } = index.run(query, now);
+        const alone = candidateCount > 0 && hasValidDays(query) ? index.countAlone(query, now) : [];
+        return {
+            candidates: candidateCount,
+            matches: matches.length,
+            alone: Object.fromEntries(settled.cards.map(({ id }, position) => [id, alone[position]])),
+        };
+    }, [index, now, settled]);
+}

@@ -1,0 +1,92 @@
+import { MAX_NAME_LENGTH, MAX_SAVED_FILTERS, tidyName, validateName, type NamedFilter } from '@football-filter/shared';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import { selectTakenNames } from '@/state/filters/filtersSlice';
+import { saveFilter, type SaveRefusal } from '@/state/filters/filterThunks';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { radius, space, tabular } from '@/styles';
+import { ActionButton, AppDialog, InlineNote, MutedText } from '../common';
+
+interface NameDialogProps {
+    title: string;
+    filter: NamedFilter;
+    /** The saved filter that this one replaces. */
+    replacesId?: string;
+    onRename(name: string): void;
+    onSaved(): void;
+    onDismiss(): void;
+}
+
+/** Asks for a filter's name and saves it. Whatever goes wrong, it stays open and says why. */
+export function NameDialog({ title, filter, replacesId, onRename, onSaved, onDismiss }: NameDialogProps): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const tell = useSnackbar();
+    const takenNames = useAppSelector((state) => selectTakenNames(state, replacesId));
+    const [refusal, setRefusal] = useState<SaveRefusal | null>(null);
+    const saving = useRef(false);
+
+    const name = tidyName(filter.name);
+    // An empty field is no mistake until Save is pressed.
+    const problem = refusal ?? (name === '' ? null : validateName(name, takenNames));
+
+    const save = async (): Promise<void> => {
+        if (saving.current) return;
+        saving.current = true;
+        const refused = await dispatch(saveFilter(filter, replacesId));
+        saving.current = false;
+        if (refused) return setRefusal(refused);
+        tell(t('filters.saved', { name }));
+        onSaved();
+    };
+
+    const rename = (text: string): void => {
+        setRefusal(null);
+        onRename(text);
+    };
+
+    return (
+        <AppDialog
+            title={title}
+            onDismiss={onDismiss}
+            actions={
+                <>
+                    <ActionButton mode="text" label={t('common.cancel')} onPress={onDismiss} />
+                    <ActionButton label={t('builder.save')} onPress={save} />
+                </>
+            }
+        >
+            <View style={styles.field}>
+                <TextInput
+                    mode="outlined"
+                    label={t('filters.name')}
+                    aria-label={t('filters.name')}
+                    value={filter.name}
+                    error={problem?.startsWith('name')}
+                    onChangeText={rename}
+                    onSubmitEditing={save}
+                    submitBehavior="submit"
+                    enterKeyHint="done"
+                    autoFocus
+                    outlineStyle={styles.outline}
+                />
+                <MutedText style={styles.length}>{`${Array.from(name).length}/${MAX_NAME_LENGTH}`}</MutedText>
+                {problem && (
+                    <InlineNote
+                        tone="fail"
+                        message={t(`filters.refusals.${problem}`, { maxLength: MAX_NAME_LENGTH, maxFilters: MAX_SAVED_FILTERS })}
+                    />
+                )}
+            </View>
+        </AppDialog>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: space.xs },
+    outline: { borderRadius: radius.control },
+    length: { ...tabular, alignSelf: 'flex-end' },
+});

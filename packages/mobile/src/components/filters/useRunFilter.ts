@@ -1,0 +1,12 @@
+import { router } from 'expo-router';
+import { useAppDispatch } from '@/state/hooks';
+import { openResults, type OpenedFilter } from '@/state/results';
+
+/** Shows a filter's results. With an `id`, their number becomes that filter's last match count. */
+export function useRunFilter(): (filter: OpenedFilter) => void {
+    const dispatch = useAppDispatch();
+    return (filter) => {
+        dispatch(openResults(filter));
+        router.push('/results');
+    };
+}

@@ -1,0 +1,84 @@
+import { decodeFilterPayload, payloadOfLink } from '@football-filter/shared';
+import { getStringAsync } from 'expo-clipboard';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Text, TextInput } from 'react-native-paper';
+import { radius } from '@/styles';
+import { openInBuilder } from '../builder/openInBuilder';
+import { ActionButton, AppDialog, InlineNote } from '../common';
+import { useLinkRefusal, type LinkRefusal } from './useLinkRefusal';
+
+function RefusalNote({ refusal }: { refusal: LinkRefusal }): ReactElement {
+    const { title, message } = useLinkRefusal(refusal);
+    return <InlineNote tone="fail" message={`${title}\n${message}`} />;
+}
+
+/** For the chat apps that show the app's links as plain text. */
+export function PasteLinkDialog({ onDismiss }: { onDismiss(): void }): ReactElement {
+    const { t } = useTranslation();
+    const [text, setText] = useState('');
+    const [problem, setProblem] = useState<LinkRefusal | 'nothingToPaste'>();
+
+    const open = (message: string): void => {
+        const payload = payloadOfLink(message);
+        const { status } = decodeFilterPayload(payload);
+        if (status !== 'ok') return setProblem(status);
+        onDismiss();
+        openInBuilder({ f: payload });
+    };
+
+    const enter = (typed: string): void => {
+        setText(typed);
+        setProblem(undefined);
+    };
+
+    const paste = async (): Promise<void> => {
+        const copied = await getStringAsync().catch(() => '');
+        if (copied === '') return setProblem('nothingToPaste');
+        setText(copied);
+        open(copied);
+    };
+
+    return (
+        <AppDialog
+            title={t('sharing.paste.title')}
+            onDismiss={onDismiss}
+            actions={
+                <>
+                    <ActionButton mode="text" label={t('common.cancel')} onPress={onDismiss} />
+                    {text === '' ? (
+                        <ActionButton icon="content-paste" label={t('sharing.paste.fromClipboard')} onPress={paste} />
+                    ) : (
+                        <ActionButton label={t('sharing.paste.open')} onPress={() => open(text)} />
+                    )}
+                </>
+            }
+        >
+            <Text variant="bodyMedium">{t('sharing.paste.explanation')}</Text>
+            <TextInput
+                mode="outlined"
+                label={t('sharing.paste.link')}
+                aria-label={t('sharing.paste.link')}
+                value={text}
+                onChangeText={enter}
+                onSubmitEditing={() => open(text)}
+                inputMode="url"
+                enterKeyHint="go"
+                autoCapitalize="none"
+                autoCorrect={false}
+                selectTextOnFocus
+                outlineStyle={styles.outline}
+            />
+            {problem === 'nothingToPaste' ? (
+                <InlineNote tone="fail" message={t('sharing.paste.nothing')} />
+            ) : (
+                problem && <RefusalNote refusal={problem} />
+            )}
+        </AppDialog>
+    );
+}
+
+const styles = StyleSheet.create({
+    outline: { borderRadius: radius.control },
+});
