@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCountryGroups } from '@/hooks/useCountryGroups';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { refreshLeagues, selectIsOffline, selectListedLeagues } from '@/state/sync';
-import { centredColumn, space } from '@/styles';
+import { centredColumn, space, useAppTheme } from '@/styles';
 import { EmptyNotice, IconAction, SearchField } from '../common';
 import { OverallProgress } from '../sync';
 import { LeagueDirectory } from './LeagueDirectory';
@@ -16,6 +16,7 @@ const openLeague = (id: string): void => router.push(`/competition/${encodeURICo
 
 export function LeagueBrowser(): ReactElement {
     const { t } = useTranslation();
+    const { colors } = useAppTheme();
     const dispatch = useAppDispatch();
     const offline = useAppSelector(selectIsOffline);
     const hasLeagues = useAppSelector(selectListedLeagues).length > 0;
@@ -32,8 +33,10 @@ export function LeagueBrowser(): ReactElement {
         <>
             <Tabs.Screen
                 options={{
-                    headerRight: ({ tintColor }) =>
-                        !offline && <IconAction icon="refresh" label={t('leagues.refresh')} color={tintColor} onPress={refresh} />,
+                    headerRight: () =>
+                        !offline && (
+                            <IconAction icon="refresh" label={t('leagues.refresh')} color={colors.onHeader} onPress={refresh} />
+                        ),
                 }}
             />
             {hasLeagues && (
