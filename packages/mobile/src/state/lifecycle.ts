@@ -3,6 +3,7 @@ import { restoreFavourites } from './favourites/favouriteThunks';
 import { startFollowing } from './favourites/following';
 import { restoreFilters } from './filters/filterThunks';
 import { restorePreferences } from './preferences/preferencesSlice';
+import { restoreResults } from './results';
 import type { AppThunk } from './store';
 import { restoreLeagues } from './sync/ledger';
 import { startLeagueSync } from './sync/syncService';

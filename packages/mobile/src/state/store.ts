@@ -13,6 +13,7 @@ import { favouritesSlice } from './favourites/favouritesSlice';
 import { filtersSlice } from './filters/filtersSlice';
 import { liveSlice } from './live/liveSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
+import { resultsSlice } from './results/resultsSlice';
 import { syncSlice } from './sync/syncSlice';
 import { welcomeSlice } from './welcome/welcomeSlice';
 
