@@ -1,2 +1,3 @@
+export { awaitsResult, isOverdue } from './fixtures';
 export * from './footballIndex';
 export * from './types';
