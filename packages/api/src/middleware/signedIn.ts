@@ -1,6 +1,7 @@
 import type { RequestHandler } from 'express';
 import type { FollowingServices } from '../services/following';
 import type { Session } from '../services/following/session.service';
+import { bearerToken } from './bearerToken';
 import { Refusal } from './refusal';
 
 /** A handler that stands after `signedIn`, and so finds the session in `response.locals`. */
@@ -8,7 +9,7 @@ export type SessionHandler<Body = unknown, Params = object> = RequestHandler<Par
 
 export function signedIn({ sessions, pruneOldRows }: FollowingServices): SessionHandler {
     return async (request, response, next) => {
-        const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+        const token = bearerToken(request);
         const session = token && (await sessions.resume(token));
         if (!session) throw new Refusal('unauthorized', 'Sign in, and send the token as Authorization: Bearer <token>.');
 
