@@ -1,13 +1,11 @@
+import { foldText } from '@football-filter/shared';
 import { COUNTRY_SPELLINGS } from './countries';
 import { CATALOGUE, findLeague } from './leagues';
 import type { CatalogueLeague } from './types';
 
 /** A name without case, accents, spaces or punctuation, so that `Süper Lig` and `super-lig` are one. */
 export function nameKey(name: string): string {
-    return name
-        .normalize('NFKD')
-        .toLowerCase()
-        .replaceAll('ı', 'i')
+    return foldText(name)
         .replaceAll('&', 'and')
         .replace(/[^\p{L}\p{N}]/gu, '');
 }

@@ -1,11 +1,10 @@
 import type { CatalogueLeague } from '../catalogue';
 import type { MatchRecord } from '../services/ingest/records';
-import { nameRegularSeasons } from './fields/rounds';
 import { type Season, seasonLabel, seasonsByDate } from './fields/seasons';
 
 type MatchLine = Omit<MatchRecord, 'leagueId' | 'season'>;
 
-/** Gathers a file's matches, then settles what only the whole file can tell: the seasons it does not write, and their stages. */
+/** Gathers a file's matches, then settles what only the whole file can tell: the seasons it does not write. */
 export class MatchList {
     private readonly byLeague = new Map<CatalogueLeague, { match: MatchLine; season: Season | undefined }[]>();
 
@@ -23,7 +22,6 @@ export class MatchList {
                 Object.assign(match, { leagueId: league.id, season: season ? seasonLabel(season) : seasonOn(match.kickoff) })
             );
         });
-        nameRegularSeasons(records);
         return records.sort((a, b) => a.line - b.line);
     }
 }

@@ -12,6 +12,7 @@ import { REFERENCE_LIST } from './passedOver';
 import { Reading, type ReadOptions } from './Reading';
 
 export const MAX_FILE_BYTES = 100 * 1024 * 1024;
+const MAX_LINES = 2_000_000;
 
 /** The format is told from this many characters, so that a large file of something else is refused at once. */
 const OPENING_LENGTH = 64 * 1024;
@@ -23,6 +24,8 @@ export function readBatch(file: { path: string; bytes: Uint8Array }, options: Re
     if (REFERENCE_LIST.test(basename(file.path))) throw new UnreadableFile('it is a reference list, with no matches or aliases');
 
     const text = decode(file.bytes, options.encoding ?? 'utf-8').replace(/\r\n?/g, '\n');
+    if (text.split('\n', MAX_LINES + 1).length > MAX_LINES)
+        throw new UnreadableFile('it has over 2,000,000 lines; split it by league or season');
     const reading = new Reading(file.path, options);
     readerFor(text.slice(0, OPENING_LENGTH), file.path)(text, reading);
     return reading.finish();
@@ -39,9 +42,12 @@ function checkOptions({ league, timezone }: ReadOptions): void {
 
 function decode(bytes: Uint8Array, encoding: string): string {
     try {
-        return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+        const decoder = new TextDecoder(encoding, { fatal: true });
+        // Unless it streams, Node 20 takes windows-1252 for ISO 8859-1, and so loses Š, Ž and ’.
+        return decoder.decode(bytes, { stream: decoder.encoding === 'windows-1252' });
     } catch (error) {
-        if (error instanceof RangeError) throw new UnreadableFile(`--encoding ${quoted(encoding)} is not a known encoding`);
+        const isUnknown = (error as NodeJS.ErrnoException).code === 'ERR_ENCODING_NOT_SUPPORTED';
+        if (isUnknown) throw new UnreadableFile(`--encoding ${quoted(encoding)} is not a known encoding`);
         throw new UnreadableFile(
             `it is not ${encoding} text; name its encoding with --encoding, such as windows-1252 or utf-16le, or save it as UTF-8 CSV`
         );
@@ -52,7 +58,9 @@ function readerFor(opening: string, path: string): (text: string, reading: Readi
     const start = opening.trimStart();
     if (start === '') throw new UnreadableFile('it is empty');
     if (start.startsWith('<')) throw new UnreadableFile('it is a web page, not data; download the file again');
-    if (start.includes('\0')) throw new UnreadableFile('it is not plain text; if it is UTF-16, add --encoding utf-16le');
+    if (start.includes('\0'))
+        throw new UnreadableFile('it has NUL bytes, so it is not plain text; if it is UTF-16, add --encoding utf-16le');
+    if (start.startsWith('ï»¿')) throw new UnreadableFile('it is marked as UTF-8; import it without --encoding');
     if (/^(\{|\[\s*\{)/.test(start)) return readFootballJson;
 
     const header = findHeader(opening);

@@ -5,6 +5,7 @@ function sided(side: 'home' | 'away', ...figures: string[]): string[] {
     return figures.flatMap((figure) => [`${side} ${figure}`, `${figure} ${side}`, `${side} team ${figure}`]);
 }
 
+const KICKOFF = ['kickoff utc', 'kickoff', 'kickoff time', 'start time'];
 const GOALS = ['goals', 'score', 'goal', 'goal count', 'goals ft', 'score ft', 'ft'];
 const HALF_TIME_GOALS = ['goals ht', 'score ht', 'ht goals', 'ht score', 'half time goals', 'goals half time', 'half time', 'ht'];
 const CORNERS = ['corners', 'corner', 'corner count', 'corner kicks'];
@@ -12,71 +13,18 @@ const YELLOW_CARDS = ['yellow cards', 'yellow', 'yellows'];
 const RED_CARDS = ['red cards', 'red', 'reds'];
 
 /** Every column that is read, with its headings, best first. No odds are among them. */
+// prettier-ignore
 const HEADINGS = {
     league: ['div', 'league', 'league id', 'competition', 'comp', 'division', 'league name', 'competition name', 'tournament'],
     country: ['country', 'country code'],
     season: ['season'],
     stage: ['stage', 'phase'],
     round: ['round', 'round number', 'matchday'],
-    date: [
-        'date',
-        'match date',
-        'datetime',
-        'utc date',
-        'date utc',
-        'date gmt',
-        'kickoff utc',
-        'kickoff',
-        'kickoff time',
-        'fecha',
-        'datum',
-        'tarih',
-        'data',
-    ],
-    time: [
-        'time',
-        'time utc',
-        'time gmt',
-        'match time',
-        'start time',
-        'kickoff time',
-        'kickoff utc',
-        'kickoff',
-        'ko',
-        'hora',
-        'uhrzeit',
-        'heure',
-        'saat',
-    ],
+    date: ['date', 'match date', 'datetime', 'utc date', 'date utc', 'date gmt', 'fecha', 'datum', 'tarih', ...KICKOFF, 'data'],
+    time: ['time', 'time utc', 'time gmt', 'match time', 'ko', 'hora', 'uhrzeit', 'heure', 'saat', ...KICKOFF],
     timezone: ['timezone'],
-    home: [
-        'home team',
-        'home',
-        'home team name',
-        'home name',
-        'team home',
-        'team 1',
-        'local',
-        'heim',
-        'domicile',
-        'ev sahibi',
-        'mandante',
-        'ht',
-    ],
-    away: [
-        'away team',
-        'away',
-        'away team name',
-        'away name',
-        'team away',
-        'team 2',
-        'visitor',
-        'visitante',
-        'gast',
-        'extérieur',
-        'deplasman',
-        'at',
-    ],
+    home: ['home team', 'home', 'home team name', 'home name', 'team 1', 'heim', 'domicile', 'ev sahibi', 'mandante', 'local', 'ht'],
+    away: ['away team', 'away', 'away team name', 'away name', 'team 2', 'gast', 'extérieur', 'deplasman', 'visitante', 'visitor', 'at'],
     homeIdent: ['home ident'],
     awayIdent: ['away ident'],
     homeCountry: ['home country'],
@@ -86,30 +34,8 @@ const HEADINGS = {
     ending: ['full time'],
     score: ['score', 'ft', 'final score', 'ft score', 'full time score', 'result', 'resultado', 'ergebnis', 'skor', 'placar'],
     halfTimeScore: ['ht', 'half time', 'ht score', 'half time score'],
-    homeGoals: [
-        'fthg',
-        'hg',
-        'gh',
-        'score 1',
-        'goals 1',
-        'hgoal',
-        'ft home',
-        'ft home goals',
-        'full time home goals',
-        ...sided('home', ...GOALS),
-    ],
-    awayGoals: [
-        'ftag',
-        'ag',
-        'ga',
-        'score 2',
-        'goals 2',
-        'vgoal',
-        'ft away',
-        'ft away goals',
-        'full time away goals',
-        ...sided('away', ...GOALS),
-    ],
+    homeGoals: ['fthg', 'hg', 'gh', 'score 1', 'hgoal', 'ft home', 'ft home goals', 'full time home goals', ...sided('home', ...GOALS)],
+    awayGoals: ['ftag', 'ag', 'ga', 'score 2', 'vgoal', 'ft away', 'ft away goals', 'full time away goals', ...sided('away', ...GOALS)],
     homeGoalsHT: ['hthg', 'ht home goals', 'half time home goals', ...sided('home', ...HALF_TIME_GOALS)],
     awayGoalsHT: ['htag', 'ht away goals', 'half time away goals', ...sided('away', ...HALF_TIME_GOALS)],
     homeCorners: ['hc', ...sided('home', ...CORNERS)],
@@ -126,7 +52,8 @@ const HEADINGS = {
     yellowCards: ['crdy', ...YELLOW_CARDS],
     points: ['points', 'pts'],
     deducted: ['deduction', 'deducted', 'points deducted', 'points deduction'],
-    reason: ['reason', 'note', 'notes', 'comment'],
+    /** Never read: it tells a league table, which has teams and points too, from a list of deductions. */
+    played: ['played', 'pld', 'pl', 'mp', 'p', 'gp', 'won', 'w'],
     alias: ['alias', 'aliases'],
 };
 
@@ -152,15 +79,11 @@ export function columnsOf(headingKeys: string[]): Columns {
 
 export type Layout = 'matches' | 'players' | 'deductions' | 'aliases';
 
-const DEDUCTION_COLUMNS: Column[] = ['league', 'country', 'season', 'date', 'team', 'points', 'deducted', 'reason'];
-
-export function layoutOf(columns: Columns, width: number): Layout | undefined {
+export function layoutOf(columns: Columns): Layout | undefined {
     const has = (...any: Column[]): boolean => any.some((column) => column in columns);
     if (has('date') && has('home') && has('away')) return 'matches';
     if (has('alias') && has('team', 'player')) return 'aliases';
     if (has('player') && has('team') && has('goals', 'assists', 'yellowCards') && !has('date')) return 'players';
-    // A league table has teams and points too, among other columns.
-    const onlyDeductions = DEDUCTION_COLUMNS.filter((column) => has(column)).length === width;
-    if (has('team') && (has('deducted') || (has('points') && onlyDeductions))) return 'deductions';
+    if (has('team') && has('points', 'deducted') && !has('played')) return 'deductions';
     return undefined;
 }

@@ -7,6 +7,7 @@ import { dateOrderOf, readDay } from '../fields/dates';
 import { isBlank, orMissing } from '../fields/figures';
 import { kickoffOf, readTime } from '../fields/kickoff';
 import type { Note, Reading } from '../Reading';
+import { remembering } from '../remembering';
 import type { Header, Row } from './table';
 
 const DATE_THEN_TIME = /^(.{5,40}?)(?:T|,?\s(?:- |at )?)(\d\d?(?:[:h]\d\d|\.\d\d$| ?[ap]m).{0,40})$/i;
@@ -45,16 +46,17 @@ export function kickoffReader(
     header: Header,
     reading: Reading
 ): (row: Row, league: CatalogueLeague, note: Note) => Kickoff {
-    const cells = new Map([...new Set(rows.map((row) => row.get('date')))].map((cell) => [cell, dateAndTime(cell)]));
-    const order = dateOrderOf(cells.keys());
-    const padded = isPadding([...cells.values()].map(([, time]) => time).filter(Boolean));
+    const cells = [...new Set(rows.map((row) => row.get('date')))];
+    const order = dateOrderOf(cells);
+    const padded = isPadding(cells.map((cell) => dateAndTime(cell)[1]).filter(Boolean));
     const fileZone = zoneOfFile(header, reading);
-    const days = new Map<string, number>();
+    const readDateCell = remembering((cell) => {
+        const [date, timeInDate] = dateAndTime(cell);
+        return { day: readDay(date, order), timeInDate };
+    });
 
     return (row, league, note) => {
-        const [date, timeInDate] = cells.get(row.get('date')) ?? ['', ''];
-        const day = days.get(date) ?? readDay(date, order);
-        days.set(date, day);
+        const { day, timeInDate } = readDateCell(row.get('date'));
         const timeText = dateAndTime(row.get('time'))[1] || row.get('time') || (padded ? '' : timeInDate);
         const time = orMissing(() => readTime(timeText), note);
         return kickoffOf(day, time, league.timeZone, zoneOfRow(row) ?? fileZone);

@@ -1,8 +1,9 @@
 import { INTERNATIONAL } from '@football-filter/shared';
 import { type CatalogueLeague, countryNamed } from '../../catalogue';
 import { quoted, UnreadableLine } from '../errors';
-import { ambiguousLeague, leagueOfFile, leaguesTitled } from '../fields/leagues';
+import { ambiguousLeague, leagueOfFile, leaguesTitled, unknownLeague } from '../fields/leagues';
 import type { Reading } from '../Reading';
+import { remembering } from '../remembering';
 import type { Row } from './table';
 
 /** `Brazil Serie A`, from two columns. The country is left off where the league's name is enough and does not contradict it. */
@@ -18,31 +19,19 @@ export function leagueFinder(
     reading: Reading,
     countryOf = (row: Row) => row.get('country')
 ): (row: Row) => CatalogueLeague {
-    const titles = new Map<string, string>();
-    function titleOf(row: Row): string {
-        const key = `${countryOf(row)}\n${row.get('league')}`;
-        const title = titles.get(key) ?? fullTitle(countryOf(row), row.get('league'));
-        titles.set(key, title);
-        return title;
-    }
-
+    const titlesIn = remembering((country) => remembering((league) => fullTitle(country, league)));
+    const titleOf = (row: Row): string => titlesIn(countryOf(row))(row.get('league'));
     const named = new Set(rows.map(titleOf).filter(Boolean));
-    function find(title: string): CatalogueLeague | undefined {
-        if (title === '' && named.size > 0) return undefined;
-        if (named.size <= 1) return leagueOfFile(title, reading);
-        const candidates = leaguesTitled(title);
-        if (candidates.length <= 1) return candidates[0];
-        const chosen = candidates.find((league) => league.id === reading.options.league);
-        if (!chosen) throw ambiguousLeague(title, candidates);
-        return chosen;
-    }
 
-    const found = new Map<string, CatalogueLeague | undefined>();
-    return (row) => {
-        const title = titleOf(row);
-        if (!found.has(title)) found.set(title, find(title));
-        const league = found.get(title);
-        if (league) return league;
-        throw new UnreadableLine(title === '' ? 'the league is missing' : `the league ${quoted(title)} is not in the catalogue`);
-    };
+    const leagueTitled = remembering((title) => {
+        if (title === '' && named.size > 0) throw new UnreadableLine('the league is missing');
+        const candidates = leaguesTitled(title);
+        if (named.size === 1 && candidates.length === 0 && !reading.options.league) throw unknownLeague(title);
+        if (named.size <= 1) return leagueOfFile(title, reading);
+        if (candidates.length === 0) throw new UnreadableLine(`the league ${quoted(title)} is not in the catalogue`);
+        const league = candidates.find(({ id }) => candidates.length === 1 || id === reading.options.league);
+        if (!league) throw ambiguousLeague(title, candidates);
+        return league;
+    });
+    return (row) => leagueTitled(titleOf(row));
 }

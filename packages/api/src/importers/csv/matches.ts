@@ -4,11 +4,12 @@ import type { TeamName } from '../../services/ingest/records';
 import { UnreadableFile } from '../errors';
 import { isBlank, orMissing, readFigure } from '../fields/figures';
 import { readName, readTeamName } from '../fields/names';
-import { type Outcome, readOutcome, readScore, type Score, statusNamed } from '../fields/outcome';
+import { isCalledOff, type Outcome, readOutcome, readScore, type Score } from '../fields/outcome';
 import { readRound } from '../fields/rounds';
 import { readSeason, type Season } from '../fields/seasons';
 import { MatchList } from '../MatchList';
 import type { Note, Reading } from '../Reading';
+import { remembering } from '../remembering';
 import { kickoffReader } from './kickoffColumns';
 import { leagueFinder } from './leagueColumn';
 import type { Header, Row } from './table';
@@ -24,6 +25,8 @@ const OPTIONAL_FIGURES = Object.entries({
     awayRedCards: 'away red cards',
 }) as [MatchFigure, string][];
 
+const countryOf = remembering(countryNamed);
+
 /** Who publishes a file, by the headings that only their files have. */
 function sourceOf({ keys }: Header): string {
     const has = (...headings: string[]): boolean => headings.every((heading) => keys.includes(heading));
@@ -33,10 +36,17 @@ function sourceOf({ keys }: Header): string {
     return has('matchnumber', 'roundnumber') ? 'fixturedownload' : 'csv';
 }
 
-export function readMatches(rows: Row[], reading: Reading, header: Header): void {
-    if ('homeGoals' in header.columns !== 'awayGoals' in header.columns) {
-        throw new UnreadableFile('only one team has a goals column; name them home_goals and away_goals', header.line);
+/** Results under headings that are not known would pass for fixtures. */
+function checkScoreColumns({ columns, keys, line }: Header): void {
+    const [hasHome, hasAway] = ['homeGoals' in columns, 'awayGoals' in columns];
+    const hasScore = hasHome || 'score' in columns || 'ending' in columns;
+    if (hasHome !== hasAway || (!hasScore && keys.some((key) => /goal|score|gol|tore|buts/.test(key)))) {
+        throw new UnreadableFile('the goals of both teams need known headings; name them home_goals and away_goals', line);
     }
+}
+
+export function readMatches(rows: Row[], reading: Reading, header: Header): void {
+    checkScoreColumns(header);
     reading.batch.source = sourceOf(header);
     const leagueOf = leagueFinder(rows, reading);
     const kickoffOf = kickoffReader(rows, header, reading);
@@ -64,7 +74,7 @@ function teamOf(row: Row, side: 'home' | 'away'): TeamName {
     const team: TeamName = { name: readTeamName(row.get(side), `${side} team`) };
     const [ident, country] = [row.get(`${side}Ident`), row.get(`${side}Country`)];
     if (!isBlank(ident)) team.ident = readName(ident, `${side} team`);
-    if (country !== '') team.countryCode = countryNamed(country);
+    if (country !== '') team.countryCode = countryOf(country);
     return team;
 }
 
@@ -77,7 +87,7 @@ function seasonOf(row: Row, league: CatalogueLeague, { batch }: Reading, note: N
 
 function outcomeOf(row: Row, note: Note): Outcome {
     // `Postponed` or `P-P` often stands in the place of the score.
-    const wordForScore = [row.get('score'), row.get('homeGoals')].find((cell) => /^\D\D/.test(cell) && statusNamed(cell));
+    const wordForScore = [row.get('score'), row.get('homeGoals')].find(isCalledOff);
     if (wordForScore) return readOutcome({ figures: {} }, wordForScore, note);
 
     const score = scoreOf(row);

@@ -7,6 +7,7 @@ import { type Column, type Columns, columnsOf, type Layout, layoutOf } from './c
 const DELIMITERS = [',', ';', '\t', '|'];
 const MOST_TITLE_LINES = 30;
 const LONGEST_ROW = 64 * 1024;
+const NUMBER_OR_DATE = /^-?\d+([-./]|$)/;
 
 interface Headings {
     /** Without case, spaces or punctuation. */
@@ -20,24 +21,28 @@ export interface Header extends Headings {
     delimiter: string;
 }
 
+/** The cells of one line that stand in known columns. The rest, odds among them, are let go at once. */
 export class Row {
+    private readonly cells: Partial<Record<Column, string>> = {};
+
     constructor(
         readonly line: number,
-        private readonly cells: string[],
-        private readonly columns: Columns
-    ) {}
+        cells: string[],
+        columns: Columns
+    ) {
+        for (const column of Object.keys(columns) as Column[]) this.cells[column] = cells[columns[column] ?? -1]?.trim();
+    }
 
     /** Empty where the file has no such column, or the row stops short of it. */
     get(column: Column): string {
-        const position = this.columns[column];
-        return position === undefined ? '' : (this.cells[position]?.trim() ?? '');
+        return this.cells[column] ?? '';
     }
 }
 
 function headingsOf(cells: string[]): Headings | undefined {
     const keys = cells.map(nameKey);
     const columns = columnsOf(keys);
-    const layout = layoutOf(columns, keys.filter(Boolean).length);
+    const layout = layoutOf(columns);
     return layout && { keys, columns, layout };
 }
 
@@ -45,7 +50,7 @@ function headingsOf(cells: string[]): Headings | undefined {
 export function findHeader(opening: string): Header | undefined {
     for (const [index, text] of opening.split('\n', MOST_TITLE_LINES).entries()) {
         for (const delimiter of DELIMITERS.filter((candidate) => text.includes(candidate))) {
-            const [cells] = parse(text, { delimiter, relax_quotes: true, skip_records_with_error: true });
+            const [cells] = parse(text, { delimiter, relax_quotes: true, trim: true, skip_records_with_error: true });
             const headings = cells && headingsOf(cells);
             if (headings) return { ...headings, line: index + 1, delimiter };
         }
@@ -53,60 +58,53 @@ export function findHeader(opening: string): Header | undefined {
     return undefined;
 }
 
-interface Cells {
-    cells: string[];
-    firstLine: number;
-    lastLine: number;
-}
-
-function splitCells(text: string, header: Header): Cells[] {
-    const body = text.replace(new RegExp(`^(?:[^\n]*\n){${header.line - 1}}`), '');
-    const records: Cells[] = [];
+/** Calls back with each record from the header on, and the lines it spans. */
+function eachRecord(text: string, header: Header, visit: (cells: string[], firstLine: number, lastLine: number) => void): void {
+    const titleLines = header.line - 1;
+    let lastLine = titleLines;
     try {
-        parse(body, {
+        parse(text.replace(new RegExp(`^(?:[^\n]*\n){${titleLines}}`), ''), {
             delimiter: header.delimiter,
             record_delimiter: '\n',
             relax_column_count: true,
             relax_quotes: true,
-            ltrim: true,
+            trim: true,
             skip_empty_lines: true,
             max_record_size: LONGEST_ROW,
             on_record: (cells, { lines }) => {
-                const lastLine = lines + header.line - 1;
+                lastLine = titleLines + lines;
                 const breaks = cells.reduce((count, cell) => count + (cell.includes('\n') ? cell.split('\n').length - 1 : 0), 0);
-                records.push({ cells, firstLine: lastLine - breaks, lastLine });
+                visit(cells, lastLine - breaks, lastLine);
                 return null;
             },
         });
     } catch (error) {
         if (!(error instanceof CsvError)) throw error;
-        throw new UnreadableFile('a quote is never closed, or the row is far too long', (records.at(-1)?.lastLine ?? 0) + 1);
+        throw new UnreadableFile('a quote is never closed or out of place, or the row is far too long', lastLine + 1);
     }
-    return records.slice(1).filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));
-}
-
-/** A download that broke off ends, without a line break, in the one row that is shorter than all the others. */
-function isCutOff(text: string, records: Cells[]): boolean {
-    const width = records.at(-1)?.cells.length ?? 0;
-    return !text.endsWith('\n') && records.length > 1 && records.slice(0, -1).every(({ cells }) => cells.length > width);
 }
 
 /** The rows under the header. Where files were pasted together, each part is read by its own header. */
 export function readRows(text: string, header: Header, reading: Reading): Row[] {
-    const records = splitCells(text, header);
-    const cutOff = isCutOff(text, records) ? records.pop() : undefined;
-    if (cutOff) reading.skip(cutOff.firstLine, 'the file breaks off in the middle of this row');
-
     const rows: Row[] = [];
+    const widths: number[] = [];
     let { columns } = header;
-    for (const { cells, firstLine, lastLine } of records) {
-        const repeated = cells.some((cell) => /^-?\d+([-./]|$)/.test(cell)) ? undefined : headingsOf(cells);
-        if (repeated?.layout === header.layout) {
-            columns = repeated.columns;
-            continue;
+
+    eachRecord(text, header, (cells, firstLine, lastLine) => {
+        if (cells.every((cell) => cell.trim() === '')) return;
+        const headings = firstLine > header.line && cells.some((cell) => NUMBER_OR_DATE.test(cell)) ? undefined : headingsOf(cells);
+        if (headings?.layout === header.layout) {
+            columns = headings.columns;
+            return;
         }
         if (lastLine > firstLine) reading.line(firstLine, (note) => note(`a quoted cell runs on to line ${lastLine}`));
         rows.push(new Row(firstLine, cells, columns));
-    }
+        widths.push(cells.length);
+    });
+
+    // A download that broke off ends, without a line break, in the one row that is shorter than all the others.
+    const lastWidth = widths.pop() ?? 0;
+    const cutOff = !text.endsWith('\n') && widths.length > 0 && widths.every((width) => width > lastWidth) ? rows.pop() : undefined;
+    if (cutOff) reading.skip(cutOff.line, 'the file breaks off in the middle of this row');
     return rows;
 }

@@ -11,8 +11,9 @@ export function isBlank(text: string): boolean {
 
 /** `2`, `2.0` and `-8` as numbers. */
 export function wholeNumber(text: string): number | undefined {
-    const digits = /^([-+]?\d{1,9})(?:[.,]0+)?$/.exec(text.replace(/^[−–]/, '-'))?.[1];
-    return digits === undefined ? undefined : Number(digits);
+    const plain = text.normalize('NFKC').replace(/^[−–]/, '-');
+    const number = /^[-+]?\d{1,9}([.,]\d{1,20})?(e\+?\d\d?)?$/i.test(plain) ? Number(plain.replace(',', '.')) : NaN;
+    return Number.isInteger(number) ? number : undefined;
 }
 
 /** A figure that the line cannot do without. */

@@ -38,7 +38,10 @@ export function leagueOfFile(title: string, { path, options }: Reading): Catalog
 
     const byPath = leaguesOfPath(path).filter((league) => titled.length === 0 || titled.includes(league));
     if (byPath.length === 1) return byPath[0];
-    if (titled.length > 1) throw ambiguousLeague(title, titled);
+    throw titled.length > 1 ? ambiguousLeague(title, titled) : unknownLeague(title);
+}
+
+export function unknownLeague(title: string): UnreadableFile {
     const cause = title === '' ? 'it does not name its league' : `the league ${quoted(title)} is not in the catalogue`;
-    throw new UnreadableFile(`${cause}; name it with --league, such as --league eng.1`);
+    return new UnreadableFile(`${cause}; name it with --league, such as --league eng.1`);
 }

@@ -1,15 +1,18 @@
 import { quoted, UnreadableFile, UnreadableLine } from '../errors';
 
 const LONGEST_NAME = 100;
+/** Most names need none of the work below. */
+const PLAIN_NAME = /^[A-Za-z][!-~]*(?: [!-~]+)*$/;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 /** What `ü` or `ş` turns into when UTF-8 is read as a Western encoding, and the mark of a letter that was lost. */
-const GARBLED = /[ÂÃÄÅ][\u0080-\u009f¡-¿€‚ƒ„…†‡ˆ‰‹Œ‘“”•–—˜™›œŸ]|\ufffd/;
+const GARBLED = /[ÂÃÄÅÈ][\u0080-¿€‚ƒ„…†‡ˆ‰‹Œ‘’“”•–—˜™›œŸ]|[ÐÑØÙ][\u0080-¿].?[ÐÑØÙ]|â€|\ufffd/;
 const PLACEHOLDER =
     /^(n\.? ?n\.?|tb[acd]|to be (announced|confirmed|decided|determined)|bye|(winner|loser|runner-up)s? (of )?(match|game|group|[sq]f|semi|quarter|play|\d).*)$/i;
 
 /** The name of a club or a person, with its spacing and accents in one form. */
 export function readName(text: string, role: string): string {
     if (text.length > LONGEST_NAME) throw new UnreadableLine(`the ${role} ${quoted(text)} is too long for a name`);
+    if (PLAIN_NAME.test(text)) return text;
     if (GARBLED.test(text)) throw new UnreadableFile(`the name ${quoted(text)} is garbled; check --encoding against the file`);
 
     const name = text

@@ -2,6 +2,7 @@ import { MATCH_FIGURES, type MatchFigures, type MatchStatus } from '@football-fi
 import { nameKey } from '../../catalogue';
 import { quoted, UnreadableLine } from '../errors';
 import type { Note } from '../Reading';
+import { remembering } from '../remembering';
 import { isBlank, readFigure } from './figures';
 
 /** What a line says of a match that was played. */
@@ -23,15 +24,20 @@ const STATUS_WORDS = {
 };
 type StatusWord = keyof typeof STATUS_WORDS;
 
-export function statusNamed(text: string): StatusWord | undefined {
+const statusNamed = remembering((text) => {
     const key = nameKey(text);
     return (Object.keys(STATUS_WORDS) as StatusWord[]).find((word) => STATUS_WORDS[word].test(key));
+});
+
+export function isCalledOff(text: string): boolean {
+    const word = statusNamed(text);
+    return word === 'postponed' || word === 'cancelled';
 }
 
-const NO_FIGURES = Object.fromEntries(MATCH_FIGURES.map((figure) => [figure, null])) as MatchFigures;
-
-function outcome(status: MatchStatus, figures?: Partial<MatchFigures>): Outcome {
-    return { ...NO_FIGURES, ...figures, status, minute: null };
+function outcome(status: MatchStatus, figures: Partial<MatchFigures> = {}): Outcome {
+    const settled = { status, minute: null } as Outcome;
+    for (const figure of MATCH_FIGURES) settled[figure] = figures[figure] ?? null;
+    return settled;
 }
 
 /** Settles a match's status from its score and the word beside it, and keeps only the figures that the status allows. */
@@ -53,7 +59,8 @@ export function readOutcome({ figures, prolonged }: Score, statusText: string, n
     return outcome('scheduled');
 }
 
-const PAIR = String.raw`\d{1,3} ?[-–—:] ?\d{1,3}`;
+/** `2:1` is a score, but `20:00` is a time. */
+const PAIR = String.raw`\d{1,3} ?(?:[-–—] ?\d{1,3}|: ?\d)`;
 const SCORE = new RegExp(
     String.raw`^(?<shootOut>${PAIR} ?pens?\.?,? ?)?(?<main>${PAIR})? ?(?<extraTime>a\.?e\.?t\.?)? ?` +
         String.raw`(?:\( ?(?<first>${PAIR})(?: ?, ?(?<second>${PAIR}))? ?\))?$`,

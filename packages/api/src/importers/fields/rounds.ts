@@ -1,16 +1,18 @@
 import type { CatalogueLeague } from '../../catalogue';
 import type { MatchRecord } from '../../services/ingest/records';
+import { remembering } from '../remembering';
 
 export type Round = Pick<MatchRecord, 'stage' | 'playOff'>;
 
 const LONGEST_STAGE = 40;
-const REGULAR_SEASON = 'Regular season';
 
 const MATCHDAY_WORD = '(?:match ?(?:day|week)|game ?week|round|week|[gm]w|md|spieltag|runde|jornada|journée|giornata|rodada|hafta)';
 const MATCHDAY = new RegExp(
     String.raw`\b${MATCHDAY_WORD} ?\d+\b.*|\b\d+(?:\.|st|nd|rd|th)? ?${MATCHDAY_WORD}.*|(?:^|[-,] )\d+(?:\.0)?$`,
     'i'
 );
+/** `Fecha 3` or `R3`: a numbered last part is a matchday, whatever it is called. */
+const OTHER_MATCHDAY = /(?:^|,)[^,\d]*\d[^,]*$/;
 const KNOCKOUT =
     /play[- ]?(?:off|out|in)|\bfinal(?:e|es|s)?\b|(?:semi|quarter|halb|viertel)-?final|round of|last \d|\bplace\b|knockout|liguilla|abstieg/i;
 const ORDINARY = /^(?:regular(?: season)?|league(?: phase| stage)?|main|season)?$/i;
@@ -25,24 +27,17 @@ const GROUPS: [RegExp, string][] = [
 
 /** What `Matchday 3`, `Clausura, Matchday 3` or `Playoffs, Final` means for the table. */
 export function readRound(text: string, league: CatalogueLeague): Round {
-    if (league.kind === 'cup') return { stage: null, playOff: true };
+    return league.kind === 'cup' ? { stage: null, playOff: true } : leagueRound(text);
+}
+
+const leagueRound = remembering((text): Round => {
     const heading = text.slice(0, 200).replace(/[\s\p{C}]+/gu, ' ');
     if (KNOCKOUT.test(heading)) return { stage: null, playOff: true };
 
-    const name = heading.replace(MATCHDAY, '').replace(/^[ ,|:-]+|[ ,|:-]+$/g, '');
+    const name = heading.replace(MATCHDAY.test(heading) ? MATCHDAY : OTHER_MATCHDAY, '').replace(/^[ ,|:-]+|[ ,|:-]+$/g, '');
     if (ORDINARY.test(name)) return { stage: null, playOff: false };
     return { stage: GROUPS.find(([pattern]) => pattern.test(name))?.[1] ?? name.slice(0, LONGEST_STAGE), playOff: false };
-}
-
-/** Where a season has named stages, its plain matchdays are a stage too. */
-export function nameRegularSeasons(matches: MatchRecord[]): void {
-    const seasonOf = (match: MatchRecord): string => `${match.leagueId} ${match.season}`;
-    const staged = new Set(matches.filter((match) => match.stage !== null).map(seasonOf));
-    if (staged.size === 0) return;
-    for (const match of matches) {
-        if (!match.playOff && staged.has(seasonOf(match))) match.stage ??= REGULAR_SEASON;
-    }
-}
+});
 
 /** Whether a line with no mark before it is the heading of a round. */
 export function isRoundName(text: string): boolean {

@@ -17,7 +17,7 @@ const optionalText = z
     .nullish()
     .transform((value) => String(value ?? '').trim());
 const goals = z.union([z.number(), z.string().regex(/^\d+$/).transform(Number)]).pipe(z.int().min(0).max(MAX_FIGURE));
-const pair = z.tuple([goals, goals]);
+const pair = z.tuple([goals.nullable(), goals.nullable()]);
 const team = z.union([z.string(), z.object({ name: z.string() }).transform(({ name }) => name)]);
 const periods = z.strictObject({
     ht: pair.nullish(),
@@ -40,7 +40,8 @@ const matchSchema = z.object({
     score2: goals.nullish(),
 });
 
-const entries = z.array(z.unknown());
+/** Each is checked by itself, so that a bad one costs only its own line. */
+const entries = z.custom<unknown[]>(Array.isArray);
 const fileSchema = z.union([
     z.object({ name: optionalText, matches: entries }),
     z
@@ -64,32 +65,35 @@ function parseFile(text: string): z.infer<typeof fileSchema> {
 }
 
 /** The line of each match, which `JSON.parse` does not keep. A file on one line numbers its matches instead. */
-function linesOf(text: string, count: number): number[] {
+function lineFinder(text: string, count: number): (index: number) => number {
     const lines = text.split('\n').flatMap((content, index) => (content.includes('"team1"') ? [index + 1] : []));
-    return lines.length === count ? lines : Array.from({ length: count }, (_, index) => index + 1);
+    return (index) => (lines.length === count ? lines[index] : index + 1);
 }
 
 function scoreOf({ score, score1, score2 }: z.infer<typeof matchSchema>): Score {
     const [homeGoals = null, awayGoals = null] = score?.ft ?? [score1, score2];
     const [homeGoalsHT = null, awayGoalsHT = null] = score?.ht ?? [];
-    return { figures: { homeGoals, awayGoals, homeGoalsHT, awayGoalsHT }, prolonged: Boolean(score?.et ?? score?.p) };
+    return {
+        figures: { homeGoals, awayGoals, homeGoalsHT, awayGoalsHT },
+        prolonged: (score?.et?.[0] ?? score?.p?.[0] ?? null) !== null,
+    };
 }
 
 export function readFootballJson(text: string, reading: Reading): void {
     const file = parseFile(text);
     const league = leagueOfFile(file.name, reading);
     const season = seasonWithin(file.name) ?? seasonOfPath(reading.path);
-    const lines = linesOf(text, file.matches.length);
-    const parsed = file.matches.map((entry) => matchSchema.safeParse(entry));
-    const order = dateOrderOf(parsed.map(({ data }) => data?.date ?? ''));
+    const lineOf = lineFinder(text, file.matches.length);
+    const order = dateOrderOf(text.match(/(?<="date": ?")[^"]{0,20}/g) ?? []);
     const matches = new MatchList();
 
-    parsed.forEach(({ data: match, error }, index) =>
-        reading.line(lines[index], (note) => {
+    file.matches.forEach((entry, index) =>
+        reading.line(lineOf(index), (note) => {
+            const { data: match, error } = matchSchema.safeParse(entry);
             if (!match) throw new UnreadableLine(`"${String(error.issues[0].path[0] ?? 'match')}" is missing or cannot be read`);
             const time = orMissing(() => readTime(match.time), note);
             matches.add(league, season, {
-                line: lines[index],
+                line: lineOf(index),
                 home: readTaggedTeam(match.team1, 'home team'),
                 away: readTaggedTeam(match.team2, 'away team'),
                 referee: null,

@@ -15,13 +15,16 @@ import { readTaggedTeam } from './teams';
 import { dayInSeason, dayNear } from './years';
 
 const ROUND_MARK = /^(?:[▪»•]\ufe0f?)+/u;
-const DATE_BEFORE_MATCH = /^\[?((?:[a-z]{3} )?[a-z]{3}[ /]\d\d?(?: \d{4})?)\]?\s+(?=\S)/i;
+/** `Sat Aug 16`, `Sat 16 Aug`, `16.08.` or `2025-08-16`, with a match after it on the same line. */
+const DATE_BEFORE_MATCH =
+    /^\[?((?:(?:[a-z]{3} )?[a-z]{3}[ /]\d\d?|[a-z]{3} \d\d? [a-z]{3})(?: (?:19|20)\d\d)?|\d\d?\.\d\d?\.(?:\d{4})?|\d{4}-\d\d-\d\d)\]?\s+/i;
 /** `(Salah 45', Núñez 90+2')` under a match, and `Group A | Italy Wales` above the rounds. */
 const SCORERS_OR_GROUP = /^[([].*\d['’]|\d['’].*[)\]]$|^Group \w+\s*\|/;
 
 export function isFootballTxt(opening: string): boolean {
     const lines = shortLines(opening);
-    return lines.some((line) => headingOf(line) ?? dateOfLine(line)) && lines.some(looksLikeMatch);
+    const signs = [lines.some(headingOf), lines.some(dateOfLine), lines.some(looksLikeMatch)];
+    return signs.filter(Boolean).length >= 2;
 }
 
 export function readFootballTxt(text: string, reading: Reading): void {
@@ -65,12 +68,12 @@ class Schedule {
 
         const [prefix = '', dateText = ''] = DATE_BEFORE_MATCH.exec(content) ?? [];
         const inlineDate = dateWritten(dateText);
+        if (inlineDate) this.startDay(inlineDate, dateText);
         const match = splitMatchLine(inlineDate ? content.slice(prefix.length) : content);
-        if (match && inlineDate) this.startDay(inlineDate, dateText);
         if (match) return this.addMatch(match, line, note);
 
         // It may have been a date, and the matches under it must not take the one before.
-        if (/\d/.test(content) && !looksLikeMatch(content)) this.day = undefined;
+        if (/\d/.test(content)) this.day = undefined;
         throw new UnreadableLine(`${quoted(content)} is not a round, a date or a match`);
     }
 

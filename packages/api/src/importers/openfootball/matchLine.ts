@@ -1,4 +1,5 @@
 import { quoted, UnreadableLine } from '../errors';
+import { isCalledOff } from '../fields/outcome';
 
 /** The parts of a Football.TXT match line, as written. */
 export interface MatchParts {
@@ -15,7 +16,8 @@ const DASH = /\s[-–]\s/;
 const PAIR = String.raw`\d{1,3}[-–:]\d{1,3}`;
 /** A score with all that belongs to it: further scores, `pen.`, `a.e.t.` and brackets. */
 const SCORE = new RegExp(String.raw`(?<=\s)${PAIR}(?:\s*(?:pens?\b\.?,?|a\.?e\.?t\b\.?|\([\d\s,:–-]*\))|\s+${PAIR})*(?=\s|$)`, 'i');
-const LEFTOVERS = /[[\]]|\d ?[-–:] ?(\d|$)|\s[-–]$|\s\s/;
+/** Pieces of a date, a score or another column, which a team's name does not have. */
+const LEFTOVERS = /[[\]]|\d ?[-–:] ?(\d|$)|^\d+[./]\d|\s[-–]$|\s\s|\t|\s(v|vs\.?)\s/;
 
 export function looksLikeMatch(content: string): boolean {
     return VERSUS.test(content) || SCORE.test(content);
@@ -25,7 +27,7 @@ export function looksLikeMatch(content: string): boolean {
 export function splitMatchLine(content: string): MatchParts | undefined {
     const [leading, time = ''] = LEADING.exec(content) ?? [''];
     const [, untagged, tag = ''] = /^([^[]*)(?:\[(.*)\])?/.exec(content.slice(leading.length)) ?? [];
-    const text = untagged.split(/\s@/)[0].trim();
+    const [text, word] = withoutStatusWord(untagged.split(/\s@/)[0].trim());
 
     const score = SCORE.exec(text);
     const before = text.slice(0, score?.index).trim();
@@ -34,11 +36,16 @@ export function splitMatchLine(content: string): MatchParts | undefined {
     if (!separator && after === '') return undefined;
 
     const home = before.slice(0, separator?.index).trim();
-    const rest = separator ? `${before.slice(separator.index + separator[0].length).trim()}  ${after}` : after;
-    // Words set apart after the away team are its status, with or without brackets.
-    const [away, ...words] = rest.trim().split(/\s{2,}|\t/);
-    if (LEFTOVERS.test(away) || VERSUS.test(away) || content.includes('[') !== content.includes(']')) {
+    const away = separator ? before.slice(separator.index + separator[0].length).trim() : after;
+    const hasStrayText = (separator !== null && after !== '') || content.includes('[') !== content.includes(']');
+    if (hasStrayText || LEFTOVERS.test(home) || LEFTOVERS.test(away)) {
         throw new UnreadableLine(`the match ${quoted(content)} cannot be read`);
     }
-    return { time, home, away, score: score?.[0] ?? '', status: tag || words.join(' ') };
+    return { time, home, away, score: score?.[0] ?? '', status: tag || word };
+}
+
+/** `postponed` is also written without its brackets. */
+function withoutStatusWord(text: string): [text: string, word: string] {
+    const word = /\s([A-Za-z][a-z.]{3,}|P-P)$/.exec(text)?.[1];
+    return word && isCalledOff(word) ? [text.slice(0, -word.length).trim(), word] : [text, ''];
 }
