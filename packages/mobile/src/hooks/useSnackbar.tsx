@@ -42,5 +42,6 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
 }
 
 const styles = StyleSheet.create({
-    aboveBars: { ...centredColumn, bottom: 72 },
+    // Clear of the tab bar with a floating button over it, and of the builder's footer.
+    aboveBars: { ...centredColumn, bottom: 132 },
 });

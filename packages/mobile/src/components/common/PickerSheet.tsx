@@ -1,6 +1,6 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +20,8 @@ export function PickerSheet({ title, controls, onClose, children }: PropsWithChi
     const { colors } = useAppTheme();
     const { top, bottom, left, right } = useSafeAreaInsets();
     const sides = { paddingLeft: left, paddingRight: right };
+    // A field of the screen underneath may still have it open.
+    useEffect(() => Keyboard.dismiss(), []);
     return (
         <Modal statusBarTranslucent navigationBarTranslucent animationType="slide" aria-label={title} onRequestClose={onClose}>
             <View style={[sides, { backgroundColor: colors.header, paddingTop: top }]}>

@@ -16,11 +16,16 @@ interface SegmentsProps<Value> {
     options: readonly Segment<Value>[];
     value: Value;
     onChange(value: Value): void;
+    /** Outlines the choice instead of filling it, for a form with several. */
+    quiet?: boolean;
 }
 
 /** Segmented buttons that keep a full touch target, and flow onto a second line where Paper's would cut their labels. */
-export function Segments<Value extends string>({ label, options, value, onChange }: SegmentsProps<Value>): ReactElement {
+export function Segments<Value extends string>({ label, options, value, onChange, quiet }: SegmentsProps<Value>): ReactElement {
     const { colors } = useAppTheme();
+    const { face, ink } = quiet
+        ? { face: { backgroundColor: colors.surface, borderColor: colors.primary }, ink: colors.onSurface }
+        : { face: { backgroundColor: colors.primary }, ink: colors.onPrimary };
     return (
         <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
             {options.map((option) => {
@@ -33,11 +38,15 @@ export function Segments<Value extends string>({ label, options, value, onChange
                         aria-checked={chosen}
                         aria-label={option.accessibilityLabel ?? option.label}
                         onPress={() => onChange(option.value)}
-                        style={[styles.segment, chosen && { backgroundColor: colors.primary }]}
+                        style={[styles.segment, chosen && face]}
                     >
                         <Text
                             variant="labelLarge"
-                            style={[styles.label, { color: chosen ? colors.onPrimary : colors.onSurfaceVariant }]}
+                            style={[
+                                styles.label,
+                                !!option.accessibilityLabel && styles.symbol,
+                                { color: chosen ? ink : colors.onSurfaceVariant },
+                            ]}
                         >
                             {option.label}
                         </Text>
@@ -56,8 +65,11 @@ const styles = StyleSheet.create({
         minWidth: TOUCH_TARGET,
         maxWidth: '100%',
         justifyContent: 'center',
-        paddingHorizontal: space.s,
+        paddingHorizontal: space.s - 2,
+        borderWidth: 2,
+        borderColor: 'transparent',
         borderRadius: radius.control,
     },
     label: { textAlign: 'center' },
+    symbol: { fontSize: 20, lineHeight: 24 },
 });
