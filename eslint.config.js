@@ -37,7 +37,12 @@ module.exports = defineConfig([
     },
     {
         files: TESTS,
-        rules: { '@typescript-eslint/no-explicit-any': 'off', '@typescript-eslint/no-require-imports': 'off' },
+        rules: {
+            '@typescript-eslint/no-explicit-any': 'off',
+            '@typescript-eslint/no-require-imports': 'off',
+            // Playwright reads a fixture's needs from its first parameter, which must be a pattern even when empty.
+            'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+        },
     },
     {
         files: ['packages/mobile/{app,src}/**/*.tsx'],
