@@ -1,4 +1,4 @@
-import { DAY, HOUR, isInPlay, MINUTE, type MatchState } from '@football-filter/shared';
+import { DAY, isInPlay, isOverdue, MINUTE, type MatchState } from '@football-filter/shared';
 
 /** A late or stale update never turns a finished match back. A corrected final score does replace the old one. */
 export function withNews<Match extends MatchState>(known: Match, news?: MatchState): Match {
@@ -8,11 +8,6 @@ export function withNews<Match extends MatchState>(known: Match, news?: MatchSta
 
 export function isOver({ status }: MatchState): boolean {
     return status === 'finished' || status === 'cancelled';
-}
-
-/** It should have ended by now, and nobody has said how. */
-export function isOverdue({ status, kickoff, timeKnown }: MatchState, now: number): boolean {
-    return (status === 'scheduled' || isInPlay(status)) && now > kickoff + (timeKnown ? 4 * HOUR : DAY);
 }
 
 /** In play, or about to be. A match with no known time may start at any hour of its day. */

@@ -1,14 +1,14 @@
 import { MINUTE, NEWS_LIFETIME } from '@football-filter/shared';
-import { addListener } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { i18n } from '@/i18n';
 import { isOver } from '@/services/following/matchProgress';
 import { onForeground } from '@/services/foreground';
 import { readPermission, restoreAccount } from '../account/accountThunks';
 import { exchangeWithBackend } from '../account/exchange';
+import { listen } from '../listen';
 import { followSnapshots, refreshMatches, takePushedMatch } from '../live/liveThunks';
 import { restorePreferences } from '../preferences/preferencesSlice';
-import type { AppThunk, RootState } from '../store';
+import type { AppThunk } from '../store';
 import { sampleWorldLeft, selectIsOffline } from '../sync';
 import { selectStarredMatches } from './favouritesSlice';
 import { dropAllFavourites, restoreFavourites } from './favouriteThunks';
@@ -42,8 +42,6 @@ export const startFollowing =
     (dispatch, _getState, { push }) => {
         const onOpened = (): void => void dispatch(catchUp());
         const reword = (): void => void Promise.allSettled([push.deliver()]);
-        const cameOnline = (_action: unknown, now: unknown, before: unknown): boolean =>
-            selectIsOffline(before as RootState) && !selectIsOffline(now as RootState);
 
         const timer = setInterval(() => AppState.currentState !== 'background' && void dispatch(exchangeWithBackend()), MINUTE);
         i18n.on('languageChanged', reword);
@@ -53,8 +51,8 @@ export const startFollowing =
             onForeground(onOpened),
             push.onReceive((match) => void dispatch(takePushedMatch(match))),
             dispatch(followSnapshots()),
-            dispatch(addListener({ predicate: cameOnline, effect: onOpened })),
-            dispatch(addListener({ actionCreator: sampleWorldLeft, effect: () => dispatch(dropAllFavourites()) })),
+            dispatch(listen((_action, state, before) => selectIsOffline(before) && !selectIsOffline(state), onOpened)),
+            dispatch(listen(sampleWorldLeft.match, () => dispatch(dropAllFavourites()))),
         ];
         onOpened();
         return () => stops.forEach((stop) => stop());

@@ -1,7 +1,7 @@
 import { isInPlay, type MatchState, type MatchSummary } from '@football-filter/shared';
 import { isLiveOrDue, withNews } from '@/services/following/matchProgress';
-import { renewCopies } from '../favourites/favouriteThunks';
 import { selectFavourite, selectStarredMatches } from '../favourites/favouritesSlice';
+import { renewCopies } from '../favourites/favouriteThunks';
 import type { AppThunk } from '../store';
 import { resyncLeague } from '../sync';
 import { liveSlice, selectFreshest } from './liveSlice';

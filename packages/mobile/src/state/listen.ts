@@ -1,0 +1,14 @@
+import { addListener, type UnknownAction, type UnsubscribeListener } from '@reduxjs/toolkit';
+import type { AppDispatch, AppThunk, RootState } from './store';
+
+const addAppListener = addListener.withTypes<RootState, AppDispatch>();
+
+/** Runs `effect` after each action that `predicate` accepts. Returns the function that stops it. */
+export const listen =
+    (
+        predicate: (action: UnknownAction, state: RootState, before: RootState) => boolean,
+        effect: () => void
+    ): AppThunk<() => void> =>
+    (dispatch) =>
+        // The listener middleware answers this action with that function, which a thunk's `dispatch` is not typed to know.
+        dispatch(addAppListener({ predicate, effect })) as unknown as UnsubscribeListener;
