@@ -90,7 +90,7 @@ it('rewinds to a time: a match that kicks off then or later is not yet played', 
         match('B 2-0 A', { on: '2025-09-08', homeCorners: 4 }),
         match('A v C', { on: '2025-09-09', status: 'cancelled' }),
     ]);
-    expect(rewind(records, Date.parse('2025-09-08')).matches).toMatchObject([
+    expect(rewind(records, records.matches[1].kickoff).matches).toMatchObject([
         { status: 'finished', homeGoals: 1 },
         { status: 'scheduled', homeGoals: null, homeCorners: null },
         { status: 'cancelled' },

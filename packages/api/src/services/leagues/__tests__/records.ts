@@ -1,26 +1,10 @@
-import { MATCH_FIGURES, type MatchFigures } from '@football-filter/shared';
+import { matchOn } from '../../../__tests__/support/football';
 import type { LeagueMatch, LeagueRecords } from '../leagueRecords';
 
-const NO_FIGURES = Object.fromEntries(MATCH_FIGURES.map((figure) => [figure, null])) as MatchFigures;
-
-/** `A 2-1 B` is a result and `A v B` a fixture. */
+/** A match as it is stored, with its teams' names for ids. */
 export function match(text: string, { on = '2025-09-01', ...rest }: Partial<LeagueMatch> & { on?: string } = {}): LeagueMatch {
-    const [home, score, away] = text.split(' ');
-    const [homeGoals, awayGoals] = score.split('-').map(Number);
-    return {
-        ...NO_FIGURES,
-        id: `${text} ${on}`,
-        season: '2025/26',
-        stage: null,
-        playOff: false,
-        kickoff: Date.parse(on),
-        timeKnown: true,
-        home,
-        away,
-        referee: null,
-        ...(score === 'v' ? { status: 'scheduled' } : { status: 'finished', homeGoals, awayGoals }),
-        ...rest,
-    };
+    const record = matchOn(on, text);
+    return { ...record, id: `${text} ${on}`, home: record.home.name, away: record.away.name, ...rest };
 }
 
 export function recordsOf(matches: LeagueMatch[], rest: Partial<LeagueRecords> = {}): LeagueRecords {
