@@ -17,6 +17,7 @@ const RESTORERS: (() => AppThunk)[] = [
     restoreWelcome,
     restoreLeagues,
     restoreFilters,
+    restoreResults,
     restoreAccount,
     restoreFavourites,
 ];

@@ -24,6 +24,7 @@ const rootReducer = combineSlices(
     syncSlice,
     welcomeSlice,
     filtersSlice,
+    resultsSlice,
     preferencesSlice
 );
 

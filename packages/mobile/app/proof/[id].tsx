@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProofPage } from '@/components/proof/ProofPage';
+import { RunGate } from '@/components/results/RunGate';
+
+export default function ProofRoute(): ReactElement {
+    const { t } = useTranslation();
+    const { id } = useLocalSearchParams<{ id: string }>();
+    return <RunGate title={t('proof.title')}>{(run) => <ProofPage run={run} matchId={id} />}</RunGate>;
+}

@@ -1,0 +1,58 @@
+import type { Proof } from '@football-filter/shared';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { useFormats } from '@/hooks/useFormats';
+import { useLiveMatch } from '@/hooks/useLiveMatch';
+import { useLivePolling } from '@/hooks/useLivePolling';
+import { space, useAppTheme } from '@/styles';
+import { MutedText, Panel } from '../common';
+import { StarToggle } from '../favourites/StarToggle';
+import { MatchRow } from '../matches/MatchRow';
+
+/** The fixture, and whether it meets the filter as a whole. */
+export function FixtureVerdict({ proof: { match, passed, criteria } }: { proof: Proof }): ReactElement {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const { fill, text } = useAppTheme().tints[passed ? 'pass' : 'fail'];
+    const live = useLiveMatch(match);
+    useLivePolling(useMemo(() => [match], [match]));
+
+    const total = criteria.length;
+    const failed = criteria.filter((criterion) => !criterion.passed).length;
+
+    return (
+        <Panel style={styles.panel}>
+            <View style={styles.occasion}>
+                <MutedText variant="labelMedium">{`${match.leagueName} · ${formats.country(match.countryCode)}`}</MutedText>
+                <MutedText variant="labelMedium">{formats.day(match)}</MutedText>
+            </View>
+            <MatchRow match={live} trailing={<StarToggle match={live} />} />
+            <View style={[styles.verdict, { backgroundColor: fill }]}>
+                <Icon source={passed ? 'check-circle' : 'close-circle'} size={20} color={text} />
+                <Text role="heading" variant="titleSmall" style={[styles.words, { color: text }]}>
+                    {passed
+                        ? t('proof.meets', { count: total })
+                        : total === 1
+                          ? t('proof.failsOnly')
+                          : t('proof.fails', { count: failed, total })}
+                </Text>
+            </View>
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { padding: 0, gap: 0 },
+    occasion: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: space.m,
+        paddingHorizontal: space.page,
+        paddingTop: space.m,
+    },
+    verdict: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.page, paddingVertical: 10 },
+    words: { flex: 1 },
+});

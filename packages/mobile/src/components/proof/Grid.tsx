@@ -1,0 +1,48 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { space, useAppTheme } from '@/styles';
+import { MutedText } from '../common';
+
+/** Narrow columns grow with the text this far, which leaves room for the wide one. */
+export const MAX_CELL_SCALE = 1.3;
+
+export interface Column {
+    /** Without one, the column takes the rest of the row. */
+    width?: number;
+    align?: ViewStyle['alignItems'];
+}
+
+export function GridRow({ children }: PropsWithChildren): ReactElement {
+    const { colors } = useAppTheme();
+    return (
+        <View role="row" style={[styles.row, { borderColor: colors.outlineVariant }]}>
+            {children}
+        </View>
+    );
+}
+
+export function GridCell({ width, align, heading, children }: PropsWithChildren<Column & { heading?: string }>): ReactElement {
+    const { fontScale } = useWindowDimensions();
+    const size = width ? { width: width * Math.min(fontScale, MAX_CELL_SCALE) } : styles.wide;
+    return (
+        <View role={heading ? 'columnheader' : 'cell'} style={[size, { alignItems: align }]}>
+            {heading && (
+                <MutedText variant="labelSmall" maxFontSizeMultiplier={MAX_CELL_SCALE}>
+                    {heading}
+                </MutedText>
+            )}
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.xs,
+        paddingVertical: 6,
+        borderTopWidth: StyleSheet.hairlineWidth,
+    },
+    wide: { flex: 1 },
+});

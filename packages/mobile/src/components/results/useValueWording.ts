@@ -1,0 +1,43 @@
+import { findMeasure, modeOf, type Criterion, type CriterionVerdict } from '@football-filter/shared';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '@/hooks/useFormats';
+import { COMPARATOR_SIGNS } from '@/i18n/describeCriterion';
+
+export interface ValueWording {
+    /** With a true minus sign. */
+    number(value: number): string;
+    /** "4/5", "2.67" or "5+"; where there is no value, the reason. */
+    value(criterion: Criterion, verdict: CriterionVerdict): string;
+    /** "≥ 3". */
+    threshold(criterion: Criterion): string;
+}
+
+/** Whether the value says in how many of the matches something happened. Adding up yeses is counting them. */
+export function isTally(criterion: Criterion): boolean {
+    const mode = modeOf(criterion);
+    return mode === 'count' || (mode === 'sum' && !!findMeasure(criterion.measureKey)?.yesNo);
+}
+
+const withMinusSign = (number: string): string => number.replace('-', '−');
+
+/** Rows and proofs word their values here, so that the two always agree. */
+export function useValueWording(): ValueWording {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const number = (value: number): string => withMinusSign(formats.number(value));
+
+    return {
+        number,
+        threshold: ({ comparator, threshold }) => `${COMPARATOR_SIGNS[comparator]}\u00a0${number(threshold)}`,
+        value(criterion, { value, available, fillsWindow }) {
+            const mode = modeOf(criterion);
+            if (value === null) {
+                if (mode === 'table') return t('common.noData');
+                return available === 0 ? t('results.noneAvailable') : t('results.onlyAvailable', { count: available });
+            }
+            if (isTally(criterion)) return `${value}/${criterion.window}`;
+            if (fillsWindow) return `${value}+`;
+            return mode === 'avg' || !Number.isInteger(value) ? withMinusSign(formats.average(value)) : number(value);
+        },
+    };
+}
