@@ -5,8 +5,8 @@ import request from 'supertest';
 import { DatabaseUnavailableError, type Database } from '../db/database';
 import { openDatabase } from '../db/open';
 import { createTestApp } from './support/app';
-import { createServerDatabase, TEST_SERVER_URL } from './support/database';
 import { batchOf, matchOn } from './support/football';
+import { createServerDatabase, TEST_SERVER_URL } from './support/serverDatabase';
 
 /** A way to the database that a test can cut and mend. */
 async function startRelay(url: string) {

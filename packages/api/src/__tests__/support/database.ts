@@ -7,10 +7,7 @@ import type { Database } from '../../db/database';
 import { startEmbedded } from '../../db/embedded';
 import { migrate } from '../../db/migrate';
 import { openDatabase } from '../../db/open';
-import { openRemote } from '../../db/remote';
-
-/** Set it to run every suite on a PostgreSQL server. Its user must be allowed to create databases. */
-export const TEST_SERVER_URL = process.env.TEST_DATABASE_URL;
+import { createServerDatabase, TEST_SERVER_URL } from './serverDatabase';
 
 /** A fresh real database with its tables. Closing it throws it away. */
 export async function openTestDatabase(): Promise<Database> {
@@ -35,6 +32,7 @@ export function sharedTestDatabase(): Database {
     return {
         query: (sql, values) => database.query(sql, values),
         transaction: (work) => database.transaction(work),
+        writeCount: TEST_SERVER_URL ? undefined : () => database.writeCount!(),
         close: async () => undefined,
     };
 }
@@ -44,18 +42,6 @@ export async function emptyTables(database: Database): Promise<void> {
         `SELECT quote_ident(tablename) AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'schemaversion'`
     );
     await database.query(`TRUNCATE ${tables.map(({ name }) => name).join(', ')} RESTART IDENTITY`);
-}
-
-export async function createServerDatabase(serverUrl: string): Promise<{ url: string; drop: () => Promise<void> }> {
-    const name = `test_${randomUUID().replaceAll('-', '')}`;
-    const administer = async (sql: string) => {
-        const server = openRemote(serverUrl);
-        await server.query(sql).finally(server.close);
-    };
-    await administer(`CREATE DATABASE ${name}`);
-    const url = new URL(serverUrl);
-    url.pathname = name;
-    return { url: url.href, drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`) };
 }
 
 /** Making a data folder takes seconds and loading one a fraction of that, so it is kept between runs. */

@@ -1,7 +1,7 @@
 import type { CatalogueLeague } from '../../catalogue';
 import type { Database } from '../../db/database';
-import { coalesce } from '../../utils/coalesce';
 import { publishEdition, readStoredEditions, stillStands, type Edition, type Occasion } from './editions';
+import { revisionReader } from './revisions';
 
 /** The current edition of each of these leagues that has data, in their order. */
 export type EditionShelf = (leagues: readonly CatalogueLeague[]) => Promise<Edition[]>;
@@ -13,7 +13,7 @@ export type EditionShelf = (leagues: readonly CatalogueLeague[]) => Promise<Edit
 export function createEditionShelf(database: Database, occasionNow: () => Occasion): EditionShelf {
     const shelf = new Map<string, Edition>();
     const builds = new Map<string, Promise<Edition | undefined>>();
-    const readRevisions = coalesce(revisionReader(database));
+    const readRevisions = revisionReader(database);
 
     function build(league: CatalogueLeague): Promise<Edition | undefined> {
         const underWay =
@@ -46,22 +46,5 @@ export function createEditionShelf(database: Database, occasionNow: () => Occasi
             editions.push(edition);
         }
         return editions;
-    };
-}
-
-/** Revisions only go up, so their sum tells cheaply whether any has changed. */
-function revisionReader(database: Database): () => Promise<Record<string, number>> {
-    let known = { total: 0, revisions: {} };
-    return async () => {
-        const [{ total }] = await database.query<{ total: number }>(
-            `SELECT coalesce(sum(revision), 0) AS total FROM league_revisions`
-        );
-        if (total !== known.total) {
-            [known] = await database.query<typeof known>(
-                `SELECT coalesce(sum(revision), 0) AS total, coalesce(json_object_agg(league_id, revision), '{}') AS revisions
-                 FROM league_revisions`
-            );
-        }
-        return known.revisions;
     };
 }

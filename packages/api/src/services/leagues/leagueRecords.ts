@@ -40,16 +40,29 @@ export interface LeagueRecords {
 }
 
 const inMilliseconds = (time: string): string => `floor(date_part('epoch', ${time}) / 60)::bigint * ${MINUTE}`;
-const FIGURE_COLUMNS = MATCH_FIGURES.map((figure) => `${figure.replace(/[A-Z]+/g, '_$&').toLowerCase()} AS "${figure}"`);
+const figureColumns = MATCH_FIGURES.map((figure) => [figure, figure.replace(/[A-Z]+/g, '_$&').toLowerCase()]);
 
 const SEASONS = `
     SELECT season, ${inMilliseconds('min(kickoff)')} AS "firstKickoff", ${inMilliseconds('max(kickoff)')} AS "lastKickoff"
     FROM matches WHERE league_id = $1 GROUP BY season ORDER BY season COLLATE "C"`;
 
+const MATCH_FIELDS: Record<keyof LeagueMatch, string> = {
+    id: 'id',
+    season: 'season',
+    stage: 'stage',
+    playOff: 'play_off',
+    kickoff: inMilliseconds('kickoff'),
+    timeKnown: 'time_known',
+    home: 'home_team_id',
+    away: 'away_team_id',
+    status: 'status',
+    referee: 'referee',
+    ...Object.fromEntries(figureColumns),
+};
+
 const MATCHES = `
-    SELECT id, season, stage, play_off AS "playOff", ${inMilliseconds('kickoff')} AS kickoff, time_known AS "timeKnown",
-           home_team_id AS home, away_team_id AS away, status, referee, ${FIGURE_COLUMNS.join(', ')}
-    FROM matches WHERE league_id = $1 AND (season = $2 OR kickoff >= $3) ORDER BY kickoff, id COLLATE "C"`;
+    SELECT * FROM matches WHERE league_id = $1 AND (season = $2 OR kickoff >= $3)
+    ORDER BY ${MATCH_FIELDS.kickoff}, id COLLATE "C"`;
 
 const PLAYERS = `
     SELECT name, team_id AS "teamId", goals, assists, yellow_cards AS "yellowCards"
@@ -70,8 +83,8 @@ export function readLeagueRecords(database: Database, leagueId: string, now: num
 
         const { current, handovers } = currentPhase(seasons, now);
         const key = [leagueId, current.season];
-        const matches = await selectInBulk<LeagueMatch>(transaction, MATCHES, [...key, new Date(historyCutoff(now))]);
-        const players = await selectInBulk<LeaguePlayer>(transaction, PLAYERS, key);
+        const matches = await readMatches(transaction, [...key, new Date(historyCutoff(now))]);
+        const players = await transaction.query<LeaguePlayer>(PLAYERS, key);
         const teamIds = new Set([...matches.flatMap(({ home, away }) => [home, away]), ...players.map(({ teamId }) => teamId)]);
 
         return {
@@ -86,8 +99,16 @@ export function readLeagueRecords(database: Database, leagueId: string, now: num
     });
 }
 
-/** One JSON value crosses the driver faster than thousands of rows. */
-async function selectInBulk<Row>(connection: Queryable, sql: string, values: unknown[]): Promise<Row[]> {
-    const [{ rows }] = await connection.query<{ rows: Row[] | null }>(`SELECT json_agg(found) AS rows FROM (${sql}) found`, values);
-    return rows ?? [];
+/** One JSON array a field crosses the driver several times faster than thousands of rows. */
+async function readMatches(connection: Queryable, values: unknown[]): Promise<LeagueMatch[]> {
+    const arrays = Object.entries(MATCH_FIELDS).map(([field, column]) => `json_agg(${column}) AS "${field}"`);
+    const [columns] = await connection.query<Record<string, unknown[]>>(
+        `SELECT ${arrays.join(', ')} FROM (${MATCHES}) found`,
+        values
+    );
+
+    // Copies of one object share its shape, which keeps them quick to read.
+    const matches = columns.id.map((): Record<string, unknown> => ({ ...MATCH_FIELDS }));
+    for (const [field, cells] of Object.entries(columns)) cells.forEach((cell, row) => (matches[row][field] = cell));
+    return matches as unknown as LeagueMatch[];
 }
