@@ -10,7 +10,7 @@ export interface Character {
     teamCount: number;
     /** The first of its three match days, as days since 1970 modulo 7. */
     weekday: number;
-    /** Days after the start of July that a split season opens. */
+    /** Days after the start of July that a split season opens. A country's divisions open together, since clubs move between them. */
     openingDelay: number;
     utcOffset: number;
     goalsPerTeam: number;
@@ -38,7 +38,7 @@ export const characterOf = remember(
         return {
             teamCount: dice.pick(major ? TEAM_COUNTS.slice(0, 3) : TEAM_COUNTS),
             weekday: dice.below(7),
-            openingDelay: dice.below(50),
+            openingDelay: new Dice('opening', countryCode).below(50),
             utcOffset: IANAZone.create(timeZone).offset(Date.UTC(2025, 0)) * MINUTE,
             goalsPerTeam: dice.between(1.1, 1.5),
             cornersPerTeam: dice.between(4.4, 5.4),
