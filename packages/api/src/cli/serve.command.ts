@@ -29,7 +29,7 @@ export async function serveCommand(options: ServeOptions): Promise<void> {
         const { database, sample } = await chooseDatabase(options, settings, logger);
         closers.push(database.close);
 
-        const services = createServices({ database, clock, logger, sample, feedToken: sample ? undefined : feedToken });
+        const services = createServices({ database, clock, logger, sample, feedToken });
         if (sample) {
             console.log(feedToken ? `${SAMPLE_NOTICE}\n${FEED_NOTICE}` : SAMPLE_NOTICE);
             closers.push((await startSampleWorld({ database, ingest: services.ingest, clock, logger })).stop);

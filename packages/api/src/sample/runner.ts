@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { SECOND, type Clock } from '@football-filter/shared';
+import { MINUTE, SECOND, type Clock } from '@football-filter/shared';
 import type { Logger } from 'pino';
 import { CATALOGUE, type CatalogueLeague } from '../catalogue';
 import type { Database } from '../db/database';
@@ -7,6 +7,8 @@ import type { IngestService } from '../services/ingest';
 import { sampleMatches, samplePlayers, startOfDay } from './world';
 
 const TICK = 30 * SECOND;
+/** A world this far ahead just waits for the clock. */
+const TOLERATED_LEAD = 5 * MINUTE;
 /** Keeps each transaction short, and the memory of a first start small. */
 const LEAGUES_PER_FILL = 20;
 
@@ -59,8 +61,15 @@ export async function advanceSampleWorld({ database, ingest, clock, leagues = CA
     }
 }
 
+/** Results cannot be unplayed, so a world that is ahead of the clock, as after a later FIXED_TIME, is made again. */
+async function forgetFuture({ database, clock }: SampleWorldNeeds): Promise<void> {
+    const ahead = await database.query('SELECT FROM sample_progress WHERE stored_until > $1', [clock() + TOLERATED_LEAD]);
+    if (ahead.length > 0) await database.query('TRUNCATE matches, players, snapshots, sample_progress');
+}
+
 /** Resolves once the world is up to date, and then keeps it so. */
 export async function startSampleWorld(needs: SampleWorldNeeds): Promise<SampleWorld> {
+    await forgetFuture(needs);
     await advanceSampleWorld(needs);
 
     const stopping = new AbortController();

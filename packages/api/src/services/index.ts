@@ -17,7 +17,7 @@ export interface Surroundings {
     logger: Logger;
     /** Whether the database holds the sample world. */
     sample: boolean;
-    /** The feed is off without one. The sample world is never given one. */
+    /** The feed is off without one, and always in the sample world. */
     feedToken?: string;
 }
 
@@ -40,7 +40,7 @@ export function createServices(surroundings: Surroundings): Services {
         onMatchesChanged: (transaction, changes) => queueEvents(transaction, changes, surroundings.clock()),
     });
     return {
-        feed: createFeedService(ingest, surroundings.feedToken),
+        feed: createFeedService(ingest, surroundings.sample ? undefined : surroundings.feedToken),
         following: createFollowingServices(database, surroundings.clock),
         health: createHealthService(database),
         imports: createImportService(ingest),
