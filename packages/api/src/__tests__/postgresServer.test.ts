@@ -23,6 +23,8 @@ async function startRelay(url: string) {
     const relayPort = (relay.address() as AddressInfo).port;
     return {
         url: Object.assign(new URL(url), { search: `host=127.0.0.1&port=${relayPort}` }).href,
+        /** The open connections stay open, and carry nothing more. */
+        silence: () => sockets.forEach((socket) => socket.unpipe()),
         mend: () => open(relayPort),
         async cut() {
             sockets.forEach((socket) => socket.destroy());
@@ -112,5 +114,15 @@ async function startRelay(url: string) {
 
         await relay.mend();
         for (const path of paths) await http.get(path).expect(200);
+    });
+
+    it('gives up on a connection that has gone silent, and makes another', async () => {
+        const relay = await startRelay(url);
+        closers.push(relay.cut);
+        const { http } = await startInstance(relay.url);
+
+        relay.silence();
+        await http.get('/leagues').expect(503);
+        await http.get('/leagues').expect(200);
     });
 });

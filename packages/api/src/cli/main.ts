@@ -17,12 +17,18 @@ function parsePort(text: string): number {
     throw new InvalidArgumentError(`Expected a whole number from 0 to ${MAX_PORT}.`);
 }
 
+/** An empty address, as from a variable that is not set, would listen on every network. */
+function parseHost(text: string): string {
+    if (text.trim()) return text;
+    throw new InvalidArgumentError('Expected an address, such as 127.0.0.1.');
+}
+
 // Each command is loaded only when it runs, which keeps start-up quick.
 
 databaseCommand('serve')
     .description('serve the API and the web app')
     .option('--port <number>', 'the port to listen on; 0 takes any free one', parsePort, DEFAULT_PORT)
-    .option('--host <address>', 'the address to listen on; 0.0.0.0 lets other devices in', '127.0.0.1')
+    .option('--host <address>', 'the address to listen on; 0.0.0.0 lets other devices in', parseHost, '127.0.0.1')
     .option('--watch <folder>', 'import this folder, and each file in it again when it changes')
     .action(async (options) => (await import('./serve.command')).serveCommand(options));
 

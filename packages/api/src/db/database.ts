@@ -33,6 +33,6 @@ export class DatabaseInUseError extends Error {
 /** The database server cannot be reached. Trying again later may work. */
 export class DatabaseUnavailableError extends Error {
     constructor(cause: Error & { code?: string }) {
-        super(`The database does not answer: ${cause.message || cause.code}`, { cause });
+        super(`Cannot reach the database: ${cause.message || cause.code}`, { cause });
     }
 }

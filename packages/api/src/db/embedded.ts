@@ -20,12 +20,16 @@ const serializers = { [types.BYTEA]: (bytes: Buffer): string => `\\x${bytes.toSt
 
 /** PostgreSQL inside this process, stored in a folder that no other process may open meanwhile. */
 export async function openEmbedded(folder: string): Promise<Database> {
-    await mkdir(folder, { recursive: true, mode: 0o700 });
+    await mkdir(folder, { recursive: true, mode: 0o700 }).catch((cause) => {
+        throw new Error(`${folder} cannot be a database folder (${cause.code}).`, { cause });
+    });
     const unlock = await lockFolder(folder);
     try {
         const dataDir = path.join(folder, 'postgres');
         if (!existsSync(dataDir)) await initialise(dataDir);
-        const database = await startEmbedded({ dataDir });
+        const database = await startEmbedded({ dataDir }).catch((cause) => {
+            throw new Error(`The database in ${folder} does not start. Restore it from a backup, or move it away.`, { cause });
+        });
         return { ...database, close: () => database.close().finally(unlock) };
     } catch (error) {
         await unlock();

@@ -1,9 +1,13 @@
-import { SECOND } from '@football-filter/shared';
+import { MINUTE, SECOND } from '@football-filter/shared';
 import pg, { type PoolClient } from 'pg';
 import { DatabaseUnavailableError, type Database, type Transaction } from './database';
 
 /** SQLSTATE classes for a broken connection and for a server that is shutting down or starting up. */
 const CONNECTION_STATES = /^(08|57P)/;
+
+// A server that vanishes without closing its connections is noticed only by its silence. An import may wait for another.
+const QUERY_PATIENCE = 10 * SECOND;
+const TRANSACTION_PATIENCE = 5 * MINUTE;
 
 const ignore = (): void => undefined;
 
@@ -13,17 +17,23 @@ export function openRemote(url: string): Database {
     types.setTypeParser(pg.types.builtins.INT8, Number);
     types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-    const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10 * SECOND, keepAlive: true });
+    const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: QUERY_PATIENCE, keepAlive: true });
     // The pool discards a dropped connection and its query fails. Left unheard, the event would end the process.
     pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
-    async function withConnection<Result>(work: (connection: Transaction) => Promise<Result>): Promise<Result> {
-        const client = await pool.connect().catch((error) => {
-            throw new DatabaseUnavailableError(error);
-        });
+    async function connect(): Promise<PoolClient> {
+        try {
+            return await pool.connect();
+        } catch (error) {
+            throw new DatabaseUnavailableError(error as Error);
+        }
+    }
+
+    async function withConnection<Result>(patience: number, work: (connection: Transaction) => Promise<Result>): Promise<Result> {
+        const client = await connect();
         let broken = false;
         try {
-            return await work(connectionOf(client));
+            return await work(connectionOf(client, patience));
         } catch (error) {
             broken = error instanceof DatabaseUnavailableError;
             throw error;
@@ -33,16 +43,16 @@ export function openRemote(url: string): Database {
     }
 
     return {
-        query: (sql, values) => withConnection((connection) => connection.query(sql, values)),
+        query: (sql, values) => withConnection(QUERY_PATIENCE, (connection) => connection.query(sql, values)),
         transaction: (work) =>
-            withConnection(async (connection) => {
+            withConnection(TRANSACTION_PATIENCE, async (connection) => {
                 await connection.runScript('BEGIN');
                 try {
                     const result = await work(connection);
                     await connection.runScript('COMMIT');
                     return result;
                 } catch (error) {
-                    await connection.runScript('ROLLBACK');
+                    if (!(error instanceof DatabaseUnavailableError)) await connection.runScript('ROLLBACK');
                     throw error;
                 }
             }),
@@ -50,9 +60,9 @@ export function openRemote(url: string): Database {
     };
 }
 
-function connectionOf(client: PoolClient): Transaction {
+function connectionOf(client: PoolClient, patience: number): Transaction {
     const send = (sql: string, values?: unknown[]): Promise<pg.QueryResult> =>
-        client.query(sql, values).catch((error) => {
+        client.query({ text: sql, values, query_timeout: patience } as pg.QueryConfig).catch((error) => {
             const refusedByServer = error instanceof pg.DatabaseError && !CONNECTION_STATES.test(error.code ?? '');
             throw refusedByServer ? error : new DatabaseUnavailableError(error);
         });

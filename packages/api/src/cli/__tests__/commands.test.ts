@@ -87,6 +87,13 @@ describe('run', () => {
 });
 
 describe('serve', () => {
+    it.each([
+        ['--port', '80a'],
+        ['--host', ''],
+    ])('refuses %s "%s"', async (option, value) => {
+        expect(await cli.attempt('serve', option, value)).toMatchObject({ exitCode: 1, stderr: expect.stringContaining(option) });
+    });
+
     it('holds the database, leaves no lock behind when killed, and ends cleanly when told to', async () => {
         const first = await cli.serve();
         const { body: leagues } = await request(first.url).get('/leagues');

@@ -36,6 +36,12 @@ it('refuses another kind of URL, and does not repeat its password', async () => 
     );
 });
 
+it('names the folder of a damaged database, and leaves it unlocked', async () => {
+    const folder = temporaryFolder({ 'postgres/PG_VERSION': 'junk' });
+    await expect(openDatabase(folder)).rejects.toThrow(`The database in ${folder} does not start`);
+    await expect((await lockFolder(folder))()).resolves.toBeUndefined();
+});
+
 it('says that a server does not answer', async () => {
     const url = `postgres:///football?host=${encodeURIComponent(temporaryFolder())}`;
     await expect(openDatabase(url)).rejects.toThrow(DatabaseUnavailableError);

@@ -1,7 +1,7 @@
 import { MATCH_FIGURES, MATCH_STATUSES, MINUTE, SNAPSHOT_FORMAT, type MatchFigure, type Snapshot } from '@football-filter/shared';
 import type { CatalogueLeague } from '../../catalogue';
 import type { LeagueRecords } from './leagueRecords';
-import { listReferees, refereeId } from './referees';
+import { listReferees } from './referees';
 import { computeStandings } from './standings';
 import { tableStage } from './tableStage';
 
@@ -19,9 +19,8 @@ export function buildSnapshot(league: CatalogueLeague, records: LeagueRecords, n
     const { season, teams, matches, players } = records;
 
     const stage = tableStage(kind === 'cup' ? [] : matches.filter((match) => match.season === season), now);
-    const referees = listReferees(countryCode, records);
-    const teamPosition = positionsIn(teams);
-    const refereePosition = positionsIn(referees);
+    const { referees, positions: refereePositions } = listReferees(countryCode, records);
+    const teamPosition = Object.fromEntries(teams.map((team, position) => [team.id, position]));
     const figures = MATCH_FIGURES.map((figure) => [figure, matches.map((match) => match[figure])]);
 
     const snapshot: Snapshot = {
@@ -39,7 +38,7 @@ export function buildSnapshot(league: CatalogueLeague, records: LeagueRecords, n
             home: matches.map((match) => teamPosition[match.home]),
             away: matches.map((match) => teamPosition[match.away]),
             status: matches.map((match) => MATCH_STATUSES.indexOf(match.status)),
-            referee: matches.map(({ referee }) => (referee === null ? null : refereePosition[refereeId(countryCode, referee)])),
+            referee: matches.map((match) => refereePositions.get(match.referee) ?? null),
             ...(Object.fromEntries(figures) as Record<MatchFigure, (number | null)[]>),
         },
         players: {
@@ -51,8 +50,4 @@ export function buildSnapshot(league: CatalogueLeague, records: LeagueRecords, n
         },
     };
     return { snapshot, handovers: [...records.seasonHandovers, ...stage.handovers] };
-}
-
-function positionsIn(rows: { id: string }[]): Record<string, number> {
-    return Object.fromEntries(rows.map(({ id }, position) => [id, position]));
 }

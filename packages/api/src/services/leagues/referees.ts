@@ -1,27 +1,38 @@
 import { foldText, roundedQuotient, type MatchFigure, type Referee } from '@football-filter/shared';
 import type { LeagueMatch, LeagueRecords } from './leagueRecords';
 
-/** The same in all of a country's competitions. */
-export function refereeId(countryCode: string, name: string): string {
-    return `${countryCode}:${foldText(name)}`;
+interface RefereeList {
+    referees: Referee[];
+    /** By each spelling of a name, a position in `referees`. */
+    positions: Map<string | null, number>;
 }
 
 /** Everyone who has charge of one of the matches, with their cards per match this season. */
-export function listReferees(countryCode: string, { matches, season }: Pick<LeagueRecords, 'matches' | 'season'>): Referee[] {
-    const referees = new Map<string, { name: string; finished: LeagueMatch[] }>();
-    for (const match of matches) {
-        if (match.referee === null) continue;
-        const id = refereeId(countryCode, match.referee);
-        const referee = referees.get(id) ?? { name: match.referee, finished: [] };
-        if (match.season === season && match.status === 'finished') referee.finished.push(match);
-        referees.set(id, referee);
+export function listReferees(countryCode: string, { matches, season }: Pick<LeagueRecords, 'matches' | 'season'>): RefereeList {
+    const positionsById = new Map<string, number>();
+    const people: { id: string; name: string; finished: LeagueMatch[] }[] = [];
+    const positions: RefereeList['positions'] = new Map();
+
+    function enrol(name: string): number {
+        // The same in all of a country's competitions.
+        const id = `${countryCode}:${foldText(name)}`;
+        if (!positionsById.has(id)) positionsById.set(id, people.push({ id, name, finished: [] }) - 1);
+        return positionsById.get(id)!;
     }
 
-    return [...referees].map(([id, { name, finished }]) => {
+    for (const match of matches) {
+        if (match.referee === null) continue;
+        const position = positions.get(match.referee) ?? enrol(match.referee);
+        positions.set(match.referee, position);
+        if (match.season === season && match.status === 'finished') people[position].finished.push(match);
+    }
+
+    const referees = people.map(({ id, name, finished }) => {
         const yellows = cardsShown(finished, 'homeYellowCards', 'awayYellowCards');
         const reds = cardsShown(finished, 'homeRedCards', 'awayRedCards');
         return { id, name, matches: yellows.length, avgYellow: average(yellows), avgRed: average(reds) };
     });
+    return { referees, positions };
 }
 
 function cardsShown(matches: LeagueMatch[], toHome: MatchFigure, toAway: MatchFigure): number[] {

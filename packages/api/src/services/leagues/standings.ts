@@ -55,7 +55,8 @@ export function computeStandings(
     const playing = new Set(matches.flatMap(({ home, away }) => [home, away]));
     const teamIds = teams
         .filter(({ id }) => playing.has(id))
-        .sort((one, other) => (foldText(one.name) < foldText(other.name) ? -1 : 1))
+        .map(({ id, name }) => ({ id, name: foldText(name) }))
+        .sort((one, other) => (one.name < other.name ? -1 : 1))
         .map(({ id }) => id);
 
     const results = matches.filter(hasResult);
