@@ -114,6 +114,11 @@ describe('a file saved another way', () => {
         expect([batch.matches.length, skippedLines(batch)]).toEqual([2, [4]]);
     });
 
+    it('keeps quotes that are part of a name', () => {
+        const { matches } = read(['league,date,home,away', 'ua.1,2025-08-16,"Dynamo" Kyiv,FC "Rukh"']);
+        expect(matches).toMatchObject([{ home: { name: '"Dynamo" Kyiv' }, away: { name: 'FC "Rukh"' } }]);
+    });
+
     it('reports the lines that a stray quote swallows, and refuses one that never closes', () => {
         expect(own('note', '"a', 'b"', 'c').remarks).toEqual([
             { line: 2, reason: 'a quoted cell runs on to line 3', skipped: false },

@@ -41,6 +41,7 @@ describe('refusals', () => {
     it('refuses a file past its limits', () => {
         expect(() => readBatch({ path: 'a.csv', bytes: new Uint8Array(MAX_FILE_BYTES + 1) })).toThrow('larger than 100 MB');
         expect(() => read(withHome('Ulm') + '\n'.repeat(2_000_000))).toThrow('over 2,000,000 lines');
+        expect(() => read(withHome('Ulm') + ','.repeat(70_000))).toThrow('line 3: the row is longer than 64 KB');
     });
 
     it.each([{ league: 'eng.9' }, { timezone: 'Mars/Olympus' }, { encoding: 'morse' }])('names the option for %j', (options) => {

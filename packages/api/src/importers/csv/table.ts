@@ -21,6 +21,14 @@ export interface Header extends Headings {
     delimiter: string;
 }
 
+/** The parser leaves the quotes on a cell that has a space after them. Its own trimming would refuse `"Big" Club` instead. */
+function tidied(cell: string): string {
+    return cell
+        .trim()
+        .replace(/^"(.*)"$/, '$1')
+        .trim();
+}
+
 /** The cells of one line that stand in known columns. The rest, odds among them, are let go at once. */
 export class Row {
     private readonly cells: Partial<Record<Column, string>> = {};
@@ -30,7 +38,7 @@ export class Row {
         cells: string[],
         columns: Columns
     ) {
-        for (const column of Object.keys(columns) as Column[]) this.cells[column] = cells[columns[column] ?? -1]?.trim();
+        for (const column of Object.keys(columns) as Column[]) this.cells[column] = tidied(cells[columns[column] ?? -1] ?? '');
     }
 
     /** Empty where the file has no such column, or the row stops short of it. */
@@ -50,7 +58,7 @@ function headingsOf(cells: string[]): Headings | undefined {
 export function findHeader(opening: string): Header | undefined {
     for (const [index, text] of opening.split('\n', MOST_TITLE_LINES).entries()) {
         for (const delimiter of DELIMITERS.filter((candidate) => text.includes(candidate))) {
-            const [cells] = parse(text, { delimiter, relax_quotes: true, trim: true, skip_records_with_error: true });
+            const [cells] = parse(text, { delimiter, relax_quotes: true, ltrim: true, skip_records_with_error: true });
             const headings = cells && headingsOf(cells);
             if (headings) return { ...headings, line: index + 1, delimiter };
         }
@@ -60,6 +68,9 @@ export function findHeader(opening: string): Header | undefined {
 
 /** Calls back with each record from the header on, and the lines it spans. */
 function eachRecord(text: string, header: Header, visit: (cells: string[], firstLine: number, lastLine: number) => void): void {
+    const tooLong = text.split('\n').findIndex((line) => line.length > LONGEST_ROW);
+    if (tooLong !== -1) throw new UnreadableFile('the row is longer than 64 KB', tooLong + 1);
+
     const titleLines = header.line - 1;
     let lastLine = titleLines;
     try {
@@ -68,7 +79,7 @@ function eachRecord(text: string, header: Header, visit: (cells: string[], first
             record_delimiter: '\n',
             relax_column_count: true,
             relax_quotes: true,
-            trim: true,
+            ltrim: true,
             skip_empty_lines: true,
             max_record_size: LONGEST_ROW,
             on_record: (cells, { lines }) => {
@@ -80,7 +91,7 @@ function eachRecord(text: string, header: Header, visit: (cells: string[], first
         });
     } catch (error) {
         if (!(error instanceof CsvError)) throw error;
-        throw new UnreadableFile('a quote is never closed or out of place, or the row is far too long', lastLine + 1);
+        throw new UnreadableFile('a quote is never closed', lastLine + 1);
     }
 }
 
