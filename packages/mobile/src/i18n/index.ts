@@ -17,13 +17,18 @@ declare module 'i18next' {
 
 export const translations = { en, tr, es, fr, pt, de };
 
+/** Plain `pt` has Brazil's plural rules, by which 0 and 1.5 are singular. */
+const pluralLocale = (language: string): string => (language === 'pt' ? 'pt-PT' : language);
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
     lng: 'en',
-    fallbackLng: 'en',
+    fallbackLng: { pt: ['pt-PT', 'en'], default: ['en'] },
     initAsync: false,
-    resources: Object.fromEntries(Object.entries(translations).map(([language, translation]) => [language, { translation }])),
+    resources: Object.fromEntries(
+        Object.entries(translations).map(([language, translation]) => [pluralLocale(language), { translation }])
+    ),
     // React Native shows strings as plain text, so there is no markup to escape.
     interpolation: { escapeValue: false },
 });
