@@ -13,7 +13,7 @@ CREATE TABLE spellings (
     ident_source text,
     team_id text NOT NULL,
     appearances jsonb NOT NULL,
-    opponents jsonb NOT NULL,
+    apart_from jsonb NOT NULL,
     same_as jsonb NOT NULL
 );
 

@@ -47,10 +47,6 @@ export async function storeBatch(database: Queryable, unchecked: Batch): Promise
     });
     const relabelled = await relabel(database, moved);
 
-    for (const report of reports) {
-        report.homeTeamId = teamIdOf(report.homeSpellingId);
-        report.awayTeamId = teamIdOf(report.awaySpellingId);
-    }
     const matches = await storeMatches(database, withoutSelfPlay(reports, teamIdOf, remarks));
     const withTeam = <Row extends { spellingId: string }>(row: Row): Row & { teamId: string } => ({
         ...row,

@@ -1,4 +1,4 @@
-import { HOUR, type Kickoff, type MatchFigures, type MatchStatus } from '@football-filter/shared';
+import { DAY, HOUR, type Kickoff, type MatchFigures, type MatchStatus } from '@football-filter/shared';
 
 /** The operator's own word, which outranks every file. */
 export const FEED_SOURCE = 'feed';
@@ -39,6 +39,10 @@ const SAME_DAY = 36 * HOUR;
 
 export function isSameDay(one: Kickoff, other: Kickoff): boolean {
     return Math.abs(one.kickoff - other.kickoff) <= SAME_DAY;
+}
+
+export function dayOf({ kickoff }: Kickoff): number {
+    return Math.floor(kickoff / DAY);
 }
 
 export function pairingKey({ leagueId, homeTeamId, awayTeamId }: Match): string {

@@ -53,16 +53,26 @@ export async function loadMeetings(database: Queryable, matches: Match[]): Promi
     ]);
 }
 
-/** Those of the matches' leagues where a team is known to host the same opponent more than once in a regular season. */
-export async function findLeaguesWithRepeats(database: Queryable, matches: Match[]): Promise<Set<string>> {
-    if (matches.length === 0) return new Set();
-    const leagues = await database.query<{ id: string }>(
-        `SELECT DISTINCT league_id AS id FROM matches
-         WHERE league_id = ANY($1) AND NOT play_off AND status NOT IN ('postponed', 'cancelled')
-         GROUP BY league_id, season, home_team_id, away_team_id HAVING count(*) > 1`,
-        [leagueIdsOf(matches)]
+export interface LeagueHabits {
+    leagueId: string;
+    /** Whether its teams host the same opponent more than once in a regular season. */
+    hasRepeats: boolean;
+    /** The days, from 1970, on which it has a result. */
+    resultDays: number[];
+}
+
+export async function loadHabits(database: Queryable, leagueIds: string[]): Promise<LeagueHabits[]> {
+    if (leagueIds.length === 0) return [];
+    // A stray repeat or two, such as a replayed match, does not make a habit.
+    return database.query<LeagueHabits>(
+        `SELECT id AS "leagueId",
+             EXISTS (SELECT FROM matches WHERE league_id = league.id AND NOT play_off AND status NOT IN ('postponed', 'cancelled')
+                     GROUP BY season HAVING count(DISTINCT (home_team_id, away_team_id)) < 0.97 * count(*)) AS "hasRepeats",
+             ARRAY (SELECT DISTINCT floor(date_part('epoch', kickoff) / 86400)::integer FROM matches
+                    WHERE league_id = league.id AND status = 'finished') AS "resultDays"
+         FROM unnest($1::text[]) AS league (id)`,
+        [leagueIds]
     );
-    return new Set(leagues.map(({ id }) => id));
 }
 
 export function leagueIdsOf(rows: { leagueId: string }[]): string[] {

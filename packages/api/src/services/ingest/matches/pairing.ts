@@ -1,16 +1,21 @@
 import { DAY } from '@football-filter/shared';
-import { isSameDay, type Match } from './match';
+import { distinct } from '../collections';
+import { dayOf, isSameDay, type Match } from './match';
+
+type Coverage = (match: Match) => boolean;
 
 /** What else is known when a report and a stored match have the same teams but not the same day. */
 export interface Circumstances {
     /** Whether the batch lists the league's matches around this one's date, and so would have listed it. */
-    covers(match: Match): boolean;
+    batchCovers: Coverage;
+    /** Whether the stored results do. */
+    resultsCover: Coverage;
     /** Whether the league's teams meet at the same ground more than once in a season. */
     hasRepeats: boolean;
 }
 
 const SHORT_MOVE = 21 * DAY;
-const AROUND = 7 * DAY;
+const DAYS_AROUND = 7;
 
 /** Pairs the reports of one home and away team with the stored matches that took place within a day of them. */
 export function pairByDay<Report extends Match>(reports: Report[], stored: Match[]): Map<Report, Match> {
@@ -30,31 +35,29 @@ export function pairMoved<Report extends Match>(
     );
 }
 
-function hasMoved(stored: Match, report: Match, { covers, hasRepeats }: Circumstances): boolean {
+function hasMoved(stored: Match, report: Match, { batchCovers, resultsCover, hasRepeats }: Circumstances): boolean {
     const sameSource = stored.source === report.source;
     const stagesDiffer = stored.stage !== null && report.stage !== null && stored.stage !== report.stage;
     if (stored.playOff !== report.playOff || (sameSource && stagesDiffer)) return false;
 
     const calledOff = [stored, report].some(({ status }) => status === 'postponed' || status === 'cancelled');
-    const noOtherMeeting = covers(stored) || !hasRepeats || calledOff || distance(stored, report) <= SHORT_MOVE;
+    const noOtherMeeting = batchCovers(stored) || !hasRepeats || calledOff || distance(stored, report) <= SHORT_MOVE;
     if (stored.status !== 'finished') return noOtherMeeting;
 
     // An older file, which still has the fixture on the date that was first planned.
-    if (report.status !== 'finished') return report.kickoff < stored.kickoff ? noOtherMeeting : covers(stored);
+    if (report.status !== 'finished') return report.kickoff < stored.kickoff ? noOtherMeeting : batchCovers(stored);
 
-    // One result under two dates, as when a match was interrupted and resumed.
-    const sameScore = stored.homeGoals === report.homeGoals && stored.awayGoals === report.awayGoals;
-    return covers(stored) && (sameScore || (!sameSource && !hasRepeats));
+    // One result under two dates: a match that was interrupted and resumed, or a source that missed its postponement.
+    if (!sameSource && !hasRepeats) return batchCovers(stored) || resultsCover(report);
+    return batchCovers(stored) && stored.homeGoals === report.homeGoals && stored.awayGoals === report.awayGoals;
 }
 
-/** Takes the kick-offs that a batch has for one league. */
-export function coverageOf(kickoffs: number[]): Circumstances['covers'] {
-    const days = new Set(kickoffs.map((kickoff) => Math.floor(kickoff / DAY)));
-    const [first, last] = [Math.min(...days), Math.max(...days)];
-    return ({ kickoff }) => {
-        const day = Math.floor(kickoff / DAY);
-        const nearby = Array.from({ length: (2 * AROUND) / DAY + 1 }, (_, index) => day - AROUND / DAY + index);
-        return first <= day && day <= last && nearby.some((each) => days.has(each));
+/** Takes the days on which a league's matches are listed. */
+export function coverageOf(listedDays: number[]): Coverage {
+    const days = distinct(listedDays);
+    return (match) => {
+        const gaps = days.map((day) => day - dayOf(match));
+        return gaps.some((gap) => gap <= 0) && gaps.some((gap) => gap >= 0) && gaps.some((gap) => Math.abs(gap) <= DAYS_AROUND);
     };
 }
 

@@ -1,10 +1,9 @@
-import { DAY } from '@football-filter/shared';
 import type { Queryable } from '../../../db/database';
 import { groupBy } from '../collections';
 import { contentId } from '../ids';
 import type { LineRemark } from '../records';
-import { pairingKey, type Match, type MatchChange, type ReportedMatch } from './match';
-import { findLeaguesWithRepeats, loadMeetings, matchTable } from './matches.store';
+import { dayOf, pairingKey, type Match, type MatchChange, type ReportedMatch } from './match';
+import { loadHabits, loadMeetings, matchTable } from './matches.store';
 import { looksDifferent, mergeMatch } from './merging';
 import { coverageOf, pairByDay, pairMoved } from './pairing';
 import { groupRepeats, mostAdvanced } from './repeats';
@@ -73,25 +72,22 @@ async function findCounterparts(database: Queryable, reports: ReportedMatch[], m
         return unlisted.length > 0 ? [{ unpaired, unlisted }] : [];
     });
 
-    const withRepeats = await findLeaguesWithRepeats(
-        database,
-        leftOver.map(({ unlisted }) => unlisted[0])
-    );
+    const leftOverByLeague = groupBy(leftOver, ({ unlisted }) => unlisted[0].leagueId);
     const reportsByLeague = groupBy(reports, ({ leagueId }) => leagueId);
-    for (const [leagueId, ofLeague] of groupBy(leftOver, ({ unlisted }) => unlisted[0].leagueId)) {
-        const covers = coverageOf(reportsByLeague.get(leagueId)!.map(({ kickoff }) => kickoff));
-        for (const { unpaired, unlisted } of ofLeague) {
-            const pairs = pairMoved(unpaired, unlisted, { covers, hasRepeats: withRepeats.has(leagueId) });
-            pairs.forEach((match, report) => counterparts.set(report, match));
+    for (const { leagueId, hasRepeats, resultDays } of await loadHabits(database, [...leftOverByLeague.keys()])) {
+        const batchCovers = coverageOf(reportsByLeague.get(leagueId)!.map(dayOf));
+        const circumstances = { hasRepeats, batchCovers, resultsCover: coverageOf(resultDays) };
+        for (const { unpaired, unlisted } of leftOverByLeague.get(leagueId)!) {
+            pairMoved(unpaired, unlisted, circumstances).forEach((match, report) => counterparts.set(report, match));
         }
     }
     return counterparts;
 }
 
 /** From the teams and the date first given. A match that has since moved off that date still holds the plain id. */
-function freshId({ leagueId, homeSpellingId, awaySpellingId, kickoff }: Match, takenIds: Set<string>): string {
+function freshId(match: Match, takenIds: Set<string>): string {
     for (let attempt = 0; ; attempt++) {
-        const id = contentId(leagueId, homeSpellingId, awaySpellingId, Math.floor(kickoff / DAY), attempt);
+        const id = contentId(match.leagueId, match.homeSpellingId, match.awaySpellingId, dayOf(match), attempt);
         if (!takenIds.has(id)) return id;
     }
 }

@@ -1,5 +1,5 @@
 import { anyPair, groupBy } from '../collections';
-import { nameParts, spellingKey, type NameParts } from './names';
+import { partsOf, spellingKey, type NameParts } from './names';
 import { seasonKey, type Appearance, type Spelling } from './spelling';
 
 /** One line of an alias list, without case or accents. */
@@ -23,7 +23,7 @@ export function singleClubs(spellings: Spelling[], aliases: ClubAlias[]): Club[]
     const byAlias = groupBy(aliases, ({ alias }) => alias);
     return spellings.map((spelling) => ({
         spellings: [spelling],
-        names: [nameParts(spelling.name)],
+        names: [partsOf(spelling)],
         appearances: [...spelling.appearances],
         listings: unambiguous(byAlias.get(spellingKey(spelling.name)) ?? []),
     }));
@@ -38,8 +38,8 @@ function unambiguous(listings: ClubAlias[]): ClubAlias[] {
 
 /** What the matches themselves rule out, whatever a list says. */
 export function cannotBeOne(one: Club, other: Club): boolean {
-    const haveMet = anyPair(one.spellings, other.spellings, (a, b) => a.opponents.includes(b.id) || b.opponents.includes(a.id));
-    return haveMet || playedInDifferentDivisions(one, other);
+    const seenApart = anyPair(one.spellings, other.spellings, (a, b) => a.apartFrom.includes(b.id) || b.apartFrom.includes(a.id));
+    return seenApart || playedInDifferentDivisions(one, other);
 }
 
 /** What likeness may not overrule. */

@@ -1,51 +1,51 @@
 import { findLeague } from '../../../catalogue';
-import { anyPair, distinct, groupBy } from '../collections';
-import { isSameDay } from '../matches/match';
+import { anyPair, distinct } from '../collections';
 import { areKnownApart, type Club } from './club';
-import { haveDifferentScores, haveSameScore, isUsedBy, type Outing } from './evidence';
-import type { Spelling } from './spelling';
+import { findSuspects, haveSameScore, isSameOccasion, isUsedBy, type Outing, type Overlap, type Suspect } from './overlap';
+import { seasonKey, type Spelling } from './spelling';
 
-export interface Doubt {
-    /** Names in the batch that fit no team of the stored season. */
-    unplaced: string[];
-    /** The stored teams that they might be. */
-    candidates: string[];
-}
-
-/** With this many matches a team on average, a league's season has shown all its teams. */
-const SETTLED_OUTINGS = 2;
-
-/** The names in one season that might well be a stored team's, so that storing them could split a club or double a match. */
-export function findDoubt(given: Outing[], stored: Outing[], clubOf: (spelling: Spelling) => Club): Doubt | undefined {
-    const [givenByClub, storedByClub] = [given, stored].map((outings) => groupBy(outings, ({ team }) => clubOf(team)));
-    const strangers = new Set([...givenByClub.keys()].filter((club) => !storedByClub.has(club)));
-    const absentees = new Set([...storedByClub.keys()].filter((club) => !givenByClub.has(club)));
-    const settled = findLeague(given[0].match.leagueId)!.kind === 'league' && stored.length >= SETTLED_OUTINGS * storedByClub.size;
+/**
+ * Says which names of a batch might well be a stored team's, so that storing them could split a club or count a match twice.
+ * It is asked once aliases, evidence and likeness have done what they can.
+ */
+export function describeDoubt(overlap: Overlap, spellings: Map<string, Spelling>, clubs: Map<Spelling, Club>): string | undefined {
+    const suspects = findSuspects(overlap, spellings).filter(
+        ({ given, stored }) => !areKnownApart(clubs.get(given.team)!, clubs.get(stored.team)!)
+    );
+    const suspected = new Set(suspects.filter(areStrangers).map(({ given, stored }) => given.team.teamId + stored.team.teamId));
+    const settled = hasShownAllTeams(overlap);
 
     function mightBeOneMatch(one: Outing, other: Outing): boolean {
-        if (one.atHome !== other.atHome || !isSameDay(one.match, other.match)) return false;
-        const [opponent, otherOpponent] = [clubOf(one.opponent), clubOf(other.opponent)];
-        if (isUsedBy(other.team, one.match)) return opponent === otherOpponent && haveSameScore(one.match, other.match);
-        if (opponent === otherOpponent) return true;
-        return mightBeOneClub(opponent, otherOpponent) && !haveDifferentScores(one.match, other.match);
+        if (!isSameOccasion(one, other)) return false;
+        const sameOpponent = one.opponent.teamId === other.opponent.teamId;
+        const sameScore = haveSameScore(one.match, other.match);
+        // A source is trusted to spell its own teams one way, unless it seems to repeat a result.
+        if (isUsedBy(other.team, one.match)) return sameOpponent && sameScore === true;
+        return sameOpponent || (suspected.has(one.opponent.teamId + other.opponent.teamId) && sameScore !== false);
     }
 
-    function mightBeOneClub(stranger: Club, absentee: Club): boolean {
-        return strangers.has(stranger) && absentees.has(absentee) && !areKnownApart(stranger, absentee);
+    function mightBeRenamed({ given, stored }: Suspect): boolean {
+        const regular = [given, stored].every(({ unmatched }) => unmatched.some(({ match }) => !match.playOff));
+        return settled && regular && areStrangers({ given, stored }) && !isUsedBy(stored.team, given.unmatched[0].match);
     }
 
-    function mightBeRenamed(outings: Outing[], others: Outing[]): boolean {
-        const fromElsewhere = !others.some(({ team }) => isUsedBy(team, outings[0].match));
-        const regular = [outings, others].every((list) => list.some(({ match }) => !match.playOff));
-        return (settled && fromElsewhere && regular) || anyPair(outings, others, mightBeOneMatch);
-    }
-
-    const pairs = [...strangers].flatMap((stranger) =>
-        [...absentees]
-            .filter((absentee) => mightBeOneClub(stranger, absentee))
-            .map((absentee) => [givenByClub.get(stranger)!, storedByClub.get(absentee)!])
-            .filter(([outings, others]) => mightBeRenamed(outings, others))
+    const doubtful = suspects.filter(
+        (each) => mightBeRenamed(each) || anyPair(each.given.unmatched, each.stored.unmatched, mightBeOneMatch)
     );
-    const namesAt = (side: number): string[] => distinct(pairs.map((pair) => pair[side][0].team.name)).sort();
-    return pairs.length > 0 ? { unplaced: namesAt(0), candidates: namesAt(1) } : undefined;
+    if (doubtful.length === 0) return undefined;
+    const names = (side: keyof Suspect): string =>
+        distinct(doubtful.map((suspect) => `"${suspect[side].team.name}"`))
+            .sort()
+            .join(', ');
+    return `In ${seasonKey(overlap.given[0])}, ${names('given')} might be the stored ${names('stored')}.`;
+}
+
+function areStrangers({ given, stored }: Suspect): boolean {
+    return !given.onBothSides && !stored.onBothSides;
+}
+
+/** Once a league's teams have two matches each, on average, a new name is hardly a new team. */
+function hasShownAllTeams({ stored }: Overlap): boolean {
+    const teams = distinct(stored.flatMap(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId]));
+    return findLeague(stored[0].leagueId)!.kind === 'league' && stored.length >= teams.length;
 }

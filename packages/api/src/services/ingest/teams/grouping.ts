@@ -9,20 +9,39 @@ import {
     type Club,
     type ClubAlias,
 } from './club';
-import { differByPlace, haveSameCore, haveSameWords, isShortened, likenessBuckets, resemble } from './likeness';
-import { spellingKey } from './names';
+import {
+    differByPlace,
+    haveClashingForms,
+    haveSameCore,
+    haveSameWords,
+    isShortened,
+    resemble,
+    spellsOutInitials,
+} from './likeness';
+import { spellingKey, type NameParts } from './names';
+import { neighbouringPairs } from './neighbours';
 import type { Spelling } from './spelling';
 
 type Likeness = (one: Club, other: Club) => boolean;
 
+/** Names count as alike only between clubs of the same years, and where no other name of theirs says otherwise. */
+function byName(alike: (one: NameParts, other: NameParts) => boolean, fitting: Likeness = () => true): Likeness {
+    return (one, other) =>
+        anyPair(one.names, other.names, alike) &&
+        !anyPair(one.names, other.names, haveClashingForms) &&
+        areContemporaries(one, other) &&
+        fitting(one, other);
+}
+
 /** From the surest to the loosest. The looser the names, the more the circumstances must agree. */
 const LIKENESSES: Likeness[] = [
     (one, other) => anyPair(one.spellings, other.spellings, (a, b) => spellingKey(a.name) === spellingKey(b.name)),
-    (one, other) => anyPair(one.names, other.names, haveSameCore),
-    (one, other) => anyPair(one.names, other.names, haveSameWords),
-    (one, other) => anyPair(one.names, other.names, resemble) && shareSeason(one, other),
-    (one, other) => anyPair(one.names, other.names, differByPlace) && areContemporaries(one, other),
-    (one, other) => anyPair(one.names, other.names, isShortened) && areContemporaries(one, other) && !shareSource(one, other),
+    byName(haveSameCore),
+    byName(haveSameWords),
+    byName(resemble, shareSeason),
+    byName(differByPlace),
+    byName(spellsOutInitials),
+    byName(isShortened, (one, other) => !shareSource(one, other)),
 ];
 
 /**
@@ -49,7 +68,7 @@ export function groupIntoClubs(spellings: Spelling[], aliases: ClubAlias[]): Clu
         singles.flatMap((club) => club.listings.map((listing) => ({ club, entry: `${listing.list}\n${listing.club}` }))),
         ({ entry }) => entry
     );
-    const neighbours = pairsWorthComparing(singles);
+    const neighbours = neighbouringPairs(singles, (club) => club.spellings[0]).filter(([one, other]) => !areToldApart(one, other));
 
     for (const { id, sameAs } of spellings) {
         for (const otherId of sameAs) if (clubOf.has(otherId)) join(clubOf.get(id)!, clubOf.get(otherId)!, () => false);
@@ -78,26 +97,6 @@ function absorb(kept: Club, absorbed: Club): void {
     kept.names.push(...absorbed.names);
     kept.appearances.push(...absorbed.appearances);
     kept.listings.push(...absorbed.listings);
-}
-
-/** A word that this many of a country's names share, such as `Real`, singles out none of them. */
-const MAX_BUCKET = 100;
-
-function pairsWorthComparing(clubs: Club[]): [Club, Club][] {
-    const buckets = new Map<string, number[]>();
-    clubs.forEach(({ names, spellings }, position) => {
-        const keys = [...likenessBuckets(names[0]), ...names[0].words, spellingKey(spellings[0].name)];
-        distinct(keys).forEach((key) => addTo(buckets, key, position));
-    });
-
-    const pairs = new Map<number, [Club, Club]>();
-    for (const positions of buckets.values()) {
-        if (positions.length > MAX_BUCKET) continue;
-        positions.forEach((one, index) => {
-            for (const other of positions.slice(index + 1)) pairs.set(one * clubs.length + other, [clubs[one], clubs[other]]);
-        });
-    }
-    return [...pairs.values()].filter(([one, other]) => !areToldApart(one, other));
 }
 
 function candidatesAmong(pairs: [Club, Club][], alike: Likeness): Map<Club, Club[]> {

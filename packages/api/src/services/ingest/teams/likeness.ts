@@ -38,13 +38,24 @@ export function resemble(one: NameParts, other: NameParts): boolean {
     );
 }
 
-/** Names that could be alike share one of these, which spares comparing every name with every other. */
-export function likenessBuckets({ words, form }: NameParts): string[] {
-    return [
-        ...words.flatMap((word) => [word.slice(0, 3), word.slice(-5)]),
-        words.join('').slice(0, 3),
-        form.length > 2 ? form : '',
-    ].filter(Boolean);
+/** `CD Tolima` and `Deportes Tolima`, or `SL Benfica` and `Sport Lisboa e Benfica`. */
+export function spellsOutInitials(one: NameParts, other: NameParts): boolean {
+    const [short, long] = byLength(one, other);
+    const spelt = long.words.filter((word) => !short.words.includes(word));
+    const initials = spelt.map((word) => word[0]).join('');
+    return (
+        short.words.length > 0 &&
+        short.words.length + spelt.length === long.words.length &&
+        // The `c` is for `Club`, which names take or leave.
+        [short.form, short.form.replace('c', '')].includes(initials) &&
+        (spelt.length > 1 || (spelt.length === 1 && [...spelt, ...short.words].some(isClubWord))) &&
+        one.squad === other.squad
+    );
+}
+
+/** `UD` and `CD` do, but `FC` and `AFC` do not, and nor does a name with none. */
+export function haveClashingForms(one: NameParts, other: NameParts): boolean {
+    return !occursIn(one.form, other.form) && !occursIn(other.form, one.form);
 }
 
 function areOneWord(one: string, other: string): boolean {
@@ -56,7 +67,7 @@ function areOneWord(one: string, other: string): boolean {
 function areCompatible(one: NameParts, other: NameParts): boolean {
     const numbersAgree =
         one.numbers.length === 0 || other.numbers.length === 0 || one.numbers.some((number) => other.numbers.includes(number));
-    return one.squad === other.squad && numbersAgree && (occursIn(one.form, other.form) || occursIn(other.form, one.form));
+    return one.squad === other.squad && numbersAgree && !haveClashingForms(one, other);
 }
 
 /** Whether the letters all occur in order, as `fc` does in `afc`. */

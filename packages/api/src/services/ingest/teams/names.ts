@@ -19,7 +19,7 @@ const FORMS = wordSet('ac afc bk cd fc if sc sk sv ud vfb vfl vfr spvgg tus');
 
 /** Words that tell a town's clubs from each other, and so say nothing by themselves. */
 const CLUB_WORDS = wordSet(
-    'albion athletic atletic atletico borough city county deportivo dinamo dynamo fortuna inter lokomotiv nacional north olympique ' +
+    'albion athletic atletic atletico borough city county deportes deportivo dinamo dynamo fortuna inter lokomotiv nacional north olympique ' +
         'racing rangers real rovers south spartak sport sporting stade town union united wanderers wednesday'
 );
 
@@ -43,7 +43,14 @@ export function isClubWord(word: string): boolean {
     return CLUB_WORDS.has(word);
 }
 
-export function nameParts(name: string): NameParts {
+const knownParts = new WeakMap<object, NameParts>();
+
+export function partsOf(team: { name: string }): NameParts {
+    if (!knownParts.has(team)) knownParts.set(team, takeApart(team.name));
+    return knownParts.get(team)!;
+}
+
+function takeApart(name: string): NameParts {
     const parts: NameParts = { words: [], form: '', numbers: [], squad: '' };
     const initials: string[] = [];
     // In a name that is all capitals, capitals mark nothing.

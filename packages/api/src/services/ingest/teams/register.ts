@@ -1,22 +1,19 @@
-import { findLeague } from '../../../catalogue';
 import type { Queryable } from '../../../db/database';
-import { distinct, groupBy } from '../collections';
-import type { Match } from '../matches/match';
-import { loadSeasons } from '../matches/matches.store';
+import { groupBy } from '../collections';
+import { isSameDay, pairingKey, type Match } from '../matches/match';
+import { loadMeetings, loadSeasons } from '../matches/matches.store';
 import { RefusedBatch } from '../report';
 import type { Club } from './club';
-import { findDoubt } from './doubts';
-import { findNamesakes, outingsOf } from './evidence';
+import { describeDoubt } from './doubts';
+import { proveSuspects } from './evidence';
 import { groupIntoClubs } from './grouping';
-import { appearsIn, noteAppearance, seasonKey, type Appearance, type Spelling } from './spelling';
-import { loadAliases, loadSpellings, loadSpellingsOfCountries, saveSpellings } from './teams.store';
+import { noteBatch, noteTwins, type Mention } from './noting';
+import { findSuspects, type Overlap } from './overlap';
+import { seasonKey, type Spelling } from './spelling';
+import { SpellingBook } from './SpellingBook';
+import { loadAliases } from './teams.store';
 
-/** A team named outside a match: by a player or a deduction. */
-export interface Mention extends Omit<Appearance, 'regular'> {
-    spellingId: string;
-}
-
-export interface NamesInBatch {
+interface NamesInBatch {
     spellings: Spelling[];
     matches: Match[];
     mentions: Mention[];
@@ -24,112 +21,84 @@ export interface NamesInBatch {
     relistedCountries: string[];
 }
 
-export interface Registration {
+interface Registration {
     teamIdOf(spellingId: string): string;
     newTeams: string[];
     /** Stored spellings that now belong to another team. */
     moved: Spelling[];
 }
 
-/** Records what the batch tells about its names, and works out anew the teams of each country where that is news. */
+const MAX_TEAMS_IN_SEASON = 1000;
+
+/**
+ * Records what the batch tells about its names, works out anew the teams of each country where that is news, and gives the
+ * batch's matches their team ids. Refuses the batch where a name is left that might be a stored team's.
+ */
 export async function registerTeams(database: Queryable, batch: NamesInBatch): Promise<Registration> {
-    const spellings = new Map<string, Spelling>();
-    const asStored = new Map<string, { teamId: string; text: string }>();
-    const remember = (stored: Spelling[]): void => {
-        for (const spelling of stored.filter(({ id }) => !spellings.has(id))) {
-            spellings.set(spelling.id, spelling);
-            asStored.set(spelling.id, { teamId: spelling.teamId, text: JSON.stringify(spelling) });
-        }
+    const book = new SpellingBook(database);
+    const { spellings } = book;
+    const teamIdOf = (spellingId: string): string => spellings.get(spellingId)!.teamId;
+    const labelMatches = (): void =>
+        batch.matches.forEach((match) => {
+            match.homeTeamId = teamIdOf(match.homeSpellingId);
+            match.awayTeamId = teamIdOf(match.awaySpellingId);
+        });
+
+    const unknown = await book.enter(batch.spellings);
+    labelMatches();
+    const twins = await findTwins(database, batch.matches);
+    noteTwins(twins, spellings);
+    const overlaps = await findOverlaps(database, batch.matches, twins);
+    await book.open(overlaps.flatMap(({ stored }) => spellingIdsOf(stored)));
+    const countries = new Set([...batch.relistedCountries, ...noteBatch(batch.matches, batch.mentions, spellings)]);
+
+    const suspicious = overlaps.filter((overlap) => {
+        const suspects = findSuspects(overlap, spellings);
+        proveSuspects(suspects).forEach(({ given, stored }) => given.team.sameAs.push(stored.team.id));
+        return suspects.length > 0;
+    });
+    for (const { given, stored } of suspicious) {
+        spellingIdsOf([...given, ...stored]).forEach((id) => countries.add(spellings.get(id)!.countryCode));
+    }
+
+    const clubs = await regroup(database, await book.openCountries([...countries]));
+    const doubts = suspicious.flatMap((overlap) => describeDoubt(overlap, spellings, clubs) ?? []);
+    if (doubts.length > 0) throw new RefusedBatch(`${doubts.join(' ')} Import an alias list that says which is which.`);
+
+    labelMatches();
+    return {
+        teamIdOf,
+        newTeams: unknown.filter(({ id, teamId }) => id === teamId).map(({ name }) => name),
+        moved: await book.save(),
     };
+}
 
-    remember(
-        await loadSpellings(
-            database,
-            batch.spellings.map(({ id }) => id)
-        )
-    );
-    const unknown = batch.spellings.filter(({ id }) => !spellings.has(id));
-    unknown.forEach((spelling) => spellings.set(spelling.id, spelling));
+/** The stored match that each of these is, where the teams as known so far and the day say so. */
+async function findTwins(database: Queryable, matches: Match[]): Promise<Map<Match, Match>> {
+    const meetings = groupBy(await loadMeetings(database, matches), pairingKey);
+    const twins = new Map<Match, Match>();
+    for (const match of meetings.size > 0 ? matches : []) {
+        const twin = meetings.get(pairingKey(match))?.find((other) => isSameDay(match, other));
+        if (twin) twins.set(match, twin);
+    }
+    return twins;
+}
 
-    const seasons = seasonsWithNewcomers(batch.matches, spellings);
-    const countries = new Set([...batch.relistedCountries, ...noteBatch(batch, spellings)]);
-    const storedMatches = groupBy(
+/** The stored seasons that the batch would add a match to. Only there can a match come to be counted twice. */
+async function findOverlaps(database: Queryable, matches: Match[], twins: Map<Match, Match>): Promise<Overlap[]> {
+    const growing = [...groupBy(matches, seasonKey).values()].filter((season) => season.some((match) => !twins.has(match)));
+    const stored = groupBy(
         await loadSeasons(
             database,
-            seasons.map(({ matches }) => matches[0])
+            growing.map(([first]) => first)
         ),
         seasonKey
     );
-    if (storedMatches.size > 0) {
-        const ids = [...storedMatches.values()].flat().flatMap((match) => [match.homeSpellingId, match.awaySpellingId]);
-        remember(await loadSpellings(database, distinct(ids)));
-        spellings.forEach(({ countryCode }) => countries.add(countryCode));
-    }
-    if (countries.size > 0) remember(await loadSpellingsOfCountries(database, [...countries]));
-    const lastPosition = [...spellings.values()].reduce((last, { position }) => Math.max(last, position), 0);
-    unknown.forEach((spelling, index) => (spelling.position = lastPosition + index + 1));
 
-    const overlaps = seasons
-        .filter(({ matches }) => storedMatches.has(seasonKey(matches[0])))
-        .map(({ matches, newcomers }) => ({
-            newcomers,
-            given: outingsOf(matches, spellings),
-            stored: outingsOf(storedMatches.get(seasonKey(matches[0]))!, spellings),
-        }));
-    for (const { newcomers, given, stored } of overlaps) {
-        findNamesakes(newcomers, given, stored).forEach((namesake, newcomer) => newcomer.sameAs.push(namesake.id));
-    }
-
-    const clubs = await regroup(
-        database,
-        [...spellings.values()].filter(({ countryCode }) => countries.has(countryCode))
-    );
-    const doubts = overlaps.flatMap(({ given, stored }) => {
-        const doubt = findDoubt(given, stored, (spelling) => clubs.get(spelling)!);
-        if (!doubt) return [];
-        return `In ${seasonKey(given[0].match)}, cannot tell whether ${quoted(doubt.unplaced)} might be the stored ${quoted(doubt.candidates)}.`;
-    });
-    if (doubts.length > 0) throw new RefusedBatch(`${doubts.join(' ')} Import an alias list that says which is which.`);
-
-    const changed = [...spellings.values()].filter((spelling) => JSON.stringify(spelling) !== asStored.get(spelling.id)?.text);
-    await saveSpellings(database, changed);
-    return {
-        teamIdOf: (spellingId) => spellings.get(spellingId)!.teamId,
-        newTeams: unknown.filter(({ id, teamId }) => id === teamId).map(({ name }) => name),
-        moved: changed.filter(({ id, teamId }) => asStored.has(id) && asStored.get(id)!.teamId !== teamId),
-    };
-}
-
-function seasonsWithNewcomers(
-    matches: Match[],
-    spellings: Map<string, Spelling>
-): { matches: Match[]; newcomers: Set<Spelling> }[] {
-    return [...groupBy(matches, seasonKey).values()]
-        .map((season) => {
-            const named = distinct(season.flatMap((match) => [match.homeSpellingId, match.awaySpellingId]));
-            const newcomers = named.map((id) => spellings.get(id)!).filter((spelling) => !appearsIn(spelling, season[0]));
-            return { matches: season, newcomers: new Set(newcomers) };
-        })
-        .filter(({ newcomers }) => newcomers.size > 0);
-}
-
-/** Returns the countries that it learnt something about. */
-function noteBatch({ matches, mentions }: NamesInBatch, spellings: Map<string, Spelling>): Set<string> {
-    const countries = new Set<string>();
-    const note = (spelling: Spelling, appearance: Appearance): void => {
-        if (noteAppearance(spelling, appearance)) countries.add(spelling.countryCode);
-    };
-
-    for (const { leagueId, season, source, playOff, homeSpellingId, awaySpellingId } of matches) {
-        const [home, away] = [spellings.get(homeSpellingId)!, spellings.get(awaySpellingId)!];
-        const appearance = { leagueId, season, source, regular: !playOff && findLeague(leagueId)!.kind === 'league' };
-        note(home, appearance);
-        note(away, appearance);
-        if (!home.opponents.includes(away.id)) home.opponents.push(away.id);
-        if (home.teamId === away.teamId) countries.add(home.countryCode);
-    }
-    for (const mention of mentions) note(spellings.get(mention.spellingId)!, { ...mention, regular: false });
-    return countries;
+    const seasons = growing.map((given) => ({ given, stored: stored.get(seasonKey(given[0])) ?? [] }));
+    const crowded = seasons.find((season) => spellingIdsOf([...season.given, ...season.stored]).length > MAX_TEAMS_IN_SEASON);
+    if (crowded) throw new RefusedBatch(`${seasonKey(crowded.given[0])} would have over ${MAX_TEAMS_IN_SEASON} teams.`);
+    return seasons.filter((season) => season.stored.length > 0);
 }
 
 /** Gives each spelling the id of its club's first spelling. */
@@ -150,6 +119,8 @@ async function regroup(database: Queryable, spellings: Spelling[]): Promise<Map<
     return clubs;
 }
 
-function quoted(names: string[]): string {
-    return names.map((name) => `"${name}"`).join(', ');
+function spellingIdsOf(matches: Match[]): string[] {
+    const ids = new Set<string>();
+    matches.forEach(({ homeSpellingId, awaySpellingId }) => ids.add(homeSpellingId).add(awaySpellingId));
+    return [...ids];
 }

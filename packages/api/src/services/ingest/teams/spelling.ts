@@ -23,8 +23,8 @@ export interface Spelling {
     identSource: string | null;
     teamId: string;
     appearances: Appearance[];
-    /** Ids of the spellings it has played at home. */
-    opponents: string[];
+    /** Ids of spellings that are other clubs: it has met them, or they look alike and played on the same day. */
+    apartFrom: string[];
     /** Ids of the spellings that shared dates and scores prove to be the same club. */
     sameAs: string[];
 }
@@ -44,21 +44,5 @@ export function newSpelling({ name, ident, countryCode }: TeamName, leagueId: st
     const country = hostCountry(countryCode ?? findLeague(leagueId)!.countryCode);
     const id = ident ? contentId(country, source, ident) : contentId(country, spellingKey(name));
     const identSource = ident ? source : null;
-    return { id, countryCode: country, position: 0, name, identSource, teamId: id, appearances: [], opponents: [], sameAs: [] };
-}
-
-export function appearsIn(spelling: Spelling, { leagueId, season }: { leagueId: string; season: string }): boolean {
-    return spelling.appearances.some((appearance) => appearance.leagueId === leagueId && appearance.season === season);
-}
-
-/** Adds the appearance, and says whether it was news. */
-export function noteAppearance(spelling: Spelling, appearance: Appearance): boolean {
-    const { leagueId, season, source, regular } = appearance;
-    const known = spelling.appearances.find(
-        (each) => each.leagueId === leagueId && each.season === season && each.source === source
-    );
-    if (known && (known.regular || !regular)) return false;
-    if (known) known.regular = true;
-    else spelling.appearances.push({ leagueId, season, source, regular });
-    return true;
+    return { id, countryCode: country, position: 0, name, identSource, teamId: id, appearances: [], apartFrom: [], sameAs: [] };
 }

@@ -16,7 +16,7 @@ const spellingTable = bulkTable<Spelling>(
         identSource: 'text',
         teamId: 'text',
         appearances: 'jsonb',
-        opponents: 'jsonb',
+        apartFrom: 'jsonb',
         sameAs: 'jsonb',
     },
     ['id']
