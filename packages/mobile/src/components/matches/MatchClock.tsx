@@ -55,7 +55,7 @@ export function MatchClock({ match, withDate }: { match: MatchState; withDate?: 
 }
 
 const styles = StyleSheet.create({
-    clock: { alignItems: 'center', gap: 2 },
+    clock: { alignItems: 'flex-start', gap: 2 },
     date: { ...tabular, fontSize: 11 },
     pill: { minWidth: 40, maxWidth: '100%', borderRadius: radius.chip, paddingHorizontal: space.xs, paddingVertical: 2 },
     time: { ...tabular, textAlign: 'center' },

@@ -52,7 +52,7 @@ export function MatchRow({ match, withDate, values, valuesLabel, trailing, onPre
     const label = [teams, formats.kickoff(match), status, valuesLabel].filter(Boolean).join(', ');
 
     const content = (
-        <View style={styles.content}>
+        <View style={[styles.content, !trailing && styles.inset]}>
             <View style={styles.match}>
                 <MatchClock match={match} withDate={withDate} />
                 <View style={styles.teams}>
@@ -82,11 +82,12 @@ export function MatchRow({ match, withDate, values, valuesLabel, trailing, onPre
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth },
     body: { flex: 1 },
-    content: { gap: space.s, paddingVertical: 10, paddingHorizontal: space.m },
-    match: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+    content: { gap: space.s, paddingVertical: 10, paddingLeft: space.page, paddingRight: space.s },
+    inset: { paddingRight: space.page },
+    match: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
     teams: { flex: 1, gap: 2 },
     team: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
     name: { flex: 1, fontSize: 15 },
     goals: { ...strong, ...tabular, fontSize: 15, textAlign: 'right' },
-    trailing: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: 9, paddingRight: space.xs, marginLeft: -space.xs },
+    trailing: { flexDirection: 'row', alignSelf: 'flex-start', marginTop: 9, paddingRight: space.xs, marginLeft: -space.xs },
 });

@@ -7,7 +7,7 @@ import { Icon, Text } from 'react-native-paper';
 import { useFormats } from '@/hooks/useFormats';
 import { useLiveMatch } from '@/hooks/useLiveMatch';
 import { useCriterionWording } from '@/i18n/describeCriterion';
-import { space, useAppTheme } from '@/styles';
+import { space, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { MutedText } from '../common';
 import { StarToggle } from '../favourites/StarToggle';
 import { MatchRow } from '../matches/MatchRow';
@@ -45,7 +45,7 @@ export const FixtureRow = memo(function FixtureRow({ run, match }: FixtureRowPro
             needed: isMiss && result.value !== null ? t('results.needs', { threshold: values.threshold(criteria[position]) }) : '',
         }))
         .filter(({ passed }) => passed !== isMiss);
-    const league = isMiss ? `${formats.country(match.countryCode)} · ${match.leagueName}` : '';
+    const league = isMiss ? `${match.leagueName} · ${formats.country(match.countryCode)}` : '';
     const warnings = SUBJECTS.filter((subject) => verdict.unresolved[subject] > 0).map((subject) =>
         t('results.unresolved', { team: match[subject], count: verdict.unresolved[subject] })
     );
@@ -84,7 +84,8 @@ export const FixtureRow = memo(function FixtureRow({ run, match }: FixtureRowPro
 });
 
 const styles = StyleSheet.create({
-    values: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+    // The values also take the room under the star.
+    values: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginRight: -TOUCH_TARGET },
     line: { width: '100%' },
     warning: { flexDirection: 'row', gap: space.xs },
     warningText: { flex: 1 },

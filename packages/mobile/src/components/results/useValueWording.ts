@@ -31,10 +31,7 @@ export function useValueWording(): ValueWording {
         threshold: ({ comparator, threshold }) => `${COMPARATOR_SIGNS[comparator]}\u00a0${number(threshold)}`,
         value(criterion, { value, available, fillsWindow }) {
             const mode = modeOf(criterion);
-            if (value === null) {
-                if (mode === 'table') return t('common.noData');
-                return available === 0 ? t('results.noneAvailable') : t('results.onlyAvailable', { count: available });
-            }
+            if (value === null) return mode === 'table' ? t('common.noData') : t('results.onlyAvailable', { count: available });
             if (isTally(criterion)) return `${value}/${criterion.window}`;
             if (fillsWindow) return `${value}+`;
             return mode === 'avg' || !Number.isInteger(value) ? withMinusSign(formats.average(value)) : number(value);
