@@ -6,8 +6,13 @@ import { phone } from './fakeNotifications';
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-notifications', () => require('./fakeNotifications').fakeNotificationsModule);
 jest.mock('expo-secure-store', () => require('./fakeKeychain').fakeSecureStoreModule);
+// Metro reads its source. In the compiled copy that Jest would pick, Babel cannot find the worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+    require('react-native-gesture-handler/src/components/ReanimatedSwipeable')
+);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 

@@ -30,7 +30,7 @@ export const askPermission = (): AppThunk<Promise<NotificationPermission>> => as
 /** Rejects with a `BackendFailure`. Once in, the matches still to be played are sent to the account. */
 export const enterAccount =
     (way: WayIn, typed: Credentials): AppThunk =>
-    async (dispatch, getState, { accounts, session, outbox }) => {
+    async (dispatch, getState, { accounts, session, outbox, push }) => {
         const credentials = credentialsSchema.parse(typed);
         const token = await accounts[way](credentials);
         const changes = selectFavourites(getState())
@@ -38,7 +38,7 @@ export const enterAccount =
             .map(({ match, notify }) => ({ matchId: match.id, choice: { notify } }));
 
         // A phone that cannot store these still has them in memory, for as long as the app runs.
-        await Promise.allSettled([session.begin(token, credentials.email), outbox.add(changes)]);
+        await Promise.allSettled([session.begin(token, credentials.email), outbox.add(changes), push.deliver()]);
         dispatch(accountChanged({ email: credentials.email, expired: false }));
         void dispatch(exchangeWithBackend());
     };

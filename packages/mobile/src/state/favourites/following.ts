@@ -26,8 +26,9 @@ export const refreshFavourites =
 const catchUp =
     (): AppThunk =>
     async (dispatch, _getState, { push }) => {
-        await Promise.allSettled([dispatch(readPermission()), dispatch(exchangeWithBackend()), dispatch(refreshFavourites())]);
-        await Promise.allSettled([push.deliver()]);
+        await Promise.allSettled([dispatch(readPermission()), dispatch(exchangeWithBackend())]);
+        await dispatch(refreshFavourites());
+        await push.deliver().catch(() => undefined);
     };
 
 /** For when the system wakes the app with no screen, and so with nothing restored. */
