@@ -22,6 +22,18 @@ async function readPragma(connection: SqlConnection, name: string): Promise<unkn
     return row[name];
 }
 
+/** On the web, expo-sqlite overwrites each blob as it steps to the next row, so all of them are read as one. */
+async function readRows(connection: SqlConnection): Promise<LeagueRow[]> {
+    const rows = await connection.getAllAsync<Omit<LeagueRow, 'packed'> & { size: number }>(
+        'SELECT id, version, synced_at AS syncedAt, length(packed) AS size FROM leagues ORDER BY rowid'
+    );
+    const [{ joined }] = await connection.getAllAsync<{ joined: Uint8Array }>(
+        `SELECT CAST(group_concat(packed, '') AS BLOB) AS joined FROM (SELECT packed FROM leagues ORDER BY rowid)`
+    );
+    let end = 0;
+    return rows.map(({ size, ...row }) => ({ ...row, packed: joined.slice(end, (end += size)) }));
+}
+
 /** One row per league, on one connection, one task at a time. Each write is one statement, so it lands whole or not at all. */
 export class LeagueTable {
     /** Set where the file cannot be had. The table then stays empty, whatever is written to it. */
@@ -89,7 +101,7 @@ export class LeagueTable {
         const version = await readPragma(connection, 'user_version');
         if (version === 0) await connection.execAsync(SCHEMA);
         else if (version !== SCHEMA_VERSION) throw new Error('Another version of the app wrote the database.');
-        return connection.getAllAsync<LeagueRow>('SELECT id, version, synced_at AS syncedAt, packed FROM leagues');
+        return readRows(connection);
     }
 
     private async write({ id, version, syncedAt, packed }: LeagueRow): Promise<void> {
