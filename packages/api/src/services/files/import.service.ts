@@ -27,8 +27,8 @@ interface NewFile extends ReadFile {
 
 export function createImportService(ingest: IngestService): ImportService {
     async function read(path: string, options: ReadOptions): Promise<NewFile | FileOutcome> {
-        const content = await readContent(path).catch((error: Error) => error);
-        if (content instanceof Error) return refusal(path, content);
+        const content = await readContent(path).catch((error) => refusal(path, error));
+        if ('state' in content) return content;
 
         const contentHash = hash('sha256', content.bytes);
         // The name and the options can say which league the content is about.

@@ -12,7 +12,9 @@ export function describeDoubt(overlap: Overlap, spellings: Map<string, Spelling>
     const suspects = findSuspects(overlap, spellings).filter(
         ({ given, stored }) => !areKnownApart(clubs.get(given.team)!, clubs.get(stored.team)!)
     );
-    const suspected = new Set(suspects.filter(areStrangers).map(({ given, stored }) => given.team.teamId + stored.team.teamId));
+    const suspected = new Set(
+        suspects.filter(({ given }) => !given.onBothSides).map(({ given, stored }) => given.team.teamId + stored.team.teamId)
+    );
     const settled = hasShownAllTeams(overlap);
 
     function mightBeOneMatch(one: Outing, other: Outing): boolean {
@@ -26,7 +28,7 @@ export function describeDoubt(overlap: Overlap, spellings: Map<string, Spelling>
 
     function mightBeRenamed({ given, stored }: Suspect): boolean {
         const regular = [given, stored].every(({ unmatched }) => unmatched.some(({ match }) => !match.playOff));
-        return settled && regular && areStrangers({ given, stored }) && !isUsedBy(stored.team, given.unmatched[0].match);
+        return settled && regular && !given.onBothSides && !stored.onBothSides && !isUsedBy(stored.team, given.unmatched[0].match);
     }
 
     const doubtful = suspects.filter(
@@ -38,10 +40,6 @@ export function describeDoubt(overlap: Overlap, spellings: Map<string, Spelling>
             .sort()
             .join(', ');
     return `In ${seasonKey(overlap.given[0])}, ${names('given')} might be the stored ${names('stored')}.`;
-}
-
-function areStrangers({ given, stored }: Suspect): boolean {
-    return !given.onBothSides && !stored.onBothSides;
 }
 
 /** Once a league's teams have two matches each, on average, a new name is hardly a new team. */

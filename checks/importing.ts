@@ -1,0 +1,34 @@
+import assert from 'node:assert/strict';
+import { after, before } from 'node:test';
+import type { Database } from '../packages/api/src/db/database';
+import { openDatabase } from '../packages/api/src/db/open';
+import type { ReadOptions } from '../packages/api/src/importers';
+import { describeOutcome } from '../packages/api/src/services/files/describeImport';
+import { createImportService, type FileOutcome } from '../packages/api/src/services/files/import.service';
+import { createIngestService } from '../packages/api/src/services/ingest';
+import { dataFile, scratchFolder } from './support';
+
+interface Importing {
+    query: Database['query'];
+    /** One import of these files and folders, which must refuse none. */
+    take(names: string[], options?: ReadOptions): Promise<Exclude<FileOutcome, { state: 'refused' }>[]>;
+}
+
+/** The import service on an empty database, open for the enclosing `describe` block. */
+export function importing(): Importing {
+    let database: Database;
+    before(async () => {
+        database = await openDatabase(scratchFolder());
+    });
+    after(() => database.close());
+
+    return {
+        query: (sql, values) => database.query(sql, values),
+        async take(names, options) {
+            const imports = createImportService(createIngestService({ database, clock: Date.now }));
+            const outcomes = await imports.importPaths(names.map(dataFile), options);
+            assert(outcomes.length > 0);
+            return outcomes.map((outcome) => (outcome.state === 'refused' ? assert.fail(describeOutcome(outcome)[0]) : outcome));
+        },
+    };
+}
