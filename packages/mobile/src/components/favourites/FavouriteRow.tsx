@@ -60,6 +60,6 @@ export function FavouriteRow({ favourite, now }: { favourite: Favourite; now: nu
 }
 
 const styles = StyleSheet.create({
-    details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s, paddingLeft: space.xs },
+    details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
     league: { flexShrink: 1 },
 });
