@@ -52,6 +52,8 @@ test('acceptance check 2: Criterion with short history', async ({ page, ownBacke
 
 test('results, misses and a proof each survive a reload', async ({ page, ownBackend }, testInfo) => {
     await openSmallLeague(page, ownBackend, testInfo);
+    // The league has to come from the browser's own storage.
+    await page.route('**/snapshot', (route) => route.abort());
     await page.reload();
     await expect(fixtureRows(page)).toHaveCount(2);
 
@@ -64,7 +66,7 @@ test('results, misses and a proof each survive a reload', async ({ page, ownBack
     await expect(page.getByText('Wins: 2 of 5 matches')).toBeVisible();
 });
 
-test('coming back from a proof keeps the position among a thousand rows', async ({ page, sampleBackend }) => {
+test('coming back from a proof keeps the position in a long list', async ({ page, sampleBackend }) => {
     await openApp(page, sampleBackend);
     await runHomeWins(page, 14);
     const list = page.getByTestId('results');

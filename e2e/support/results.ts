@@ -4,7 +4,8 @@ export const fixtureRows = (page: Page) => page.getByRole('button', { name: /(Ho
 
 /** From a first run with every league downloaded, builds "home team, last 5 home matches, wins ≥ 3" and runs it. */
 export async function runHomeWins(page: Page, daysAhead: number) {
-    await page.getByRole('button', { name: 'Continue', exact: true }).click({ timeout: 120_000 });
+    await expect(page.getByText(/^([1-9]\d*) of \1 leagues? downloaded/)).toBeVisible({ timeout: 120_000 });
+    await page.getByRole('button', { name: 'Continue', exact: true }).click();
     await page.getByRole('button', { name: 'New filter' }).click();
     await expect(page.getByText('The home team won at least 3 of its last 5 home matches').last()).toBeVisible();
     await page.getByRole('textbox', { name: 'Days ahead' }).fill(String(daysAhead));

@@ -85,9 +85,9 @@ const styles = StyleSheet.create({
     content: { gap: space.s, paddingVertical: 10, paddingLeft: space.page, paddingRight: space.s },
     inset: { paddingRight: space.page },
     match: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    teams: { flex: 1, gap: 2 },
+    teams: { flex: 1, gap: 6 },
     team: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    name: { flex: 1, fontSize: 15 },
-    goals: { ...strong, ...tabular, fontSize: 15, textAlign: 'right' },
+    name: { flex: 1, fontSize: 15, lineHeight: 18 },
+    goals: { ...strong, ...tabular, fontSize: 15, lineHeight: 18, textAlign: 'right' },
     trailing: { flexDirection: 'row', alignSelf: 'flex-start', marginTop: 9, paddingRight: space.xs, marginLeft: -space.xs },
 });

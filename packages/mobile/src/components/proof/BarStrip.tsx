@@ -13,8 +13,9 @@ const AMOUNT_HEIGHT = 56;
 const YES_NO_HEIGHT = 24;
 /** A zero still shows, as a sliver on the axis. */
 const SLIVER = 3;
-/** With more bars there is no room for their numbers, which the table below has anyway. */
+/** With more bars there is no room for their captions, which the table below has anyway. */
 const MOST_NUMBERED = 12;
+const MOST_WORDED = 8;
 
 /** The values as bars, newest first like the table, with the threshold as a line across them. */
 export function BarStrip({ criterion, evidence: { rows } }: EvidenceProps): ReactElement {
@@ -26,7 +27,7 @@ export function BarStrip({ criterion, evidence: { rows } }: EvidenceProps): Reac
     const level = perMatchLevel(criterion);
     const scale = stripScale(rows, level);
     const above = (value: number): number => Math.round(scale(value) * height);
-    const isRoomy = rows.length <= MOST_NUMBERED;
+    const isRoomy = rows.length <= (yesNo ? MOST_WORDED : MOST_NUMBERED);
     const { comparator, perMatchComparator = comparator } = criterion;
     const sign = COMPARATOR_SIGNS[countsMatches(criterion) ? perMatchComparator : comparator];
 
@@ -37,7 +38,7 @@ export function BarStrip({ criterion, evidence: { rows } }: EvidenceProps): Reac
             bottom: value < 0 ? above(0) - length : above(0),
             height: length,
             backgroundColor: endedStreak ? tints.fail.mark : tints.neutral.mark,
-            opacity: met || endedStreak || (yesNo && value === 0) ? 1 : 0.35,
+            opacity: met || endedStreak || (yesNo && value === 0) ? 1 : 0.45,
         };
     }
 

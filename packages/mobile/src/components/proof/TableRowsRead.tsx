@@ -21,9 +21,9 @@ export function TableRowsRead({ table }: { table: TableProof }): ReactElement {
     const other = comparedTo?.row.teamId === own.teamId ? null : comparedTo;
     const rows = other ? [own, other.row].sort((a, b) => a.position - b.position) : [own];
 
-    const figure = (row: TableRow, field: 'position' | (typeof FIGURES)[number]): ReactElement => (
+    const figure = (row: TableRow, value: number): ReactElement => (
         <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_CELL_SCALE} style={[tabular, row === own && strong]}>
-            {number(row[field])}
+            {number(value)}
         </Text>
     );
 
@@ -43,7 +43,7 @@ export function TableRowsRead({ table }: { table: TableProof }): ReactElement {
                 </GridRow>
                 {rows.map((row) => (
                     <GridRow key={row.teamId}>
-                        <GridCell {...POSITION}>{figure(row, 'position')}</GridCell>
+                        <GridCell {...POSITION}>{figure(row, row.position)}</GridCell>
                         <GridCell>
                             <Text variant="bodyMedium" style={row === own && strong}>
                                 {row.team}
@@ -52,7 +52,7 @@ export function TableRowsRead({ table }: { table: TableProof }): ReactElement {
                         </GridCell>
                         {FIGURES.map((field) => (
                             <GridCell key={field} {...FIGURE}>
-                                {figure(row, field)}
+                                {figure(row, row[field])}
                             </GridCell>
                         ))}
                     </GridRow>

@@ -56,7 +56,7 @@ export const FixtureRow = memo(function FixtureRow({ run, match }: FixtureRowPro
             match={live}
             withDate={isMiss}
             trailing={<StarToggle match={live} />}
-            onPress={() => router.push({ pathname: '/proof/[id]', params: { id: match.id } })}
+            onPress={() => router.navigate({ pathname: '/proof/[id]', params: { id: match.id } })}
             valuesLabel={[league, ...spoken, ...warnings].filter(Boolean).join(', ')}
             values={
                 <View style={styles.values}>

@@ -15,13 +15,15 @@ interface RunListProps<Item> extends FlashListProps<Item> {
 export function RunList<Item>({ onUpdate, ...list }: RunListProps<Item>): ReactElement {
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
-    const { fontScale } = useWindowDimensions();
+    const { fontScale, width } = useWindowDimensions();
+    // Padding centres the list on a tablet, where a narrower view would not scroll from its margins.
+    const paddingHorizontal = Math.max(0, (width - Number(centredColumn.maxWidth)) / 2);
     return (
-        <View style={styles.column}>
+        <View style={styles.screen}>
             <FlashList
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag"
-                contentContainerStyle={{ paddingBottom: bottom + TOUCH_TARGET * fontScale + 2 * space.page }}
+                contentContainerStyle={{ paddingHorizontal, paddingBottom: bottom + TOUCH_TARGET * fontScale + 2 * space.page }}
                 {...list}
             />
             {onUpdate && (
@@ -34,7 +36,7 @@ export function RunList<Item>({ onUpdate, ...list }: RunListProps<Item>): ReactE
 }
 
 const styles = StyleSheet.create({
-    column: { ...centredColumn, flex: 1 },
+    screen: { flex: 1 },
     offer: { position: 'absolute', left: space.page, right: space.page, alignItems: 'center', pointerEvents: 'box-none' },
     pill: { borderRadius: TOUCH_TARGET / 2 },
 });

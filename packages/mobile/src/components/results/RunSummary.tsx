@@ -37,7 +37,7 @@ export function RunSummary({ run, outcome }: { run: HeldRun; outcome: FilterRun 
                     <CriteriaKey criteria={run.filter.criteria} />
                 </View>
                 {missCount > 0 && (
-                    <TouchableRipple role="button" onPress={() => router.push('/misses')}>
+                    <TouchableRipple role="button" onPress={() => router.navigate('/misses')}>
                         <View style={[styles.misses, { borderColor: colors.outlineVariant }]}>
                             <Text variant="labelLarge" style={[styles.missesLabel, { color: colors.primary }]}>
                                 {t('results.misses.title', { total: formats.number(missCount) })}
