@@ -90,20 +90,18 @@ function spellerFor(source: string, spellings: Map<string, Spelling>): Speller {
     };
 }
 
-/** The ids of the match and its teams are filled in as they are found. */
-function asReport({ home, away, ...record }: MatchRecord, source: string, spell: Speller): ReportedMatch {
-    const [homeSpellingId, awaySpellingId] = [spell(home, record.leagueId), spell(away, record.leagueId)];
-    return {
-        ...record,
+/** Extends the checked record in place, since copying them all is slow. Ids are filled in as they are found. */
+function asReport(record: MatchRecord, source: string, spell: Speller): ReportedMatch {
+    return Object.assign(record, {
         id: '',
         homeTeamId: '',
         awayTeamId: '',
-        homeSpellingId,
-        awaySpellingId,
+        homeSpellingId: spell(record.home, record.leagueId),
+        awaySpellingId: spell(record.away, record.leagueId),
         source,
         credits: null,
         superseded: null,
-    };
+    });
 }
 
 function withoutSelfPlay(

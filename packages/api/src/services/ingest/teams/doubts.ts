@@ -22,7 +22,7 @@ export function describeDoubt(overlap: Overlap, spellings: Map<string, Spelling>
         const sameOpponent = one.opponent.teamId === other.opponent.teamId;
         const sameScore = haveSameScore(one.match, other.match);
         // A source is trusted to spell its own teams one way, unless it seems to repeat a result.
-        if (isUsedBy(other.team, one.match)) return sameOpponent && sameScore === true;
+        if (one.match.source === other.match.source) return sameOpponent && sameScore === true;
         return sameOpponent || (suspected.has(one.opponent.teamId + other.opponent.teamId) && sameScore !== false);
     }
 
