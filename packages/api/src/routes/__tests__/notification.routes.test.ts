@@ -2,6 +2,7 @@ import { DAY, MAX_FAVOURITES } from '@football-filter/shared';
 import { createTestApp, TEST_NOW } from '../../__tests__/support/app';
 import { sharedTestDatabase } from '../../__tests__/support/database';
 import { enter, FEED_TOKEN, feedMatch, FINISHED, LIVE, rowCounts } from '../../__tests__/support/followers';
+import { TEST_SERVER_URL } from '../../__tests__/support/serverDatabase';
 import type { Database } from '../../db/database';
 
 const database = sharedTestDatabase();
@@ -87,6 +88,26 @@ describe('events', () => {
         expect(await kinds()).toEqual(['kickoff']);
     });
 });
+
+// The embedded database has one connection, so nothing there happens at the same moment.
+(TEST_SERVER_URL ? it : it.skip).each(['accounts', 'sessions', 'favourites'])(
+    'takes a result while a follower’s row in %s is being deleted',
+    async (table) => {
+        const { app } = await followOneMatch();
+        const isAnyoneWaiting = async () =>
+            (await database.query(`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`))
+                .length > 0;
+
+        const { feeding } = await database.transaction(async (transaction) => {
+            await transaction.query(`DELETE FROM ${table}`);
+            const feeding = feedMatch(app, FINISHED);
+            while (!(await isAnyoneWaiting()));
+            return { feeding };
+        });
+        await feeding;
+        expect((await rowCounts(database)).match_events).toBe(0);
+    }
+);
 
 it('lets no account read or change what is another’s', async () => {
     const { app, phone, matchId, kinds } = await followOneMatch();
