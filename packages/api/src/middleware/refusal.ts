@@ -34,7 +34,6 @@ export const refuseUnknownPath: RequestHandler = (request) => {
 
 export function answerRefusals(logger: Logger): ErrorRequestHandler {
     // Express knows an error handler by its four parameters.
-    // eslint-disable-next-line @typescript-eslint/no-unused-vars
     return (error, request, response, _next) => {
         const { code, message } = asRefusal(error);
         if (HTTP_STATUS[code] >= 500) logger.error({ err: error, method: request.method, path: request.path }, 'Request failed');
