@@ -2,10 +2,11 @@ import { MEASURE_CATEGORIES, type MeasureCategory } from '@football-filter/share
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
 import { useCriterionWording } from '@/i18n/describeCriterion';
-import { space } from '@/styles';
-import { Segments } from '../common';
+import { radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
 
+const CHOICES = ['all', ...MEASURE_CATEGORIES] as const;
 export type CategoryChoice = MeasureCategory | 'all';
 
 interface CategoryChipsProps {
@@ -15,25 +16,38 @@ interface CategoryChipsProps {
 
 export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactElement {
     const { t } = useTranslation();
+    const { colors } = useAppTheme();
     const wording = useCriterionWording();
-    const options = [
-        { value: 'all' as const, label: t('builder.measures.all') },
-        ...MEASURE_CATEGORIES.map((category) => ({ value: category, label: wording.categoryName(category) })),
-    ];
     return (
         <ScrollView
             horizontal
+            role="radiogroup"
+            aria-label={t('builder.measures.category')}
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             style={styles.strip}
             contentContainerStyle={styles.content}
         >
-            <Segments label={t('builder.measures.category')} options={options} value={value} onChange={onChange} />
+            {CHOICES.map((choice) => (
+                <TouchableRipple
+                    key={choice}
+                    borderless
+                    role="radio"
+                    aria-checked={choice === value}
+                    onPress={() => onChange(choice)}
+                    style={[styles.chip, { backgroundColor: choice === value ? colors.primary : colors.surfaceVariant }]}
+                >
+                    <Text variant="labelLarge" style={{ color: choice === value ? colors.onPrimary : colors.onSurfaceVariant }}>
+                        {choice === 'all' ? t('builder.measures.all') : wording.categoryName(choice)}
+                    </Text>
+                </TouchableRipple>
+            ))}
         </ScrollView>
     );
 }
 
 const styles = StyleSheet.create({
     strip: { marginHorizontal: -space.page },
-    content: { paddingHorizontal: space.page },
+    content: { gap: space.s, paddingHorizontal: space.page },
+    chip: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.page, borderRadius: radius.control },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COMPARATOR_SIGNS } from '@/i18n/describeCriterion';
 import { Segments } from '../common';
-import { Field } from './Field';
+import { Field, FieldRow } from './Field';
 
 interface ComparisonFieldProps {
     label: string;
@@ -19,7 +19,8 @@ export function ComparisonField({
     comparator,
     onCompare,
     children,
-    ...field
+    label,
+    ...row
 }: PropsWithChildren<ComparisonFieldProps>): ReactElement {
     const { t } = useTranslation();
     const options = COMPARATORS.map((value) => ({
@@ -28,16 +29,19 @@ export function ComparisonField({
         accessibilityLabel: t(`builder.comparators.${value}`),
     }));
     return (
-        <Field {...field}>
-            <View style={styles.comparators}>
-                <Segments
-                    label={t('builder.comparison', { label: field.label })}
-                    options={options}
-                    value={comparator}
-                    onChange={onCompare}
-                />
-            </View>
-            {children}
+        <Field label={label}>
+            <FieldRow {...row}>
+                <View style={styles.comparators}>
+                    <Segments
+                        quiet
+                        label={t('builder.comparison', { label })}
+                        options={options}
+                        value={comparator}
+                        onChange={onCompare}
+                    />
+                </View>
+                {children}
+            </FieldRow>
         </Field>
     );
 }

@@ -45,7 +45,7 @@ export const CriterionCard = memo(function CriterionCard(props: CriterionCardPro
             onLayout={({ nativeEvent }) => open && onShownAt(id, nativeEvent.layout.y)}
             style={[
                 styles.card,
-                open && { borderColor: colors.outline },
+                open && { borderColor: colors.primaryContainer },
                 !open && !isValidCriterion(criterion) && { borderColor: colors.error },
             ]}
         >
@@ -54,6 +54,7 @@ export const CriterionCard = memo(function CriterionCard(props: CriterionCardPro
                 <>
                     <View style={styles.controls}>
                         <Segments
+                            quiet
                             label={t('builder.subject')}
                             options={SUBJECTS.map((value) => ({ value, label: t(`builder.subjects.${value}`) }))}
                             value={criterion.subject}

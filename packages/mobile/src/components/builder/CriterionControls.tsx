@@ -1,14 +1,13 @@
 import { AGGREGATIONS, countsMatches, modeOf, validateCriterion, VENUES, type Measure } from '@football-filter/shared';
 import type { Dispatch, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { draftActions, type DraftCard, type DraftEdit, type NumberField } from '@/state/builder/draft';
-import { perMatchSteps, thresholdSteps, WINDOW_STEPS, type Steps } from '@/state/builder/steps';
+import { perMatchSteps, thresholdSteps, WINDOW_STEPS } from '@/state/builder/steps';
 import { ActionButton, Segments } from '../common';
 import { ComparisonField } from './ComparisonField';
-import { Field } from './Field';
+import { Field, FieldRow } from './Field';
 import { ProblemNote } from './ProblemNote';
-import { Stepper } from './Stepper';
+import { Stepper, type StepperProps } from './Stepper';
 
 const { aggregationChosen, conditionReset, numberEntered, optionChosen } = draftActions;
 
@@ -25,21 +24,18 @@ export function CriterionControls({ card: { criterion, typed }, measure, edit }:
     const problems = validateCriterion(criterion);
     const { window } = criterion;
 
-    const stepper = (field: NumberField, label: string, steps: Steps, whole?: boolean): ReactElement => (
-        <Stepper
-            label={label}
-            value={typed[field] ?? criterion[field] ?? ''}
-            steps={steps}
-            whole={whole}
-            invalid={field in problems}
-            onChange={(text) => edit(numberEntered({ field, text }))}
-        />
-    );
+    const entry = (field: NumberField): Pick<StepperProps, 'value' | 'invalid' | 'onChange'> => ({
+        value: typed[field] ?? criterion[field] ?? '',
+        invalid: field in problems,
+        onChange: (text) => edit(numberEntered({ field, text })),
+    });
+    const entries = { perMatch: entry('perMatchValue'), threshold: entry('threshold'), window: entry('window') };
 
     return (
         <>
             {measure.kind === 'perMatch' && (
                 <Segments
+                    quiet
                     label={t('builder.aggregation')}
                     options={AGGREGATIONS.map((value) => ({ value, label: t(`builder.aggregations.${value}`) }))}
                     value={criterion.aggregation}
@@ -63,7 +59,7 @@ export function CriterionControls({ card: { criterion, typed }, measure, edit }:
                         window={window}
                         onCompare={(perMatchComparator) => edit(optionChosen({ perMatchComparator }))}
                     >
-                        {stepper('perMatchValue', t('builder.perMatch'), perMatchSteps(measure))}
+                        <Stepper {...entries.perMatch} label={t('builder.perMatch')} steps={perMatchSteps(measure)} />
                     </ComparisonField>
                 )
             )}
@@ -75,31 +71,30 @@ export function CriterionControls({ card: { criterion, typed }, measure, edit }:
                 window={window}
                 onCompare={(comparator) => edit(optionChosen({ comparator }))}
             >
-                {stepper(
-                    'threshold',
-                    t(`builder.thresholds.${mode}`),
-                    thresholdSteps(criterion, measure),
-                    countsMatches(criterion)
-                )}
+                <Stepper
+                    {...entries.threshold}
+                    label={t(`builder.thresholds.${mode}`)}
+                    steps={thresholdSteps(criterion, measure)}
+                    whole={countsMatches(criterion)}
+                />
             </ComparisonField>
 
             {mode !== 'table' && (
-                <Field label={t('builder.window')} problem={problems.window}>
-                    {stepper('window', t('builder.window'), WINDOW_STEPS, true)}
-                    <View style={styles.venues}>
+                <FieldRow problem={problems.window}>
+                    <Field label={t('builder.window')}>
+                        <Stepper {...entries.window} label={t('builder.window')} steps={WINDOW_STEPS} whole />
+                    </Field>
+                    <Field label={t('builder.venue')}>
                         <Segments
+                            quiet
                             label={t('builder.venue')}
                             options={VENUES.map((value) => ({ value, label: t(`builder.venues.${value}`) }))}
                             value={criterion.venue}
                             onChange={(venue) => edit(optionChosen({ venue }))}
                         />
-                    </View>
-                </Field>
+                    </Field>
+                </FieldRow>
             )}
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    venues: { flexGrow: 1, maxWidth: '100%' },
-});

@@ -34,7 +34,7 @@ export function CriterionHeading({ criterion, number, open, passing, candidates,
             role="button"
             aria-expanded={open}
             onPress={onPress}
-            style={open && { backgroundColor: tints.neutral.fill }}
+            style={open && { backgroundColor: colors.primaryContainer }}
         >
             <View style={styles.heading}>
                 <View style={styles.row}>
@@ -54,7 +54,7 @@ export function CriterionHeading({ criterion, number, open, passing, candidates,
                     )}
                     {valid && !!passing && (
                         <>
-                            <View style={[styles.track, { backgroundColor: colors.outlineVariant }]}>
+                            <View style={[styles.track, { backgroundColor: open ? colors.surface : colors.outlineVariant }]}>
                                 <View
                                     style={[
                                         styles.share,
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     heading: { gap: space.s, padding: space.m },
     row: { flexDirection: 'row', gap: space.s },
     words: { flex: 1, gap: 2 },
-    hero: { fontSize: 17, lineHeight: 24 },
+    hero: { fontSize: 18, lineHeight: 24 },
     folded: { fontSize: 15, lineHeight: 21 },
     // As high as a chip, so that the controls below stay under the thumb when the count gives way to one.
     reach: { flexDirection: 'row', alignItems: 'center', gap: space.s, minHeight: 22 },

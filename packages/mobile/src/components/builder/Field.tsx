@@ -1,30 +1,36 @@
 import type { ProblemCode } from '@football-filter/shared';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '@/styles';
 import { MutedText } from '../common';
 import { ProblemNote } from './ProblemNote';
 
-interface FieldProps {
-    label: string;
+interface FieldRowProps {
     problem?: ProblemCode;
     /** For the message of a count that is above it. */
     window?: number;
-    style?: StyleProp<ViewStyle>;
 }
 
-/** A label, its controls side by side for as long as they fit, and what is wrong with them. */
-export function Field({ label, problem, window, style, children }: PropsWithChildren<FieldProps>): ReactElement {
+/** Controls side by side for as long as they fit, and under them what is wrong. */
+export function FieldRow({ problem, window, children }: PropsWithChildren<FieldRowProps>): ReactElement {
     return (
-        <View style={[styles.field, style]}>
-            <MutedText variant="labelMedium">{label}</MutedText>
-            <View style={styles.controls}>{children}</View>
+        <View style={styles.field}>
+            <View style={styles.row}>{children}</View>
             {problem && <ProblemNote problem={problem} window={window} />}
         </View>
     );
 }
 
+export function Field({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
+    return (
+        <View style={styles.field}>
+            <MutedText variant="labelMedium">{label}</MutedText>
+            {children}
+        </View>
+    );
+}
+
 const styles = StyleSheet.create({
-    field: { gap: space.xs, maxWidth: '100%' },
-    controls: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+    field: { flexGrow: 1, gap: space.xs, maxWidth: '100%' },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
 });

@@ -5,6 +5,7 @@ import { useCriterionWording } from '@/i18n/describeCriterion';
 import { Field } from './Field';
 import { MeasurePicker } from './MeasurePicker';
 import { PickerButton } from './PickerButton';
+import { ProblemNote } from './ProblemNote';
 
 interface MeasureFieldProps {
     measureKey: string;
@@ -18,7 +19,7 @@ export function MeasureField({ measureKey, onChoose }: MeasureFieldProps): React
     const known = isMeasureKey(measureKey);
 
     return (
-        <Field label={t('builder.measure')} problem={known ? undefined : 'unknownMeasure'}>
+        <Field label={t('builder.measure')}>
             <PickerButton
                 label={t('builder.measure')}
                 value={known ? wording.measureName(measureKey) : t('builder.measures.title')}
@@ -26,6 +27,7 @@ export function MeasureField({ measureKey, onChoose }: MeasureFieldProps): React
                 invalid={!known}
                 onPress={() => setPicking(true)}
             />
+            {!known && <ProblemNote problem="unknownMeasure" />}
             {picking && <MeasurePicker chosen={measureKey} onChoose={onChoose} onClose={() => setPicking(false)} />}
         </Field>
     );

@@ -9,12 +9,12 @@ import {
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useFootballIndex } from '@/hooks/useFootball';
 import { useCriterionWording } from '@/i18n/describeCriterion';
 import { space, useAppTheme } from '@/styles';
-import { EmptyNotice, MutedText, PickerSheet, SearchField } from '../common';
+import { EmptyNotice, MutedText, PickerSheet, SearchField, ToneChip } from '../common';
 import { CategoryChips, type CategoryChoice } from './CategoryChips';
 import { ChoiceRow } from './ChoiceRow';
 
@@ -28,7 +28,6 @@ interface MeasurePickerProps {
 
 function MeasureRow({ measureKey, chosen, onPress }: { measureKey: MeasureKey; chosen: boolean; onPress(): void }): ReactElement {
     const { t } = useTranslation();
-    const { tints } = useAppTheme();
     const wording = useCriterionWording();
     const index = useFootballIndex();
     const covered = index.leaguesWithData(measureKey);
@@ -40,9 +39,13 @@ function MeasureRow({ measureKey, chosen, onPress }: { measureKey: MeasureKey; c
             </Text>
             <MutedText>{wording.measureDefinition(measureKey)}</MutedText>
             {covered < count && (
-                <Text variant="bodySmall" style={{ color: tints.warning.text }}>
-                    {covered === 0 ? t('builder.measures.noCoverage') : t('builder.measures.coverage', { covered, count })}
-                </Text>
+                <View style={styles.coverage}>
+                    {covered === 0 ? (
+                        <ToneChip tone="warning" label={t('builder.measures.noCoverage')} />
+                    ) : (
+                        <ToneChip label={t('builder.measures.coverage', { covered, count })} />
+                    )}
+                </View>
             )}
         </ChoiceRow>
     );
@@ -113,5 +116,6 @@ export function MeasurePicker({ chosen, onChoose, onClose }: MeasurePickerProps)
 
 const styles = StyleSheet.create({
     name: { fontSize: 15 },
+    coverage: { alignItems: 'flex-start', marginTop: 2 },
     category: { paddingHorizontal: space.page, paddingVertical: space.s },
 });

@@ -35,7 +35,7 @@ export function PickerButton({ label, value, detail, invalid, onPress }: PickerB
 }
 
 const styles = StyleSheet.create({
-    button: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', borderWidth: 1, borderRadius: radius.control },
+    button: { flexGrow: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', borderWidth: 1, borderRadius: radius.control },
     content: { flexDirection: 'row', alignItems: 'center', gap: space.s, padding: space.s, paddingLeft: space.m },
-    words: { flex: 1 },
+    words: { flexGrow: 1, flexShrink: 1 },
 });

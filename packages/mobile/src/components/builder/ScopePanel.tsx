@@ -9,7 +9,7 @@ import { useAppSelector } from '@/state/hooks';
 import { selectListedLeagues } from '@/state/sync';
 import { space } from '@/styles';
 import { InlineNote, Panel } from '../common';
-import { Field } from './Field';
+import { Field, FieldRow } from './Field';
 import { LeaguePicker } from './LeaguePicker';
 import { PickerButton } from './PickerButton';
 import { Stepper } from './Stepper';
@@ -33,19 +33,21 @@ export function ScopePanel({ typedDays, daysProblem, leagueIds, edit }: ScopePan
 
     return (
         <Panel style={styles.panel}>
-            <Field label={t('builder.days')} problem={daysProblem}>
-                <Stepper
-                    whole
-                    label={t('builder.days')}
-                    value={typedDays}
-                    steps={DAY_STEPS}
-                    invalid={!!daysProblem}
-                    onChange={(text) => edit(daysEntered(text))}
-                />
-            </Field>
-            <Field label={t('builder.leagues.label')}>
-                <PickerButton label={t('builder.leagues.label')} value={choice} onPress={() => setPicking(true)} />
-            </Field>
+            <FieldRow problem={daysProblem}>
+                <Field label={t('builder.days')}>
+                    <Stepper
+                        whole
+                        label={t('builder.days')}
+                        value={typedDays}
+                        steps={DAY_STEPS}
+                        invalid={!!daysProblem}
+                        onChange={(text) => edit(daysEntered(text))}
+                    />
+                </Field>
+                <Field label={t('builder.leagues.label')}>
+                    <PickerButton label={t('builder.leagues.label')} value={choice} onPress={() => setPicking(true)} />
+                </Field>
+            </FieldRow>
             {listed.length > 0 && unlisted > 0 && (
                 <InlineNote tone="warning" message={t('builder.leagues.unlisted', { count: unlisted })} />
             )}

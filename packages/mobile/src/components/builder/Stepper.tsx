@@ -7,7 +7,7 @@ import { stepFrom, type Steps } from '@/state/builder/steps';
 import { radius, strong, tabular, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { IconAction } from '../common';
 
-interface StepperProps {
+export interface StepperProps {
     label: string;
     /** Text is shown as it is; a number, with the language's decimal sign. */
     value: string | number;
@@ -36,10 +36,17 @@ export function Stepper({ label, value, steps, whole, invalid, onChange }: Stepp
     const text = typeof value === 'number' ? written(value) : value;
     const number = parseTypedNumber(text);
     const step = (direction: 1 | -1): void => onChange(written(stepFrom(number, direction, steps)));
-    const edge = focused ? colors.primary : colors.outline;
+    const accent = invalid ? colors.error : colors.primary;
 
     return (
-        <View style={[styles.stepper, { borderColor: invalid ? colors.error : edge }]}>
+        <View style={styles.stepper}>
+            <View
+                style={[
+                    StyleSheet.absoluteFill,
+                    styles.frame,
+                    { borderWidth: focused ? 2 : 1, borderColor: invalid || focused ? accent : colors.outline },
+                ]}
+            />
             <IconAction
                 icon="minus"
                 label={t('builder.decrease', { label })}
@@ -57,11 +64,7 @@ export function Stepper({ label, value, steps, whole, invalid, onChange }: Stepp
                 enterKeyHint="done"
                 autoCorrect={false}
                 selectTextOnFocus
-                style={[
-                    styles.input,
-                    { width: TOUCH_TARGET * fontScale, color: invalid ? colors.error : colors.onSurface },
-                    focused && { backgroundColor: colors.surfaceVariant },
-                ]}
+                style={[styles.input, { width: TOUCH_TARGET * fontScale, color: invalid ? colors.error : colors.onSurface }]}
             />
             <IconAction
                 icon="plus"
@@ -74,6 +77,18 @@ export function Stepper({ label, value, steps, whole, invalid, onChange }: Stepp
 }
 
 const styles = StyleSheet.create({
-    stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.control },
-    input: { ...strong, ...tabular, flexGrow: 1, minHeight: TOUCH_TARGET, padding: 0, fontSize: 17, textAlign: 'center' },
+    stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+    // A layer of its own, so that it adds no height. It is also the focus ring, in place of the browser's.
+    frame: { borderRadius: radius.control, pointerEvents: 'none' },
+    input: {
+        ...strong,
+        ...tabular,
+        flexGrow: 1,
+        minHeight: TOUCH_TARGET,
+        padding: 0,
+        fontSize: 17,
+        textAlign: 'center',
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    },
 });

@@ -9,5 +9,5 @@ export type BuilderParams = {
 };
 
 export function openInBuilder(params: BuilderParams = {}): void {
-    router.push({ pathname: '/builder', params });
+    router.navigate({ pathname: '/builder', params });
 }

@@ -1,12 +1,12 @@
 import { validateFilter, type Filter } from '@football-filter/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { deleteFilter } from '@/state/filters/filterThunks';
 import { useAppDispatch } from '@/state/hooks';
-import { space } from '@/styles';
+import { CARD_WIDTH, space } from '@/styles';
 import { openInBuilder } from '../builder/openInBuilder';
 import { ActionButton, IconAction, Panel } from '../common';
 import { FilterSummary } from './FilterSummary';
@@ -25,6 +25,7 @@ export const FilterCard = memo(function FilterCard({ filter, onDuplicate, onShar
     const confirm = useConfirmation();
     const tell = useSnackbar();
     const run = useRunFilter();
+    const roomy = useWindowDimensions().width > CARD_WIDTH + 2 * space.page;
     const { id, name } = filter;
     const edit = (): void => openInBuilder({ id });
 
@@ -41,12 +42,20 @@ export const FilterCard = memo(function FilterCard({ filter, onDuplicate, onShar
     const valid = validateFilter(filter).length === 0;
     return (
         <Panel style={styles.card}>
-            <FilterSummary filter={filter} />
+            {/* A larger target for the first button below, which is what screen readers and keyboards use. */}
+            <Pressable
+                accessible={false}
+                tabIndex={-1}
+                onPress={valid ? () => run(filter) : edit}
+                style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+            >
+                <FilterSummary filter={filter} />
+            </Pressable>
             <View style={styles.actions}>
                 {valid ? (
                     <ActionButton
                         mode="tonal"
-                        icon="play"
+                        icon={roomy ? 'play' : undefined}
                         label={t('filters.run')}
                         accessibilityLabel={t('filters.actions.run', { name })}
                         onPress={() => run(filter)}
@@ -87,6 +96,8 @@ export const FilterCard = memo(function FilterCard({ filter, onDuplicate, onShar
 
 const styles = StyleSheet.create({
     card: { flexGrow: 1, margin: space.m / 2, padding: space.m },
+    summary: { flexGrow: 1 },
+    pressed: { opacity: 0.6 },
     actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
     // The icons' own padding would leave them short of the card's edge.
     icons: { flexDirection: 'row', marginRight: -space.m + 2 },

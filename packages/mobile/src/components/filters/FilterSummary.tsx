@@ -40,7 +40,7 @@ export function FilterSummary({ filter }: { filter: Filter }): ReactElement {
                 <StatusChip filter={filter} />
             </View>
             {filter.criteria.slice(0, SENTENCES_SHOWN).map((criterion, position) => (
-                <Text key={position} variant="bodyMedium" style={[styles.sentence, { borderColor: colors.primaryContainer }]}>
+                <Text key={position} variant="bodyMedium" style={[styles.sentence, { borderColor: colors.outlineVariant }]}>
                     {wording.sentence(criterion)}
                 </Text>
             ))}
@@ -51,7 +51,7 @@ export function FilterSummary({ filter }: { filter: Filter }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    summary: { flexGrow: 1, gap: space.s },
+    summary: { gap: space.s },
     heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.s },
     name: { maxWidth: '100%' },
     sentence: { borderLeftWidth: 3, paddingLeft: space.s },

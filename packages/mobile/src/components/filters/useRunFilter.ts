@@ -7,6 +7,7 @@ export function useRunFilter(): (filter: OpenedFilter) => void {
     const dispatch = useAppDispatch();
     return (filter) => {
         dispatch(openResults(filter));
-        router.push('/results');
+        // Unlike a push, this opens one screen for a double tap.
+        router.navigate('/results');
     };
 }
