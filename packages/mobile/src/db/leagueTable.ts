@@ -4,6 +4,7 @@ import type { SqlConnection, SqlFile, StorageProblem } from './sqlFile';
 const SCHEMA_VERSION = 1;
 
 const SCHEMA = `
+    PRAGMA page_size = 8192;
     PRAGMA auto_vacuum = FULL;
     BEGIN;
     CREATE TABLE leagues (id TEXT PRIMARY KEY, version TEXT NOT NULL, synced_at INTEGER NOT NULL, packed BLOB NOT NULL) STRICT;
@@ -93,7 +94,12 @@ export class LeagueTable {
     }
 
     private async connect(): Promise<SqlConnection> {
-        return (this.connection ??= await this.file.open());
+        if (!this.connection) {
+            this.connection = await this.file.open();
+            // As safe as the default, without making and deleting a journal file for every league.
+            await this.connection.execAsync('PRAGMA journal_mode = TRUNCATE');
+        }
+        return this.connection;
     }
 
     private async readAll(): Promise<LeagueRow[]> {

@@ -7,7 +7,7 @@ import { resyncLeague, selectDataTime } from '..';
 import { LEDGER_KEY } from '../ledger';
 import { TestPhone } from './support/testPhone';
 
-const PAGE = 4096;
+const PAGE = 8192;
 const BOTH = { 'de.1': 1, 'es.1': 1 };
 
 let backend: FakeBackend;
