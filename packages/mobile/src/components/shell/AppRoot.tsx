@@ -14,6 +14,7 @@ import { restoreApp, startBackgroundServices } from '@/state/lifecycle';
 import type { AppStore } from '@/state/store';
 import { fontFiles } from '@/styles';
 import { AppHeader } from './AppHeader';
+import { KeptScreens } from './KeptScreens';
 import { Themed } from './Themed';
 
 interface AppRootProps {
@@ -49,6 +50,7 @@ export function AppRoot({ services, store }: AppRootProps): ReactElement | null 
                 <ServicesContext value={services}>
                     <ReduxProvider store={store}>
                         <Themed>
+                            <KeptScreens />
                             <ConfirmationProvider>
                                 <SnackbarProvider>
                                     {/* A host below the providers, so that what opens in a portal can use them. */}
