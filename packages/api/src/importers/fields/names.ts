@@ -7,7 +7,7 @@ const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 /** What `ü` or `ş` turns into when UTF-8 is read as a Western encoding, and the mark of a letter that was lost. */
 const GARBLED = /[ÂÃÄÅÈ][\u0080-¿€‚ƒ„…†‡ˆ‰‹Œ‘’“”•–—˜™›œŸ]|[ÐÑØÙ][\u0080-¿].?[ÐÑØÙ]|â€|\ufffd/;
 const PLACEHOLDER =
-    /^(n\.? ?n\.?|tb[acd]|to be (announced|confirmed|decided|determined)|bye|(winner|loser|runner-up)s? (of )?(match|game|group|[sq]f|semi|quarter|play|\d).*)$/i;
+    /^(n\.? ?n\.?|tb[acd]|to be (announced|confirmed|decided|determined)|bye|(sieger|verlierer) .*|(winner|loser|runner-up)s? (of )?(match|game|group|[sq]f|semi|quarter|play|\d).*)$/i;
 
 /** The name of a club or a person, with its spacing and accents in one form. */
 export function readName(text: string, role: string): string {
