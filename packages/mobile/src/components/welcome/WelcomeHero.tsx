@@ -42,7 +42,7 @@ function ProofPicture(): ReactElement {
             <View style={styles.row}>
                 {EXAMPLE.map(([scored, conceded]) => {
                     const won = scored > conceded;
-                    const { fill, text } = tints[won ? 'pass' : 'neutral'];
+                    const { fill, text } = won ? tints.pass : tints.neutral;
                     const score = `${scored}–${conceded}`;
                     return (
                         <View key={score} style={[styles.match, { backgroundColor: fill }]}>

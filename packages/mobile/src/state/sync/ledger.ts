@@ -57,7 +57,7 @@ export const restoreLeagues =
         const downloads = Object.fromEntries(
             list.leagues.map(({ id, version }) => [id, restoredDownload(version, heldById.get(id), setbacks[id])])
         );
-        dispatch(syncChanged({ ...ledger, list, downloads, online, storageProblem: problem }));
+        dispatch(syncChanged({ ...ledger, list, downloads, online, storageProblem: problem, stopped: false }));
     };
 
 /** A ledger that cannot be written costs no more than some repeated requests after the next start. */

@@ -3,7 +3,18 @@ import { z } from 'zod';
 import { BackendFailure } from '@/services/http';
 
 /** Why a download failed, in the terms that the user is told. */
-const FAULTS = ['timeout', 'unreachable', 'busy', 'server', 'garbled', 'moved', 'newerFormat', 'noRoom', 'noLeagues'] as const;
+const FAULTS = [
+    'timeout',
+    'unreachable',
+    'busy',
+    'server',
+    'garbled',
+    'moved',
+    'newerFormat',
+    'noRoom',
+    'noLeagues',
+    'onlySample',
+] as const;
 export type Fault = (typeof FAULTS)[number];
 
 const RETRY_DELAYS = [MINUTE, 5 * MINUTE, 30 * MINUTE];

@@ -25,10 +25,12 @@ const adoptList =
 
 const fetchList =
     (): AppThunk<Promise<Fault | null>> =>
-    async (dispatch, _getState, { backend }) => {
+    async (dispatch, _getState, { backend, football }) => {
         dispatch(syncChanged({ listWanted: false }));
         const list = await backend.leagues();
         if (list.leagues.length === 0) return 'noLeagues';
+        // A backend that was started without its database must not cost anyone their real data.
+        if (list.sample && football.index().leagues.some(({ sample }) => !sample)) return 'onlySample';
         await dispatch(adoptList(list));
         return null;
     };

@@ -24,6 +24,7 @@ export interface SyncState {
     outage: Setback | null;
     online: boolean;
     running: boolean;
+    /** Also set until what is stored has been read, as when the system wakes the app for a background task. */
     stopped: boolean;
     storageProblem: StorageProblem | null;
 }
@@ -37,7 +38,7 @@ const initialState: SyncState = {
     outage: null,
     online: true,
     running: false,
-    stopped: false,
+    stopped: true,
     storageProblem: null,
 };
 

@@ -73,6 +73,7 @@ it.each<(typeof MISBEHAVIOURS)[number]>([
 
 it.each<(typeof MISBEHAVIOURS)[number]>([
     ...MISBEHAVIOURS,
+    ['a turn back to sample data', 'onlySample', (response, body) => sendJson(response, { ...body, sample: true })],
     ['an empty list', 'noLeagues', (response) => sendJson(response, { sample: false, leagues: [] })],
     ['an empty list of sample data', 'noLeagues', (response) => sendJson(response, { sample: true, leagues: [] })],
     ['a list with a broken entry', 'garbled', (response, body) => sendJson(response, { ...body, leagues: [body.leagues[0], {}] })],

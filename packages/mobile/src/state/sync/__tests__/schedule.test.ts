@@ -2,8 +2,9 @@ import { DAY, HOUR, MINUTE, SECOND } from '@football-filter/shared';
 import { AppState } from 'react-native';
 import { FakeBackend } from '@/__tests__/support/fakeBackend';
 import { SOME_LEAGUE_IDS, someLeague, someLeagues } from '@/__tests__/support/someLeagues';
-import { TEST_NOW } from '@/__tests__/support/testServices';
+import { createTestServices, TEST_NOW } from '@/__tests__/support/testServices';
 import { BackendFailure } from '@/services/http';
+import { createAppStore } from '@/state/store';
 import { refreshLeagues, resyncLeague, selectDataTime, selectSyncProgress } from '..';
 import { TestPhone } from './support/testPhone';
 
@@ -64,6 +65,11 @@ describe('the first run', () => {
         expect(await callsDuring(() => phone.launch())).toHaveLength(10);
         expect(progress().missing).toBe(0);
     });
+});
+
+it('does nothing in a background task, where what is stored has not been read', async () => {
+    await createAppStore(createTestServices({ backend })).dispatch(resyncLeague('es.1'));
+    expect(backend.calls).toEqual([]);
 });
 
 describe('later syncs', () => {
