@@ -32,7 +32,8 @@ export function BarStrip({ criterion, evidence: { rows } }: EvidenceProps): Reac
     const sign = COMPARATOR_SIGNS[countsMatches(criterion) ? perMatchComparator : comparator];
 
     function barStyle({ value, met, endedStreak }: ProofRow): ViewStyle {
-        if (value === null) return { bottom: 0, height, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline };
+        // Among many bars, outlines would drown the values, so a match with no data is left as a gap.
+        if (value === null) return isRoomy ? { ...styles.noData, height, borderColor: colors.outline } : {};
         const length = Math.max(SLIVER, Math.abs(above(value) - above(0)));
         return {
             bottom: value < 0 ? above(0) - length : above(0),
@@ -93,6 +94,7 @@ const styles = StyleSheet.create({
     columns: { flexDirection: 'row' },
     column: { flex: 1, alignItems: 'center' },
     bar: { position: 'absolute', width: '100%', maxWidth: 36, borderRadius: 2 },
+    noData: { bottom: 0, borderWidth: 1, borderStyle: 'dashed' },
     rule: { position: 'absolute', left: 0, right: 0, height: 1 },
     level: { height: 2, borderRadius: 1 },
     caption: { ...tabular, flex: 1, paddingTop: 2, fontSize: 11, textAlign: 'center' },

@@ -85,7 +85,7 @@ export const FixtureRow = memo(function FixtureRow({ run, match }: FixtureRowPro
 
 const styles = StyleSheet.create({
     // The values also take the room under the star.
-    values: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginRight: -TOUCH_TARGET },
+    values: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginRight: space.s - TOUCH_TARGET },
     line: { width: '100%' },
     warning: { flexDirection: 'row', gap: space.xs },
     warningText: { flex: 1 },
