@@ -1,5 +1,5 @@
 import { isValidCriterion, type Criterion } from '@football-filter/shared';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
@@ -28,6 +28,8 @@ export function CriterionHeading({ criterion, number, open, passing, candidates,
     const formats = useFormats();
     const wording = useCriterionWording();
     const valid = isValidCriterion(criterion);
+    // A half-typed number gives a shorter sentence, which must not move the field that is being typed in.
+    const [sentenceHeight, setSentenceHeight] = useState(0);
 
     return (
         <TouchableRipple
@@ -37,15 +39,17 @@ export function CriterionHeading({ criterion, number, open, passing, candidates,
             style={open && { backgroundColor: colors.primaryContainer }}
         >
             <View style={styles.heading}>
-                <View style={styles.row}>
-                    <View style={styles.words}>
-                        <MutedText variant="labelMedium">{t('builder.criterion', { number })}</MutedText>
-                        <Text variant={open ? 'titleMedium' : 'bodyMedium'} style={open ? styles.hero : styles.folded}>
-                            {wording.sentence(criterion)}
-                        </Text>
-                    </View>
-                    <Icon source={open ? 'chevron-up' : 'pencil-outline'} size={20} color={colors.onSurfaceVariant} />
+                <View style={styles.caption}>
+                    <MutedText variant="labelMedium">{t('builder.criterion', { number })}</MutedText>
+                    <Icon source={open ? 'chevron-up' : 'pencil-outline'} size={18} color={colors.onSurfaceVariant} />
                 </View>
+                <Text
+                    variant={open ? 'titleMedium' : 'bodyMedium'}
+                    onLayout={({ nativeEvent }) => open && valid && setSentenceHeight(nativeEvent.layout.height)}
+                    style={open ? [styles.hero, !valid && { minHeight: sentenceHeight }] : styles.folded}
+                >
+                    {wording.sentence(criterion)}
+                </Text>
 
                 <View style={styles.reach}>
                     {!valid && <ToneChip tone="fail" icon="alert-circle-outline" label={t('builder.needsFixing')} />}
@@ -74,9 +78,8 @@ export function CriterionHeading({ criterion, number, open, passing, candidates,
 }
 
 const styles = StyleSheet.create({
-    heading: { gap: space.s, padding: space.m },
-    row: { flexDirection: 'row', gap: space.s },
-    words: { flex: 1, gap: 2 },
+    heading: { gap: space.xs, padding: space.m },
+    caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     hero: { fontSize: 18, lineHeight: 24 },
     folded: { fontSize: 15, lineHeight: 21 },
     // As high as a chip, so that the controls below stay under the thumb when the count gives way to one.

@@ -17,7 +17,11 @@ interface TallyProps {
     problem?: FilterProblem;
 }
 
-function useTallyLines({ counts: { matches, candidates }, daysAhead, problem }: TallyProps): [headline: string, detail: string] {
+function useTallyLines({
+    counts: { matches, candidates, emptiedBy },
+    daysAhead,
+    problem,
+}: TallyProps): [headline: string, detail: string] {
     const { t } = useTranslation();
     const { number } = useFormats();
     const { total, missing } = useAppSelector(selectSyncProgress);
@@ -32,10 +36,11 @@ function useTallyLines({ counts: { matches, candidates }, daysAhead, problem }: 
     }
     if (missing === total) return [t('builder.count.noLeagues'), t('builder.count.awaited')];
     if (candidates === 0 && missing === 0) return [t('builder.count.noFixtures'), t('builder.count.widen')];
-    return [
-        t('builder.count.matches', { count: candidates, matches: number(matches), candidates: number(candidates) }),
-        missing > 0 ? t('builder.count.missing', { count: missing }) : t('filters.days', { count: daysAhead }),
-    ];
+
+    const headline = t('builder.count.matches', { count: candidates, matches: number(matches), candidates: number(candidates) });
+    if (missing > 0) return [headline, t('builder.count.missing', { count: missing })];
+    if (emptiedBy >= 0) return [headline, t('builder.count.emptiedBy', { number: emptiedBy + 1 })];
+    return [headline, t('filters.days', { count: daysAhead })];
 }
 
 /** "37 of 912 fixtures", or what is in the way of a count. */

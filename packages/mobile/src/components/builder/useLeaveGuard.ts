@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '@/hooks/useConfirmation';
-import { useUnloadWarning } from './useUnloadWarning';
+import { useBrowserGuard } from './useBrowserGuard';
 
 /** Asks before the builder closes. A screen that opens over it, as Results does, closes nothing. */
 export function useLeaveGuard(unsaved: boolean): void {
@@ -10,7 +10,7 @@ export function useLeaveGuard(unsaved: boolean): void {
     const navigation = useNavigation();
     const confirm = useConfirmation();
 
-    useUnloadWarning(unsaved);
+    useBrowserGuard(unsaved);
     usePreventRemove(unsaved, async ({ data }) => {
         const discard = await confirm({
             title: t('builder.leave.title'),

@@ -7,6 +7,8 @@ import { queryOf, type Draft } from '@/state/builder/draft';
 export interface LiveCounts {
     candidates: number;
     matches: number;
+    /** The position of the first criterion that no candidate passes, or -1. */
+    emptiedBy: number;
     /** By card: how many candidates pass it alone. A card that cannot be counted has no entry. */
     alone: Partial<Record<string, number | null>>;
 }
@@ -26,6 +28,7 @@ export function useLiveCounts(draft: Draft): LiveCounts {
         return {
             candidates: candidateCount,
             matches: matches.length,
+            emptiedBy: alone.indexOf(0),
             alone: Object.fromEntries(settled.cards.map(({ id }, position) => [id, alone[position]])),
         };
     }, [index, now, settled]);

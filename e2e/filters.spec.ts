@@ -1,0 +1,84 @@
+import type { Page } from '@playwright/test';
+import { expect, openApp, PHONE, test, type Backend } from './support';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const inDialog = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name, exact: true });
+const threshold = (page: Page) => page.getByRole('textbox', { name: 'In how many matches' });
+const criteria = (page: Page) => page.getByRole('group', { name: /^Criterion/ });
+
+async function openFilters(page: Page, backend: Backend) {
+    await page.addInitScript(() => localStorage.setItem('welcomed', 'true'));
+    await openApp(page, backend);
+}
+
+async function saveAs(page: Page, name: string) {
+    await button(page, 'Save').click();
+    await page.getByRole('textbox', { name: 'Name' }).fill(name);
+    await inDialog(page, 'Save').click();
+    await expect(button(page, `Run ${name}`)).toBeVisible();
+}
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+test.beforeEach(async ({ page, sampleBackend }) => {
+    await openFilters(page, sampleBackend);
+    await button(page, 'New filter').click();
+});
+
+test('acceptance check 3: Invalid threshold', async ({ page }) => {
+    await expect(page.getByRole('textbox', { name: 'Last matches' })).toHaveValue('5');
+    await threshold(page).fill('6');
+    await expect(criteria(page).getByRole('alert')).toContainText('cannot be more than the number of matches checked (5)');
+    await expect(button(page, 'Save')).toBeDisabled();
+    await expect(button(page, 'Run')).toBeDisabled();
+});
+
+test('acceptance check 4: Save and delete', async ({ page }) => {
+    await saveAs(page, 'Home form');
+    await page.reload();
+    await button(page, 'Delete Home form').click();
+    await inDialog(page, 'Delete').click();
+    await expect(page.getByText('No saved filters yet')).toBeVisible();
+});
+
+test('acceptance check 5: Share and open', async ({ page, browser, sampleBackend }) => {
+    const sentences = [
+        /The home team won at least 4 of its last 5 home matches/,
+        /The away team won at least 4 of its last 5 away matches/,
+    ];
+    await threshold(page).fill('4');
+    await button(page, 'Add the same for the other team').click();
+    await expect(criteria(page)).toContainText(sentences);
+    await saveAs(page, 'Başakşehir 100%');
+    await button(page, 'Share Başakşehir 100%').click();
+    await inDialog(page, 'Copy link').click();
+    await expect(page.getByText('Link copied')).toBeVisible();
+    const link = await page.evaluate<string>('navigator.clipboard.readText()');
+
+    // A fresh install, started by the link.
+    const secondDevice = await browser.newContext(PHONE);
+    const recipient = await secondDevice.newPage();
+    await openApp(recipient, sampleBackend, link.replace('footballfilter:/', ''));
+    await expect(recipient.getByRole('heading', { name: 'Başakşehir 100%' })).toBeVisible();
+    await expect(criteria(recipient)).toContainText(sentences);
+    await recipient.reload();
+    await expect(criteria(recipient)).toContainText(sentences);
+    await secondDevice.close();
+});
+
+test('a draft outlives a run, and is discarded only when the user says so', async ({ page }) => {
+    await threshold(page).fill('2');
+    await button(page, 'Run').click();
+    await expect(page).toHaveURL(/\/results/);
+    await button(page, 'Back').click();
+    await expect(threshold(page)).toHaveValue('2');
+
+    await expect(page).toHaveURL(/\/builder/);
+    await page.evaluate('history.back()');
+    await inDialog(page, 'Keep editing').click();
+    await expect(page).toHaveURL(/\/builder/);
+    await expect(threshold(page)).toHaveValue('2');
+    await button(page, 'Back').click();
+    await inDialog(page, 'Discard').click();
+    await expect(button(page, 'New filter')).toBeVisible();
+});

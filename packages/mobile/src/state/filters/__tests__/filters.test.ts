@@ -1,0 +1,64 @@
+import { newCriterion } from '@football-filter/shared';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createTestServices } from '@/__tests__/support/testServices';
+import { createAppStore } from '../../store';
+import { selectLastCount, selectSavedFilters, selectShelf } from '../filtersSlice';
+import { recordLastCount, restoreFilters, saveFilter } from '../filterThunks';
+
+const STORED =
+    '{"id":"a","name":"Home form","criteria":[{"subject":"home","venue":"home","window":5,"measureKey":"win",' +
+    '"aggregation":"count","comparator":"gte","threshold":3,"perMatchComparator":"eq","perMatchValue":1}],' +
+    '"daysAhead":3,"leagueIds":["eng.1"],"isTemplate":false,"createdAt":1,"updatedAt":2}';
+
+const named = (name: string) => ({ name, criteria: [newCriterion()], daysAhead: 3, leagueIds: ['eng.1'] });
+
+async function start() {
+    const store = createAppStore(createTestServices());
+    await store.dispatch(restoreFilters());
+    return store;
+}
+
+it('opens the released format, whatever damaged records lie beside it', async () => {
+    await AsyncStorage.multiSet([
+        ['filter:cut', STORED.slice(0, 80)],
+        ['filter:a', STORED],
+        ['filter:odd', '{"id":"odd"}'],
+        ['lastCount:a', '{"filterId":"a","count":37,"sample":false}'],
+    ]);
+    const state = (await start()).getState();
+    expect(selectSavedFilters(state)).toEqual([JSON.parse(STORED)]);
+    expect(selectLastCount(state, 'a')).toBe(37);
+    expect(selectShelf(state)).toBe('mine');
+});
+
+it('writes the released format, and an edit clears the last count', async () => {
+    await AsyncStorage.setItem('filter:a', STORED);
+    const store = await start();
+    await store.dispatch(recordLastCount('a', 37));
+    await store.dispatch(saveFilter({ ...named('Home form'), daysAhead: 7 }, 'a'));
+    expect(JSON.parse((await AsyncStorage.getItem('filter:a'))!)).toEqual({
+        ...JSON.parse(STORED),
+        daysAhead: 7,
+        updatedAt: expect.any(Number),
+    });
+    expect(selectLastCount((await start()).getState(), 'a')).toBeNull();
+});
+
+it.each([
+    ['nameEmpty', named('  ')],
+    ['nameTooLong', named('x'.repeat(61))],
+    ['nameTaken', named(' HOME  form')],
+    ['invalidFilter', { ...named('New'), criteria: [{ ...newCriterion(), measureKey: 'xg' }] }],
+])('refuses a filter with %s', async (refusal, filter) => {
+    await AsyncStorage.setItem('filter:a', STORED);
+    expect(await (await start()).dispatch(saveFilter(filter))).toBe(refusal);
+    expect(selectSavedFilters((await start()).getState())).toHaveLength(1);
+});
+
+it('holds 100 filters, which can still be edited', async () => {
+    const store = await start();
+    for (let number = 1; number <= 100; number++)
+        expect(await store.dispatch(saveFilter(named(`No. ${number}`), `${number}`))).toBeNull();
+    expect(await store.dispatch(saveFilter(named('One more')))).toBe('tooManyFilters');
+    expect(await store.dispatch(saveFilter(named('Renamed'), '1'))).toBeNull();
+});
