@@ -19,17 +19,15 @@ export interface Spell {
     older: Spell | null;
 }
 
-/** A team across all leagues, with its finished matches since the cut-off for each venue scope, newest first. */
-export interface Club extends Record<Venue, Spell | null> {
-    memberships: Membership[];
-}
+const listOf = (team: number, venue: Venue): number => team * LISTS_PER_TEAM + HISTORY_LISTS[venue];
 
-function spellIn({ league, team }: Membership, venue: Venue, firstSide: number): Spell | null {
-    const { histories, historyStarts } = league;
-    const list = team * LISTS_PER_TEAM + HISTORY_LISTS[venue];
-    const from = historyStarts[list];
-    let to = historyStarts[list + 1];
-    while (to > from && histories[to - 1] < firstSide) to--;
+const kickoffAt = (league: StoredLeague, at: number): number => league.kickoffs[league.histories[at] >> 1];
+
+function spellIn({ league, team }: Membership, venue: Venue, cutoff: number): Spell | null {
+    const list = listOf(team, venue);
+    const from = league.historyStarts[list];
+    let to = league.historyStarts[list + 1];
+    while (to > from && kickoffAt(league, to - 1) < cutoff) to--;
     return to > from ? { league, from, to, older: null } : null;
 }
 
@@ -46,7 +44,8 @@ function merge(one: Spell | null, other: Spell | null): Spell | null {
     let newest: Spell | null = null;
     let oldest: Spell | null = null;
     while (one && other) {
-        const [leading, trailing]: Spell[] = precedes(one.league, one.from, other) ? [one, other] : [other, one];
+        const leading: Spell = precedes(one.league, one.from, other) ? one : other;
+        const trailing: Spell = leading === one ? other : one;
         const { league, from, to } = leading;
         let split = precedes(league, to - 1, trailing) ? to : from + 1;
         while (split < to && precedes(league, split, trailing)) split++;
@@ -61,31 +60,67 @@ function merge(one: Spell | null, other: Spell | null): Spell | null {
     return newest ?? one ?? other;
 }
 
-/** Each league's clubs, by team. A club that plays in several leagues is the same object in all of them. */
-export function gatherClubs(leagues: readonly StoredLeague[], cutoff: number): Map<StoredLeague, Club[]> {
-    const byId = new Map<string, Club>();
+/** What is left of a history without the matches from this time on. */
+function before(history: Spell | null, time: number): Spell | null {
+    for (let spell = history; spell; spell = spell.older) {
+        for (let at = spell.from; at < spell.to; at++) {
+            if (kickoffAt(spell.league, at) < time) return at === spell.from ? spell : { ...spell, from: at };
+        }
+    }
+    return null;
+}
 
-    function join(league: StoredLeague): Club[] {
-        const firstSide = 2 * league.firstMatchFrom(cutoff);
-        return league.teamIds.map((id, team) => {
-            const membership = { league, team };
-            const home = spellIn(membership, 'home', firstSide);
-            const away = spellIn(membership, 'away', firstSide);
-            const all = spellIn(membership, 'all', firstSide);
+type SharedClub = Record<Venue, Spell | null> & { memberships: Membership[] };
 
-            const known = byId.get(id);
-            if (!known) {
-                const club = { memberships: [membership], home, away, all };
-                byId.set(id, club);
-                return club;
-            }
-            known.memberships.push(membership);
-            known.home = merge(known.home, home);
-            known.away = merge(known.away, away);
-            known.all = merge(known.all, all);
-            return known;
+/** Teams across leagues, and their finished matches since a cut-off. Times are in minutes since 1970, as leagues store them. */
+export class Clubs {
+    /** By team id, only those that play in several leagues. For the others, their league has it all. */
+    private readonly shared = new Map<string, SharedClub>();
+
+    constructor(
+        leagues: readonly StoredLeague[],
+        private readonly cutoff: number
+    ) {
+        const firstSeenIn = new Map<string, StoredLeague>();
+        const several = new Map<string, Membership[]>();
+        for (const league of leagues) {
+            league.teamIds.forEach((id, team) => {
+                const first = firstSeenIn.get(id);
+                if (!first) firstSeenIn.set(id, league);
+                else
+                    several.set(
+                        id,
+                        (several.get(id) ?? [{ league: first, team: first.teamIds.indexOf(id) }]).concat({ league, team })
+                    );
+            });
+        }
+        several.forEach((memberships, id) => {
+            const merged = (venue: Venue): Spell | null =>
+                memberships.reduce<Spell | null>((history, membership) => merge(history, spellIn(membership, venue, cutoff)), null);
+            this.shared.set(id, { memberships, home: merged('home'), away: merged('away'), all: merged('all') });
         });
     }
 
-    return new Map(leagues.map((league) => [league, join(league)]));
+    membershipsOf(league: StoredLeague, team: number): Membership[] {
+        return this.shared.get(league.teamIds[team])?.memberships ?? [{ league, team }];
+    }
+
+    /** Newest first. */
+    historyOf(league: StoredLeague, team: number, venue: Venue, until: number): Spell | null {
+        const shared = this.shared.get(league.teamIds[team]);
+        return before(shared ? shared[venue] : spellIn({ league, team }, venue, this.cutoff), until);
+    }
+
+    /** Whether the team's history is just its lists in this league, with nothing to add or cut off. */
+    hasPlainHistory(league: StoredLeague, team: number, until: number): boolean {
+        const list = listOf(team, 'all');
+        const from = league.historyStarts[list];
+        const to = league.historyStarts[list + 1];
+        return (
+            !this.shared.has(league.teamIds[team]) &&
+            kickoffAt(league, from) < until &&
+            kickoffAt(league, to - 1) >= this.cutoff &&
+            to > from
+        );
+    }
 }

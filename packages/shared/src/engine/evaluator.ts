@@ -1,20 +1,36 @@
-import { isValidCriterion, satisfies, type Criterion } from '../filters';
+import { isValidCriterion, type Criterion } from '../filters';
 import { findMeasure, readTableMeasure } from '../measures';
-import { historyReader, type HistoryReader } from './history';
+import type { Clubs } from './clubs';
+import type { Fixture } from './fixtures';
+import { readHistories } from './history';
+import { lineUp, type Lineup, type Positions } from './lineup';
+import { scorerOf, type Reading } from './scoring';
 import { placeOf } from './table';
 
-/** How a criterion gets its value. One that does not validate never has a value, and so never passes. */
-export function evaluatorOf(criterion: Criterion): HistoryReader {
+/** Writes the criterion's value at each position, or `NaN` for none. One that does not validate never has a value. */
+export function evaluate(
+    criterion: Criterion,
+    lineup: Lineup,
+    positions: Positions,
+    values: Float64Array,
+    readings?: Reading[]
+): void {
     const measure = findMeasure(criterion.measureKey);
-    if (!measure || !isValidCriterion(criterion)) return () => null;
-    if (measure.kind !== 'table') return historyReader(criterion, measure);
-
-    return (fixture) => {
-        const place = placeOf(fixture, criterion.subject);
-        return place && readTableMeasure(measure, place);
-    };
+    if (!measure || !isValidCriterion(criterion)) {
+        values.fill(NaN);
+    } else if (measure.kind === 'table') {
+        positions.forEach((position) => {
+            const place = placeOf(lineup.clubs, lineup.fixtures[position], criterion.subject, measure);
+            values[position] = (place && readTableMeasure(measure, place)) ?? NaN;
+        });
+    } else {
+        readHistories(criterion, scorerOf(criterion, measure, readings), lineup, positions, values);
+    }
 }
 
-export function passes(value: number | null, { comparator, threshold }: Criterion): boolean {
-    return value !== null && satisfies(value, comparator, threshold);
+/** The same for one fixture, adding the matches that were looked at to `readings`. */
+export function evaluateOne(criterion: Criterion, clubs: Clubs, fixture: Fixture, readings: Reading[]): number | null {
+    const values = new Float64Array(1);
+    evaluate(criterion, lineUp(clubs, [fixture]), Int32Array.of(0), values, readings);
+    return Number.isNaN(values[0]) ? null : values[0];
 }

@@ -1,5 +1,4 @@
 import { DAY, HOUR, isInPlay, type Kickoff, type MatchStatus, type MatchSummary, type StoredLeague } from '../football';
-import type { Club } from './clubs';
 
 /** How long after its kick-off a match with no result is still taken to be on. */
 const GRACE = 4 * HOUR;
@@ -7,20 +6,11 @@ const GRACE = 4 * HOUR;
 export interface Fixture {
     summary: MatchSummary;
     league: StoredLeague;
-    /** In minutes since 1970, as leagues store it. */
-    kickoff: number;
-    home: Club;
-    away: Club;
+    match: number;
 }
 
-export function fixtureAt(league: StoredLeague, match: number, clubs: Club[]): Fixture {
-    return {
-        summary: league.summary(match),
-        league,
-        kickoff: league.kickoffs[match],
-        home: clubs[league.home[match]],
-        away: clubs[league.away[match]],
-    };
+export function fixtureAt(league: StoredLeague, match: number): Fixture {
+    return { summary: league.summary(match), league, match };
 }
 
 export function awaitsResult(status: MatchStatus): boolean {

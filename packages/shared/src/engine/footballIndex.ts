@@ -1,5 +1,5 @@
 import { isValidCriterion, type Criterion, type FilterQuery } from '../filters';
-import type { MatchSummary, StoredLeague } from '../football';
+import { figureSetOf, type MatchSummary, type StoredLeague } from '../football';
 import { MEASURES, type Measure, type MeasureKey } from '../measures';
 import { dayOf, latestKickoff, Matchday } from './matchday';
 import { rankMisses } from './misses';
@@ -26,13 +26,12 @@ export class FootballIndex {
     /** A criterion that does not validate passes no fixture. */
     run(query: FilterQuery, now: number): FilterRun {
         const matchday = this.matchday(now);
-        const { fixtures, values } = matchday;
         const candidates = matchday.candidates(query, now);
-        const matched = query.criteria.reduce((remaining, criterion) => values.passing(criterion, remaining), candidates);
+        const matched = query.criteria.reduce((remaining, criterion) => matchday.values.passing(criterion, remaining), candidates);
         return {
             until: latestKickoff(query, now),
             candidateCount: candidates.length,
-            matches: matched.map((position) => fixtures[position].summary),
+            matches: matchday.summaries(matched),
         };
     }
 
@@ -53,14 +52,16 @@ export class FootballIndex {
 
     /** What a row on screen shows. `null` if no league has the match. */
     verdict(criteria: readonly Criterion[], matchId: string, now: number): Verdict | null {
-        const fixture = this.matchday(now).find(matchId);
-        return fixture && verdictOn(fixture, criteria, now);
+        const matchday = this.matchday(now);
+        const fixture = matchday.find(matchId);
+        return fixture && verdictOn(matchday.clubs, fixture, criteria, now);
     }
 
     /** The verdict with the matches and table rows behind it, for any match. `null` if no league has it. */
     proof(criteria: readonly Criterion[], matchId: string, now: number): Proof | null {
-        const fixture = this.matchday(now).find(matchId);
-        return fixture && proofOf(fixture, criteria, now);
+        const matchday = this.matchday(now);
+        const fixture = matchday.find(matchId);
+        return fixture && proofOf(matchday.clubs, fixture, criteria, now);
     }
 
     /** Naming the match's league, where it is known, saves searching the others. */
@@ -80,7 +81,9 @@ export class FootballIndex {
     leaguesWithData(measureKey: MeasureKey): number {
         const measure: Measure = MEASURES[measureKey];
         const hasData = (stored: StoredLeague): boolean =>
-            measure.kind === 'table' ? stored.hasTable || stored.league.kind === 'cup' : stored.hasFigures(measure.needs);
+            measure.kind === 'table'
+                ? stored.hasTable || stored.league.kind === 'cup'
+                : stored.hasFigures(figureSetOf(measure.needs));
         return this.leagues.filter(hasData).length;
     }
 

@@ -1,73 +1,82 @@
 import { modeOf, type Criterion } from '../filters';
-import type { StoredLeague } from '../football';
-import { roundedQuotient, TEAM_FIGURES, type MatchMeasure } from '../measures';
-import type { Fixture } from './fixtures';
+import { figureSetOf } from '../football';
+import { HISTORY_LISTS, LISTS_PER_TEAM } from '../football/layout';
+import { roundedQuotient } from '../measures';
+import type { Spell } from './clubs';
+import type { Lineup, Positions } from './lineup';
+import { newScoreTable, UNCERTAIN } from './scoreTable';
+import { NO_DATA, type Scorer } from './scoring';
 
-/** One match that a criterion looked at. */
-export interface Reading {
-    league: StoredLeague;
-    side: number;
-    value: number | null;
-    /** Whether it added to the count or the streak. */
-    counted: boolean;
+/** The rule behind results, verdicts and proofs alike: the total of the newest `window` matches with data, or `NaN`. */
+function walk(history: Spell | null, window: number, isStreak: boolean, scoreOf: Scorer['scoreOf']): number {
+    let total = 0;
+    let usable = 0;
+    let allowed = 2 * window;
+    for (let spell = history; spell; spell = spell.older) {
+        for (let at = spell.from; at < spell.to && allowed > 0; at++, allowed--) {
+            const score = scoreOf(spell.league, spell.league.histories[at]);
+            if (score === NO_DATA) continue;
+            // A streak grows only while every match so far has added to it.
+            if (!isStreak || total === usable) total += score;
+            if (++usable === window) return total;
+        }
+    }
+    return NaN;
 }
 
-/** Gives a criterion's value for a fixture, or `null` with too few matches, and lists what it looked at if asked to. */
-export type HistoryReader = (fixture: Fixture, readings?: Reading[]) => number | null;
+type TotalAt = (position: number) => number;
 
-/** The values that a count or a streak counts. */
-function countedRange(criterion: Criterion): [least: number, most: number] {
-    const { perMatchComparator = 'eq', perMatchValue = 1 } = modeOf(criterion) === 'count' ? criterion : {};
-    return [perMatchComparator === 'lte' ? -Infinity : perMatchValue, perMatchComparator === 'gte' ? Infinity : perMatchValue];
+function byWalking(criterion: Criterion, { clubs, fixtures }: Lineup, scoreOf: Scorer['scoreOf']): TotalAt {
+    const { subject, venue, window } = criterion;
+    const isStreak = modeOf(criterion) === 'streak';
+    return (position) => {
+        const { league, match } = fixtures[position];
+        return walk(clubs.historyOf(league, league[subject][match], venue, league.kickoffs[match]), window, isStreak, scoreOf);
+    };
 }
 
 /**
- * The one walk through a team's history, behind both verdicts and proofs.
- * It runs for every fixture on every edit, in an interpreter, so it allocates nothing and decides all it can beforehand.
+ * Most teams have a plain history with no gaps, and then the walk comes down to adding up scores that earlier walks found.
+ * That is three times as quick in an interpreter. Wherever there is any doubt, it walks.
  */
-export function historyReader(criterion: Criterion, { needs, formula }: MatchMeasure): HistoryReader {
-    const { subject, venue, window } = criterion;
-    const mode = modeOf(criterion);
-    const adds = mode === 'sum' || mode === 'avg';
-    const [least, most] = countedRange(criterion);
-    // A figure's position says which column holds it and, by being odd, that it is the opponent's.
-    const [a, b = a, c = a, d = a] = needs.map((figure) => TEAM_FIGURES.indexOf(figure));
-    const needsFour = needs.length > 2;
+function byShortcut(criterion: Criterion, lineup: Lineup, scorer: Scorer): TotalAt {
+    const { scoreOf, sum } = newScoreTable(scorer);
+    const walkAt = byWalking(criterion, lineup, scoreOf);
+    if (modeOf(criterion) === 'streak') return walkAt;
 
-    return (fixture, readings) => {
-        let total = 0;
-        let wanted = window;
-        let allowed = 2 * window;
-        let unbroken = true;
+    const { window } = criterion;
+    const { fixtures } = lineup;
+    const teams = lineup.plainTeams[criterion.subject];
+    const venueList = HISTORY_LISTS[criterion.venue];
+    const needed = figureSetOf(scorer.needs);
+    return (position) => {
+        const team = teams[position];
+        if (team < 0) return walkAt(position);
 
-        for (let spell = fixture[subject][venue]; spell; spell = spell.older) {
-            const { league, to } = spell;
-            const { histories, kickoffs, figures } = league;
-            let at = spell.from;
-            while (at < to && kickoffs[histories[at] >> 1] >= fixture.kickoff) at++;
+        const { league } = fixtures[position];
+        const list = team * LISTS_PER_TEAM + venueList;
+        const from = league.historyStarts[list];
+        if (from + window > league.historyStarts[list + 1]) return NaN;
 
-            for (; at < to; at++) {
-                const side = histories[at];
-                const first = figures[a >> 1][side ^ (a & 1)];
-                const second = figures[b >> 1][side ^ (b & 1)];
-                const third = needsFour ? figures[c >> 1][side ^ (c & 1)] : 0;
-                const fourth = needsFour ? figures[d >> 1][side ^ (d & 1)] : 0;
-                const read = (first | second | third | fourth) < 0 ? null : formula(first, second, third, fourth);
-
-                if (read === null) {
-                    readings?.push({ league, side, value: null, counted: false });
-                } else {
-                    const value = +read;
-                    const counted: boolean = unbroken && value >= least && value <= most;
-                    if (adds) total += value;
-                    else if (counted) total++;
-                    else if (mode === 'streak') unbroken = false;
-                    readings?.push({ league, side, value, counted });
-                    if (--wanted === 0) return mode === 'avg' ? roundedQuotient(total, window) : total;
-                }
-                if (--allowed === 0) return null;
-            }
-        }
-        return null;
+        const total = sum(league, from, from + window);
+        if (total < UNCERTAIN) return total;
+        return league.hasFigures(needed) ? walkAt(position) : NaN;
     };
+}
+
+/** Writes the criterion's value at each position, or `NaN` where there are too few matches. */
+export function readHistories(
+    criterion: Criterion,
+    scorer: Scorer,
+    lineup: Lineup,
+    positions: Positions,
+    values: Float64Array
+): void {
+    const totalAt = scorer.listing ? byWalking(criterion, lineup, scorer.scoreOf) : byShortcut(criterion, lineup, scorer);
+    const isAverage = modeOf(criterion) === 'avg';
+    for (let at = 0, { length } = positions; at < length; at++) {
+        const position = positions[at];
+        const total = totalAt(position);
+        values[position] = isAverage ? roundedQuotient(total, criterion.window) : total;
+    }
 }

@@ -1,4 +1,5 @@
 import { countsMatches, satisfies, type Criterion } from '../filters';
+import type { Positions } from './lineup';
 import type { Matchday } from './matchday';
 import type { Miss } from './types';
 
@@ -14,8 +15,8 @@ function distance(value: number, criterion: Criterion): number {
 }
 
 /** Nearest first: fewest failed criteria, then closest to their thresholds, then in the order of results. */
-export function rankMisses(matchday: Matchday, criteria: readonly Criterion[], candidates: readonly number[]): Miss[] {
-    const entries = candidates.map((position) => ({ position, failed: [] as number[], distance: 0 }));
+export function rankMisses(matchday: Matchday, criteria: readonly Criterion[], candidates: Positions): Miss[] {
+    const entries = Array.from(candidates, (position) => ({ position, failed: [] as number[], distance: 0 }));
     criteria.forEach((criterion, number) => {
         const values = matchday.values.valuesOf(criterion, candidates);
         for (const entry of entries) {

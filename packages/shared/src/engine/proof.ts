@@ -1,35 +1,37 @@
 import { modeOf, satisfies, type Criterion, type Subject } from '../filters';
 import { findMeasure } from '../measures';
-import { evaluatorOf, passes } from './evaluator';
+import type { Clubs } from './clubs';
+import { evaluateOne } from './evaluator';
 import type { Fixture } from './fixtures';
-import type { Reading } from './history';
+import type { Reading } from './scoring';
 import { placeOf, proveTable } from './table';
 import type { CriterionProof, CriterionVerdict, Proof, ProofRow, Verdict } from './types';
 import { countUnresolved } from './unresolved';
 
-function judge(fixture: Fixture, criterion: Criterion, now: number, readings: Reading[] = []): CriterionVerdict {
+function judge(clubs: Clubs, fixture: Fixture, criterion: Criterion, now: number, readings: Reading[] = []): CriterionVerdict {
     const mode = modeOf(criterion);
-    const value = evaluatorOf(criterion)(fixture, readings);
+    const value = evaluateOne(criterion, clubs, fixture, readings);
     const skipped = readings.filter((reading) => reading.value === null).length;
     return {
-        passed: passes(value, criterion),
+        passed: value !== null && satisfies(value, criterion.comparator, criterion.threshold),
         value,
         available: mode === 'table' ? Number(value !== null) : readings.length - skipped,
         skipped,
         fillsWindow: mode === 'streak' && value === criterion.window,
-        unresolved: mode === 'table' ? 0 : countUnresolved(fixture, criterion, readings[0], now),
+        unresolved: mode === 'table' ? 0 : countUnresolved(clubs, fixture, criterion, readings[0], now),
     };
 }
 
-function isMet({ value, counted }: Reading, criterion: Criterion): boolean {
+function isMet({ value, score }: Reading, criterion: Criterion): boolean {
     const mode = modeOf(criterion);
-    if (value === null || mode === 'count' || mode === 'streak') return counted;
+    if (value === null) return false;
+    if (mode === 'count' || mode === 'streak') return score === 1;
     return satisfies(mode === 'sum' ? value * criterion.window : value, criterion.comparator, criterion.threshold);
 }
 
 function rowsOf(readings: Reading[], criterion: Criterion): ProofRow[] {
-    const streakEnd = modeOf(criterion) === 'streak' ? readings.find(({ value }) => value === 0) : undefined;
-    return readings.map((reading) => {
+    const streakEnd = modeOf(criterion) === 'streak' ? readings.findIndex(({ value }) => value === 0) : -1;
+    return readings.map((reading, position) => {
         const { id, kickoff, timeKnown, leagueId, leagueName, home, away, homeGoals, awayGoals } = reading.league.summary(
             reading.side >> 1
         );
@@ -45,17 +47,17 @@ function rowsOf(readings: Reading[], criterion: Criterion): ProofRow[] {
             goalsFor: atHome ? homeGoals : awayGoals,
             goalsAgainst: atHome ? awayGoals : homeGoals,
             value: reading.value,
-            met: isMet(reading, criterion),
-            endedStreak: reading === streakEnd,
+            met: isMet(reading, criterion) && (streakEnd < 0 || position < streakEnd),
+            endedStreak: position === streakEnd,
         };
     });
 }
 
-function prove(fixture: Fixture, criterion: Criterion, now: number): CriterionProof {
+function prove(clubs: Clubs, fixture: Fixture, criterion: Criterion, now: number): CriterionProof {
     const readings: Reading[] = [];
-    const verdict = judge(fixture, criterion, now, readings);
+    const verdict = judge(clubs, fixture, criterion, now, readings);
     const measure = findMeasure(criterion.measureKey);
-    const place = measure?.kind === 'table' ? placeOf(fixture, criterion.subject) : null;
+    const place = measure?.kind === 'table' ? placeOf(clubs, fixture, criterion.subject, measure) : null;
     return {
         ...verdict,
         team: fixture.summary[criterion.subject],
@@ -80,10 +82,10 @@ function conclude<Detail extends CriterionVerdict>(
     };
 }
 
-export function verdictOn(fixture: Fixture, criteria: readonly Criterion[], now: number): Verdict {
-    return conclude(fixture, criteria, (criterion) => judge(fixture, criterion, now));
+export function verdictOn(clubs: Clubs, fixture: Fixture, criteria: readonly Criterion[], now: number): Verdict {
+    return conclude(fixture, criteria, (criterion) => judge(clubs, fixture, criterion, now));
 }
 
-export function proofOf(fixture: Fixture, criteria: readonly Criterion[], now: number): Proof {
-    return conclude(fixture, criteria, (criterion) => prove(fixture, criterion, now));
+export function proofOf(clubs: Clubs, fixture: Fixture, criteria: readonly Criterion[], now: number): Proof {
+    return conclude(fixture, criteria, (criterion) => prove(clubs, fixture, criterion, now));
 }

@@ -1,11 +1,11 @@
 import type { Subject } from '../filters';
 import type { Standing, StoredLeague } from '../football';
 import type { TableMeasure, TablePlace } from '../measures';
-import type { Club, Membership } from './clubs';
+import type { Clubs, Membership } from './clubs';
 import type { Fixture } from './fixtures';
 import type { TableProof, TableRow } from './types';
 
-export interface LeaguePlace extends TablePlace {
+interface LeaguePlace extends TablePlace {
     league: StoredLeague;
 }
 
@@ -14,35 +14,37 @@ function latestKickoff({ league, team }: Membership): number {
     return match < 0 ? -1 : league.kickoffs[match];
 }
 
-/** The fixture's league; for a cup tie, the league in which the club plays last. */
-function leagueOf(club: Club, { league }: Fixture): StoredLeague | undefined {
-    if (league.league.kind === 'league') return league;
-    return club.memberships
+/** In the fixture's league; for a cup tie, in the league in which the club plays last. */
+function membershipOf(clubs: Clubs, { league, match }: Fixture, subject: Subject): Membership | undefined {
+    const team = league[subject][match];
+    if (league.league.kind === 'league') return { league, team };
+    return clubs
+        .membershipsOf(league, team)
         .filter((membership) => membership.league.league.kind === 'league')
-        .sort((a, b) => latestKickoff(b) - latestKickoff(a))[0]?.league;
+        .sort((a, b) => latestKickoff(b) - latestKickoff(a))[0];
 }
 
-function standingOf({ memberships: [{ league: anyLeague, team }] }: Club, { standings }: StoredLeague): Standing | undefined {
-    const id = anyLeague.teamIds[team];
-    return standings.find((standing) => standing.teamId === id);
-}
+export function placeOf(clubs: Clubs, fixture: Fixture, subject: Subject, { comparedTo }: TableMeasure): LeaguePlace | null {
+    const membership = membershipOf(clubs, fixture, subject);
+    const own = membership?.league.standingOf(membership.team);
+    if (!membership || !own) return null;
 
-export function placeOf(fixture: Fixture, subject: Subject): LeaguePlace | null {
-    const club = fixture[subject];
-    const league = leagueOf(club, fixture);
-    const own = league && standingOf(club, league);
-    if (!league || !own) return null;
-
-    const { standings } = league;
-    const rival = subject === 'home' ? fixture.away : fixture.home;
-    const opponent = (leagueOf(rival, fixture) === league && standingOf(rival, league)) || null;
-    return { league, own, opponent, leader: standings[0], last: standings[standings.length - 1], teamCount: standings.length };
+    const { league } = membership;
+    const { ranking } = league;
+    let other: Standing | null = null;
+    if (comparedTo === 'opponent') {
+        const rival = membershipOf(clubs, fixture, subject === 'home' ? 'away' : 'home');
+        if (rival?.league === league) other = league.standingOf(rival.team);
+    } else if (comparedTo) {
+        other = league.standingOf(ranking[comparedTo === 'leader' ? 0 : ranking.length - 1]);
+    }
+    return { league, own, other, teamCount: ranking.length };
 }
 
 export function proveTable(place: LeaguePlace, { comparedTo: role }: TableMeasure): TableProof {
     const { league, teamIds, teamNames } = place.league;
     const named = (standing: Standing): TableRow => ({ ...standing, team: teamNames[teamIds.indexOf(standing.teamId)] });
-    const other = role && place[role];
+    const { other } = place;
     return {
         leagueName: league.name,
         stage: league.stage,

@@ -1,9 +1,9 @@
-import { isValidCriterion, MAX_CRITERIA, modeOf, satisfies, type Criterion } from '../filters';
-import { evaluatorOf } from './evaluator';
-import type { Fixture } from './fixtures';
+import { isValidCriterion, MAX_CRITERIA, modeOf, rangeOf, type Criterion } from '../filters';
+import { evaluate } from './evaluator';
+import type { Lineup, Positions } from './lineup';
 
-/** Room for a full filter and as many edits again. The least recently used criterion makes way. */
-const CAPACITY = 2 * MAX_CRITERIA;
+/** Room for a full filter and a few edits. The least recently used criterion makes way. */
+const CAPACITY = MAX_CRITERIA + 5;
 const UNREAD = Infinity;
 
 /** All that decides a criterion's values. The comparator and threshold only judge them, so editing those costs nothing. */
@@ -14,38 +14,41 @@ function keyOf(criterion: Criterion): string {
     return [subject, measureKey, mode, venue, window, ...(mode === 'count' ? [perMatchComparator, perMatchValue] : [])].join();
 }
 
+/** Those of the positions whose value is in the range. */
+function within(positions: Positions, values: Float64Array, [least, most]: [number, number]): Positions {
+    const kept = new Int32Array(positions.length);
+    let count = 0;
+    for (let at = 0, { length } = positions; at < length; at++) {
+        const position = positions[at];
+        const value = values[position];
+        if (value >= least && value <= most) kept[count++] = position;
+    }
+    return kept.subarray(0, count);
+}
+
 /** Each criterion's values for a list of fixtures, worked out when first needed. */
 export class ValueCache {
     private readonly columns = new Map<string, Float64Array>();
 
-    constructor(private readonly fixtures: readonly Fixture[]) {}
+    constructor(private readonly lineup: Lineup) {}
 
     /** By fixture, and filled in at the given positions at least. No value is `NaN`, which fails every comparison. */
-    valuesOf(criterion: Criterion, positions: readonly number[]): Float64Array {
-        const { fixtures } = this;
-        if (!isValidCriterion(criterion)) return new Float64Array(fixtures.length).fill(NaN);
+    valuesOf(criterion: Criterion, positions: Positions): Float64Array {
+        const { columns, lineup } = this;
+        const key = isValidCriterion(criterion) ? keyOf(criterion) : 'invalid';
+        const known = columns.get(key);
+        const values = known ?? new Float64Array(lineup.fixtures.length).fill(UNREAD);
+        columns.delete(key);
+        columns.set(key, values);
+        if (columns.size > CAPACITY) columns.delete([...columns.keys()][0]);
 
-        const values = this.columnFor(keyOf(criterion));
-        const evaluate = evaluatorOf(criterion);
-        for (let at = 0, { length } = positions; at < length; at++) {
-            const position = positions[at];
-            if (values[position] === UNREAD) values[position] = evaluate(fixtures[position]) ?? NaN;
-        }
+        const unread = known ? within(positions, values, [UNREAD, UNREAD]) : positions;
+        if (unread.length > 0) evaluate(criterion, lineup, unread, values);
         return values;
     }
 
     /** Those of the positions whose fixtures meet the criterion. */
-    passing(criterion: Criterion, positions: readonly number[]): number[] {
-        const values = this.valuesOf(criterion, positions);
-        return positions.filter((position) => satisfies(values[position], criterion.comparator, criterion.threshold));
-    }
-
-    private columnFor(key: string): Float64Array {
-        const { columns } = this;
-        const column = columns.get(key) ?? new Float64Array(this.fixtures.length).fill(UNREAD);
-        columns.delete(key);
-        columns.set(key, column);
-        if (columns.size > CAPACITY) columns.delete([...columns.keys()][0]);
-        return column;
+    passing(criterion: Criterion, positions: Positions): Positions {
+        return within(positions, this.valuesOf(criterion, positions), rangeOf(criterion.comparator, criterion.threshold));
     }
 }

@@ -19,9 +19,14 @@ export function countsMatches(criterion: Criterion): boolean {
     return mode === 'count' || mode === 'streak';
 }
 
+/** The values that a comparison accepts, both ends included. */
+export function rangeOf(comparator: Comparator, threshold: number): [least: number, most: number] {
+    return [comparator === 'lte' ? -Infinity : threshold, comparator === 'gte' ? Infinity : threshold];
+}
+
 export function satisfies(value: number, comparator: Comparator, threshold: number): boolean {
-    if (comparator === 'gte') return value >= threshold;
-    return comparator === 'lte' ? value <= threshold : value === threshold;
+    const [least, most] = rangeOf(comparator, threshold);
+    return value >= least && value <= most;
 }
 
 type Condition = Omit<Criterion, 'subject' | 'venue' | 'window' | 'measureKey'>;

@@ -3,7 +3,7 @@ import { MATCH_STATUSES } from './types';
 
 // What `packLeague` and `unpackLeague` agree on. Raise the version when the sections or their meaning change.
 
-export const LAYOUT_VERSION = 1;
+export const LAYOUT_VERSION = 2;
 export const SECTION_COUNT = 17;
 
 /** Stands for a missing figure. */
@@ -26,9 +26,11 @@ export interface LeagueHead {
     league: SnapshotLeague;
     /** Match ids are padded with spaces to this width. */
     idWidth: number;
-    hasTable: boolean;
-    /** Each combination of figures that some finished match has, with one bit for each of `MATCH_FIGURES`. */
+    /** The teams of the table, from first to last. */
+    ranking: number[];
+    /** Each combination of figures that some team had in a finished match, with one bit for each of `TEAM_FIGURES`. */
     figureSets: number[];
 }
 
-export type StandingTuple = [team: number, position: number, played: number, points: number, goalDiff: number];
+/** Stored for each team. One that is not in the table has position 0. */
+export const TABLE_FIGURES = ['position', 'played', 'points', 'goalDiff'] as const;

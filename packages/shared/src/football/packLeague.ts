@@ -6,9 +6,9 @@ import {
     LAYOUT_VERSION,
     LISTS_PER_TEAM,
     MISSING,
+    TABLE_FIGURES,
     TIME_KNOWN,
     type LeagueHead,
-    type StandingTuple,
 } from './layout';
 import { joinSections } from './sections';
 import type { MatchColumns, Snapshot } from './snapshot';
@@ -54,14 +54,24 @@ function figureSets(matches: MatchColumns, finished: number[]): number[] {
     const columns = MATCH_FIGURES.map((figure) => matches[figure]);
     const setOf = (match: number): number =>
         columns.reduce((set, cells, bit) => (cells[match] === null ? set : set | (1 << bit)), 0);
-    return [...new Set(finished.map(setOf))];
+    const forVisitors = (set: number): number =>
+        columns.reduce((swapped, _, bit) => swapped | (((set >> bit) & 1) << (bit ^ 1)), 0);
+    const forHosts = [...new Set(finished.map(setOf))];
+    return [...new Set([...forHosts, ...forHosts.map(forVisitors)])];
 }
 
-function standingTuples({ standings, teams }: Snapshot): StandingTuple[] {
+function packTable({ standings, teams }: Snapshot): { ranking: number[]; figures: Int32Array } {
     const positions = new Map(teams.map((team, position) => [team.id, position]));
-    return [...standings]
-        .sort((a, b) => a.position - b.position)
-        .map((row) => [positions.get(row.teamId)!, row.position, row.played, row.points, row.goalDiff]);
+    const rows = [...standings].sort((a, b) => a.position - b.position);
+    const ranking = rows.map(({ teamId }) => positions.get(teamId)!);
+    const figures = new Int32Array(teams.length * TABLE_FIGURES.length);
+    rows.forEach((row, rank) =>
+        figures.set(
+            TABLE_FIGURES.map((figure) => row[figure]),
+            ranking[rank] * TABLE_FIGURES.length
+        )
+    );
+    return { ranking, figures };
 }
 
 /** The one row that a phone stores for a league. The snapshot must be one that `parseSnapshot` accepts. */
@@ -69,12 +79,13 @@ export function packLeague(snapshot: Snapshot): Uint8Array {
     const { sample, league, teams, matches } = snapshot;
     const finished = finishedMatches(matches);
     const idWidth = matches.id.reduce((width, id) => Math.max(width, id.length), 1);
+    const table = packTable(snapshot);
     const head: LeagueHead = {
         layout: LAYOUT_VERSION,
         sample,
         league,
         idWidth,
-        hasTable: snapshot.standings.length > 0,
+        ranking: table.ranking,
         figureSets: figureSets(matches, finished),
     };
     const states = matches.status.map(
@@ -89,10 +100,10 @@ export function packLeague(snapshot: Snapshot): Uint8Array {
         new Uint8Array(states),
         ...figureSections(matches),
         ...historySections(snapshot, finished),
+        table.figures,
         asciiBytes(matches.id.map((id) => id.padEnd(idWidth)).join('')),
         jsonBytes(teams.map((team) => team.id)),
         jsonBytes(teams.map((team) => team.name)),
-        jsonBytes(standingTuples(snapshot)),
         jsonBytes({ referees: snapshot.referees, players: snapshot.players }),
     ]);
 }

@@ -4,7 +4,8 @@
  *     checksum (16 bytes) | each section's length (4 bytes each) | the sections, each starting on a word
  */
 const WORD = 4;
-const CHECKSUM_BYTES = 16;
+const BLOCK = 4 * WORD;
+const CHECKSUM_BYTES = BLOCK;
 
 export class DamagedLeagueError extends Error {
     constructor(reason: string) {
@@ -12,15 +13,15 @@ export class DamagedLeagueError extends Error {
     }
 }
 
-const paddedToWord = (length: number): number => Math.ceil(length / WORD) * WORD;
+const padded = (length: number, unit: number): number => Math.ceil(length / unit) * unit;
 
-/** Fletcher's two sums, a word at a time, as the cheapest check in an interpreter. The second notices words that moved. */
+/** Fletcher's two sums, a block at a time, as the cheapest check in an interpreter. The weights notice words that moved. */
 function checksumOf({ buffer, byteOffset, byteLength }: Uint8Array): [number, number] {
     const words = new Int32Array(buffer, byteOffset + CHECKSUM_BYTES, (byteLength - CHECKSUM_BYTES) / WORD);
     let sum = 1;
     let sumOfSums = 0;
-    for (let at = 0, { length } = words; at < length; at++) {
-        sum += words[at];
+    for (let at = 0, { length } = words; at < length; at += 4) {
+        sum += words[at] + 3 * words[at + 1] + 5 * words[at + 2] + 7 * words[at + 3];
         sumOfSums += sum;
     }
     return [sum, sumOfSums];
@@ -28,11 +29,12 @@ function checksumOf({ buffer, byteOffset, byteLength }: Uint8Array): [number, nu
 
 export function joinSections(sections: ArrayBufferView[]): Uint8Array {
     let offset = CHECKSUM_BYTES + sections.length * WORD;
-    const bytes = new Uint8Array(sections.reduce((size, section) => size + paddedToWord(section.byteLength), offset));
+    const size = sections.reduce((total, section) => total + padded(section.byteLength, WORD), offset);
+    const bytes = new Uint8Array(padded(size, BLOCK));
     new Uint32Array(bytes.buffer, CHECKSUM_BYTES, sections.length).set(sections.map((section) => section.byteLength));
     for (const { buffer, byteOffset, byteLength } of sections) {
         bytes.set(new Uint8Array(buffer, byteOffset, byteLength), offset);
-        offset += paddedToWord(byteLength);
+        offset += padded(byteLength, WORD);
     }
     new Float64Array(bytes.buffer, 0, 2).set(checksumOf(bytes));
     return bytes;
@@ -46,7 +48,7 @@ interface ViewType<View> {
 /** Checks the bytes, and returns a function that views the next section in place each time it is called. */
 export function readSections(stored: Uint8Array, count: number): <View>(type: ViewType<View>) => View {
     let offset = CHECKSUM_BYTES + count * WORD;
-    if (stored.length < offset || stored.length % WORD !== 0) throw new DamagedLeagueError('it is cut short');
+    if (stored.length < offset || stored.length % BLOCK !== 0) throw new DamagedLeagueError('it is cut short');
 
     // A database driver may hand over part of a larger buffer, starting where no wider view can.
     const bytes = stored.byteOffset % WORD === 0 ? stored : new Uint8Array(stored);
@@ -60,7 +62,7 @@ export function readSections(stored: Uint8Array, count: number): <View>(type: Vi
     return (type) => {
         const length = header.getUint32(CHECKSUM_BYTES + WORD * section++, true);
         const view = new type(bytes.buffer, bytes.byteOffset + offset, length / type.BYTES_PER_ELEMENT);
-        offset += paddedToWord(length);
+        offset += padded(length, WORD);
         return view;
     };
 }

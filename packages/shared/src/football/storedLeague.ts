@@ -6,9 +6,9 @@ import {
     MISSING,
     SECTION_COUNT,
     STATUS_BITS,
+    TABLE_FIGURES,
     TIME_KNOWN,
     type LeagueHead,
-    type StandingTuple,
 } from './layout';
 import { DamagedLeagueError, readSections } from './sections';
 import type { PlayerColumns, SnapshotLeague } from './snapshot';
@@ -31,7 +31,8 @@ const figureOrNull = (figure: number): number | null => (figure === MISSING ? nu
 export class StoredLeague {
     readonly league: SnapshotLeague;
     readonly sample: boolean;
-    readonly hasTable: boolean;
+    /** The teams of the table, from first to last. Empty where there is none. */
+    readonly ranking: readonly number[];
     readonly matchCount: number;
     /** By match, in minutes since 1970. */
     readonly kickoffs: Int32Array;
@@ -40,14 +41,17 @@ export class StoredLeague {
     readonly away: Uint16Array;
     /** Goals, half-time goals, corners, yellow cards and red cards, each by side. Below zero is missing. */
     readonly figures: Int8Array[];
+    /** The same bytes by match: both sides' figures as one number. */
+    readonly figurePairs: Uint16Array[];
     /** Every team's lists of finished sides, newest first, end to end; and where each list starts. */
     readonly histories: Uint16Array;
     readonly historyStarts: Uint32Array;
 
     private readonly head: LeagueHead;
     private readonly states: Uint8Array;
-    private readonly text: Record<'matchIds' | 'teamIds' | 'teamNames' | 'standings' | 'people', Uint8Array>;
-    private readonly decoded: { teamIds?: string[]; teamNames?: string[]; standings?: Standing[]; people?: People } = {};
+    private readonly table: Int32Array;
+    private readonly text: Record<'matchIds' | 'teamIds' | 'teamNames' | 'people', Uint8Array>;
+    private readonly decoded: { teamIds?: string[]; teamNames?: string[]; people?: People } = {};
 
     constructor(bytes: Uint8Array) {
         const next = readSections(bytes, SECTION_COUNT);
@@ -56,20 +60,21 @@ export class StoredLeague {
 
         this.league = this.head.league;
         this.sample = this.head.sample;
-        this.hasTable = this.head.hasTable;
+        this.ranking = this.head.ranking;
         this.kickoffs = next(Int32Array);
         this.matchCount = this.kickoffs.length;
         this.home = next(Uint16Array);
         this.away = next(Uint16Array);
         this.states = next(Uint8Array);
         this.figures = Array.from({ length: MATCH_FIGURES.length / 2 }, () => next(Int8Array));
+        this.figurePairs = this.figures.map(({ buffer, byteOffset }) => new Uint16Array(buffer, byteOffset, this.matchCount));
         this.histories = next(Uint16Array);
         this.historyStarts = next(Uint32Array);
+        this.table = next(Int32Array);
         this.text = {
             matchIds: next(Uint8Array),
             teamIds: next(Uint8Array),
             teamNames: next(Uint8Array),
-            standings: next(Uint8Array),
             people: next(Uint8Array),
         };
     }
@@ -84,17 +89,11 @@ export class StoredLeague {
 
     /** From first to last. */
     get standings(): readonly Standing[] {
-        const { league, teamIds } = this;
-        return (this.decoded.standings ??= jsonValue<StandingTuple[]>(this.text.standings).map(
-            ([team, position, played, points, goalDiff]) => ({
-                leagueId: league.id,
-                teamId: teamIds[team],
-                position,
-                played,
-                points,
-                goalDiff,
-            })
-        ));
+        return this.ranking.map((team) => this.standingOf(team)!);
+    }
+
+    get hasTable(): boolean {
+        return this.ranking.length > 0;
     }
 
     get referees(): readonly Referee[] {
@@ -107,6 +106,20 @@ export class StoredLeague {
 
     private get people(): People {
         return (this.decoded.people ??= jsonValue<People>(this.text.people));
+    }
+
+    standingOf(team: number): Standing | null {
+        const { table } = this;
+        const row = team * TABLE_FIGURES.length;
+        if (table[row] === 0) return null;
+        return {
+            leagueId: this.league.id,
+            teamId: this.teamIds[team],
+            position: table[row],
+            played: table[row + 1],
+            points: table[row + 2],
+            goalDiff: table[row + 3],
+        };
     }
 
     status(match: number): MatchStatus {
@@ -181,11 +194,15 @@ export class StoredLeague {
         return view;
     }
 
-    /** Whether some finished match has all of these, for its hosts at least. */
-    hasFigures(needs: readonly TeamFigure[]): boolean {
-        const wanted = needs.reduce((set, figure) => set | (1 << TEAM_FIGURES.indexOf(figure)), 0);
+    /** Whether some team had all of these in some finished match. */
+    hasFigures(wanted: number): boolean {
         return this.head.figureSets.some((set) => (set & wanted) === wanted);
     }
+}
+
+/** The figures as bits, for `hasFigures`. */
+export function figureSetOf(figures: readonly TeamFigure[]): number {
+    return figures.reduce((set, figure) => set | (1 << TEAM_FIGURES.indexOf(figure)), 0);
 }
 
 /** Throws a `DamagedLeagueError` unless the bytes are as `packLeague` wrote them. They must not change afterwards. */

@@ -17,16 +17,19 @@ export const TABLE_MEASURES = {
     tableGoalDifference: table(10, ({ own }) => own.goalDiff, { signed: true }),
     tableGoalDeficit: table(10, ({ own }) => Math.max(0, -own.goalDiff)),
     tableGoalDifferencePerMatch: table(0.5, ({ own }) => roundedQuotient(own.goalDiff, own.played), { signed: true }),
-    tablePointsBehindLeader: table(6, ({ own, leader }) => leader.points - own.points, {
+    tablePointsBehindLeader: table(6, ({ own, other }) => other && other.points - own.points, {
         comparedTo: 'leader',
         lowIsNotable: true,
     }),
-    tablePointsAboveLast: table(6, ({ own, last }) => own.points - last.points, { comparedTo: 'last', lowIsNotable: true }),
-    tablePlacesAboveOpponent: table(5, ({ own, opponent }) => opponent && opponent.position - own.position, {
+    tablePointsAboveLast: table(6, ({ own, other }) => other && own.points - other.points, {
+        comparedTo: 'last',
+        lowIsNotable: true,
+    }),
+    tablePlacesAboveOpponent: table(5, ({ own, other }) => other && other.position - own.position, {
         comparedTo: 'opponent',
         signed: true,
     }),
-    tablePointsGapToOpponent: table(10, ({ own, opponent }) => opponent && Math.abs(own.points - opponent.points), {
+    tablePointsGapToOpponent: table(10, ({ own, other }) => other && Math.abs(own.points - other.points), {
         comparedTo: 'opponent',
     }),
 };

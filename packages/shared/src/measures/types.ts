@@ -38,13 +38,10 @@ export interface MatchMeasure extends MeasureTraits {
     formula: Formula<number | boolean | null>;
 }
 
-/** A team's row, with the rows that it may be compared to. */
 export interface TablePlace {
     own: Standing;
-    leader: Standing;
-    last: Standing;
-    /** `null` unless the fixture's opponent is in the same table. */
-    opponent: Standing | null;
+    /** The row that the measure is `comparedTo`. `null` without one, or where the opponent is in another table. */
+    other: Standing | null;
     teamCount: number;
 }
 
