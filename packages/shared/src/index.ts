@@ -2,5 +2,6 @@ export * from './engine';
 export * from './filters';
 export * from './football';
 export * from './http';
+export * from './leaders';
 export * from './measures';
 export * from './text';

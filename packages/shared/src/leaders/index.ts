@@ -1,0 +1,2 @@
+export * from './boards';
+export { seasonAverage, type SeasonAverage } from './season';
