@@ -1,10 +1,1 @@
-import type { ReactElement } from 'react';
-import { Disclaimer, Page } from '@/components/common';
-
-export default function TabRoute(): ReactElement {
-    return (
-        <Page>
-            <Disclaimer />
-        </Page>
-    );
-}
+export { LeaderBoards as default } from '@/components/leaders/LeaderBoards';

@@ -25,7 +25,8 @@ export type Leader = Entry & { rank: number; league: StoredLeague['league'] };
 
 function teamEntries(league: StoredLeague, key: MeasureKey): Entry[] {
     const values = league.teamNames.map((): number[] => []);
-    for (const { team, value } of [...readSeason(league, key, 'home'), ...readSeason(league, key, 'away')]) values[team].push(value);
+    for (const { team, value } of [...readSeason(league, key, 'home'), ...readSeason(league, key, 'away')])
+        values[team].push(value);
     return league.teamNames.flatMap((name, team) => {
         const average = averageOf(values[team]);
         return average ? [{ name, ...average }] : [];
@@ -54,7 +55,9 @@ const known = new WeakMap<StoredLeague, Record<string, Entry[]>>();
 function contenders(league: StoredLeague, board: Board, key: BoardMeasure): Entry[] {
     const lists = known.get(league) ?? {};
     known.set(league, lists);
-    return (lists[`${board}.${key}`] ??= entriesOf(league, board, key).filter(({ matches }) => matches === null || matches >= MIN_LEADER_MATCHES));
+    return (lists[`${board}.${key}`] ??= entriesOf(league, board, key).filter(
+        ({ matches }) => matches === null || matches >= MIN_LEADER_MATCHES
+    ));
 }
 
 /** The top 50, highest first. Equal values share a rank. */
@@ -63,5 +66,9 @@ export function rankLeaders(leagues: readonly StoredLeague[], board: Board, key:
         .flatMap((stored) => contenders(stored, board, key).map((entry) => ({ entry, league: stored.league })))
         .sort(({ entry: a }, { entry: b }) => b.value - a.value || (b.matches ?? 0) - (a.matches ?? 0))
         .slice(0, BOARD_LENGTH);
-    return top.map(({ entry, league }) => ({ ...entry, league, rank: 1 + top.findIndex((other) => other.entry.value === entry.value) }));
+    return top.map(({ entry, league }) => ({
+        ...entry,
+        league,
+        rank: 1 + top.findIndex((other) => other.entry.value === entry.value),
+    }));
 }
