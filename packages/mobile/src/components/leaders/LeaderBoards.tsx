@@ -41,14 +41,14 @@ export function LeaderBoards(): ReactElement {
     );
     return (
         <Page>
-            <Segments
+            <Segments<Board>
                 label={t('common.tabs.leaders')}
                 value={board}
                 onChange={setBoard}
                 options={BOARDS.map((value) => ({ value, label: t(`leaders.${value}`) }))}
             />
             <LeagueChoice leagueId={leagueId} onChange={(league) => router.setParams({ league })} />
-            <Segments
+            <Segments<BoardMeasure>
                 quiet
                 label={t('leaders.measure')}
                 value={measure}

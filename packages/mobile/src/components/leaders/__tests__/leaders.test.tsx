@@ -1,4 +1,4 @@
-import { buildSnapshot } from '@football-filter/shared/testing';
+import { buildSnapshot } from '@football-filter/shared/src/testing';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { createTestServices } from '@/__tests__/support/testServices';
