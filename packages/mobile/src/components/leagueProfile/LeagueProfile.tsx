@@ -1,0 +1,45 @@
+import { router, Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLeague } from '@/hooks/useFootball';
+import { useFormats } from '@/hooks/useFormats';
+import { useAppSelector } from '@/state/hooks';
+import { selectListedLeagues } from '@/state/sync';
+import { ActionButton, EmptyNotice, MutedText, Page } from '../common';
+import { LeagueAverages } from './LeagueAverages';
+import { LeagueMatches } from './LeagueMatches';
+import { LeagueStandings } from './LeagueStandings';
+
+export function LeagueProfile({ id }: { id: string }): ReactElement {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const stored = useLeague(id);
+    const listed = useAppSelector(selectListedLeagues).find((league) => league.id === id);
+    return (
+        <Page>
+            <Stack.Screen options={{ title: (stored?.league ?? listed)?.name ?? t('common.tabs.leagues') }} />
+            {stored ? (
+                <>
+                    <MutedText variant="bodyMedium">
+                        {[formats.country(stored.league.countryCode), stored.league.season].join(' · ')}
+                    </MutedText>
+                    <LeagueAverages league={stored} />
+                    <ActionButton
+                        mode="tonal"
+                        icon="podium"
+                        label={t('leagueProfile.leaders')}
+                        onPress={() => router.dismissTo({ pathname: '/leaders', params: { league: id } })}
+                    />
+                    {stored.league.kind === 'league' && <LeagueStandings league={stored} />}
+                    <LeagueMatches league={stored} />
+                </>
+            ) : (
+                <EmptyNotice
+                    icon="cloud-download-outline"
+                    title={t(listed ? 'leagueProfile.notDownloaded' : 'leagues.notFound.title')}
+                    action={{ label: t('leagueProfile.toLeagues'), onPress: () => router.dismissTo('/competitions') }}
+                />
+            )}
+        </Page>
+    );
+}
