@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import wording from '../packages/mobile/src/i18n/locales/en/filters.json';
 import { expect, openApp, test } from './support';
 import { fixtureRows } from './support/results';
 
@@ -38,6 +39,22 @@ test('the first run downloads 200+ leagues of 100+ countries, which a restart ke
     await runFirstTemplate(page);
     await page.goto(`${sampleBackend.url}/competitions`);
     await expect(allDownloaded(page)).toContainText(String(leagues.length));
+});
+
+test('every template finds fixtures in the sample world', async ({ page, sampleBackend }) => {
+    await openApp(page, sampleBackend);
+    await finishFirstRun(page);
+    for (const name of Object.values(wording.templates)) {
+        const run = page.getByRole('button', { name: new RegExp(`^Run\\W+${name}`) });
+        // The list holds only the cards near the screen.
+        await expect(async () => {
+            if (!(await run.isVisible())) await page.mouse.move(195, 400).then(() => page.mouse.wheel(0, 300));
+            await expect(run).toBeVisible({ timeout: 1000 });
+        }).toPass();
+        await run.click();
+        await expect(fixtureRows(page).first()).toBeVisible();
+        await page.getByRole('button', { name: 'Back', exact: true }).click();
+    }
 });
 
 test('acceptance check 6: Offline run', async ({ page, context, sampleBackend }) => {
