@@ -1,3 +1,4 @@
+import { columnOf } from '../../db/columnOf';
 import type { Queryable } from '../../db/database';
 
 const ROWS_PER_STATEMENT = 10_000;
@@ -52,10 +53,6 @@ export function bulkTable<Row>(name: string, types: Record<keyof Row, ColumnType
             return rows.filter((row) => written.has(keyOf(row)));
         },
     };
-}
-
-function columnOf(field: string): string {
-    return field.replace(/[A-Z]+/g, (capitals) => `_${capitals.toLowerCase()}`);
 }
 
 function fromColumn(column: string, type: ColumnType): string {

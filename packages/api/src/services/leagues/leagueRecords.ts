@@ -1,4 +1,5 @@
 import { historyCutoff, MATCH_FIGURES, MINUTE, type MatchFigures, type MatchStatus } from '@football-filter/shared';
+import { columnOf } from '../../db/columnOf';
 import type { Database, Queryable } from '../../db/database';
 import { currentPhase, type Phase } from './phases';
 
@@ -40,7 +41,7 @@ export interface LeagueRecords {
 }
 
 const inMilliseconds = (time: string): string => `floor(date_part('epoch', ${time}) / 60)::bigint * ${MINUTE}`;
-const figureColumns = MATCH_FIGURES.map((figure) => [figure, figure.replace(/[A-Z]+/g, '_$&').toLowerCase()]);
+const figureColumns = MATCH_FIGURES.map((figure) => [figure, columnOf(figure)]);
 
 const SEASONS = `
     SELECT season, ${inMilliseconds('min(kickoff)')} AS "firstKickoff", ${inMilliseconds('max(kickoff)')} AS "lastKickoff"
