@@ -7,8 +7,7 @@ import { Text } from 'react-native-paper';
 import { useCountryGroups } from '@/hooks/useCountryGroups';
 import { useLeagueChoiceLabel } from '@/hooks/useLeagueChoiceLabel';
 import { space, useAppTheme } from '@/styles';
-import { ActionButton, EmptyNotice, MutedText, PickerSheet, SearchField } from '../common';
-import { ChoiceRow } from './ChoiceRow';
+import { ActionButton, ChoiceRow, EmptyNotice, MutedText, PickerSheet, SearchField } from '../common';
 
 /** A country stands for those of its leagues that the search finds; a league, for itself. */
 interface Row {

@@ -14,9 +14,8 @@ import { Text } from 'react-native-paper';
 import { useFootballIndex } from '@/hooks/useFootball';
 import { useCriterionWording } from '@/i18n/describeCriterion';
 import { space, useAppTheme } from '@/styles';
-import { EmptyNotice, MutedText, PickerSheet, SearchField, ToneChip } from '../common';
+import { ChoiceRow, EmptyNotice, MutedText, PickerSheet, SearchField, ToneChip } from '../common';
 import { CategoryChips, type CategoryChoice } from './CategoryChips';
-import { ChoiceRow } from './ChoiceRow';
 
 type Row = { type: 'category'; key: MeasureCategory } | { type: 'measure'; key: MeasureKey };
 

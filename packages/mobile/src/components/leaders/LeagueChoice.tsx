@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { useCountryGroups } from '@/hooks/useCountryGroups';
 import { useLeagueChoiceLabel } from '@/hooks/useLeagueChoiceLabel';
-import { ChoiceRow } from '../builder/ChoiceRow';
 import { PickerButton } from '../builder/PickerButton';
-import { MutedText, PickerSheet, SearchField } from '../common';
+import { ChoiceRow, MutedText, PickerSheet, SearchField } from '../common';
 
 /** An empty id means all leagues. */
 export function LeagueChoice({ leagueId, onChange }: { leagueId: string; onChange(id: string): void }): ReactElement {

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { strong, tabular } from '@/styles';
-import { MutedText, Panel, SectionHeading } from '../common';
-import { GridCell, GridRow, MAX_CELL_SCALE, type Column } from '../proof/Grid';
+import { GridCell, GridRow, MAX_CELL_SCALE, MutedText, Panel, SectionHeading, type Column } from '../common';
 
 const COLUMNS = ['position', 'team', 'played', 'goalDiff', 'points'] as const;
 const FIGURE: Column = { width: 32, align: 'flex-end' };

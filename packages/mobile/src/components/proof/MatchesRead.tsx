@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useFormats } from '@/hooks/useFormats';
 import { radius, space, strong, tabular, useAppTheme } from '@/styles';
-import { MutedText } from '../common';
+import { GridCell, GridRow, MAX_CELL_SCALE, MutedText, type Column } from '../common';
 import { useValueWording } from '../results/useValueWording';
 import type { EvidenceProps } from './CriterionEvidence';
-import { GridCell, GridRow, MAX_CELL_SCALE, type Column } from './Grid';
 import { readsYesNo } from './stripScale';
 
 const SCORE: Column = { width: 64 };

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { space, strong, tabular } from '@/styles';
-import { MutedText } from '../common';
+import { GridCell, GridRow, MAX_CELL_SCALE, MutedText, type Column } from '../common';
 import { useValueWording } from '../results/useValueWording';
-import { GridCell, GridRow, MAX_CELL_SCALE, type Column } from './Grid';
 
 const POSITION: Column = { width: 28 };
 const FIGURE: Column = { width: 34, align: 'flex-end' };

@@ -7,8 +7,7 @@ import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/languages';
 import { selectAccountEmail } from '@/state/account/accountSlice';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { APPEARANCES, choosePreference, selectAppearance, selectLanguage } from '@/state/preferences/preferencesSlice';
-import { ChoiceRow } from '../builder/ChoiceRow';
-import { ActionButton, Disclaimer, Page, Panel, SectionHeading, Segments } from '../common';
+import { ActionButton, ChoiceRow, Disclaimer, Page, Panel, SectionHeading, Segments } from '../common';
 import { DownloadsPanel } from './DownloadsPanel';
 
 const FLUSH = { padding: 0, gap: 0 };

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { space, useAppTheme } from '@/styles';
-import { MutedText } from '../common';
+import { MutedText } from './MutedText';
 
 /** Narrow columns grow with the text this far, which leaves room for the wide one. */
 export const MAX_CELL_SCALE = 1.3;
