@@ -13,6 +13,11 @@ export class TestSqlFile implements SqlFile {
     problem: StorageProblem | null = null;
     private opened?: Database;
 
+    /** Without bytes, the file starts empty. */
+    constructor(bytes?: Uint8Array) {
+        this.opened = bytes && new sqlite.Database(bytes);
+    }
+
     get database() {
         return (this.opened ??= new sqlite.Database());
     }
