@@ -13,4 +13,5 @@ export * from './PickerSheet';
 export * from './SearchField';
 export * from './SectionHeading';
 export * from './Segments';
+export * from './StandingsTable';
 export * from './ToneChip';

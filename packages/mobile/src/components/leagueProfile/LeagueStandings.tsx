@@ -1,14 +1,7 @@
 import type { StoredLeague } from '@football-filter/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { strong, tabular } from '@/styles';
-import { GridCell, GridRow, MAX_CELL_SCALE, MutedText, Panel, SectionHeading, type Column } from '../common';
-
-const COLUMNS = ['position', 'team', 'played', 'goalDiff', 'points'] as const;
-const FIGURE: Column = { width: 32, align: 'flex-end' };
-const LAYOUT = { position: { width: 28 }, team: {}, played: FIGURE, goalDiff: FIGURE, points: FIGURE };
+import { MutedText, Panel, SectionHeading, StandingsTable } from '../common';
 
 export function LeagueStandings({ league }: { league: StoredLeague }): ReactElement {
     const { t } = useTranslation();
@@ -20,28 +13,7 @@ export function LeagueStandings({ league }: { league: StoredLeague }): ReactElem
             <MutedText>{t(league.hasTable ? 'leagueProfile.computed' : 'common.noData')}</MutedText>
             {league.hasTable && (
                 <Panel>
-                    <View role="table" aria-label={title}>
-                        <GridRow>
-                            {COLUMNS.map((column) => (
-                                <GridCell key={column} {...LAYOUT[column]} heading={t(`proof.standings.${column}`)} />
-                            ))}
-                        </GridRow>
-                        {rows.map((row) => (
-                            <GridRow key={row.teamId}>
-                                {COLUMNS.map((column) => (
-                                    <GridCell key={column} {...LAYOUT[column]}>
-                                        <Text
-                                            variant="bodyMedium"
-                                            maxFontSizeMultiplier={MAX_CELL_SCALE}
-                                            style={[tabular, column === 'points' && strong]}
-                                        >
-                                            {row[column]}
-                                        </Text>
-                                    </GridCell>
-                                ))}
-                            </GridRow>
-                        ))}
-                    </View>
+                    <StandingsTable label={title} rows={rows} />
                 </Panel>
             )}
         </>
