@@ -28,7 +28,7 @@ export function createNotificationService(database: Database): NotificationServi
                         status, minute, home_goals AS "homeGoals", away_goals AS "awayGoals",
                         round(date_part('epoch', kickoff) * 1000) AS kickoff, time_known AS "timeKnown"
                  FROM match_events
-                 JOIN matches ON matches.id = match_id
+                 JOIN followable_matches AS matches ON matches.id = match_id
                  JOIN teams AS home ON home.id = home_team_id
                  JOIN teams AS away ON away.id = away_team_id
                  WHERE session_id = $1 AND status NOT IN ('postponed', 'cancelled')

@@ -1,5 +1,6 @@
 import type { Clock } from '@football-filter/shared';
 import type { Database, Queryable } from '../../db/database';
+import { underEveryId } from './matches/folding';
 import type { MatchChange } from './matches/match';
 import type { Batch } from './records';
 import { RefusedBatch, type IngestReport, type IngestResult } from './report';
@@ -37,7 +38,7 @@ export function createIngestService({ database, clock, onMatchesChanged }: Inges
                 const { result, changes, changedLeagueIds } = await storeBatch(transaction, batch);
                 if (everyMatch) requireEveryMatch(batch, result);
                 if (changedLeagueIds.length > 0) await raiseRevisions(transaction, changedLeagueIds);
-                if (changes.length > 0) await onMatchesChanged?.(transaction, changes);
+                if (changes.length > 0) await onMatchesChanged?.(transaction, await underEveryId(transaction, changes));
                 if (fingerprint) {
                     await transaction.query(
                         'INSERT INTO imported_content (fingerprint, imported_at, report) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',

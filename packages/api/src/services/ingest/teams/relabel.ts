@@ -1,9 +1,7 @@
 import type { Queryable } from '../../../db/database';
-import { distinct } from '../collections';
+import { foldDoubles } from '../matches/folding';
 import type { MatchChange } from '../matches/match';
-import { leagueIdsOf, loadMeetings, matchTable } from '../matches/matches.store';
-import { looksDifferent, mergeMatch } from '../matches/merging';
-import { groupRepeats } from '../matches/repeats';
+import { leagueIdsOf, matchTable } from '../matches/matches.store';
 import type { Spelling } from './spelling';
 
 /** Hands the matches, players and deductions of spellings that have changed team to their new team. */
@@ -25,10 +23,8 @@ export async function relabel(database: Queryable, moved: Spelling[]): Promise<{
             awayTeamId: teamIds.get(before.awaySpellingId) ?? before.awayTeamId,
         },
     }));
-    await matchTable.upsert(
-        database,
-        changes.map(({ after }) => after)
-    );
+    const relabelled = changes.map(({ after }) => after);
+    await matchTable.upsert(database, relabelled);
 
     for (const table of ['players', 'deductions']) {
         // Where the new team already has the row, this one is a copy of it.
@@ -41,29 +37,5 @@ export async function relabel(database: Queryable, moved: Spelling[]): Promise<{
             [[...teamIds.keys()]]
         );
     }
-    return { leagueIds: distinct(leagueIds), changes: [...changes, ...(await foldDoubles(database, changes))] };
-}
-
-/** Two teams that turn out to be one may each have held the same match. The copy that was not relabelled stays. */
-async function foldDoubles(database: Queryable, relabelled: MatchChange[]): Promise<MatchChange[]> {
-    const relabelledIds = new Set(relabelled.map(({ after }) => after.id));
-    const meetings = await loadMeetings(
-        database,
-        relabelled.map(({ after }) => after)
-    );
-    meetings.sort((one, other) => Number(relabelledIds.has(one.id)) - Number(relabelledIds.has(other.id)));
-
-    const doubles = groupRepeats(meetings).filter((repeats) => repeats.length > 1);
-    const folded = doubles.map(([before, ...copies]) => ({
-        before,
-        after: copies.reduce((match, copy) => mergeMatch(match, copy).match, before),
-    }));
-    await database.query('DELETE FROM matches WHERE id = ANY($1)', [
-        doubles.flatMap(([, ...copies]) => copies.map(({ id }) => id)),
-    ]);
-    await matchTable.upsert(
-        database,
-        folded.map(({ after }) => after)
-    );
-    return folded.filter(({ before, after }) => looksDifferent(before, after));
+    return { leagueIds, changes: [...changes, ...(await foldDoubles(database, relabelled))] };
 }
