@@ -1,12 +1,13 @@
 import { MATCH_FIGURES, MATCH_STATUSES, MINUTE, SNAPSHOT_FORMAT, type MatchFigure, type Snapshot } from '@football-filter/shared';
-import type { CatalogueLeague } from '../../catalogue';
+import { formatOf, type CatalogueLeague } from '../../catalogue';
+import { inferRounds } from './inferRounds';
 import type { LeagueRecords } from './leagueRecords';
 import { listReferees } from './referees';
 import { computeStandings } from './standings';
 import { tableStage } from './tableStage';
 
 /** Raise it whenever the same records would give another snapshot, so that stored ones are built again. */
-export const BUILDER_VERSION = 1;
+export const BUILDER_VERSION = 2;
 
 export interface BuiltSnapshot {
     snapshot: Snapshot;
@@ -18,7 +19,10 @@ export function buildSnapshot(league: CatalogueLeague, records: LeagueRecords, n
     const { id, name, countryCode, kind } = league;
     const { season, teams, matches, players } = records;
 
-    const stage = tableStage(kind === 'cup' ? [] : matches.filter((match) => match.season === season), now);
+    const tableMatches = kind === 'cup' ? [] : matches.filter((match) => match.season === season);
+    // The sample world's leagues are all plain round robins.
+    const format = sample ? undefined : formatOf(id, season);
+    const stage = tableStage(format ? inferRounds(tableMatches, format) : tableMatches, now);
     const { referees, positions: refereePositions } = listReferees(countryCode, records);
     const teamPosition = Object.fromEntries(teams.map((team, position) => [team.id, position]));
     const figures = MATCH_FIGURES.map((figure) => [figure, matches.map((match) => match[figure])]);

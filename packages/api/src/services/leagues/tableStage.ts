@@ -3,7 +3,7 @@ import { currentPhase, type Phase } from './phases';
 
 /** A stage with fewer of the league's teams than this is a championship or relegation group. */
 const FULL_STAGE_SHARE = 0.75;
-const UNNAMED_STAGE = 'Regular season';
+export const REGULAR_SEASON = 'Regular season';
 
 interface Stage extends Phase {
     name: string;
@@ -36,7 +36,7 @@ export function tableStage(seasonMatches: LeagueMatch[], now: number): TableStag
 function stagesOf(matches: LeagueMatch[]): Stage[] {
     const stages = new Map<string, Stage>();
     for (const match of matches) {
-        const name = match.stage ?? UNNAMED_STAGE;
+        const name = match.stage ?? REGULAR_SEASON;
         const stage = stages.get(name) ?? { name, firstKickoff: match.kickoff, lastKickoff: 0, matches: [], teamIds: new Set() };
         stage.lastKickoff = match.kickoff;
         stage.matches.push(match);
