@@ -19,6 +19,7 @@ describe('from one season and division to the next', () => {
         ['Académico de Viseu', 'Academico de Viseu FC'],
         ['Willem II', 'Willem II Tilburg'],
         ['Deportes Tolima', 'CD Tolima'],
+        ['Havre AC', 'Le Havre AC'],
     ])('%s goes on as %s', async (first, second) => expect(await clubsAfterTwoSeasons(first, second)).toBe(1));
 
     it.each([
@@ -43,6 +44,52 @@ describe('from one season and division to the next', () => {
     it('a name that is like two clubs joins neither', async () => {
         await store('a', ['2024-09-07 UD Ibiza v CD Ibiza 1-0', '2025-09-06 Ibiza v Rowan 1-0']);
         expect(await teamNames()).toContain('Ibiza');
+    });
+});
+
+describe('from one competition to another', () => {
+    async function clubsAmong(countryCode: string, entries: [leagueId: string, name: string][]): Promise<number> {
+        const ties = entries.map(([leagueId, name], position) => {
+            const teams = { home: { name, countryCode }, away: { name: 'Quince', countryCode } };
+            return match(`2025-0${position + 3}-01 Home v Away 1-0`, { leagueId, season: '2025', ...teams });
+        });
+        await store('a', ties);
+        return (await teamNames()).length - 1;
+    }
+
+    it.each([
+        ['Santa Fe', 'Independiente Santa Fe', 1],
+        ['RB Salzburg', 'FC Red Bull Salzburg', 1],
+        ['OFK Beograd', 'Partizan Beograd', 2],
+        ['Dundee', 'Dundee United', 2],
+    ])('the league’s %s and a continental cup’s %s are %i', async (inLeague, inCup, count) => {
+        expect(
+            await clubsAmong('CO', [
+                ['co.1', inLeague],
+                ['copa.l', inCup],
+            ])
+        ).toBe(count);
+    });
+
+    it('a domestic cup’s longer name is another club', async () => {
+        expect(
+            await clubsAmong('AR', [
+                ['ar.1', 'Santa Fe'],
+                ['ar.cup', 'Independiente Santa Fe'],
+            ])
+        ).toBe(2);
+    });
+
+    it.each([
+        ['Mirassol FC', 'Mirassol SP', 1],
+        ['Botafogo RJ', 'Botafogo PB', 2],
+    ])('Brazil’s %s and %s are %i', async (inLeague, inCup, count) => {
+        expect(
+            await clubsAmong('BR', [
+                ['br.1', inLeague],
+                ['br.cup', inCup],
+            ])
+        ).toBe(count);
     });
 });
 

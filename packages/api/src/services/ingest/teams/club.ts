@@ -1,3 +1,5 @@
+import { INTERNATIONAL } from '@football-filter/shared';
+import { findLeague } from '../../../catalogue';
 import { anyPair, groupBy } from '../collections';
 import { partsOf, spellingKey, type NameParts } from './names';
 import { seasonKey, type Appearance, type Spelling } from './spelling';
@@ -67,6 +69,15 @@ export function shareSource(one: Club, other: Club): boolean {
 /** Whether the one is seen within two years of the other, as a club that goes on under a new spelling would be. */
 export function areContemporaries(one: Club, other: Club): boolean {
     return anyPair(one.appearances, other.appearances, (a, b) => Math.abs(parseInt(a.season) - parseInt(b.season)) <= 2);
+}
+
+/** A club that is seen only in continental cups must have come from its country's top division, where it goes by another name. */
+export function isEntrantOf(entrant: Club, domestic: Club): boolean {
+    return (
+        entrant.appearances.every(({ leagueId }) => findLeague(leagueId)?.countryCode === INTERNATIONAL) &&
+        domestic.appearances.some(({ leagueId }) => leagueId.endsWith('.1')) &&
+        areContemporaries(entrant, domestic)
+    );
 }
 
 function playedInDifferentDivisions(one: Club, other: Club): boolean {

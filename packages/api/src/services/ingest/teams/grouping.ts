@@ -3,6 +3,7 @@ import {
     areContemporaries,
     areToldApart,
     cannotBeOne,
+    isEntrantOf,
     shareSeason,
     shareSource,
     singleClubs,
@@ -11,7 +12,8 @@ import {
 } from './club';
 import {
     differByPlace,
-    haveClashingForms,
+    endsFullName,
+    haveClashingMarks,
     haveSameCore,
     haveSameWords,
     isShortened,
@@ -28,7 +30,7 @@ type Likeness = (one: Club, other: Club) => boolean;
 function byName(alike: (one: NameParts, other: NameParts) => boolean, fitting: Likeness = () => true): Likeness {
     return (one, other) =>
         anyPair(one.names, other.names, alike) &&
-        !anyPair(one.names, other.names, haveClashingForms) &&
+        !anyPair(one.names, other.names, haveClashingMarks) &&
         areContemporaries(one, other) &&
         fitting(one, other);
 }
@@ -42,6 +44,7 @@ const LIKENESSES: Likeness[] = [
     byName(differByPlace),
     byName(spellsOutInitials),
     byName(isShortened, (one, other) => !shareSource(one, other)),
+    (one, other) => anyPair(one.names, other.names, endsFullName) && (isEntrantOf(one, other) || isEntrantOf(other, one)),
 ];
 
 /**

@@ -42,20 +42,35 @@ export function resemble(one: NameParts, other: NameParts): boolean {
 export function spellsOutInitials(one: NameParts, other: NameParts): boolean {
     const [short, long] = byLength(one, other);
     const spelt = long.words.filter((word) => !short.words.includes(word));
-    const initials = spelt.map((word) => word[0]).join('');
     return (
         short.words.length > 0 &&
         short.words.length + spelt.length === long.words.length &&
         // The `c` is for `Club`, which names take or leave.
-        [short.form, short.form.replace('c', '')].includes(initials) &&
+        [short.form, short.form.replace('c', '')].includes(initialsOf(spelt)) &&
         (spelt.length > 1 || (spelt.length === 1 && [...spelt, ...short.words].some(isClubWord))) &&
         one.squad === other.squad
     );
 }
 
-/** `UD` and `CD` do, but `FC` and `AFC` do not, and nor does a name with none. */
-export function haveClashingForms(one: NameParts, other: NameParts): boolean {
-    return !occursIn(one.form, other.form) && !occursIn(other.form, one.form);
+/** `Santa Fe` and `Independiente Santa Fe`, or `RB Salzburg` and `FC Red Bull Salzburg`, but not `OFK Beograd` and `Partizan Beograd`. */
+export function endsFullName(one: NameParts, other: NameParts): boolean {
+    const [short, long] = byLength(one, other);
+    const opening = long.words.slice(0, long.words.length - short.words.length);
+    return (
+        short.words.length > 0 &&
+        short.words.every((word, position) => word === long.words[opening.length + position]) &&
+        ['', initialsOf(opening)].includes(short.form) &&
+        one.squad === other.squad
+    );
+}
+
+/** The forms `UD` and `CD` do, and the states `SP` and `RJ`. But `FC` and `AFC` do not, and nor does a name with none. */
+export function haveClashingMarks(one: NameParts, other: NameParts): boolean {
+    return (['form', 'state'] as const).some((mark) => !occursIn(one[mark], other[mark]) && !occursIn(other[mark], one[mark]));
+}
+
+function initialsOf(words: string[]): string {
+    return words.map((word) => word[0]).join('');
 }
 
 function areOneWord(one: string, other: string): boolean {
@@ -67,7 +82,7 @@ function areOneWord(one: string, other: string): boolean {
 function areCompatible(one: NameParts, other: NameParts): boolean {
     const numbersAgree =
         one.numbers.length === 0 || other.numbers.length === 0 || one.numbers.some((number) => other.numbers.includes(number));
-    return one.squad === other.squad && numbersAgree && !haveClashingForms(one, other);
+    return one.squad === other.squad && numbersAgree && !haveClashingMarks(one, other);
 }
 
 /** Whether the letters all occur in order, as `fc` does in `afc`. */

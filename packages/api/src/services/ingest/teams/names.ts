@@ -8,12 +8,14 @@ export interface NameParts {
     numbers: string[];
     /** Empty for a first team. */
     squad: string;
+    /** The `SP` of `Mirassol SP`, with which Brazil tells namesakes apart. Empty where the name has none. */
+    state: string;
 }
 
 const wordSet = (words: string): Set<string> => new Set(words.split(' '));
 
 const FILLERS = wordSet(
-    `al and balompie calcio club clube da de del di do dos e el fodbold foot football fotball futbol futebol la of the`
+    `al and balompie calcio club clube da de del di do dos e el fodbold foot football fotball futbol futebol la le of the`
 );
 const FORMS = wordSet('ac afc bk cd fc if sc sk sv ud vfb vfl vfr spvgg tus');
 
@@ -32,6 +34,8 @@ const SQUADS = new Map([
 ]);
 const AGE_GROUP = /^u\d\d$/;
 
+/** Without Acre and Santa Catarina, whose `AC` and `SC` are also legal forms. */
+const BRAZILIAN_STATE = / (AL|A[MP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[EP]|TO)$/;
 const VARIANTS = new Map(Object.entries({ cf: 'fc', fk: 'fc', saint: 'st', sankt: 'st', utd: 'united' }));
 
 /** A name without case, accents or punctuation. */
@@ -43,15 +47,18 @@ export function isClubWord(word: string): boolean {
     return CLUB_WORDS.has(word);
 }
 
-const knownParts = new WeakMap<object, NameParts>();
+type NamedClub = { name: string; countryCode: string };
 
-export function partsOf(team: { name: string }): NameParts {
-    if (!knownParts.has(team)) knownParts.set(team, takeApart(team.name));
+const knownParts = new WeakMap<NamedClub, NameParts>();
+
+export function partsOf(team: NamedClub): NameParts {
+    if (!knownParts.has(team)) knownParts.set(team, takeApart(team));
     return knownParts.get(team)!;
 }
 
-function takeApart(name: string): NameParts {
-    const parts: NameParts = { words: [], form: '', numbers: [], squad: '' };
+function takeApart(team: NamedClub): NameParts {
+    const [name, state = ''] = team.countryCode === 'BR' ? team.name.split(BRAZILIAN_STATE) : [team.name];
+    const parts: NameParts = { words: [], form: '', numbers: [], squad: '', state };
     const initials: string[] = [];
     // In a name that is all capitals, capitals mark nothing.
     const mixedCase = /\p{Ll}/u.test(name);
