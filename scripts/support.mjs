@@ -2,12 +2,9 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-export const ROOT = path.join(import.meta.dirname, '..');
+const ROOT = path.join(import.meta.dirname, '..');
 
 export const inRoot = (...parts) => path.join(ROOT, ...parts);
-
-/** Keeps Expo's command line from calling Expo's servers. */
-export const EXPO_ENVIRONMENT = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 export const EXPO_CLI = inRoot('node_modules/expo/bin/cli');
 

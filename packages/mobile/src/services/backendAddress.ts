@@ -3,6 +3,6 @@ import Constants from 'expo-constants';
 
 /** In development the backend runs on the computer that serves the app's code, so no address has to be typed. */
 export function backendAddress(): string {
-    const developmentServer = Constants.expoConfig?.hostUri ?? 'localhost';
-    return process.env.EXPO_PUBLIC_API_URL || `http://${developmentServer.replace(/(:\d+)?(\/.*)?$/, '')}:${DEFAULT_PORT}`;
+    const developmentHost = Constants.expoConfig?.hostUri?.replace(/(:\d+)?(\/.*)?$/, '') ?? 'localhost';
+    return process.env.EXPO_PUBLIC_API_URL || `http://${developmentHost}:${process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_PORT}`;
 }

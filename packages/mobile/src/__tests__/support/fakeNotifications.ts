@@ -9,6 +9,8 @@ const untouched = () => ({
     permission: 'undetermined' as 'undetermined' | 'granted' | 'denied',
     /** What the user answers to the prompt. */
     answer: 'granted' as 'granted' | 'denied',
+    /** Expo Go has channels of its own, and fails to make any for an app. */
+    inExpoGo: false,
     channels: new Set<string>(),
     showsInFront: false,
     scheduled: new Map<string, Request>(),
@@ -18,8 +20,10 @@ const untouched = () => ({
 
 const timeOf = ({ trigger }: Request) => (trigger && 'date' in trigger ? Number(trigger.date) : null);
 
+const needsChannel = () => Platform.OS === 'android' && !phone.inExpoGo;
+
 function show({ content, trigger }: Request) {
-    const hasChannel = Platform.OS !== 'android' || phone.channels.has(trigger?.channelId ?? '');
+    const hasChannel = !needsChannel() || phone.channels.has(trigger?.channelId ?? '');
     if (phone.permission === 'granted' && phone.showsInFront && hasChannel) phone.shown.push(content.title!);
 }
 
@@ -44,10 +48,13 @@ export const fakeNotificationsModule = {
     AndroidImportance: { HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationHandler: () => void (phone.showsInFront = true),
-    setNotificationChannelAsync: async (id: string) => void phone.channels.add(id),
+    async setNotificationChannelAsync(id: string) {
+        if (phone.inExpoGo) throw new Error('No NotificationsChannelsProvider');
+        phone.channels.add(id);
+    },
     getPermissionsAsync: async () => permissionStatus(),
     async requestPermissionsAsync() {
-        const canPrompt = Platform.OS !== 'android' || phone.channels.size > 0;
+        const canPrompt = !needsChannel() || phone.channels.size > 0;
         if (phone.permission === 'undetermined' && canPrompt) phone.permission = phone.answer;
         return permissionStatus();
     },

@@ -1,8 +1,11 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { i18n } from '@/i18n';
 
-const CHANNEL_ID = 'matches';
+/** Only Android has channels. Expo Go fails to make one, and posts on its own. */
+const ownChannel = (): { channelId: string } | null =>
+    Platform.OS === 'android' && !isRunningInExpoGo() ? { channelId: 'matches' } : null;
 
 export type NotificationPermission = 'granted' | 'undetermined' | 'denied' | 'unsupported';
 
@@ -37,8 +40,9 @@ export const osNotifications: OsNotifications = {
                 shouldSetBadge: false,
             }),
         });
-        if (Platform.OS !== 'android') return;
-        await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+        const channel = ownChannel();
+        if (!channel) return;
+        await Notifications.setNotificationChannelAsync(channel.channelId, {
             name: i18n.t('favourites.notice.channel'),
             importance: Notifications.AndroidImportance.HIGH,
         });
@@ -59,7 +63,7 @@ export const osNotifications: OsNotifications = {
     openSettings: () => Linking.openSettings(),
 
     async post({ id, text, at }) {
-        const channel = Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null;
+        const channel = ownChannel();
         await Notifications.scheduleNotificationAsync({
             identifier: id,
             // The two systems report a trigger differently, so the time is also kept as data.

@@ -7,6 +7,11 @@ import { i18n } from '@/i18n';
 import { favouriteStorage } from '@/services/following/favouriteStorage';
 import type { PushService } from '../pushService';
 
+jest.mock('expo', () => ({
+    ...jest.requireActual('expo'),
+    isRunningInExpoGo: () => require('@/__tests__/support/fakeNotifications').phone.inExpoGo,
+}));
+
 const KICKOFF = matchWith().kickoff;
 const [KICKOFF_TEXT, FULL_TIME_TEXT] = ['Kick-off: Alder vs Birch', 'Full time: Alder 2–1 Birch'];
 
@@ -30,6 +35,15 @@ function reach(time: number) {
     now = time;
     phone.reach(time);
 }
+
+it('announces a match in Expo Go too', async () => {
+    phone.inExpoGo = true;
+    await push.registerDevice();
+    await learn();
+    reach(KICKOFF);
+    await learn(WON);
+    expect(phone.shown).toEqual([KICKOFF_TEXT, FULL_TIME_TEXT]);
+});
 
 it('moves the notification with the kick-off', async () => {
     await learn();
