@@ -1,5 +1,5 @@
 import { DatabaseInUseError } from '../db/database';
-import type { ReadOptions } from '../importers';
+import { checkReadOptions, type ReadOptions } from '../importers';
 import { describeOutcome, summariseImport } from '../services/files/describeImport';
 import type { ImportProgress } from '../services/files/import.service';
 import { withServices, type DatabaseOption } from './context';
@@ -8,6 +8,7 @@ import { withServices, type DatabaseOption } from './context';
 const FILES_PER_LINE = 50;
 
 export async function importCommand(paths: string[], { db, ...options }: DatabaseOption & ReadOptions): Promise<void> {
+    checkReadOptions(options);
     const outcomes = await withServices({ db }, ({ imports }) => imports.importPaths(paths, options, showProgress))
         .catch(pointToWatch)
         .finally(clearProgress);

@@ -12,6 +12,13 @@ function databaseCommand(name: string): Command {
     return program.command(name).option('--db <location>', 'a postgres:// URL or a folder (or set DATABASE_URL)');
 }
 
+function fileCommand(name: string): Command {
+    return databaseCommand(name)
+        .option('--league <id>', 'the league of files that do not name theirs')
+        .option('--timezone <zone>', 'the zone of times that carry none, such as Europe/Madrid')
+        .option('--encoding <name>', 'the encoding of files that are not UTF-8, such as windows-1252');
+}
+
 function parsePort(text: string): number {
     if (/^\d+$/.test(text) && Number(text) <= MAX_PORT) return Number(text);
     throw new InvalidArgumentError(`Expected a whole number from 0 to ${MAX_PORT}.`);
@@ -25,19 +32,16 @@ function parseHost(text: string): string {
 
 // Each command is loaded only when it runs, which keeps start-up quick.
 
-databaseCommand('serve')
+fileCommand('serve')
     .description('serve the API and the web app')
     .option('--port <number>', 'the port to listen on; 0 takes any free one', parsePort, DEFAULT_PORT)
     .option('--host <address>', 'the address to listen on; 0.0.0.0 lets other devices in', parseHost, '127.0.0.1')
     .option('--watch <folder>', 'import this folder, and each file in it again when it changes')
     .action(async (options) => (await import('./serve.command')).serveCommand(options));
 
-databaseCommand('import')
+fileCommand('import')
     .description('import files and folders of football data')
     .argument('<path...>', 'files or folders')
-    .option('--league <id>', 'the league of files that do not name theirs')
-    .option('--timezone <zone>', 'the zone of times that carry none, such as Europe/Madrid')
-    .option('--encoding <name>', 'the encoding of files that are not UTF-8, such as windows-1252')
     .action(async (paths, options) => (await import('./import.command')).importCommand(paths, options));
 
 databaseCommand('run')

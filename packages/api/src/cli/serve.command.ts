@@ -1,6 +1,7 @@
 import { createApp } from '../app';
 import { createLogger } from '../config/logger';
 import { readSettings } from '../config/settings';
+import { checkReadOptions, type ReadOptions } from '../importers';
 import { startSampleWorld } from '../sample';
 import { listen } from '../server';
 import { createServices } from '../services';
@@ -11,7 +12,7 @@ import type { DatabaseOption } from './context';
 const SAMPLE_NOTICE = 'Nothing has been imported, so this is the sample world. For real data, run "import" and start again.';
 const FEED_NOTICE = 'The feed is off in the sample world. To use it, name a database with --db.';
 
-interface ServeOptions extends DatabaseOption {
+interface ServeOptions extends DatabaseOption, ReadOptions {
     host: string;
     port: number;
     watch?: string;
@@ -19,6 +20,7 @@ interface ServeOptions extends DatabaseOption {
 
 /** Serves until it is interrupted. The address is printed once every league is ready. */
 export async function serveCommand(options: ServeOptions): Promise<void> {
+    checkReadOptions(options);
     const settings = readSettings();
     const { clock, feedToken } = settings;
     const logger = createLogger(settings.logLevel);
@@ -35,7 +37,9 @@ export async function serveCommand(options: ServeOptions): Promise<void> {
             closers.push((await startSampleWorld({ database, ingest: services.ingest, clock, logger })).stop);
         }
         server.answerWith(createApp(services, settings, logger));
-        if (options.watch !== undefined) closers.push(await watchFolder(options.watch, services.imports, logger));
+        if (options.watch !== undefined) {
+            closers.push(await watchFolder(options.watch, (paths) => services.imports.importPaths(paths, options), logger));
+        }
 
         const { leagues } = await services.leagues.list();
         const interrupted = interruption();

@@ -19,7 +19,7 @@ const OPENING_LENGTH = 64 * 1024;
 
 /** Turns a file of any known format into plain records, or throws `UnreadableFile`. */
 export function readBatch(file: { path: string; bytes: Uint8Array }, options: ReadOptions = {}): Batch {
-    checkOptions(options);
+    checkReadOptions(options);
     if (file.bytes.length > MAX_FILE_BYTES) throw new UnreadableFile('it is larger than 100 MB; split it by league or season');
     if (REFERENCE_LIST.test(basename(file.path))) throw new UnreadableFile('it is a reference list, with no matches or aliases');
 
@@ -31,7 +31,8 @@ export function readBatch(file: { path: string; bytes: Uint8Array }, options: Re
     return reading.finish();
 }
 
-function checkOptions({ league, timezone }: ReadOptions): void {
+export function checkReadOptions({ league, timezone, encoding }: ReadOptions): void {
+    if (encoding !== undefined) decode(new Uint8Array(), encoding);
     if (league !== undefined && !findLeague(league)) {
         throw new UnreadableFile(`--league ${quoted(league)} is not a league id, such as eng.1`);
     }

@@ -6,7 +6,7 @@ const made: string[] = [];
 afterAll(() => made.forEach((folder) => rmSync(folder, { recursive: true, force: true })));
 
 /** A new folder holding these files, removed when the test file ends. */
-export function temporaryFolder(files: Record<string, string> = {}): string {
+export function temporaryFolder(files: Record<string, string | Buffer> = {}): string {
     const folder = mkdtempSync(path.join(tmpdir(), 'football-filter-'));
     made.push(folder);
     for (const [name, content] of Object.entries(files)) {

@@ -90,8 +90,19 @@ describe('serve', () => {
     it.each([
         ['--port', '80a'],
         ['--host', ''],
+        ['--encoding', 'morse'],
     ])('refuses %s "%s"', async (option, value) => {
         expect(await cli.attempt('serve', option, value)).toMatchObject({ exitCode: 1, stderr: expect.stringContaining(option) });
+    });
+
+    it('reads a watched folder in the encoding that it is given', async () => {
+        const watched = temporaryFolder({
+            'D1.csv': Buffer.from('Div,Date,HomeTeam,AwayTeam\nD1,01/11/2025,Köln,Fürth\n', 'latin1'),
+        });
+        const server = await cli.serve('--db', temporaryFolder(), '--watch', watched, '--encoding', 'windows-1252');
+        const { body } = await request(server.url).get('/leagues/de.1/snapshot');
+        await server.stop();
+        expect(body.teams.map(({ name }: { name: string }) => name).sort()).toEqual(['Fürth', 'Köln']);
     });
 
     it('holds the database, leaves no lock behind when killed, and ends cleanly when told to', async () => {

@@ -5,14 +5,18 @@ import { watch } from 'chokidar';
 import type { Logger } from 'pino';
 import { isPassedOver } from '../../importers';
 import { describeOutcome, summariseImport } from './describeImport';
-import type { ImportService } from './import.service';
+import type { FileOutcome } from './import.service';
 
 /** A file counts as fully written once its size has stood still for this long. */
 const SETTLING_TIME = 2 * SECOND;
 const RETRY_DELAY = 30 * SECOND;
 
 /** Imports the folder, and from then on each file that changes, one import at a time. Resolves to the function that stops it. */
-export async function watchFolder(name: string, imports: ImportService, logger: Logger): Promise<() => Promise<void>> {
+export async function watchFolder(
+    name: string,
+    importPaths: (paths: string[]) => Promise<FileOutcome[]>,
+    logger: Logger
+): Promise<() => Promise<void>> {
     const folder = path.resolve(name);
     if (!(await stat(folder).catch(() => undefined))?.isDirectory())
         throw new Error(`--watch needs a folder, and ${name} is none.`);
@@ -29,7 +33,7 @@ export async function watchFolder(name: string, imports: ImportService, logger: 
         changed.clear();
         refused.clear();
         try {
-            const outcomes = await imports.importPaths(paths);
+            const outcomes = await importPaths(paths);
             for (const outcome of outcomes) {
                 if (outcome.state === 'refused') refused.add(outcome.path);
                 if (outcome.state !== 'unchanged')

@@ -55,7 +55,7 @@ it('refuses what is too large, not data or not there, and goes on', async () => 
 
 it('watches a folder past a bad file', async () => {
     const folder = temporaryFolder({ 'a.csv': EARLIER, 'bad.csv': '<html>' });
-    const stop = await watchFolder(folder, imports, createLogger('silent'));
+    const stop = await watchFolder(folder, imports.importPaths, createLogger('silent'));
     try {
         expect(await lines()).toEqual(['2025-08-16 Alder v Birch 1-1']);
         writeFileSync(path.join(folder, 'a.csv'), LATER);
