@@ -1,12 +1,17 @@
 import { once } from 'node:events';
 import net, { type AddressInfo, type Socket } from 'node:net';
+import { setTimeout as pause } from 'node:timers/promises';
 import pg from 'pg';
 import request from 'supertest';
 import { DatabaseUnavailableError, type Database } from '../db/database';
 import { openDatabase } from '../db/open';
 import { createTestApp } from './support/app';
+import { commandLine } from './support/commandLine';
+import { temporaryFolder } from './support/folders';
 import { batchOf, matchOn } from './support/football';
 import { createServerDatabase, TEST_SERVER_URL } from './support/serverDatabase';
+
+const WAITING_FOR_LOCK = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 
 /** A way to the database that a test can cut and mend. */
 async function startRelay(url: string) {
@@ -86,6 +91,35 @@ async function startRelay(url: string) {
         expect((await other.http.post('/auth/signout').auth(body.token, { type: 'bearer' })).ok).toBe(true);
         await one.http.delete('/account').auth(body.token, { type: 'bearer' }).expect(401);
     });
+
+    it('serves what a command beside it imports, and on SIGTERM finishes the request under way', async () => {
+        const { database } = await startInstance();
+        const folder = temporaryFolder({ 'a.csv': 'league,date,home,away\neng.1,2026-03-01,Ash,Birch' });
+        const cli = commandLine({ DATA_DIR: folder, DATABASE_URL: url });
+        const server = await cli.serve();
+        closers.push(async () => void (await server.stop('SIGKILL')));
+
+        await cli.run('import', folder);
+        expect((await request(server.url).get('/leagues')).body).toMatchObject({ leagues: [{ id: 'eng.1' }] });
+
+        const isListening = () =>
+            request(server.url)
+                .get('/health')
+                .then(Boolean, () => false);
+        const { status, outcome } = await database.transaction(async (transaction) => {
+            await transaction.query('LOCK TABLE matches');
+            const status = request(server.url)
+                .get('/live?ids=a')
+                .then((answer) => answer.status);
+            while ((await database.query(WAITING_FOR_LOCK)).length === 0) await pause(20);
+            const outcome = server.stop('SIGTERM');
+            while (await isListening()) await pause(20);
+            return { status, outcome };
+        });
+
+        expect(await status).toBe(200);
+        expect(await outcome).toMatchObject({ exitCode: 0, stderr: '' });
+    }, 120_000);
 
     it('carries on after the database drops its connections, storing nothing of a transaction that was open', async () => {
         const [{ database, http }, other] = [await startInstance(), await startInstance()];
