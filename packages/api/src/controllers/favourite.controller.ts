@@ -8,14 +8,14 @@ type FavouriteParams = z.infer<typeof favouriteParamsSchema>;
 
 export function putFavourite(favourites: FavouriteService): SessionHandler<FavouriteChoice, FavouriteParams> {
     return async (request, response) => {
-        await favourites.put(response.locals.session.accountId, request.params.matchId, request.body);
+        await favourites.put(response.locals.session, request.params.matchId, request.body);
         response.status(204).end();
     };
 }
 
 export function removeFavourite(favourites: FavouriteService): SessionHandler<unknown, FavouriteParams> {
     return async (request, response) => {
-        await favourites.remove(response.locals.session.accountId, request.params.matchId);
+        await favourites.remove(response.locals.session, request.params.matchId);
         response.status(204).end();
     };
 }

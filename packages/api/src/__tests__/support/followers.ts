@@ -48,7 +48,7 @@ export const LIVE = { status: 'live', minute: 1, homeGoals: 0, awayGoals: 0 };
 export const FINISHED = { status: 'finished', homeGoals: 2, awayGoals: 1 };
 
 export async function rowCounts(database: Database) {
-    const tables = ['accounts', 'sessions', 'devices', 'favourites', 'match_events'];
+    const tables = ['accounts', 'sessions', 'devices', 'favourites', 'bells', 'match_events'];
     const [counts] = await database.query<Record<string, number>>(
         `SELECT ${tables.map((table) => `(SELECT count(*) FROM ${table}) AS ${table}`).join(', ')}`
     );

@@ -134,16 +134,16 @@ it('deletes all that an account has, and nothing of another', async () => {
     const matchId = await feedMatch(app);
     for (const phone of phones) await phone.star(matchId);
     await feedMatch(app, LIVE);
-    expect(await rowCounts(database)).toEqual({ accounts: 2, sessions: 3, devices: 3, favourites: 2, match_events: 3 });
+    expect(await rowCounts(database)).toEqual({ accounts: 2, sessions: 3, devices: 3, favourites: 2, bells: 3, match_events: 3 });
 
     await phones[0].call('delete', '/account').expect(204);
-    expect(Object.values(await rowCounts(database))).toEqual([1, 1, 1, 1, 1]);
+    expect(Object.values(await rowCounts(database))).toEqual([1, 1, 1, 1, 1, 1]);
     await expectToOpenNothing(app, phones[0].token);
     await expectToOpenNothing(app, phones[1].token);
     await signIn(app, { email: 'fan@example.com', password: PASSWORD }).expect(401);
 
     await phones[2].call('delete', '/account').expect(204);
-    expect(Object.values(await rowCounts(database))).toEqual([0, 0, 0, 0, 0]);
+    expect(Object.values(await rowCounts(database))).toEqual([0, 0, 0, 0, 0, 0]);
 });
 
 it('logs no password and no token, also when a call fails', async () => {

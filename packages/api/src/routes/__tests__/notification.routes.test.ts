@@ -75,6 +75,29 @@ describe('events', () => {
         expect(await kinds()).toEqual([]);
     });
 
+    it.each(['unstars', 'silences'])('go on where a second phone %s the match, until the first does too', async (change) => {
+        const { app, phone, matchId, kinds } = await followOneMatch();
+        const undoOn = (one: typeof phone) => (change === 'unstars' ? one.unstar(matchId) : one.star(matchId, false)).expect(204);
+        const tablet = await enter(app, 'signin');
+        await tablet.star(matchId).expect(204);
+        await feedMatch(app, LIVE);
+        await undoOn(tablet);
+        await feedMatch(app, FINISHED);
+        expect(await kinds()).toEqual(['kickoff', 'fullTime']);
+
+        await undoOn(phone);
+        expect([await kinds(), await kinds(tablet)]).toEqual([[], []]);
+    });
+
+    it('can be stopped once the phone that asked for them has signed out', async () => {
+        const { app, phone, matchId, kinds } = await followOneMatch();
+        const tablet = await enter(app, 'signin');
+        await phone.call('post', '/auth/signout').expect(204);
+        await tablet.star(matchId, false).expect(204);
+        await feedMatch(app, LIVE);
+        expect(await kinds(tablet)).toEqual([]);
+    });
+
     it('are stored with the change of the match, or neither is', async () => {
         const { app, kinds } = await followOneMatch();
         const failingAtCommit: Database = {

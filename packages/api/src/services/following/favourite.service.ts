@@ -1,38 +1,71 @@
 import { MAX_FAVOURITES, type Clock, type FavouriteChoice } from '@football-filter/shared';
-import type { Database } from '../../db/database';
+import type { Database, Queryable } from '../../db/database';
 import { Refusal } from '../../middleware/refusal';
+import type { Session } from './session.service';
 
-/** Both calls can be repeated safely. Either takes back the events that the account no longer wants. */
+/**
+ * Both calls can be repeated safely. Either takes back the events that the account no longer wants,
+ * but neither silences a bell that another session has turned on.
+ */
 export interface FavouriteService {
-    put(accountId: string, matchId: string, choice: FavouriteChoice): Promise<void>;
-    remove(accountId: string, matchId: string): Promise<void>;
+    put(session: Session, matchId: string, choice: FavouriteChoice): Promise<void>;
+    remove(session: Session, matchId: string): Promise<void>;
+}
+
+/** An account's calls take turns, so that two at once cannot both take the last place, or each leave the bell to the other. */
+async function takeTurn(transaction: Queryable, { accountId }: Session): Promise<void> {
+    const accounts = await transaction.query('SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [accountId]);
+    if (accounts.length === 0) throw new Refusal('unauthorized', 'The account has been deleted.');
+}
+
+async function requireRoom(transaction: Queryable, { accountId }: Session, matchId: string): Promise<void> {
+    const [{ others }] = await transaction.query<{ others: number }>(
+        'SELECT count(*) AS others FROM favourites WHERE account_id = $1 AND match_id <> $2',
+        [accountId, matchId]
+    );
+    if (others >= MAX_FAVOURITES) throw new Refusal('tooLarge', `An account holds ${MAX_FAVOURITES} favourites.`);
+}
+
+async function ring(transaction: Queryable, { id }: Session, matchId: string): Promise<void> {
+    await transaction.query(
+        'INSERT INTO bells SELECT id, account_id, $2 FROM sessions WHERE id = $1 FOR KEY SHARE ON CONFLICT DO NOTHING',
+        [id, matchId]
+    );
+}
+
+/** Turns this session's bell off, and says whether that leaves none on. */
+async function silence(transaction: Queryable, { id, accountId }: Session, matchId: string): Promise<boolean> {
+    await transaction.query('DELETE FROM bells WHERE session_id = $1 AND match_id = $2', [id, matchId]);
+    const left = await transaction.query('SELECT FROM bells WHERE account_id = $1 AND match_id = $2', [accountId, matchId]);
+    return left.length === 0;
 }
 
 export function createFavouriteService(database: Database, clock: Clock): FavouriteService {
     return {
-        put: (accountId, matchId, { notify }) =>
+        put: (session, matchId, { notify }) =>
             database.transaction(async (transaction) => {
-                const key = [accountId, matchId];
-                // An account's calls take turns, so that two at once cannot both take the last place.
-                const accounts = await transaction.query('SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [accountId]);
-                if (accounts.length === 0) throw new Refusal('unauthorized', 'The account has been deleted.');
+                await takeTurn(transaction, session);
+                await requireRoom(transaction, session, matchId);
+                if (!notify && !(await silence(transaction, session, matchId))) return;
 
-                const [{ others }] = await transaction.query<{ others: number }>(
-                    'SELECT count(*) AS others FROM favourites WHERE account_id = $1 AND match_id <> $2',
-                    key
-                );
-                if (others >= MAX_FAVOURITES) throw new Refusal('tooLarge', `An account holds ${MAX_FAVOURITES} favourites.`);
-
+                const key = [session.accountId, matchId];
                 await transaction.query(
                     `INSERT INTO favourites (account_id, match_id, notify, starred_at) VALUES ($1, $2, $3, $4)
                      ON CONFLICT (account_id, match_id) DO UPDATE SET notify = excluded.notify`,
                     [...key, notify, new Date(clock())]
                 );
-                if (!notify) await transaction.query('DELETE FROM match_events WHERE account_id = $1 AND match_id = $2', key);
+                if (notify) await ring(transaction, session, matchId);
+                else await transaction.query('DELETE FROM match_events WHERE account_id = $1 AND match_id = $2', key);
             }),
 
-        async remove(accountId, matchId) {
-            await database.query('DELETE FROM favourites WHERE account_id = $1 AND match_id = $2', [accountId, matchId]);
-        },
+        remove: (session, matchId) =>
+            database.transaction(async (transaction) => {
+                await takeTurn(transaction, session);
+                if (!(await silence(transaction, session, matchId))) return;
+                await transaction.query('DELETE FROM favourites WHERE account_id = $1 AND match_id = $2', [
+                    session.accountId,
+                    matchId,
+                ]);
+            }),
     };
 }
