@@ -90,9 +90,9 @@ function spellerFor(source: string, spellings: Map<string, Spelling>): Speller {
     };
 }
 
-/** Extends the checked record in place, since copying them all is slow. Ids are filled in as they are found. */
+/** Ids are filled in as they are found. Fields that are added to an object one by one make it several times larger and slower. */
 function asReport(record: MatchRecord, source: string, spell: Speller): ReportedMatch {
-    return Object.assign(record, {
+    return {
         id: '',
         homeTeamId: '',
         awayTeamId: '',
@@ -101,7 +101,8 @@ function asReport(record: MatchRecord, source: string, spell: Speller): Reported
         source,
         credits: null,
         superseded: null,
-    });
+        ...record,
+    };
 }
 
 function withoutSelfPlay(
