@@ -29,7 +29,9 @@ export const COMPARATOR_SIGNS: Record<Comparator, string> = { gte: '≥', lte: '
 export interface CriterionWording {
     /** "The home team won at least 3 of its last 5 home matches". Any criterion gets one, valid or not. */
     sentence(criterion: Criterion): string;
-    /** "Home · Total goals ≥ 3": whose value it is, and of what. */
+    /** "Total goals ≥ 3": what the criterion's value is of. */
+    quantity(criterion: Criterion): string;
+    /** "Home · Total goals ≥ 3": whose value it is, too. */
     label(criterion: Criterion): string;
     measureName(measureKey: string): string;
     measureDefinition(measureKey: MeasureKey): string;
@@ -65,9 +67,8 @@ export function createCriterionWording(t: TFunction, formats: Formats): Criterio
     function inLastMatch(criterion: Criterion): Phrasing | null {
         const [ifNot, ifSo] = [0, 1].map((times) => satisfies(times, criterion.comparator, criterion.threshold));
         if (!ifSo && !ifNot) return null;
-        const span = wholeWindow(criterion);
-        if (ifSo && ifNot) return { frame: 'either', span };
-        return { frame: ifSo ? 'plain' : 'notLast', span };
+        if (!ifSo) return { frame: 'notLast', span: t('criteria.spans.notLast', { recent: recent(criterion) }) };
+        return { frame: ifNot ? 'either' : 'plain', span: wholeWindow(criterion) };
     }
 
     function howOften(criterion: Criterion): Phrasing | null {
@@ -106,11 +107,8 @@ export function createCriterionWording(t: TFunction, formats: Formats): Criterio
     function aboutMatches(criterion: KnownCriterion, team: string): string | null {
         const phrasing = phrasingOf(criterion);
         if (!phrasing) return null;
-        const { measureKey } = criterion;
         const { frame, span, amount } = phrasing;
-        if (frame === 'notLast' && (measureKey === 'win' || measureKey === 'draw' || measureKey === 'loss'))
-            return t(`criteria.notLastResult.${measureKey}`, { team, span });
-        return t(`criteria.frames.${frame}`, { team, clause: clauseOf(measureKey, { span, amount }) });
+        return t(`criteria.frames.${frame}`, { team, clause: clauseOf(criterion.measureKey, { span, amount }) });
     }
 
     function aboutStreak(criterion: KnownCriterion, team: string): string {
@@ -138,7 +136,7 @@ export function createCriterionWording(t: TFunction, formats: Formats): Criterio
         return sentence ?? t('criteria.unfinished', { team, measure: measureName(measureKey) });
     }
 
-    function whatIsRead(criterion: Criterion): string {
+    function quantity(criterion: Criterion): string {
         const { measureKey, perMatchComparator, perMatchValue } = criterion;
         const measure = measureName(measureKey);
         const mode = modeOf(criterion);
@@ -150,7 +148,8 @@ export function createCriterionWording(t: TFunction, formats: Formats): Criterio
 
     return {
         sentence: (criterion) => describe(criterion).replace(/^./, (letter) => letter.toUpperCase()),
-        label: (criterion) => t(`criteria.labels.${criterion.subject}`, { measure: whatIsRead(criterion) }),
+        quantity,
+        label: (criterion) => `${t(`criteria.sides.${criterion.subject}`)} · ${quantity(criterion)}`,
         measureName,
         measureDefinition: (measureKey) => t(`measures.${measureKey}.definition`),
         categoryName: (category) => t(`criteria.categories.${category}`),

@@ -2,20 +2,16 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { de } from './locales/de';
-import { en } from './locales/en';
-import { es } from './locales/es';
-import { fr } from './locales/fr';
-import { pt } from './locales/pt';
-import { tr } from './locales/tr';
+import { withBareVerb } from './bareVerb';
+import { translations, type Translation } from './locales';
 
 declare module 'i18next' {
     interface CustomTypeOptions {
-        resources: { translation: typeof en };
+        resources: { translation: Translation };
     }
 }
 
-export const translations = { en, tr, es, fr, pt, de };
+export { translations };
 
 /** Plain `pt` has Brazil's plural rules, by which 0 and 1.5 are singular. */
 const pluralLocale = (language: string): string => (language === 'pt' ? 'pt-PT' : language);
@@ -32,3 +28,5 @@ void i18n.use(initReactI18next).init({
     // React Native shows strings as plain text, so there is no markup to escape.
     interpolation: { escapeValue: false },
 });
+
+i18n.services.formatter?.add('bare', withBareVerb);

@@ -1,7 +1,7 @@
 import type { MeasureKey } from '@football-filter/shared';
-import type { en } from './locales/en';
+import type { Translation } from './locales';
 
-export type Unit = keyof typeof en.criteria.units extends `${infer Name}_${string}` ? Name : never;
+export type Unit = keyof Translation['criteria']['units'] extends `${infer Name}_${string}` ? Name : never;
 
 /** What each measure counts. Those left out, such as differences, are plain numbers. */
 const MEASURES_BY_UNIT: Partial<Record<Unit, MeasureKey[]>> = {

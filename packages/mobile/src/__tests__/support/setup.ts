@@ -9,6 +9,14 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-notifications', () => require('./fakeNotifications').fakeNotificationsModule);
 jest.mock('expo-secure-store', () => require('./fakeKeychain').fakeSecureStoreModule);
+// Only Metro has `require.context`.
+jest.mock('@/i18n/locales/files', () => ({
+    localeFiles: require('expo-router/build/testing-library/require-context-ponyfill').default(
+        `${__dirname}/../../i18n/locales`,
+        true,
+        /\.json$/
+    ),
+}));
 // Metro reads its source. In the compiled copy that Jest would pick, Babel cannot find the worklets.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
     require('react-native-gesture-handler/src/components/ReanimatedSwipeable')

@@ -3,6 +3,7 @@ import {
     COMPARATORS,
     isValidCriterion,
     MEASURE_KEYS,
+    MEASURES,
     newCriterion,
     VENUES,
     withMeasure,
@@ -69,6 +70,16 @@ it.each<[Language, Criterion, string]>([
     ['en', criterion('loss', { comparator: 'lte', threshold: 0 }), 'The home team lost none of its last 5 home matches'],
     ['en', criterion('win', { window: 1, threshold: 1 }), 'The home team won its last home match'],
     ['en', criterion('draw', { window: 1, comparator: 'eq', threshold: 0 }), 'The home team did not draw its last home match'],
+    [
+        'en',
+        criterion('cleanSheet', { window: 1, comparator: 'lte', threshold: 0 }),
+        'The home team did not keep a clean sheet in its last home match',
+    ],
+    [
+        'de',
+        criterion('cleanSheet', { window: 1, comparator: 'lte', threshold: 0 }),
+        'Das Heimteam hat in seinem letzten Heimspiel nicht zu null gespielt',
+    ],
     ['en', criterion('win', { aggregation: 'avg', threshold: 0.6 }), 'The home team won at least 60% of its last 5 home matches'],
     [
         'en',
@@ -114,6 +125,15 @@ it.each<[Language, Criterion, string]>([
     ],
 ])('%s: sentence %#', (language, described, sentence) => {
     expect(wordingIn(language).sentence(described)).toBe(sentence);
+});
+
+it('leaves no past tense after "did not"', () => {
+    const { sentence } = wordingIn('en');
+    const denials = MEASURE_KEYS.filter((key) => MEASURES[key].kind === 'perMatch').map((key) =>
+        sentence(criterion(key, { aggregation: 'count', window: 1, comparator: 'eq', threshold: 0 }))
+    );
+    const BARE_VERB = /did not (both score and concede|concede|draw|drop|fail|have|keep|lose|receive|recover|score|see|take|win) /;
+    expect(denials.filter((denial) => !BARE_VERB.test(denial))).toEqual([]);
 });
 
 it('labels a value with its team, its measure and how it was combined', () => {

@@ -1,0 +1,1 @@
+export const localeFiles = require.context('.', true, /\.json$/);

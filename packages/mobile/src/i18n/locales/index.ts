@@ -1,0 +1,29 @@
+import type { Language } from '../languages';
+import { localeFiles } from './files';
+
+/** The English files give the keys their types. A test holds the other languages to the same keys. */
+export interface Translation {
+    account: typeof import('./en/account.json');
+    builder: typeof import('./en/builder.json');
+    common: typeof import('./en/common.json');
+    criteria: typeof import('./en/criteria.json');
+    favourites: typeof import('./en/favourites.json');
+    filters: typeof import('./en/filters.json');
+    leaders: typeof import('./en/leaders.json');
+    leagueProfile: typeof import('./en/leagueProfile.json');
+    leagues: typeof import('./en/leagues.json');
+    measures: typeof import('./en/measures.json');
+    proof: typeof import('./en/proof.json');
+    results: typeof import('./en/results.json');
+    settings: typeof import('./en/settings.json');
+    sharing: typeof import('./en/sharing.json');
+    sync: typeof import('./en/sync.json');
+}
+
+/** `de/builder.json` is `translations.de.builder`. */
+export const translations = {} as Record<Language, Translation>;
+
+for (const file of localeFiles.keys()) {
+    const [language, topic] = file.match(/\w+/g) as [Language, keyof Translation];
+    translations[language] = { ...translations[language], [topic]: localeFiles(file) };
+}
