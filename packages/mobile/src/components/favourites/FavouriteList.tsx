@@ -10,7 +10,7 @@ import { refreshFavourites } from '@/state/favourites/following';
 import { inSections, type FavouriteListItem } from '@/state/favourites/sections';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { centredColumn, space } from '@/styles';
-import { EmptyNotice, SectionHeading } from '../common';
+import { EmptyNotice, Page, SectionHeading } from '../common';
 import { FavouriteRow } from './FavouriteRow';
 import { SilencedNote } from './SilencedNote';
 
@@ -39,12 +39,14 @@ export function FavouriteList(): ReactElement {
 
     if (items.length === 0) {
         return (
-            <EmptyNotice
-                icon="star-outline"
-                title={t('favourites.empty.title')}
-                message={t('favourites.empty.message')}
-                action={{ label: t('favourites.empty.action'), onPress: () => router.navigate('/') }}
-            />
+            <Page>
+                <EmptyNotice
+                    icon="star-outline"
+                    title={t('favourites.empty.title')}
+                    message={t('favourites.empty.message')}
+                    action={{ label: t('favourites.empty.action'), onPress: () => router.navigate('/') }}
+                />
+            </Page>
         );
     }
     return (

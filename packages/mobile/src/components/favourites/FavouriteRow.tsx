@@ -49,10 +49,11 @@ export function FavouriteRow({ favourite, now }: { favourite: Favourite; now: nu
                 }
                 valuesLabel={awaited ? `${awaited}, ${league}` : league}
                 trailing={
-                    <>
-                        {!isOver(match) && <BellToggle favourite={favourite} />}
+                    // One above the other, which leaves the teams their width.
+                    <View>
                         <StarToggle match={match} onUnstarred={offerUndo} />
-                    </>
+                        {!isOver(match) && <BellToggle favourite={favourite} />}
+                    </View>
                 }
             />
         </SwipeToUnstar>

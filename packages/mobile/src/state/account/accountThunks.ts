@@ -45,9 +45,9 @@ export const enterAccount =
 
 /** The stars stay and the bells go off, so that whoever signs in next starts with none. */
 export const signOut = (): AppThunk => async (dispatch, getState) => {
-    await dispatch(leaveSession({ expired: false }));
     const ringing = selectFavourites(getState()).filter(({ notify }) => notify);
-    await Promise.all(ringing.map((favourite) => dispatch(storeFavourite(favourite.match.id, { ...favourite, notify: false }))));
+    const silenced = ringing.map((favourite) => dispatch(storeFavourite(favourite.match.id, { ...favourite, notify: false })));
+    await Promise.all([...silenced, dispatch(leaveSession({ expired: false }))]);
     void dispatch(exchangeWithBackend());
 };
 

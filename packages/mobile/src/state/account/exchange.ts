@@ -1,6 +1,5 @@
 import { isRefusal } from '@/services/following/accountClient';
-import { isOver } from '@/services/following/matchProgress';
-import { selectFavourites } from '../favourites/favouritesSlice';
+import { selectAwaitsNews } from '../favourites/favouritesSlice';
 import type { AppThunk } from '../store';
 import { selectIsOffline } from '../sync/selectors';
 import { accountChanged } from './accountSlice';
@@ -24,7 +23,7 @@ export const exchangeWithBackend =
             if (!token) return;
             await push.registerDevice();
             await outbox.flush();
-            if (selectFavourites(getState()).some(({ match, notify }) => notify && !isOver(match))) await push.collect();
+            if (selectAwaitsNews(getState())) await push.collect();
         } catch (error) {
             // The refusal may be about a session that the user has left meanwhile.
             if (isRefusal(error, 'unauthorized') && session.token === token) await dispatch(leaveSession({ expired: true }));

@@ -15,9 +15,6 @@ type FavouriteThunk = AppThunk<Promise<FavouriteRefusal | null>>;
 /** A minute is worth nothing after a restart, and storing it would mean a write each minute. */
 const copyOf = (match: MatchSummary): MatchSummary => ({ ...match, minute: null });
 
-/** Notifications are worked out anew every minute, so a failure heals by itself. */
-const ignore = (): void => undefined;
-
 export const restoreFavourites = (): AppThunk => async (dispatch) => {
     dispatch(favouritesRestored(await favouriteStorage.readAll()));
 };
@@ -66,10 +63,16 @@ export const setBell =
         return favourite ? dispatch(changeFavourite(matchId, { ...favourite, notify })) : null;
     };
 
+/** They are worked out anew every minute, so a failure heals by itself. */
+export const renewNotifications =
+    (): AppThunk =>
+    (_dispatch, _getState, { push }) =>
+        push.deliver().catch(() => undefined);
+
 /** Brings the favourites' own copies of these matches up to date, and announces what has happened to them. */
 export const renewCopies =
     (matches: MatchSummary[]): AppThunk =>
-    async (dispatch, getState, { session, push }) => {
+    async (dispatch, getState, { session }) => {
         const writes = matches.flatMap((news) => {
             const favourite = selectFavourite(getState(), news.id);
             if (!favourite) return [];
@@ -77,7 +80,7 @@ export const renewCopies =
             return shallowEqual(match, favourite.match) ? [] : [dispatch(storeFavourite(match.id, { ...favourite, match }))];
         });
         await Promise.all(writes);
-        if (writes.length > 0 && session.token) await push.deliver().catch(ignore);
+        if (writes.length > 0 && session.token) await dispatch(renewNotifications());
     };
 
 export const dropAllFavourites = (): AppThunk => async (dispatch, getState) => {

@@ -1,5 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Favourite } from '@/services/following/favouriteStorage';
+import { isOver } from '@/services/following/matchProgress';
 import type { RootState } from '../store';
 
 /** By match id. */
@@ -27,3 +28,8 @@ export const selectFavourite = (state: RootState, matchId: string): Favourite | 
 export const selectFavourites = createSelector([(state: RootState) => state.favourites], (byId) => Object.values(byId));
 
 export const selectStarredMatches = createSelector([selectFavourites], (favourites) => favourites.map(({ match }) => match));
+
+/** Whether any bell is on for a match that is still to end. */
+export const selectAwaitsNews = createSelector([selectFavourites], (favourites) =>
+    favourites.some(({ match, notify }) => notify && !isOver(match))
+);

@@ -11,7 +11,7 @@ import { restorePreferences } from '../preferences/preferencesSlice';
 import type { AppThunk } from '../store';
 import { sampleWorldLeft, selectIsOffline } from '../sync';
 import { selectStarredMatches } from './favouritesSlice';
-import { dropAllFavourites, restoreFavourites } from './favouriteThunks';
+import { dropAllFavourites, renewNotifications, restoreFavourites } from './favouriteThunks';
 
 /** Asks about every favourite that can still change. A fresh result can, since scores get corrected. */
 export const refreshFavourites =
@@ -23,13 +23,11 @@ export const refreshFavourites =
     };
 
 /** All that may have happened while the app was closed, asleep or offline. One step's failure does not stop the next. */
-const catchUp =
-    (): AppThunk =>
-    async (dispatch, _getState, { push }) => {
-        await Promise.allSettled([dispatch(readPermission()), dispatch(exchangeWithBackend())]);
-        await dispatch(refreshFavourites());
-        await push.deliver().catch(() => undefined);
-    };
+const catchUp = (): AppThunk => async (dispatch) => {
+    await Promise.allSettled([dispatch(readPermission()), dispatch(exchangeWithBackend())]);
+    await dispatch(refreshFavourites());
+    await dispatch(renewNotifications());
+};
 
 /** For when the system wakes the app with no screen, and so with nothing restored. */
 export const catchUpInBackground = (): AppThunk => async (dispatch) => {
@@ -42,7 +40,7 @@ export const startFollowing =
     (): AppThunk<() => void> =>
     (dispatch, _getState, { push }) => {
         const onOpened = (): void => void dispatch(catchUp());
-        const reword = (): void => void Promise.allSettled([push.deliver()]);
+        const reword = (): void => void dispatch(renewNotifications());
 
         const timer = setInterval(() => AppState.currentState !== 'background' && void dispatch(exchangeWithBackend()), MINUTE);
         i18n.on('languageChanged', reword);

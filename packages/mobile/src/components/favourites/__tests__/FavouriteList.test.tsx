@@ -43,7 +43,8 @@ it('puts each favourite in its section, and labels those that are out of the ord
         named('Playing', { ...IN_PLAY, status: 'halftime' }),
     ]);
     const expected = 'Live|Playing|Upcoming|Overdue|Awaiting result|Next|Put off|Postponed|Finished|Won|Called off|Cancelled';
-    expect(screen.getAllByText(new RegExp(`^(${expected})$`)).map(({ props }) => props.children)).toEqual(expected.split('|'));
+    const texts = screen.getAllByText(new RegExp(`^(${expected})$`)).map(({ props }) => [props.children].flat().join(''));
+    expect(texts).toEqual(expected.split('|'));
 });
 
 it('unstars without a swipe, and can undo it', async () => {
@@ -111,10 +112,23 @@ describe('the bell', () => {
     it('points to the system’s settings once permission is refused', async () => {
         phone.answer = 'denied';
         await tapBellAndSignIn();
-        await press('Enable in system settings');
+        expect(screen.getByText('Notifications are blocked for this app.')).toBeTruthy();
+        const [note, bell] = screen.getAllByRole('button', { name: 'Enable in system settings' });
+        fireEvent.press(note);
+        await act(async () => void fireEvent.press(bell));
         await press('Open settings');
-        expect(Linking.openSettings).toHaveBeenCalled();
+        expect(Linking.openSettings).toHaveBeenCalledTimes(2);
         expect(phone.scheduledTimes()).toEqual([]);
+    });
+
+    it('says why it is silent where the session was lost while the app was closed', async () => {
+        await favouriteStorage.write({ match: matchWith(), starredAt: TEST_NOW, notify: true });
+        await openWith([]);
+        expect(screen.getByText(/Your session has ended/)).toBeTruthy();
+        await press('Sign in');
+        await signInAs('fan@example.com');
+        await press('Sign out');
+        expect(screen.queryByText(/Your session has ended/, { includeHiddenElements: true })).toBeNull();
     });
 });
 
