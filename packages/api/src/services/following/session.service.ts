@@ -3,7 +3,7 @@ import { DAY, type Clock } from '@football-filter/shared';
 import type { Database } from '../../db/database';
 
 /** Counted from the last day of use. */
-export const SESSION_LIFETIME = 90 * DAY;
+const SESSION_LIFETIME = 90 * DAY;
 
 export interface Session {
     id: string;

@@ -6,6 +6,8 @@ import { phone } from './fakeNotifications';
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
+// The preset would claim to be Expo Go.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => require('./fakeNotifications').phone.inExpoGo }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-notifications', () => require('./fakeNotifications').fakeNotificationsModule);
 jest.mock('expo-secure-store', () => require('./fakeKeychain').fakeSecureStoreModule);

@@ -7,11 +7,6 @@ import { i18n } from '@/i18n';
 import { favouriteStorage } from '@/services/following/favouriteStorage';
 import type { PushService } from '../pushService';
 
-jest.mock('expo', () => ({
-    ...jest.requireActual('expo'),
-    isRunningInExpoGo: () => require('@/__tests__/support/fakeNotifications').phone.inExpoGo,
-}));
-
 const KICKOFF = matchWith().kickoff;
 const [KICKOFF_TEXT, FULL_TIME_TEXT] = ['Kick-off: Alder vs Birch', 'Full time: Alder 2–1 Birch'];
 
