@@ -59,7 +59,7 @@ export type FavouriteChoice = z.infer<typeof favouriteChoiceSchema>;
 
 export const deviceSchema = z.object({ pushToken: z.string().min(1).max(256) });
 
-export const MATCH_EVENT_KINDS = ['kickoff', 'fullTime'] as const;
+const MATCH_EVENT_KINDS = ['kickoff', 'fullTime'] as const;
 export type MatchEventKind = (typeof MATCH_EVENT_KINDS)[number];
 
 /** `match` is as it stands when the event is collected, so a corrected score is never announced wrong. */
