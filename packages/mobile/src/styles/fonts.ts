@@ -2,7 +2,7 @@ import FontAwesome from '@expo/vector-icons/FontAwesome';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 export const fontFiles = { Inter_400Regular, Inter_600SemiBold, ...FontAwesome.font, ...MaterialCommunityIcons.font };
@@ -14,9 +14,12 @@ export const strong = { fontFamily: 'Inter_600SemiBold', fontWeight: 'normal' } 
 /** Digits of one width, so that columns line up and a changing score does not shift its row. */
 export const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
 
-export const typeScale = Object.fromEntries(
-    Object.entries(MD3LightTheme.fonts).map(([variant, style]) => [
-        variant,
-        { ...style, ...(/^(body|default)/.test(variant) ? regular : strong), letterSpacing: 0 },
-    ])
+// As a style sheet, each variant becomes a class on the web, and is not worked out again for every text.
+export const typeScale = StyleSheet.create(
+    Object.fromEntries(
+        Object.entries(MD3LightTheme.fonts).map(([variant, style]) => [
+            variant,
+            { ...style, ...(/^(body|default)/.test(variant) ? regular : strong), letterSpacing: 0 },
+        ])
+    )
 ) as MD3Theme['fonts'];

@@ -55,7 +55,7 @@ const night: typeof day = {
         pass: { fill: green[950], text: green[300], mark: green[400] },
         fail: { fill: red[950], text: red[300], mark: red[400] },
         warning: { fill: amber[950], text: amber[300], mark: amber[500] },
-        live: day.tints.live,
+        live: { fill: amber[500], text: navy, mark: amber[500] },
     },
 };
 

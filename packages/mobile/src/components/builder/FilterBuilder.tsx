@@ -1,13 +1,13 @@
 import { freeName, MAX_CRITERIA, nameForCopy, validateFilter } from '@football-filter/shared';
-import { router, Stack } from 'expo-router';
-import { useEffect, useReducer, useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useMemo, useReducer, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { draftActions, draftReducer, queryOf, startDraft } from '@/state/builder/draft';
+import { draftReducer, queryOf, startDraft } from '@/state/builder/draft';
 import { selectTakenNames } from '@/state/filters/filtersSlice';
 import { sameQuery } from '@/state/filters/sameQuery';
 import { useAppSelector } from '@/state/hooks';
-import { IconAction, InlineNote, Page, SectionHeading } from '../common';
+import { InlineNote, Page, ScreenTitle, SectionHeading } from '../common';
 import { NameDialog } from '../filters/NameDialog';
 import { useRunFilter } from '../filters/useRunFilter';
 import { ShareDialog } from '../sharing/ShareDialog';
@@ -32,7 +32,7 @@ export function FilterBuilder({ origin, filter: original, id }: StartingPoint): 
     const [name, setName] = useState(() => (origin === 'template' ? nameForCopy : freeName)(original.name, takenNames));
     const [step, setStep] = useState<'editing' | 'naming' | 'sharing' | 'saved'>('editing');
     const [footerHeight, setFooterHeight] = useState(0);
-    const [page, onShownAt] = useRevealOpenCard();
+    const [page, onShownAt] = useRevealOpenCard(draft.cards[0]?.id);
 
     const query = queryOf(draft);
     const problems = validateFilter(query);
@@ -49,6 +49,10 @@ export function FilterBuilder({ origin, filter: original, id }: StartingPoint): 
         if (step === 'saved') router.dismissTo('/');
     }, [step]);
 
+    const share = useMemo(
+        () => ({ icon: 'share-variant-outline', label: t('sharing.share'), onPress: () => setStep('sharing') }),
+        [t]
+    );
     const runDraft = (): void => {
         Keyboard.dismiss();
         run({ ...current, id });
@@ -56,19 +60,9 @@ export function FilterBuilder({ origin, filter: original, id }: StartingPoint): 
 
     return (
         <>
-            <Stack.Screen
-                options={{
-                    title: original.name || t(origin === 'link' ? 'sharing.sharedFilter' : 'filters.new'),
-                    headerRight: ({ tintColor }) =>
-                        !invalid && (
-                            <IconAction
-                                icon="share-variant-outline"
-                                label={t('sharing.share')}
-                                color={String(tintColor)}
-                                onPress={() => setStep('sharing')}
-                            />
-                        ),
-                }}
+            <ScreenTitle
+                title={original.name || t(origin === 'link' ? 'sharing.sharedFilter' : 'filters.new')}
+                action={invalid ? undefined : share}
             />
             <Page ref={page} footerHeight={footerHeight}>
                 {origin === 'template' && <InlineNote message={t('builder.fromTemplate')} />}
@@ -88,7 +82,7 @@ export function FilterBuilder({ origin, filter: original, id }: StartingPoint): 
                         onShownAt={onShownAt}
                     />
                 ))}
-                <AddCriterion full={full} onAdd={(measureKey) => edit(draftActions.cardAdded(measureKey))} />
+                <AddCriterion full={full} edit={edit} />
                 <SectionHeading title={t('builder.scope')} />
                 <ScopePanel
                     typedDays={draft.typedDays}

@@ -1,5 +1,4 @@
 import type { ListedLeague } from '@football-filter/shared';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,7 @@ import { Text } from 'react-native-paper';
 import { useCountryGroups } from '@/hooks/useCountryGroups';
 import { useLeagueChoiceLabel } from '@/hooks/useLeagueChoiceLabel';
 import { space, useAppTheme } from '@/styles';
-import { ActionButton, ChoiceRow, EmptyNotice, MutedText, PickerSheet, SearchField } from '../common';
+import { ActionButton, ChoiceRow, EmptyNotice, FoundList, MutedText, PickerSheet, SearchField } from '../common';
 
 /** A country stands for those of its leagues that the search finds; a league, for itself. */
 interface Row {
@@ -40,9 +39,10 @@ export function LeaguePicker({ leagueIds, onChange, onClose }: LeaguePickerProps
         [countries]
     );
 
+    const chosen = new Set(leagueIds);
     const renderRow = ({ item: { type, name, leagues } }: { item: Row }): ReactElement => {
         const ids = leagues.map(({ id }) => id);
-        const unchosen = ids.filter((id) => !leagueIds.includes(id));
+        const unchosen = ids.filter((id) => !chosen.has(id));
         const whole = unchosen.length === 0;
         return (
             <ChoiceRow
@@ -56,11 +56,21 @@ export function LeaguePicker({ leagueIds, onChange, onClose }: LeaguePickerProps
         );
     };
 
+    const tickAll = (): void => onChange(countries.flatMap(({ leagues }) => leagues.map(({ id }) => id)));
     const allLeagues = (
-        <ChoiceRow role="checkbox" checked={leagueIds.length === 0} onPress={() => onChange([])}>
-            <Text variant="titleSmall">{t('filters.allLeagues')}</Text>
-            <MutedText>{t('builder.leagues.allDetail')}</MutedText>
-        </ChoiceRow>
+        <>
+            <ChoiceRow role="checkbox" checked={leagueIds.length === 0} onPress={() => onChange([])}>
+                <Text variant="titleSmall">{t('filters.allLeagues')}</Text>
+                <MutedText>{t('builder.leagues.allDetail')}</MutedText>
+            </ChoiceRow>
+            <ActionButton
+                mode="text"
+                icon="check-all"
+                label={t('builder.leagues.tickAll')}
+                onPress={tickAll}
+                style={styles.tickAll}
+            />
+        </>
     );
     const nothingListed = search ? (
         <EmptyNotice icon="magnify" title={t('builder.leagues.none')} message={t('builder.searchAgain')} />
@@ -74,14 +84,12 @@ export function LeaguePicker({ leagueIds, onChange, onClose }: LeaguePickerProps
             onClose={onClose}
             controls={<SearchField label={t('builder.leagues.search')} value={search} onChange={setSearch} />}
         >
-            <FlashList
-                // Another search starts at the top.
-                key={search}
+            <FoundList
+                search={search}
                 data={rows}
                 renderItem={renderRow}
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
-                keyboardShouldPersistTaps="handled"
                 ListHeaderComponent={search ? null : allLeagues}
                 ListEmptyComponent={nothingListed}
             />
@@ -96,6 +104,7 @@ export function LeaguePicker({ leagueIds, onChange, onClose }: LeaguePickerProps
 }
 
 const styles = StyleSheet.create({
+    tickAll: { alignSelf: 'flex-start', marginHorizontal: space.xs },
     league: { paddingLeft: 2 * space.page },
     footer: {
         flexDirection: 'row',

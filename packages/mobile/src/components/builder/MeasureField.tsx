@@ -1,18 +1,19 @@
-import { isMeasureKey, type MeasureKey } from '@football-filter/shared';
-import { useState, type ReactElement } from 'react';
+import { isMeasureKey } from '@football-filter/shared';
+import { memo, useState, type Dispatch, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCriterionWording } from '@/i18n/describeCriterion';
+import { draftActions, type DraftEdit } from '@/state/builder/draft';
+import { PickerButton } from '../common';
 import { Field } from './Field';
 import { MeasurePicker } from './MeasurePicker';
-import { PickerButton } from './PickerButton';
 import { ProblemNote } from './ProblemNote';
 
 interface MeasureFieldProps {
     measureKey: string;
-    onChoose(measureKey: MeasureKey): void;
+    edit: Dispatch<DraftEdit>;
 }
 
-export function MeasureField({ measureKey, onChoose }: MeasureFieldProps): ReactElement {
+export const MeasureField = memo(function MeasureField({ measureKey, edit }: MeasureFieldProps): ReactElement {
     const { t } = useTranslation();
     const wording = useCriterionWording();
     const [picking, setPicking] = useState(false);
@@ -28,7 +29,13 @@ export function MeasureField({ measureKey, onChoose }: MeasureFieldProps): React
                 onPress={() => setPicking(true)}
             />
             {!known && <ProblemNote problem="unknownMeasure" />}
-            {picking && <MeasurePicker chosen={measureKey} onChoose={onChoose} onClose={() => setPicking(false)} />}
+            {picking && (
+                <MeasurePicker
+                    chosen={measureKey}
+                    onChoose={(key) => edit(draftActions.measureChosen(key))}
+                    onClose={() => setPicking(false)}
+                />
+            )}
         </Field>
     );
-}
+});

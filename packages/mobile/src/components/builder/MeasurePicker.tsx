@@ -1,23 +1,14 @@
-import {
-    MEASURE_CATEGORIES,
-    MEASURE_KEYS,
-    MEASURES,
-    searchFor,
-    type MeasureCategory,
-    type MeasureKey,
-} from '@football-filter/shared';
-import { FlashList } from '@shopify/flash-list';
+import type { MeasureCategory, MeasureKey } from '@football-filter/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { useFootballIndex } from '@/hooks/useFootball';
 import { useCriterionWording } from '@/i18n/describeCriterion';
 import { space, useAppTheme } from '@/styles';
-import { ChoiceRow, EmptyNotice, MutedText, PickerSheet, SearchField, ToneChip } from '../common';
+import { CATEGORY_ICONS, ChoiceRow, EmptyNotice, FoundList, MutedText, PickerSheet, SearchField, ToneChip } from '../common';
 import { CategoryChips, type CategoryChoice } from './CategoryChips';
-
-type Row = { type: 'category'; key: MeasureCategory } | { type: 'measure'; key: MeasureKey };
+import { useMeasureRows } from './useMeasureRows';
 
 interface MeasurePickerProps {
     chosen?: string;
@@ -50,20 +41,24 @@ function MeasureRow({ measureKey, chosen, onPress }: { measureKey: MeasureKey; c
     );
 }
 
+function CategoryHeading({ category }: { category: MeasureCategory }): ReactElement {
+    const { fill, text } = useAppTheme().tints.neutral;
+    const wording = useCriterionWording();
+    return (
+        <View style={[styles.category, { backgroundColor: fill }]}>
+            <Icon source={CATEGORY_ICONS[category]} size={18} color={text} />
+            <Text role="heading" variant="labelLarge" style={[styles.categoryName, { color: text }]}>
+                {wording.categoryName(category)}
+            </Text>
+        </View>
+    );
+}
+
 export function MeasurePicker({ chosen, onChoose, onClose }: MeasurePickerProps): ReactElement {
     const { t } = useTranslation();
-    const { tints } = useAppTheme();
-    const wording = useCriterionWording();
     const [search, setSearch] = useState('');
     const [shown, setShown] = useState<CategoryChoice>('all');
-
-    const found = searchFor(search);
-    const rows = MEASURE_CATEGORIES.filter((category) => shown === 'all' || shown === category).flatMap((category): Row[] => {
-        const measures = MEASURE_KEYS.filter((key) => MEASURES[key].category === category)
-            .filter((key) => found(wording.measureName(key), wording.measureDefinition(key), wording.categoryName(category)))
-            .map((key): Row => ({ type: 'measure', key }));
-        return measures.length > 0 ? [{ type: 'category', key: category }, ...measures] : [];
-    });
+    const rows = useMeasureRows(search, shown);
 
     const searchAll = (text: string): void => {
         setSearch(text);
@@ -85,13 +80,11 @@ export function MeasurePicker({ chosen, onChoose, onClose }: MeasurePickerProps)
                 </>
             }
         >
-            <FlashList
-                // Another list starts at its top.
-                key={`${shown} ${search}`}
+            <FoundList
+                search={`${shown} ${search}`}
                 data={rows}
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
-                keyboardShouldPersistTaps="handled"
                 ListEmptyComponent={
                     <EmptyNotice icon="magnify" title={t('builder.measures.none')} message={t('builder.searchAgain')} />
                 }
@@ -99,13 +92,7 @@ export function MeasurePicker({ chosen, onChoose, onClose }: MeasurePickerProps)
                     item.type === 'measure' ? (
                         <MeasureRow measureKey={item.key} chosen={item.key === chosen} onPress={() => choose(item.key)} />
                     ) : (
-                        <Text
-                            role="heading"
-                            variant="labelLarge"
-                            style={[styles.category, { backgroundColor: tints.neutral.fill, color: tints.neutral.text }]}
-                        >
-                            {wording.categoryName(item.key)}
-                        </Text>
+                        <CategoryHeading category={item.key} />
                     )
                 }
             />
@@ -116,5 +103,6 @@ export function MeasurePicker({ chosen, onChoose, onClose }: MeasurePickerProps)
 const styles = StyleSheet.create({
     name: { fontSize: 15 },
     coverage: { alignItems: 'flex-start', marginTop: 2 },
-    category: { paddingHorizontal: space.page, paddingVertical: space.s },
+    category: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.page, paddingVertical: space.s },
+    categoryName: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ProblemCode } from '@football-filter/shared';
-import { useState, type Dispatch, type ReactElement } from 'react';
+import { memo, useState, type Dispatch, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLeagueChoiceLabel } from '@/hooks/useLeagueChoiceLabel';
@@ -8,10 +8,9 @@ import { DAY_STEPS } from '@/state/builder/steps';
 import { useAppSelector } from '@/state/hooks';
 import { selectListedLeagues } from '@/state/sync';
 import { space } from '@/styles';
-import { InlineNote, Panel } from '../common';
+import { InlineNote, Panel, PickerButton } from '../common';
 import { Field, FieldRow } from './Field';
 import { LeaguePicker } from './LeaguePicker';
-import { PickerButton } from './PickerButton';
 import { Stepper } from './Stepper';
 
 const { daysEntered, leaguesChosen } = draftActions;
@@ -24,7 +23,7 @@ interface ScopePanelProps {
 }
 
 /** Which fixtures the criteria are tried on. */
-export function ScopePanel({ typedDays, daysProblem, leagueIds, edit }: ScopePanelProps): ReactElement {
+export const ScopePanel = memo(function ScopePanel({ typedDays, daysProblem, leagueIds, edit }: ScopePanelProps): ReactElement {
     const { t } = useTranslation();
     const [picking, setPicking] = useState(false);
     const listed = useAppSelector(selectListedLeagues);
@@ -60,7 +59,7 @@ export function ScopePanel({ typedDays, daysProblem, leagueIds, edit }: ScopePan
             )}
         </Panel>
     );
-}
+});
 
 const styles = StyleSheet.create({
     panel: { padding: space.m },

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, useWindowDimensions, View, type KeyboardTypeOptions } from 'react-native';
 import { useFormats } from '@/hooks/useFormats';
 import { stepFrom, type Steps } from '@/state/builder/steps';
-import { radius, strong, tabular, TOUCH_TARGET, useAppTheme } from '@/styles';
-import { IconAction } from '../common';
+import { noFocusBox, strong, tabular, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { IconAction, InputFrame } from '../common';
 
 export interface StepperProps {
     label: string;
@@ -36,17 +36,10 @@ export function Stepper({ label, value, steps, whole, invalid, onChange }: Stepp
     const text = typeof value === 'number' ? written(value) : value;
     const number = parseTypedNumber(text);
     const step = (direction: 1 | -1): void => onChange(written(stepFrom(number, direction, steps)));
-    const accent = invalid ? colors.error : colors.primary;
 
     return (
         <View style={styles.stepper}>
-            <View
-                style={[
-                    StyleSheet.absoluteFill,
-                    styles.frame,
-                    { borderWidth: focused ? 2 : 1, borderColor: invalid || focused ? accent : colors.outline },
-                ]}
-            />
+            <InputFrame focused={focused} invalid={invalid} />
             <IconAction
                 icon="minus"
                 label={t('builder.decrease', { label })}
@@ -78,8 +71,6 @@ export function Stepper({ label, value, steps, whole, invalid, onChange }: Stepp
 
 const styles = StyleSheet.create({
     stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-    // A layer of its own, so that it adds no height. It is also the focus ring, in place of the browser's.
-    frame: { borderRadius: radius.control, pointerEvents: 'none' },
     input: {
         ...strong,
         ...tabular,
@@ -88,7 +79,6 @@ const styles = StyleSheet.create({
         padding: 0,
         fontSize: 17,
         textAlign: 'center',
-        outlineStyle: 'solid',
-        outlineWidth: 0,
+        ...noFocusBox,
     },
 });

@@ -34,7 +34,7 @@ export function AppDialog({ title, actions, onDismiss, children }: PropsWithChil
                     ]}
                 >
                     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                        <Text role="heading" variant="titleLarge">
+                        <Text role="heading" variant="titleLarge" maxFontSizeMultiplier={1.5}>
                             {title}
                         </Text>
                         {children}

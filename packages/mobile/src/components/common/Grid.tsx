@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { space, useAppTheme } from '@/styles';
+import { LARGE_TEXT, space, useAppTheme } from '@/styles';
 import { MutedText } from './MutedText';
 
 /** Narrow columns grow with the text this far, which leaves room for the wide one. */
@@ -10,6 +10,8 @@ export interface Column {
     /** Without one, the column takes the rest of the row. */
     width?: number;
     align?: ViewStyle['alignItems'];
+    /** Whether the wide column takes a line of its own once the text is large. */
+    stacks?: boolean;
 }
 
 export function GridRow({ children }: PropsWithChildren): ReactElement {
@@ -21,9 +23,16 @@ export function GridRow({ children }: PropsWithChildren): ReactElement {
     );
 }
 
-export function GridCell({ width, align, heading, children }: PropsWithChildren<Column & { heading?: string }>): ReactElement {
+export function GridCell({
+    width,
+    align,
+    stacks,
+    heading,
+    children,
+}: PropsWithChildren<Column & { heading?: string }>): ReactElement {
     const { fontScale } = useWindowDimensions();
-    const size = width ? { width: width * Math.min(fontScale, MAX_CELL_SCALE) } : styles.wide;
+    const wide = stacks && fontScale > LARGE_TEXT ? styles.ownLine : styles.wide;
+    const size = width ? { width: width * Math.min(fontScale, MAX_CELL_SCALE) } : wide;
     return (
         <View role={heading ? 'columnheader' : 'cell'} style={[size, { alignItems: align }]}>
             {heading && (
@@ -39,10 +48,13 @@ export function GridCell({ width, align, heading, children }: PropsWithChildren<
 const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
+        justifyContent: 'space-between',
         gap: space.xs,
         paddingVertical: 6,
         borderTopWidth: StyleSheet.hairlineWidth,
     },
     wide: { flex: 1 },
+    ownLine: { width: '100%' },
 });

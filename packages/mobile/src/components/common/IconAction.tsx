@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton } from 'react-native-paper';
-import { TOUCH_TARGET } from '@/styles';
+import { Icon, TouchableRipple } from 'react-native-paper';
+import { TOUCH_TARGET, useAppTheme } from '@/styles';
 
 interface IconActionProps {
     icon: string;
@@ -11,20 +11,30 @@ interface IconActionProps {
     disabled?: boolean;
 }
 
+/** Lighter than Paper's icon button, whose animated surface adds up in a list. */
 export function IconAction({ icon, label, onPress, color, disabled }: IconActionProps): ReactElement {
+    const { colors } = useAppTheme();
     return (
-        <IconButton
-            icon={icon}
-            size={22}
-            accessibilityLabel={label}
-            iconColor={color}
+        <TouchableRipple
+            borderless
+            role="button"
+            aria-label={label}
             disabled={disabled}
             onPress={onPress}
-            style={styles.button}
-        />
+            style={[styles.button, disabled && styles.faded]}
+        >
+            <Icon source={icon} size={22} color={color ?? colors.onSurfaceVariant} />
+        </TouchableRipple>
     );
 }
 
 const styles = StyleSheet.create({
-    button: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
+    button: {
+        width: TOUCH_TARGET,
+        height: TOUCH_TARGET,
+        borderRadius: TOUCH_TARGET / 2,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    faded: { opacity: 0.4 },
 });

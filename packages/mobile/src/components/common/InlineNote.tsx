@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { radius, space, useAppTheme, type Tone } from '@/styles';
 
@@ -13,6 +13,11 @@ interface InlineNoteProps {
 export function InlineNote({ message, tone = 'neutral', icon }: InlineNoteProps): ReactElement {
     const { fill, text } = useAppTheme().tints[tone];
     const isError = tone === 'fail';
+    // Only browsers speak an alert by themselves.
+    useEffect(() => {
+        if (isError) AccessibilityInfo.announceForAccessibility(message);
+    }, [isError, message]);
+
     return (
         <View role={isError ? 'alert' : undefined} style={[styles.note, { backgroundColor: fill }]}>
             <Icon source={icon ?? (isError ? 'alert-circle-outline' : 'information-outline')} size={16} color={text} />

@@ -1,11 +1,14 @@
 import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centredColumn, space, useAppTheme } from '@/styles';
 import { IconAction } from './IconAction';
+
+/** The sheet comes in as a screen does, which on the web is at once. */
+const ENTRANCE = Platform.OS === 'web' ? 'none' : 'slide';
 
 interface PickerSheetProps {
     title: string;
@@ -23,7 +26,7 @@ export function PickerSheet({ title, controls, onClose, children }: PropsWithChi
     // A field of the screen underneath may still have it open.
     useEffect(() => Keyboard.dismiss(), []);
     return (
-        <Modal statusBarTranslucent navigationBarTranslucent animationType="slide" aria-label={title} onRequestClose={onClose}>
+        <Modal statusBarTranslucent navigationBarTranslucent animationType={ENTRANCE} aria-label={title} onRequestClose={onClose}>
             <View style={[sides, { backgroundColor: colors.header, paddingTop: top }]}>
                 <View style={styles.bar}>
                     <IconAction icon="close" label={t('common.close')} color={colors.onHeader} onPress={onClose} />

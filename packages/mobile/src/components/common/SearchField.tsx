@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { radius, regular, space, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { noFocusBox, radius, regular, space, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { IconAction } from './IconAction';
+import { InputFrame } from './InputFrame';
 
 interface SearchFieldProps {
     label: string;
@@ -14,8 +15,10 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
+    const [focused, setFocused] = useState(false);
     return (
-        <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
+        <View style={[styles.field, { backgroundColor: colors.surface }]}>
+            <InputFrame focused={focused} />
             <Icon source="magnify" size={22} color={colors.onSurfaceVariant} />
             <TextInput
                 role="searchbox"
@@ -24,6 +27,8 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
                 placeholderTextColor={colors.onSurfaceVariant}
                 value={value}
                 onChangeText={onChange}
+                onFocus={() => setFocused(true)}
+                onBlur={() => setFocused(false)}
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"
@@ -35,6 +40,6 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
 }
 
 const styles = StyleSheet.create({
-    field: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.control, paddingLeft: space.m },
-    input: { ...regular, flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, paddingHorizontal: space.s, fontSize: 16 },
+    field: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.control, paddingLeft: space.m },
+    input: { ...regular, ...noFocusBox, flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, paddingHorizontal: space.s, fontSize: 16 },
 });

@@ -1,21 +1,27 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { radius, space, tabular, useAppTheme, type Tone } from '@/styles';
+import { radius, regular, space, strong, tabular, useAppTheme, type Tone } from '@/styles';
 
 interface ToneChipProps {
     label: string;
+    /** Plain words round the label, which is then a value: "Wins", "2/5", "needs ≥ 3". */
+    before?: string;
+    after?: string;
     tone?: Tone;
     icon?: string;
+    style?: StyleProp<ViewStyle>;
 }
 
-export function ToneChip({ label, tone = 'neutral', icon }: ToneChipProps): ReactElement {
-    const { fill, text } = useAppTheme().tints[tone];
+export function ToneChip({ label, before, after, tone = 'neutral', icon, style }: ToneChipProps): ReactElement {
+    const { fill, text: color } = useAppTheme().tints[tone];
     return (
-        <View style={[styles.chip, { backgroundColor: fill }]}>
-            {icon && <Icon source={icon} size={14} color={text} />}
-            <Text variant="labelMedium" style={[styles.label, { color: text }]}>
-                {label}
+        <View style={[styles.chip, { backgroundColor: fill }, style]}>
+            {icon && <Icon source={icon} size={14} color={color} />}
+            <Text variant="labelMedium" style={[styles.words, { color }]}>
+                {before && `${before}\u00a0\u00a0`}
+                <Text style={[styles.value, { color }]}>{label}</Text>
+                {after && `  ${after}`}
             </Text>
         </View>
     );
@@ -25,11 +31,13 @@ const styles = StyleSheet.create({
     chip: {
         flexDirection: 'row',
         alignItems: 'center',
+        justifyContent: 'center',
         gap: space.xs,
         maxWidth: '100%',
         borderRadius: radius.chip,
         paddingHorizontal: space.s,
         paddingVertical: 3,
     },
-    label: { ...tabular, flexShrink: 1 },
+    words: { ...regular, flexShrink: 1 },
+    value: { ...strong, ...tabular },
 });

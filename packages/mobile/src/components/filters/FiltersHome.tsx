@@ -2,11 +2,12 @@ import { nameForCopy, type Filter } from '@football-filter/shared';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FAB } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectSavedFilters, selectShelf, selectTakenNames, shelfChosen, SHELVES } from '@/state/filters/filtersSlice';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
-import { CARD_WIDTH, centredColumn, space, useAppTheme } from '@/styles';
+import { CARD_WIDTH, centredColumn, LARGE_TEXT, space, useAppTheme } from '@/styles';
 import { openInBuilder } from '../builder/openInBuilder';
 import { EmptyNotice, Segments } from '../common';
 import { ShareDialog } from '../sharing/ShareDialog';
@@ -20,6 +21,7 @@ export function FiltersHome(): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { width, fontScale } = useWindowDimensions();
+    const { left, right } = useSafeAreaInsets();
     const dispatch = useAppDispatch();
     const shelf = useAppSelector(selectShelf);
     const saved = useAppSelector(selectSavedFilters);
@@ -28,14 +30,15 @@ export function FiltersHome(): ReactElement {
     const [copy, setCopy] = useState<Filter>();
     const [shared, setShared] = useState<Filter>();
 
-    const columns = Math.max(1, Math.floor((width - space.page) / (CARD_WIDTH * fontScale + space.m)));
+    const columns = Math.max(1, Math.floor((width - left - right - space.page) / (CARD_WIDTH * fontScale + space.m)));
+    const filters = shelf === 'mine' ? saved : templates;
     const offerCopy = useCallback(
         (filter: Filter) => setCopy({ ...filter, name: nameForCopy(filter.name, takenNames) }),
         [takenNames]
     );
 
     return (
-        <View style={styles.screen}>
+        <View style={[styles.screen, { marginLeft: left, marginRight: right }]}>
             <View style={styles.shelves}>
                 <Segments
                     label={t('common.tabs.filters')}
@@ -44,26 +47,30 @@ export function FiltersHome(): ReactElement {
                     onChange={(chosen) => dispatch(shelfChosen(chosen))}
                 />
             </View>
-            <FlashList
-                // Starts again at the top when a filter is added, since that is where it goes.
-                key={`${shelf} ${columns} ${saved[0]?.id}`}
-                data={shelf === 'mine' ? saved : templates}
-                numColumns={columns}
-                keyExtractor={({ id }) => id}
-                renderItem={({ item }) => <FilterCard filter={item} onDuplicate={offerCopy} onShare={setShared} />}
-                contentContainerStyle={styles.list}
-                ListEmptyComponent={
+            {filters.length === 0 ? (
+                <ScrollView contentContainerStyle={[styles.list, styles.screenful]}>
                     <EmptyNotice
                         icon="filter-outline"
                         title={t('filters.empty.title')}
                         message={t('filters.empty.message')}
                         action={{ label: t('filters.empty.action'), onPress: () => dispatch(shelfChosen('templates')) }}
                     />
-                }
-            />
+                </ScrollView>
+            ) : (
+                <FlashList
+                    // Starts again at the top when a filter is added, since that is where it goes.
+                    key={`${shelf} ${columns} ${saved[0]?.id}`}
+                    data={filters}
+                    numColumns={columns}
+                    keyExtractor={({ id }) => id}
+                    renderItem={({ item }) => <FilterCard filter={item} onDuplicate={offerCopy} onShare={setShared} />}
+                    contentContainerStyle={styles.list}
+                />
+            )}
             <FAB
                 icon="plus"
-                label={t('filters.new')}
+                label={fontScale > LARGE_TEXT ? undefined : t('filters.new')}
+                accessibilityLabel={t('filters.new')}
                 color={colors.onPrimary}
                 onPress={() => openInBuilder()}
                 style={[styles.fab, { backgroundColor: colors.primary }]}
@@ -87,5 +94,6 @@ const styles = StyleSheet.create({
     screen: { flex: 1 },
     shelves: { ...centredColumn, paddingHorizontal: space.page, paddingTop: space.m, paddingBottom: space.m / 2 },
     list: { paddingHorizontal: space.page - space.m / 2, paddingBottom: FAB_HEIGHT + 2 * space.page },
+    screenful: { flexGrow: 1 },
     fab: { position: 'absolute', right: space.page, bottom: space.page },
 });

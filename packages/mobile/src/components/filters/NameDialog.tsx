@@ -2,13 +2,12 @@ import { MAX_NAME_LENGTH, MAX_SAVED_FILTERS, tidyName, validateName, type NamedF
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TextInput } from 'react-native-paper';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { selectTakenNames } from '@/state/filters/filtersSlice';
 import { saveFilter, type SaveRefusal } from '@/state/filters/filterThunks';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
-import { radius, space, tabular } from '@/styles';
-import { ActionButton, AppDialog, InlineNote, MutedText } from '../common';
+import { space, tabular } from '@/styles';
+import { ActionButton, AppDialog, DialogInput, InlineNote, MutedText } from '../common';
 
 interface NameDialogProps {
     title: string;
@@ -60,10 +59,9 @@ export function NameDialog({ title, filter, replacesId, onRename, onSaved, onDis
             }
         >
             <View style={styles.field}>
-                <TextInput
-                    mode="outlined"
+                <DialogInput
                     label={t('filters.name')}
-                    aria-label={t('filters.name')}
+
                     value={filter.name}
                     error={problem?.startsWith('name')}
                     onChangeText={rename}
@@ -71,7 +69,6 @@ export function NameDialog({ title, filter, replacesId, onRename, onSaved, onDis
                     submitBehavior="submit"
                     enterKeyHint="done"
                     autoFocus
-                    outlineStyle={styles.outline}
                 />
                 <MutedText style={styles.length}>{`${Array.from(name).length}/${MAX_NAME_LENGTH}`}</MutedText>
                 {problem && (
@@ -87,6 +84,5 @@ export function NameDialog({ title, filter, replacesId, onRename, onSaved, onDis
 
 const styles = StyleSheet.create({
     field: { gap: space.xs },
-    outline: { borderRadius: radius.control },
     length: { ...tabular, alignSelf: 'flex-end' },
 });

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { useCountryGroups } from '@/hooks/useCountryGroups';
 import { useLeagueChoiceLabel } from '@/hooks/useLeagueChoiceLabel';
-import { PickerButton } from '../builder/PickerButton';
-import { ChoiceRow, MutedText, PickerSheet, SearchField } from '../common';
+import { ChoiceRow, MutedText, PickerButton, PickerSheet, SearchField } from '../common';
 
 /** An empty id means all leagues. */
 export function LeagueChoice({ leagueId, onChange }: { leagueId: string; onChange(id: string): void }): ReactElement {

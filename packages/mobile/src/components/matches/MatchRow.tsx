@@ -1,11 +1,12 @@
-import { isInPlay, type MatchSummary } from '@football-filter/shared';
+import { isInPlay, SUBJECTS, type MatchSummary, type Subject } from '@football-filter/shared';
+import type { TFunction } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { useFormats } from '@/hooks/useFormats';
-import { space, strong, tabular, useAppTheme } from '@/styles';
-import { MatchClock, useMatchStatusText } from './MatchClock';
+import { LARGE_TEXT, space, strong, tabular, useAppTheme } from '@/styles';
+import { MatchClock } from './MatchClock';
 
 const SCORE_WIDTH = 20;
 
@@ -13,51 +14,58 @@ interface MatchRowProps {
     match: MatchSummary;
     /** For lists without day headings. */
     withDate?: boolean;
+    /** Shown at the end of each team's line. */
+    beside?(team: Subject): ReactNode;
     /** Shown under the teams. */
     values?: ReactNode;
-    /** What `values` shows, for screen readers, which hear a row as one label. */
+    /** What those two show, for screen readers, which hear a row as one label. */
     valuesLabel?: string;
     /** Controls beside the teams. They stay outside the row's own button. */
     trailing?: ReactNode;
     onPress?(): void;
 }
 
-function TeamLine({ name, goals }: { name: string; goals: number | null }): ReactElement {
-    const { fontScale } = useWindowDimensions();
-    return (
-        <View style={styles.team}>
-            <Text variant="bodyMedium" style={styles.name}>
-                {name}
-            </Text>
-            <Text variant="bodyMedium" numberOfLines={1} style={[styles.goals, { width: SCORE_WIDTH * fontScale }]}>
-                {goals}
-            </Text>
-        </View>
-    );
+function scoreOf({ status, homeGoals, awayGoals }: MatchSummary): Record<Subject, number> | null {
+    const hasBegun = isInPlay(status) || status === 'finished';
+    return hasBegun && homeGoals !== null && awayGoals !== null ? { home: homeGoals, away: awayGoals } : null;
+}
+
+/** "Live, minute 67" or "Postponed"; nothing for a match that is still to come. */
+function spokenStatus(t: TFunction, { status, minute }: MatchSummary): string | null {
+    if (status === 'scheduled') return null;
+    return status === 'live' && minute !== null ? t('results.match.liveMinute', { minute }) : t(`common.status.${status}`);
 }
 
 /** The clock and the score have their room from the start, so a row keeps its height from kick-off to full time. */
-export function MatchRow({ match, withDate, values, valuesLabel, trailing, onPress }: MatchRowProps): ReactElement {
+export function MatchRow({ match, withDate, beside, values, valuesLabel, trailing, onPress }: MatchRowProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const formats = useFormats();
-    const status = useMatchStatusText(match);
+    const { fontScale } = useWindowDimensions();
+    const stacked = fontScale > LARGE_TEXT;
     const { home, away } = match;
-    const [homeGoals, awayGoals] =
-        isInPlay(match.status) || match.status === 'finished' ? [match.homeGoals, match.awayGoals] : [null, null];
-    const teams =
-        homeGoals === null || awayGoals === null
-            ? t('results.match.teams', { home, away })
-            : t('results.match.score', { home, away, homeGoals, awayGoals });
-    const label = [teams, formats.kickoff(match), status, valuesLabel].filter(Boolean).join(', ');
+    const score = scoreOf(match);
+    const teams = score
+        ? t('results.match.score', { home, away, homeGoals: score.home, awayGoals: score.away })
+        : t('results.match.teams', { home, away });
+    const label = [teams, formats.kickoff(match), spokenStatus(t, match), valuesLabel].filter(Boolean).join(', ');
 
     const content = (
         <View style={[styles.content, !trailing && styles.inset]}>
-            <View style={styles.match}>
-                <MatchClock match={match} withDate={withDate} />
-                <View style={styles.teams}>
-                    <TeamLine name={home} goals={homeGoals} />
-                    <TeamLine name={away} goals={awayGoals} />
+            <View style={!stacked && styles.line}>
+                <MatchClock {...{ match, withDate, stacked, fontScale, t, formats }} />
+                <View style={[styles.teams, !stacked && styles.rest]}>
+                    {SUBJECTS.map((team) => (
+                        <View key={team} style={[styles.line, styles.team]}>
+                            <Text variant="bodyMedium" style={styles.name}>
+                                {match[team]}
+                            </Text>
+                            <Text variant="bodyMedium" numberOfLines={1} style={[styles.goals, { width: SCORE_WIDTH * fontScale }]}>
+                                {score?.[team]}
+                            </Text>
+                            {beside?.(team)}
+                        </View>
+                    ))}
                 </View>
             </View>
             {values}
@@ -66,11 +74,11 @@ export function MatchRow({ match, withDate, values, valuesLabel, trailing, onPre
     return (
         <View style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
             {onPress ? (
-                <TouchableRipple role="button" aria-label={label} onPress={onPress} style={styles.body}>
+                <TouchableRipple role="button" aria-label={label} onPress={onPress} style={styles.rest}>
                     {content}
                 </TouchableRipple>
             ) : (
-                <View accessible role="group" aria-label={label} style={styles.body}>
+                <View accessible role="group" aria-label={label} style={styles.rest}>
                     {content}
                 </View>
             )}
@@ -81,13 +89,13 @@ export function MatchRow({ match, withDate, values, valuesLabel, trailing, onPre
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth },
-    body: { flex: 1 },
-    content: { gap: space.s, paddingVertical: 10, paddingLeft: space.page, paddingRight: space.s },
+    rest: { flex: 1 },
+    content: { gap: 6, paddingVertical: space.s, paddingLeft: space.page, paddingRight: space.s },
     inset: { paddingRight: space.page },
-    match: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    teams: { flex: 1, gap: 6 },
-    team: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    name: { flex: 1, fontSize: 15, lineHeight: 18 },
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    teams: { gap: 3 },
+    team: { minHeight: 22 },
+    name: { flex: 1, minWidth: 0, fontSize: 15, lineHeight: 18 },
     goals: { ...strong, ...tabular, fontSize: 15, lineHeight: 18, textAlign: 'right' },
     trailing: { flexDirection: 'row', alignSelf: 'flex-start', marginTop: 9, paddingRight: space.xs, marginLeft: -space.xs },
 });

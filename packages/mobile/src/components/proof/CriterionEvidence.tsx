@@ -1,5 +1,5 @@
-import type { Criterion, CriterionProof } from '@football-filter/shared';
-import type { ReactElement } from 'react';
+import type { Criterion, CriterionProof, FootballIndex } from '@football-filter/shared';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -18,12 +18,23 @@ export interface EvidenceProps {
     evidence: CriterionProof;
 }
 
+interface CriterionEvidenceProps extends EvidenceProps {
+    index: FootballIndex;
+    /** Left out where the filter has one criterion. */
+    position?: number;
+}
+
 /** One criterion: what it asks, what came out, and everything that was read on the way. */
-export function CriterionEvidence({ position, ...props }: EvidenceProps & { position?: number }): ReactElement {
+export const CriterionEvidence = memo(function CriterionEvidence({
+    position,
+    index,
+    ...props
+}: CriterionEvidenceProps): ReactElement {
     const { t } = useTranslation();
     const wording = useCriterionWording();
     const { criterion, evidence } = props;
-    const { passed, team, rows, table } = evidence;
+    const { passed, team, rows, table, unresolved } = evidence;
+    const explanation = explain(t, criterion, evidence);
 
     return (
         <Panel testID="criterion-proof" style={styles.panel}>
@@ -45,19 +56,20 @@ export function CriterionEvidence({ position, ...props }: EvidenceProps & { posi
             </View>
 
             <Reckoning {...props} />
-            {explain(t, criterion, evidence).map((note) => (
-                <InlineNote key={note.message} {...note} />
-            ))}
+            {explanation !== '' && <InlineNote message={explanation} />}
+            {unresolved > 0 && (
+                <InlineNote tone="warning" icon="timer-sand" message={t('proof.notes.unresolved', { team, count: unresolved })} />
+            )}
             {rows.some(({ value }) => value !== null) && <BarStrip {...props} />}
-            {rows.length > 0 && <MatchesRead {...props} />}
+            {rows.length > 0 && <MatchesRead {...props} index={index} />}
             {table && <TableRowsRead table={table} />}
         </Panel>
     );
-}
+});
 
 const styles = StyleSheet.create({
     panel: { paddingHorizontal: space.m, paddingBottom: space.m },
     claim: { gap: space.xs },
-    subject: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-    team: { flex: 1 },
+    subject: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+    team: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import type { Proof } from '@football-filter/shared';
+import type { Criterion, Proof } from '@football-filter/shared';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,9 +10,17 @@ import { space, useAppTheme } from '@/styles';
 import { MutedText, Panel } from '../common';
 import { StarToggle } from '../favourites/StarToggle';
 import { MatchRow } from '../matches/MatchRow';
+import { FailedCriterion } from './FailedCriterion';
+
+interface FixtureVerdictProps {
+    proof: Proof;
+    criteria: readonly Criterion[];
+    onShow(position: number): void;
+}
 
 /** The fixture, and whether it meets the filter as a whole. */
-export function FixtureVerdict({ proof: { match, passed, criteria } }: { proof: Proof }): ReactElement {
+export function FixtureVerdict({ proof, criteria, onShow }: FixtureVerdictProps): ReactElement {
+    const { match, passed } = proof;
     const { t } = useTranslation();
     const formats = useFormats();
     const { fill, text } = useAppTheme().tints[passed ? 'pass' : 'fail'];
@@ -20,7 +28,8 @@ export function FixtureVerdict({ proof: { match, passed, criteria } }: { proof: 
     useLivePolling(useMemo(() => [match], [match]));
 
     const total = criteria.length;
-    const failed = criteria.filter((criterion) => !criterion.passed).length;
+    const failed = proof.criteria.flatMap((evidence, position) => (evidence.passed ? [] : [position]));
+    const failure = total === 1 ? t('proof.failsOnly') : t('proof.fails', { count: failed.length, total });
 
     return (
         <Panel style={styles.panel}>
@@ -32,13 +41,19 @@ export function FixtureVerdict({ proof: { match, passed, criteria } }: { proof: 
             <View style={[styles.verdict, { backgroundColor: fill }]}>
                 <Icon source={passed ? 'check-circle' : 'close-circle'} size={20} color={text} />
                 <Text role="heading" variant="titleSmall" style={[styles.words, { color: text }]}>
-                    {passed
-                        ? t('proof.meets', { count: total })
-                        : total === 1
-                          ? t('proof.failsOnly')
-                          : t('proof.fails', { count: failed, total })}
+                    {passed ? t('proof.meets', { count: total }) : failure}
                 </Text>
             </View>
+            {total > 1 &&
+                failed.map((position) => (
+                    <FailedCriterion
+                        key={position}
+                        position={position}
+                        criterion={criteria[position]}
+                        evidence={proof.criteria[position]}
+                        onPress={() => onShow(position)}
+                    />
+                ))}
         </Panel>
     );
 }

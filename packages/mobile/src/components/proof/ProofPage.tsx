@@ -1,7 +1,10 @@
-import { router, Stack } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useDeferredValue, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Disclaimer, EmptyNotice, Page } from '../common';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { space } from '@/styles';
+import { Disclaimer, EmptyNotice, Page, ScreenTitle } from '../common';
 import { MissingLeaguesNote } from '../results/MissingLeaguesNote';
 import { useNewerData, type HeldRun } from '../results/useHeldRun';
 import { CriterionEvidence } from './CriterionEvidence';
@@ -9,23 +12,36 @@ import { FixtureVerdict } from './FixtureVerdict';
 
 export function ProofPage({ run, matchId }: { run: HeldRun; matchId: string }): ReactElement {
     const { t } = useTranslation();
-    const proof = useMemo(() => run.index.proof(run.filter.criteria, matchId, run.at), [run, matchId]);
+    const {
+        filter: { criteria },
+        index,
+        at,
+    } = run;
+    const proof = useMemo(() => index.proof(criteria, matchId, at), [index, criteria, matchId, at]);
     useNewerData(run, proof === null);
+    // The first criterion fills the screen, so the others can follow a moment later.
+    const shown = useDeferredValue(criteria.length, 1);
+
+    const page = useRef<KeyboardAwareScrollViewRef>(null);
+    const tops = useRef<number[]>([]);
+    const scrollTo = (position: number): void => page.current?.scrollTo({ y: tops.current[position] - space.page });
 
     return (
-        <Page>
-            <Stack.Screen options={{ title: t('proof.title') }} />
+        <Page ref={page}>
+            <ScreenTitle title={t('proof.title')} />
             <MissingLeaguesNote count={run.missingLeagues} />
             {proof ? (
                 <>
-                    <FixtureVerdict proof={proof} />
-                    {proof.criteria.map((evidence, position) => (
-                        <CriterionEvidence
-                            key={position}
-                            position={proof.criteria.length > 1 ? position : undefined}
-                            criterion={run.filter.criteria[position]}
-                            evidence={evidence}
-                        />
+                    <FixtureVerdict proof={proof} criteria={criteria} onShow={scrollTo} />
+                    {proof.criteria.slice(0, shown).map((evidence, position) => (
+                        <View key={position} onLayout={({ nativeEvent }) => (tops.current[position] = nativeEvent.layout.y)}>
+                            <CriterionEvidence
+                                index={index}
+                                position={criteria.length > 1 ? position : undefined}
+                                criterion={criteria[position]}
+                                evidence={evidence}
+                            />
+                        </View>
                     ))}
                     <Disclaimer />
                 </>

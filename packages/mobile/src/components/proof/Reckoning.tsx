@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useCriterionWording } from '@/i18n/describeCriterion';
 import { radius, space, tabular, useAppTheme } from '@/styles';
 import { MutedText } from '../common';
 import { isTally, useValueWording } from '../results/useValueWording';
@@ -31,16 +32,18 @@ function CountGauge({
 export function Reckoning({ criterion, evidence }: EvidenceProps): ReactElement {
     const { t } = useTranslation();
     const { colors, tints } = useAppTheme();
+    const wording = useCriterionWording();
     const values = useValueWording();
     const working = useWorking(criterion, evidence);
     const { value, passed } = evidence;
+    const mode = isTally(criterion) ? 'count' : modeOf(criterion);
     const { text, mark } = tints[passed ? 'pass' : 'fail'];
 
     return (
         <View style={[styles.reckoning, { backgroundColor: colors.background }]}>
             <View style={styles.figures}>
                 <View accessible style={styles.found}>
-                    <MutedText>{t(`proof.found.${isTally(criterion) ? 'count' : modeOf(criterion)}`)}</MutedText>
+                    <MutedText>{mode === 'table' ? wording.measureName(criterion.measureKey) : t(`proof.found.${mode}`)}</MutedText>
                     <Text variant={value === null ? 'titleMedium' : 'headlineSmall'} style={[tabular, { color: text }]}>
                         {values.value(criterion, evidence)}
                     </Text>

@@ -35,10 +35,10 @@ export function useWorking(criterion: Criterion, evidence: CriterionProof): stri
 
     if (table) {
         const operation = tableOperation(measureKey, table);
-        if (!operation) return t('proof.working.equation', { measure, equation: result });
+        if (!operation) return null;
         const [left, operator, right] = operation;
         const operand = right < 0 ? `(${number(right)})` : number(right);
-        return t('proof.working.equation', { measure, equation: `${number(left)} ${operator} ${operand} = ${result}` });
+        return `${number(left)} ${operator} ${operand} = ${result}`;
     }
     if (mode === 'streak') return t('proof.working.streak', { measure, count: value });
     if (isTally(criterion)) {

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { tabular, useAppTheme } from '@/styles';
 
-/** A criterion's number. It is the same in the list's key, on each row and in the proof. */
-export function CriterionBadge({ position, color }: { position: number; color?: string }): ReactElement {
+/** A criterion's number. It is the same in the builder, over the results and in the proof. */
+export function CriterionBadge({ position }: { position: number }): ReactElement {
     const { colors } = useAppTheme();
+    const { fontScale } = useWindowDimensions();
     return (
-        <View style={[styles.badge, { backgroundColor: color ?? colors.primary }]}>
+        <View style={[styles.badge, { backgroundColor: colors.primary, minWidth: 16 * fontScale }]}>
             <Text variant="labelSmall" style={[styles.number, { color: colors.onPrimary }]}>
                 {position + 1}
             </Text>
@@ -16,6 +17,6 @@ export function CriterionBadge({ position, color }: { position: number; color?: 
 }
 
 const styles = StyleSheet.create({
-    badge: { minWidth: 16, paddingHorizontal: 3, borderRadius: 999 },
+    badge: { paddingHorizontal: 2, borderRadius: 999 },
     number: { ...tabular, fontSize: 10, textAlign: 'center' },
 });

@@ -1,9 +1,7 @@
-import type { MatchSummary } from '@football-filter/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormats } from '@/hooks/useFormats';
-import { space, tabular, useAppTheme } from '@/styles';
+import { space, tabular, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { MutedText } from '../common';
 
 export function LeagueHeading({ name, country, count }: { name: string; country: string; count: number }): ReactElement {
@@ -24,16 +22,16 @@ export function LeagueHeading({ name, country, count }: { name: string; country:
     );
 }
 
-/** Shown over the first match of each day. */
-export function DayHeading({ match, previous }: { match: MatchSummary; previous?: MatchSummary }): ReactElement | null {
+/** A quiet line over one row or several. `column` names the values at their end. */
+export function RowCaption({ text, column }: { text: string; column?: string | null }): ReactElement {
     const { colors } = useAppTheme();
-    const { day } = useFormats();
-    const heading = day(match);
-    if (previous && day(previous) === heading) return null;
     return (
-        <MutedText variant="labelMedium" style={[styles.day, { backgroundColor: colors.surface }]}>
-            {heading}
-        </MutedText>
+        <View style={[styles.caption, { backgroundColor: colors.surface }]}>
+            <MutedText variant="labelMedium" style={!column && styles.name}>
+                {text}
+            </MutedText>
+            {column && <MutedText style={styles.column}>{column}</MutedText>}
+        </View>
     );
 }
 
@@ -47,5 +45,7 @@ const styles = StyleSheet.create({
         paddingVertical: space.s,
     },
     name: { flex: 1 },
-    day: { paddingHorizontal: space.page, paddingTop: 10 },
+    caption: { flexDirection: 'row', gap: space.m, paddingHorizontal: space.page, paddingTop: 10 },
+    // It ends where the values do, short of the star.
+    column: { flex: 1, marginRight: TOUCH_TARGET - space.s, textAlign: 'right' },
 });

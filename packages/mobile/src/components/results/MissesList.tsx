@@ -1,66 +1,82 @@
-import { searchFor, type Miss } from '@football-filter/shared';
-import { Stack } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { searchFor, type MatchSummary } from '@football-filter/shared';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '@/hooks/useFormats';
-import { useLivePolling } from '@/hooks/useLivePolling';
 import { centredColumn, space } from '@/styles';
-import { EmptyNotice, MutedText, SearchField } from '../common';
+import { EmptyNotice, MutedText, ScreenTitle, SearchField } from '../common';
 import { CriteriaKey } from './CriteriaKey';
 import { FixtureRow } from './FixtureRow';
+import { RowCaption } from './ListHeadings';
 import { MissingLeaguesNote } from './MissingLeaguesNote';
 import { RunList } from './RunList';
-import { useNewerData, type HeldRun } from './useHeldRun';
+import { RunUpkeep } from './RunUpkeep';
+import type { HeldRun } from './useHeldRun';
+import { useRowReader } from './useRowReader';
+
+interface FoundMissesProps {
+    run: HeldRun;
+    misses: MatchSummary[];
+    search: string;
+}
+
+/** Memoised, so that a key press reaches the search field before the list follows. */
+const FoundMisses = memo(function FoundMisses({ run, misses, search }: FoundMissesProps): ReactElement {
+    const { t } = useTranslation();
+    const { country, day } = useFormats();
+    const reader = useRowReader(run);
+    const isFound = searchFor(search);
+    const found = misses.filter(({ home, away }) => isFound(home, away));
+
+    const renderItem = useCallback(
+        ({ item }: { item: MatchSummary }) => (
+            <>
+                <RowCaption text={`${day(item)} · ${item.leagueName} · ${country(item.countryCode)}`} />
+                <FixtureRow match={item} reader={reader} />
+            </>
+        ),
+        [country, day, reader]
+    );
+
+    return (
+        <RunList
+            search={search}
+            data={found}
+            keyExtractor={({ id }) => id}
+            renderItem={renderItem}
+            ListHeaderComponent={
+                <View style={styles.intro}>
+                    <MissingLeaguesNote count={run.missingLeagues} />
+                    {search === '' && <CriteriaKey criteria={run.filter.criteria} />}
+                    {found.length > 0 && <MutedText>{t('results.misses.order')}</MutedText>}
+                </View>
+            }
+            ListEmptyComponent={
+                misses.length === 0 ? (
+                    <EmptyNotice icon="check-all" title={t('results.misses.none')} />
+                ) : (
+                    <EmptyNotice icon="magnify" title={t('results.misses.notFound')} message={t('results.misses.notFoundHint')} />
+                )
+            }
+        />
+    );
+});
 
 export function MissesList({ run }: { run: HeldRun }): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const [typed, setTyped] = useState('');
-    const query = useDeferredValue(typed);
-
-    const misses = useMemo(() => run.index.misses(run.filter, run.at), [run]);
-    const found = useMemo(() => {
-        const isFound = searchFor(query);
-        return misses.filter(({ match }) => isFound(match.home, match.away));
-    }, [misses, query]);
-    const update = useNewerData(run, misses.length === 0);
-    useLivePolling(useMemo(() => misses.map(({ match }) => match), [misses]));
-
-    const renderItem = useCallback(({ item }: { item: Miss }) => <FixtureRow run={run} match={item.match} />, [run]);
+    const search = useDeferredValue(typed);
+    const misses = useMemo(() => run.index.misses(run.filter, run.at).map(({ match }) => match), [run]);
 
     return (
         <>
-            <Stack.Screen options={{ title: t('results.misses.title', { total: formats.number(misses.length) }) }} />
+            <ScreenTitle title={t('results.misses.title', { total: formats.number(misses.length) })} />
             <View style={styles.search}>
                 <SearchField label={t('results.misses.search')} value={typed} onChange={setTyped} />
             </View>
-            <RunList
-                // Each search starts at the top, with its nearest miss.
-                key={query}
-                data={found}
-                keyExtractor={({ match }) => match.id}
-                renderItem={renderItem}
-                onUpdate={update}
-                ListHeaderComponent={
-                    <View style={styles.intro}>
-                        <MissingLeaguesNote count={run.missingLeagues} />
-                        {query === '' && <CriteriaKey criteria={run.filter.criteria} />}
-                        {found.length > 0 && <MutedText>{t('results.misses.order')}</MutedText>}
-                    </View>
-                }
-                ListEmptyComponent={
-                    misses.length === 0 ? (
-                        <EmptyNotice icon="check-all" title={t('results.misses.none')} />
-                    ) : (
-                        <EmptyNotice
-                            icon="magnify"
-                            title={t('results.misses.notFound')}
-                            message={t('results.misses.notFoundHint')}
-                        />
-                    )
-                }
-            />
+            <FoundMisses run={run} misses={misses} search={search} />
+            <RunUpkeep run={run} matches={misses} />
         </>
     );
 }

@@ -1,79 +1,70 @@
-import { Stack } from 'expo-router';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '@/hooks/useFormats';
-import { useLivePolling } from '@/hooks/useLivePolling';
 import { useAppSelector } from '@/state/hooks';
 import { selectRegion } from '@/state/preferences/preferencesSlice';
-import { EmptyNotice, IconAction } from '../common';
+import { EmptyNotice, ScreenTitle } from '../common';
 import { FixtureRow } from './FixtureRow';
-import { DayHeading, LeagueHeading } from './ListHeadings';
+import { LeagueHeading, RowCaption } from './ListHeadings';
 import { resultItems, type ResultItem } from './resultItems';
 import { RunList } from './RunList';
 import { RunSummary } from './RunSummary';
-import { useEditFilter } from './useEditFilter';
-import { useNewerData, type HeldRun } from './useHeldRun';
+import { RunUpkeep } from './RunUpkeep';
+import { useEditAction } from './useEditAction';
+import type { HeldRun } from './useHeldRun';
+import { useRowReader } from './useRowReader';
+import { useValueColumn } from './useValueColumn';
 
-export function ResultsList({ run }: { run: HeldRun }): ReactElement {
+export const ResultsList = memo(function ResultsList({ run }: { run: HeldRun }): ReactElement {
     const { t } = useTranslation();
-    const { country: countryName } = useFormats();
+    const { country: countryName, day } = useFormats();
     const region = useAppSelector(selectRegion);
     const { filter, index, at } = run;
+    const reader = useRowReader(run);
+    const column = useValueColumn(filter.criteria);
+    const edit = useEditAction(filter);
 
     const outcome = useMemo(() => index.run(filter, at), [index, filter, at]);
     const items = useMemo(() => {
         const leagues = index.leagues.map(({ league }) => league);
         return resultItems(outcome.matches, leagues, { region, countryName });
     }, [index, outcome, region, countryName]);
-    const update = useNewerData(run, items.length === 0);
-    const editFilter = useEditFilter(filter);
-    useLivePolling(outcome.matches);
 
     const renderItem = useCallback(
-        ({ item }: { item: ResultItem }) =>
-            item.type === 'league' ? (
-                <LeagueHeading name={item.name} country={item.country} count={item.count} />
-            ) : (
+        ({ item }: { item: ResultItem }) => {
+            if (item.type === 'league') return <LeagueHeading name={item.name} country={item.country} count={item.count} />;
+            const { match, previous } = item;
+            const beginsDay = !previous || day(previous) !== day(match);
+            return (
                 <>
-                    <DayHeading match={item.match} previous={item.previous} />
-                    <FixtureRow run={run} match={item.match} />
+                    {beginsDay && <RowCaption text={day(match)} column={column} />}
+                    <FixtureRow match={match} reader={reader} inColumn={column !== null} />
                 </>
-            ),
-        [run]
+            );
+        },
+        [column, day, reader]
     );
 
     return (
         <>
-            <Stack.Screen
-                options={{
-                    title: filter.name || t('results.title'),
-                    headerRight: ({ tintColor }) => (
-                        <IconAction
-                            icon="pencil-outline"
-                            label={t('results.edit')}
-                            color={tintColor as string}
-                            onPress={editFilter}
-                        />
-                    ),
-                }}
-            />
+            <ScreenTitle title={filter.name || t('results.title')} action={edit} />
             <RunList
                 testID="results"
                 data={items}
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
                 renderItem={renderItem}
-                onUpdate={update}
                 ListHeaderComponent={<RunSummary run={run} outcome={outcome} />}
                 ListEmptyComponent={
                     <EmptyNotice
                         icon={outcome.candidateCount > 0 ? 'filter-remove-outline' : 'calendar-blank-outline'}
                         title={t('results.empty.title')}
                         message={t(outcome.candidateCount > 0 ? 'results.empty.tooStrict' : 'results.empty.noFixtures')}
-                        action={{ label: t('results.edit'), onPress: editFilter }}
+                        action={edit}
                     />
                 }
             />
+            <RunUpkeep run={run} matches={outcome.matches} />
         </>
     );
-}
+});

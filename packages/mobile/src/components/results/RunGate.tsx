@@ -1,9 +1,9 @@
-import { router, Stack } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '@/state/hooks';
 import { selectOpenedFilter } from '@/state/results';
-import { EmptyNotice, Page } from '../common';
+import { EmptyNotice, Page, ScreenTitle } from '../common';
 import { useHeldRun, type HeldRun } from './useHeldRun';
 
 interface RunGateProps {
@@ -21,7 +21,7 @@ export function RunGate({ title, children }: RunGateProps): ReactElement {
 
     return (
         <Page>
-            <Stack.Screen options={{ title }} />
+            <ScreenTitle title={title} />
             {!filter && (
                 <EmptyNotice
                     icon="filter-outline"

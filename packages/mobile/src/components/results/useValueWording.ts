@@ -1,7 +1,10 @@
 import { findMeasure, modeOf, type Criterion, type CriterionVerdict } from '@football-filter/shared';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '@/hooks/useFormats';
 import { COMPARATOR_SIGNS } from '@/i18n/describeCriterion';
+import type { Formats } from '@/i18n/formats';
 
 export interface ValueWording {
     /** With a true minus sign. */
@@ -10,6 +13,8 @@ export interface ValueWording {
     value(criterion: Criterion, verdict: CriterionVerdict): string;
     /** "≥ 3". */
     threshold(criterion: Criterion): string;
+    /** "needs ≥ 3", beside a value that failed. */
+    shortfall(criterion: Criterion, verdict: CriterionVerdict): string | undefined;
 }
 
 /** Whether the value says in how many of the matches something happened. Adding up yeses is counting them. */
@@ -20,15 +25,16 @@ export function isTally(criterion: Criterion): boolean {
 
 const withMinusSign = (number: string): string => number.replace('-', '−');
 
-/** Rows and proofs word their values here, so that the two always agree. */
-export function useValueWording(): ValueWording {
-    const { t } = useTranslation();
-    const formats = useFormats();
+function createValueWording(t: TFunction, formats: Formats): ValueWording {
     const number = (value: number): string => withMinusSign(formats.number(value));
+    const threshold: ValueWording['threshold'] = (criterion) =>
+        `${COMPARATOR_SIGNS[criterion.comparator]}\u00a0${number(criterion.threshold)}`;
 
     return {
         number,
-        threshold: ({ comparator, threshold }) => `${COMPARATOR_SIGNS[comparator]}\u00a0${number(threshold)}`,
+        threshold,
+        shortfall: (criterion, { passed, value }) =>
+            passed || value === null ? undefined : t('results.needs', { threshold: threshold(criterion) }),
         value(criterion, { value, available, fillsWindow }) {
             const mode = modeOf(criterion);
             if (value === null) return mode === 'table' ? t('common.noData') : t('results.onlyAvailable', { count: available });
@@ -37,4 +43,11 @@ export function useValueWording(): ValueWording {
             return mode === 'avg' || !Number.isInteger(value) ? withMinusSign(formats.average(value)) : number(value);
         },
     };
+}
+
+/** Rows and proofs word their values here, so that the two always agree. */
+export function useValueWording(): ValueWording {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    return useMemo(() => createValueWording(t, formats), [t, formats]);
 }

@@ -2,11 +2,9 @@ import { decodeFilterPayload, payloadOfLink } from '@football-filter/shared';
 import { getStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Text, TextInput } from 'react-native-paper';
-import { radius } from '@/styles';
+import { Text } from 'react-native-paper';
 import { openInBuilder } from '../builder/openInBuilder';
-import { ActionButton, AppDialog, InlineNote } from '../common';
+import { ActionButton, AppDialog, DialogInput, InlineNote } from '../common';
 import { useLinkRefusal, type LinkRefusal } from './useLinkRefusal';
 
 function RefusalNote({ refusal }: { refusal: LinkRefusal }): ReactElement {
@@ -56,10 +54,9 @@ export function PasteLinkDialog({ onDismiss }: { onDismiss(): void }): ReactElem
             }
         >
             <Text variant="bodyMedium">{t('sharing.paste.explanation')}</Text>
-            <TextInput
-                mode="outlined"
+            <DialogInput
                 label={t('sharing.paste.link')}
-                aria-label={t('sharing.paste.link')}
+                error={!!problem}
                 value={text}
                 onChangeText={enter}
                 onSubmitEditing={() => open(text)}
@@ -68,7 +65,6 @@ export function PasteLinkDialog({ onDismiss }: { onDismiss(): void }): ReactElem
                 autoCapitalize="none"
                 autoCorrect={false}
                 selectTextOnFocus
-                outlineStyle={styles.outline}
             />
             {problem === 'nothingToPaste' ? (
                 <InlineNote tone="fail" message={t('sharing.paste.nothing')} />
@@ -78,7 +74,3 @@ export function PasteLinkDialog({ onDismiss }: { onDismiss(): void }): ReactElem
         </AppDialog>
     );
 }
-
-const styles = StyleSheet.create({
-    outline: { borderRadius: radius.control },
-});

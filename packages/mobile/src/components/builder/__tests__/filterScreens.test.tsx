@@ -4,9 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 import { renderApp } from '@/__tests__/support/renderApp';
+import { someLeagues } from '@/__tests__/support/someLeagues';
 import { createTestServices } from '@/__tests__/support/testServices';
-
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 const SENTENCE = 'The home team won at least 3 of its last 5 home matches';
 const HOME_FORM = { name: 'Home form', criteria: [newCriterion()], daysAhead: 3, leagueIds: [] as string[] };
@@ -77,6 +76,77 @@ it('opens a saved filter that no longer validates with its error', async () => {
     await press('Fix Home form');
     expect(screen.getByText(/Choose another, or update the app/)).toBeOnTheScreen();
     expect(button('Save')).toBeDisabled();
+});
+
+describe('criteria', () => {
+    const sentences = () => screen.getAllByText(/^The (home|away) team/).map(({ props }) => props.children);
+
+    it('finds a measure by its own words before its category’s, and starts it with sensible values', async () => {
+        const offered = () => screen.getAllByRole('radio', { name: /^(Wins|Goals scored|Total corners|Winning streak)/ });
+        await renderApp('/builder');
+        await press('Add criterion');
+        type('Search measures', 'GOALS');
+        expect(screen.queryByRole('radio', { name: /^Draws/ })).toBeNull();
+        type('Search measures', 'streaks');
+        expect(offered()[0]).toHaveTextContent(/^Winning streak/);
+        type('Search measures', 'offsides');
+        expect(screen.getByText('No measure found')).toBeOnTheScreen();
+
+        type('Search measures', 'corners total');
+        fireEvent.press(offered()[0]);
+        expect(sentences()).toEqual([SENTENCE, 'The home team saw at least 10 corners on average in its last 5 home matches']);
+    });
+
+    it('duplicates one, removes it, and puts it back as it was', async () => {
+        const both = [SENTENCE, SENTENCE.replace('3', '4')];
+        await renderApp('/builder');
+        await press('Duplicate criterion');
+        type('In how many matches', '4');
+        expect(sentences()).toEqual(both);
+        await press('Remove criterion');
+        expect(sentences()).toEqual([SENTENCE]);
+        await press('Undo');
+        expect(sentences()).toEqual(both);
+    });
+
+    it('resets a condition that no control could mend', async () => {
+        await store({ criteria: [{ ...newCriterion(), perMatchValue: 0 }] });
+        await renderApp('/builder?id=a');
+        expect(button('Run')).toBeDisabled();
+        await press('Reset the condition');
+        expect(sentences()).toEqual([SENTENCE]);
+        expect(button('Run')).toBeEnabled();
+    });
+});
+
+describe('leagues', () => {
+    const box = (name: string | RegExp) => screen.getByRole('checkbox', { name });
+
+    async function openPicker() {
+        await renderApp('/builder', createTestServices({ snapshots: someLeagues({}, ['de.1', 'eng.1', 'es.1', 'es.2']) }));
+        await press('Leagues: All leagues');
+    }
+
+    it('lists the own country first, and ticks and clears a whole country', async () => {
+        await openPicker();
+        expect(screen.getAllByRole('checkbox')[1]).toHaveTextContent(/^England/);
+        fireEvent.press(box(/^La Liga/));
+        expect(box(/^Spain/)).toBePartiallyChecked();
+        fireEvent.press(box(/^Spain/));
+        expect(box(/^Segunda/)).toBeChecked();
+        fireEvent.press(box(/^Spain/));
+        expect(box(/^All leagues/)).toBeChecked();
+    });
+
+    it('leaves one out of all, found without its accent', async () => {
+        await openPicker();
+        await press('Tick all, to leave some out');
+        type('Search leagues or countries', 'division');
+        expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+        fireEvent.press(box(/^Segunda/));
+        await press('Done');
+        expect(button('Leagues: All but Segunda División')).toBeOnTheScreen();
+    });
 });
 
 describe('links', () => {

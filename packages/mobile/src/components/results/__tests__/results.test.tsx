@@ -1,6 +1,7 @@
 import { MINUTE, newCriterion, withMeasure, type Criterion, type MeasureKey } from '@football-filter/shared';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { createTestServices } from '@/__tests__/support/testServices';
 import { selectLastCount } from '@/state/filters/filtersSlice';
@@ -28,6 +29,10 @@ async function run(criteria: Criterion[], route = '/results') {
 const rows = () => screen.queryAllByRole('button', { name: /(Home|Away) · / });
 const rowLabels = () => rows().map((row) => row.props.accessibilityLabel as string);
 const press = (name: string | RegExp) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+const scaleText = (fontScale: number) => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+
+beforeEach(() => scaleText(1));
 
 describe('Results', () => {
     it('acceptance check 1: Criterion with full history', async () => {
@@ -62,6 +67,27 @@ describe('Results', () => {
         await run([THREE_HOME_WINS]);
         expect(rowLabels()).toEqual([expect.stringMatching(/^Avon/), expect.stringMatching(/^Mürz/)]);
         expect(screen.getByText(/^Kick-off by Sat,? 9 Jan/)).toBeOnTheScreen();
+    });
+
+    it('names the values once over their column, where each team has one, until the text is large', async () => {
+        await run([THREE_HOME_WINS]);
+        expect(screen.getAllByText('Wins')).toHaveLength(2);
+        expect(within(rows()[0]).getByText('4/5')).toBeOnTheScreen();
+
+        act(() => scaleText(2));
+        expect(within(rows()[0]).getByText('Wins 4/5')).toBeOnTheScreen();
+    });
+
+    it('names every value of a long filter, numbers those of one name, and folds its sentences', async () => {
+        const loose = (['goalsFor', 'points', 'totalGoals'] as const).map((key) => criterion(key, { threshold: 1 }));
+        await run([THREE_HOME_WINS, criterion('win', { window: 3, threshold: 1 }), ...loose]);
+        expect(rows()[0]).toHaveTextContent(
+            /1\. Wins 4\/52\. Wins 2\/3Goals scored \(avg\) 1\.80Points \(avg\) 2\.60Total goals \(avg\) 2\.00/
+        );
+
+        expect(screen.getAllByText(/^The home team/)).toHaveLength(2);
+        await press('and 3 more criteria');
+        expect(screen.getAllByText(/^The home team/)).toHaveLength(5);
     });
 
     it('offers the misses and the builder when nothing matches', async () => {
@@ -134,7 +160,8 @@ describe('Proof', () => {
                 'no data',
                 'Last 5 with data',
                 /^1 match has no data/,
-                'Scores give the goals of Avon first.',
+                'The figures of Avon come first.',
+                'Corners 2–6',
                 /^The content is statistical/,
             ],
         ],
@@ -142,7 +169,12 @@ describe('Proof', () => {
         ['the end of a streak', 'avon', criterion('winStreak'), [/^Winning streak: 2 matches/, 'This match ended the run']],
         ['a streak that fills the window', 'avon', criterion('unbeatenStreak'), ['5+', /may be longer/]],
         ['missing newer results', 'calder', THREE_HOME_WINS, [/^1 newer match of Calder has no result yet/]],
-        ['the table rows', 'avon', criterion('tablePointsBehindLeader'), ['Points behind leader: 16 − 13 = 3', 'Leader', 'Brent']],
+        [
+            'the table rows',
+            'avon',
+            criterion('tablePointsBehindLeader'),
+            ['Points behind leader', '16 − 13 = 3', 'Leader', 'Brent'],
+        ],
         ['a team with no table row', 'calder', criterion('tablePosition'), ['No data', /^Calder is in no downloaded league table/]],
         ['a team yet to play', 'brent', criterion('tablePosition', { subject: 'away' }), [/^Eden has not played/]],
         ['an opponent in another table', 'avon', criterion('tablePlacesAboveOpponent'), [/not in the same table/]],
@@ -156,5 +188,6 @@ describe('Proof', () => {
         await run([criterion('loss'), THREE_HOME_WINS], '/proof/avon');
         expect(screen.getByText('Fails 1 of 2 criteria')).toBeOnTheScreen();
         expect(screen.getAllByText(/^(Pass|Fail)$/).map(({ props }) => props.children)).toEqual(['Fail', 'Pass']);
+        expect(screen.getByRole('button', { name: /Home · Defeats 0\/5 needs/ })).toBeOnTheScreen();
     });
 });

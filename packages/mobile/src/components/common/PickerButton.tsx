@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
-import { MutedText } from '../common';
+import { MutedText } from './MutedText';
 
 interface PickerButtonProps {
     label: string;

@@ -1,0 +1,24 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+
+const LET_ROWS_MOVE = { disabled: true };
+
+/** What a search found. Another search starts at the top, on the same recycled rows. */
+export function FoundList<Item>({ search, ...props }: FlashListProps<Item> & { search: string }): ReactElement {
+    const list = useRef<FlashListRef<Item>>(null);
+    const shown = useRef(search);
+    useEffect(() => {
+        if (shown.current !== search) list.current?.scrollToTop({ animated: false });
+        shown.current = search;
+    }, [search]);
+
+    return (
+        <FlashList
+            ref={list}
+            maintainVisibleContentPosition={LET_ROWS_MOVE}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            {...props}
+        />
+    );
+}
