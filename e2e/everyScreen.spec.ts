@@ -23,12 +23,20 @@ for (const colorScheme of ['light', 'dark'] as const) {
         await scan();
         await runHomeWins(page, 3);
         await scan();
+        await page
+            .getByRole('button', { name: /^Star / })
+            .first()
+            .click();
         await fixtureRows(page).first().click();
+        await expect(page).toHaveURL(/\/proof\//);
         await scan();
         for (const route of PAGES) {
             await page.goto(sampleBackend.url + route);
             await scan();
         }
+        await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+        await expect(page.getByRole('alert').first()).toBeVisible();
+        await scan();
 
         expect(faults).toEqual([]);
         expect([...origins]).toEqual([sampleBackend.url]);
