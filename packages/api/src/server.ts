@@ -13,7 +13,7 @@ const LISTEN_PROBLEMS: Record<string, (host: string, port: number) => string> = 
     EADDRNOTAVAIL: (host) => `${host} is not an address of this machine. Choose another with --host.`,
 };
 
-export interface HttpServer {
+interface HttpServer {
     url: string;
     /** Starts answering, first the requests that have been waiting. */
     answerWith(app: RequestListener): void;

@@ -1,4 +1,5 @@
 import { foldText } from '@football-filter/shared';
+import { addTo } from '../utils/collections';
 import { COUNTRY_SPELLINGS } from './countries';
 import { CATALOGUE, findLeague } from './leagues';
 import type { CatalogueLeague } from './types';
@@ -35,7 +36,7 @@ function namesOf(league: CatalogueLeague): string[] {
 
 const LEAGUES = new Map<string, CatalogueLeague[]>();
 for (const league of CATALOGUE) {
-    for (const key of new Set(namesOf(league).map(nameKey))) LEAGUES.set(key, [...(LEAGUES.get(key) ?? []), league]);
+    for (const key of new Set(namesOf(league).map(nameKey))) addTo(LEAGUES, key, league);
 }
 // File names write an id without its point. Where that is a name already, as Scotland's `SC1` is, the name wins.
 for (const league of CATALOGUE) {

@@ -1,21 +1,21 @@
 import type { CatalogueLeague } from '../catalogue';
 import type { MatchRecord } from '../services/ingest/records';
+import { groupBy } from '../utils/collections';
 import { type Season, seasonLabel, seasonsByDate } from './fields/seasons';
+import { checkLimit } from './limits';
 
 type MatchLine = Omit<MatchRecord, 'leagueId' | 'season'>;
 
 /** Gathers a file's matches, then settles what only the whole file can tell: the seasons it does not write. */
 export class MatchList {
-    private readonly byLeague = new Map<CatalogueLeague, { match: MatchLine; season: Season | undefined }[]>();
+    private readonly entries: { league: CatalogueLeague; season: Season | undefined; match: MatchLine }[] = [];
 
     add(league: CatalogueLeague, season: Season | undefined, match: MatchLine): void {
-        const entries = this.byLeague.get(league) ?? [];
-        this.byLeague.set(league, entries);
-        entries.push({ match, season });
+        checkLimit('records', this.entries.push({ league, season, match }));
     }
 
     records(): MatchRecord[] {
-        const records = [...this.byLeague].flatMap(([league, entries]) => {
+        const records = [...groupBy(this.entries, ({ league }) => league)].flatMap(([league, entries]) => {
             const kickoffs = entries.map(({ match }) => match.kickoff);
             const seasonOn = seasonsByDate(league, kickoffs);
             return entries.map(({ match, season }) =>

@@ -1,4 +1,4 @@
-import type { Batch } from '../services/ingest/records';
+import { newBatch, type Batch } from '../services/ingest/records';
 import { UnreadableFile, UnreadableLine } from './errors';
 
 export interface ReadOptions {
@@ -16,7 +16,7 @@ const MAX_REMARKS = 100_000;
 
 /** One file on its way to becoming a batch. It sees to it that a line ends as a record or as a remark. */
 export class Reading {
-    readonly batch: Batch = { source: 'csv', matches: [], players: [], deductions: [], aliases: [], remarks: [] };
+    readonly batch = newBatch('csv');
 
     constructor(
         readonly path: string,

@@ -1,4 +1,5 @@
 export { UnreadableFile } from './errors';
+export { checkLimit } from './limits';
 export { isPassedOver } from './passedOver';
-export { checkReadOptions, MAX_FILE_BYTES, readBatch } from './readBatch';
+export { checkReadOptions, readBatch } from './readBatch';
 export type { ReadOptions } from './Reading';

@@ -5,14 +5,12 @@ import type { Batch } from '../services/ingest/records';
 import { readCsv } from './csv/readCsv';
 import { findHeader } from './csv/table';
 import { quoted, UnreadableFile } from './errors';
+import { checkLimit, LIMITS } from './limits';
 import { isClubList, readClubList } from './openfootball/clubs';
 import { readFootballJson } from './openfootball/footballJson';
 import { isFootballTxt, readFootballTxt } from './openfootball/footballTxt';
 import { REFERENCE_LIST } from './passedOver';
 import { Reading, type ReadOptions } from './Reading';
-
-export const MAX_FILE_BYTES = 100 * 1024 * 1024;
-const MAX_LINES = 2_000_000;
 
 /** The format is told from this many characters, so that a large file of something else is refused at once. */
 const OPENING_LENGTH = 64 * 1024;
@@ -20,12 +18,11 @@ const OPENING_LENGTH = 64 * 1024;
 /** Turns a file of any known format into plain records, or throws `UnreadableFile`. */
 export function readBatch(file: { path: string; bytes: Uint8Array }, options: ReadOptions = {}): Batch {
     checkReadOptions(options);
-    if (file.bytes.length > MAX_FILE_BYTES) throw new UnreadableFile('it is larger than 100 MB; split it by league or season');
+    checkLimit('bytes', file.bytes.length);
     if (REFERENCE_LIST.test(basename(file.path))) throw new UnreadableFile('it is a reference list, with no matches or aliases');
 
     const text = decode(file.bytes, options.encoding ?? 'utf-8').replace(/\r\n?/g, '\n');
-    if (text.split('\n', MAX_LINES + 1).length > MAX_LINES)
-        throw new UnreadableFile('it has over 2,000,000 lines; split it by league or season');
+    checkLimit('lines', text.split('\n', LIMITS.lines.most + 1).length);
     const reading = new Reading(file.path, options);
     readerFor(text.slice(0, OPENING_LENGTH), file.path)(text, reading);
     return reading.finish();

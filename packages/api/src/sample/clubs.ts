@@ -1,9 +1,9 @@
 import { CATALOGUE, findLeague, type CatalogueLeague } from '../catalogue';
 import type { TeamName } from '../services/ingest/records';
+import { remembering } from '../utils/remembering';
 import { characterOf } from './character';
 import { Dice } from './dice';
 import { clubName } from './names';
-import { remember } from './remember';
 
 export interface Club {
     team: Required<TeamName>;
@@ -31,22 +31,19 @@ function seatStrength(seat: number, dice: Dice): number {
     return seat < 2 * MOVERS ? dice.between(0.2, 0.4) : dice.between(-0.25, 0.25);
 }
 
-const ownClubs = remember(
-    ({ id }: CatalogueLeague) => id,
-    (league): Club[] => {
-        const { id, countryCode } = league;
-        const first =
-            CLUBS_PER_LEAGUE * CATALOGUE.filter((other) => other.countryCode === countryCode).findIndex((other) => other.id === id);
-        return Array.from({ length: CLUBS_PER_LEAGUE }, (_, seat) => {
-            const dice = new Dice('club', id, seat);
-            return {
-                team: { name: clubName(countryCode, first + seat), ident: `${id}/${seat}`, countryCode },
-                strength: seatStrength(seat, dice) - 0.4 * (tierOf(league) - 1),
-                openness: dice.between(0.85, 1.15),
-            };
-        });
-    }
-);
+const ownClubs = remembering((league: CatalogueLeague): Club[] => {
+    const { id, countryCode } = league;
+    const first =
+        CLUBS_PER_LEAGUE * CATALOGUE.filter((other) => other.countryCode === countryCode).findIndex((other) => other.id === id);
+    return Array.from({ length: CLUBS_PER_LEAGUE }, (_, seat) => {
+        const dice = new Dice('club', id, seat);
+        return {
+            team: { name: clubName(countryCode, first + seat), ident: `${id}/${seat}`, countryCode },
+            strength: seatStrength(seat, dice) - 0.4 * (tierOf(league) - 1),
+            openness: dice.between(0.85, 1.15),
+        };
+    });
+});
 
 /**
  * The league's clubs in the season that starts in this year. Every other year, the weakest of one division and the strongest of

@@ -1,1 +1,1 @@
-export { startSampleWorld, type SampleWorld } from './runner';
+export { startSampleWorld } from './runner';

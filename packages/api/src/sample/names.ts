@@ -1,16 +1,15 @@
+import { remembering } from '../utils/remembering';
 import { Dice } from './dice';
-import { remember } from './remember';
 import { TONGUES, type Tongue } from './tongues';
 
 const words = (list: string): string[] => list.split(' ');
 
-const tongueOf = remember(
-    String,
-    (countryCode: string): Tongue =>
+const tongueOf = remembering(
+    (countryCode): Tongue =>
         Object.values(TONGUES).find(({ countries }) => words(countries).includes(countryCode)) ?? TONGUES.african
 );
 
-const placesOf = remember(String, (countryCode: string) => {
+const placesOf = remembering((countryCode) => {
     const { stems, placeEndings } = tongueOf(countryCode);
     const places = words(stems).flatMap((stem) => words(placeEndings).map((ending) => stem + ending));
     return new Dice('places', countryCode).shuffled(places);

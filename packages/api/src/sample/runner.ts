@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { CATALOGUE, type CatalogueLeague } from '../catalogue';
 import type { Database } from '../db/database';
 import type { IngestService } from '../services/ingest';
+import { groupBy } from '../utils/collections';
 import { sampleMatches, samplePlayers, startOfDay } from './world';
 
 const TICK = 30 * SECOND;
@@ -12,7 +13,7 @@ const TOLERATED_LEAD = 5 * MINUTE;
 /** Keeps each transaction short, and the memory of a first start small. */
 const LEAGUES_PER_FILL = 20;
 
-export interface SampleWorldNeeds {
+interface SampleWorldNeeds {
     /** The sample world's own database, which holds nothing else. */
     database: Database;
     ingest: IngestService;
@@ -22,7 +23,7 @@ export interface SampleWorldNeeds {
     leagues?: readonly CatalogueLeague[];
 }
 
-export interface SampleWorld {
+interface SampleWorld {
     /** Resolves once the step under way, if any, has ended. */
     stop(): Promise<void>;
 }
@@ -36,13 +37,11 @@ async function groupByProgress(
         'SELECT league_id AS id, stored_until AS time FROM sample_progress'
     );
     const times = new Map(rows.map(({ id, time }) => [id, time]));
-    const groups = new Map<number | undefined, CatalogueLeague[]>();
-    for (const league of leagues) groups.set(times.get(league.id), [...(groups.get(times.get(league.id)) ?? []), league]);
-    return groups;
+    return groupBy(leagues, ({ id }) => times.get(id));
 }
 
 /** Brings the database up to the clock. Progress is noted after each step, and a step that was cut off is safe to repeat. */
-export async function advanceSampleWorld({ database, ingest, clock, leagues = CATALOGUE }: SampleWorldNeeds): Promise<void> {
+async function advanceSampleWorld({ database, ingest, clock, leagues = CATALOGUE }: SampleWorldNeeds): Promise<void> {
     const now = clock();
     for (const [since, group] of await groupByProgress(database, leagues)) {
         if (since !== undefined && since >= now) continue;

@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@football-filter/shared';
 import type { CatalogueLeague } from '../catalogue';
+import { seasonLabel } from '../importers/fields/seasons';
 import { characterOf } from './character';
 import type { Club } from './clubs';
 import type { Dice } from './dice';
@@ -35,7 +36,7 @@ function seasonStarting(league: CatalogueLeague, year: number): Season {
     return {
         league,
         year,
-        label: split ? `${year}/${String(year + 1).slice(2)}` : String(year),
+        label: seasonLabel({ firstYear: year, kind: league.seasonKind }),
         firstDay: opening + ((((weekday - opening) % 7) + 7) % 7),
     };
 }

@@ -1,6 +1,6 @@
 import { DAY, historyCutoff, MAX_DAYS_AHEAD } from '@football-filter/shared';
 import type { CatalogueLeague } from '../catalogue';
-import type { Batch, MatchRecord, PlayerRecord } from '../services/ingest/records';
+import { newBatch, type Batch, type MatchRecord } from '../services/ingest/records';
 import { characterOf } from './character';
 import { cupFixtures } from './knockout';
 import { play } from './play';
@@ -9,6 +9,7 @@ import { NEWS_DELAY, progressAt, recordOf } from './progress';
 import { leagueFixtures } from './roundRobin';
 import { seasonAt, seasonsDuring, type Fixture, type Period } from './seasons';
 
+const SOURCE = 'sample';
 const MINOR_ARCHIVE = 40 * 7 * DAY;
 
 export const startOfDay = (time: number): number => time - (time % DAY);
@@ -38,9 +39,9 @@ function matchesOf(league: CatalogueLeague, now: number, since: number | undefin
     });
 }
 
-function batchOf(matches: MatchRecord[], players: PlayerRecord[]): Batch {
-    [...matches, ...players].forEach((record, position) => (record.line = position + 1));
-    return { source: 'sample', matches, players, deductions: [], aliases: [], remarks: [] };
+function numbered<Item extends { line: number }>(records: Item[]): Item[] {
+    records.forEach((record, position) => (record.line = position + 1));
+    return records;
 }
 
 /**
@@ -48,16 +49,10 @@ function batchOf(matches: MatchRecord[], players: PlayerRecord[]): Batch {
  * A match depends on its league and date alone, so a later time adds to an earlier one and never contradicts it.
  */
 export function sampleMatches(leagues: readonly CatalogueLeague[], now: number, since?: number): Batch {
-    return batchOf(
-        leagues.flatMap((league) => matchesOf(league, now, since)),
-        []
-    );
+    return newBatch(SOURCE, { matches: numbered(leagues.flatMap((league) => matchesOf(league, now, since))) });
 }
 
 /** The players' figures as they stood when the day began. */
 export function samplePlayers(leagues: readonly CatalogueLeague[], now: number): Batch {
-    return batchOf(
-        [],
-        leagues.flatMap((league) => playersOf(league, startOfDay(now)))
-    );
+    return newBatch(SOURCE, { players: numbered(leagues.flatMap((league) => playersOf(league, startOfDay(now)))) });
 }

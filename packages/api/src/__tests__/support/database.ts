@@ -10,7 +10,7 @@ import { openDatabase } from '../../db/open';
 import { createServerDatabase, TEST_SERVER_URL } from './serverDatabase';
 
 /** A fresh real database with its tables. Closing it throws it away. */
-export async function openTestDatabase(): Promise<Database> {
+async function openTestDatabase(): Promise<Database> {
     if (TEST_SERVER_URL) {
         const { url, drop } = await createServerDatabase(TEST_SERVER_URL);
         const database = await openDatabase(url);

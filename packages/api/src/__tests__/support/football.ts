@@ -1,5 +1,5 @@
 import { MATCH_FIGURES, type MatchFigures } from '@football-filter/shared';
-import type { Batch, MatchRecord } from '../../services/ingest/records';
+import { newBatch, type Batch, type MatchRecord } from '../../services/ingest/records';
 
 const NO_FIGURES = Object.fromEntries(MATCH_FIGURES.map((figure) => [figure, null])) as MatchFigures;
 
@@ -27,5 +27,5 @@ export function matchOn(date: string, text: string, rest: Partial<MatchRecord> =
 
 export function batchOf(matches: MatchRecord[], rest: Partial<Batch> = {}): Batch {
     const numbered = matches.map((match, index) => ({ ...match, line: index + 1 }));
-    return { source: 'test', matches: numbered, players: [], deductions: [], aliases: [], remarks: [], ...rest };
+    return newBatch('test', { matches: numbered, ...rest });
 }

@@ -1,4 +1,5 @@
-import { isPassedOver, MAX_FILE_BYTES, readBatch, UnreadableFile } from '..';
+import { isPassedOver, readBatch, UnreadableFile } from '..';
+import { LIMITS } from '../limits';
 import { read } from './support';
 
 const withHome = (name: string) => `league,date,home,away\nde.1,2025-08-16,${name},Mainz\n`;
@@ -39,8 +40,9 @@ describe('refusals', () => {
     });
 
     it('refuses a file past its limits', () => {
-        expect(() => readBatch({ path: 'a.csv', bytes: new Uint8Array(MAX_FILE_BYTES + 1) })).toThrow('larger than 100 MB');
+        expect(() => readBatch({ path: 'a.csv', bytes: new Uint8Array(LIMITS.bytes.most + 1) })).toThrow('larger than 100 MB');
         expect(() => read(withHome('Ulm') + '\n'.repeat(2_000_000))).toThrow('over 2,000,000 lines');
+        expect(() => read(withHome('Ulm') + 'de.1\n'.repeat(250_000))).toThrow('over 250,000 rows');
         expect(() => read(withHome('Ulm') + ','.repeat(70_000))).toThrow('line 3: the row is longer than 64 KB');
     });
 

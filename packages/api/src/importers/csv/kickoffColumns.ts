@@ -2,12 +2,12 @@ import { parse } from 'node:path';
 import type { Kickoff } from '@football-filter/shared';
 import { Info } from 'luxon';
 import type { CatalogueLeague } from '../../catalogue';
+import { remembering } from '../../utils/remembering';
 import { quoted, UnreadableLine } from '../errors';
 import { dateOrderOf, readDay } from '../fields/dates';
 import { isBlank, orMissing } from '../fields/figures';
 import { kickoffOf, readTime } from '../fields/kickoff';
 import type { Note, Reading } from '../Reading';
-import { remembering } from '../remembering';
 import type { Header, Row } from './table';
 
 const DATE_THEN_TIME = /^(.{5,40}?)(?:T|,?\s(?:- |at )?)(\d\d?(?:[:h]\d\d|\.\d\d$| ?[ap]m).{0,40})$/i;

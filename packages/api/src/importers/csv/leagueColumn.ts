@@ -1,9 +1,9 @@
 import { INTERNATIONAL } from '@football-filter/shared';
 import { type CatalogueLeague, countryNamed } from '../../catalogue';
+import { remembering } from '../../utils/remembering';
 import { quoted, UnreadableLine } from '../errors';
 import { ambiguousLeague, leagueOfFile, leaguesTitled, unknownLeague } from '../fields/leagues';
 import type { Reading } from '../Reading';
-import { remembering } from '../remembering';
 import type { Row } from './table';
 
 /** `Brazil Serie A`, from two columns. The country is left off where the league's name is enough and does not contradict it. */

@@ -1,6 +1,7 @@
 import type { MatchFigure } from '@football-filter/shared';
 import { type CatalogueLeague, countryNamed } from '../../catalogue';
 import type { TeamName } from '../../services/ingest/records';
+import { remembering } from '../../utils/remembering';
 import { UnreadableFile } from '../errors';
 import { isBlank, orMissing, readFigure } from '../fields/figures';
 import { readName, readTeamName } from '../fields/names';
@@ -9,7 +10,6 @@ import { readRound } from '../fields/rounds';
 import { readSeason, type Season } from '../fields/seasons';
 import { MatchList } from '../MatchList';
 import type { Note, Reading } from '../Reading';
-import { remembering } from '../remembering';
 import { kickoffReader } from './kickoffColumns';
 import { leagueFinder } from './leagueColumn';
 import type { Header, Row } from './table';

@@ -1,6 +1,7 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { nameKey } from '../../catalogue';
 import { UnreadableFile } from '../errors';
+import { checkLimit } from '../limits';
 import type { Reading } from '../Reading';
 import { type Column, type Columns, columnsOf, type Layout, layoutOf } from './columns';
 
@@ -68,7 +69,9 @@ export function findHeader(opening: string): Header | undefined {
 
 /** Calls back with each record from the header on, and the lines it spans. */
 function eachRecord(text: string, header: Header, visit: (cells: string[], firstLine: number, lastLine: number) => void): void {
-    const tooLong = text.split('\n').findIndex((line) => line.length > LONGEST_ROW);
+    const lines = text.split('\n');
+    checkLimit('records', lines.filter((line) => /\w/.test(line)).length - header.line);
+    const tooLong = lines.findIndex((line) => line.length > LONGEST_ROW);
     if (tooLong !== -1) throw new UnreadableFile('the row is longer than 64 KB', tooLong + 1);
 
     const titleLines = header.line - 1;
@@ -82,8 +85,8 @@ function eachRecord(text: string, header: Header, visit: (cells: string[], first
             ltrim: true,
             skip_empty_lines: true,
             max_record_size: LONGEST_ROW,
-            on_record: (cells, { lines }) => {
-                lastLine = titleLines + lines;
+            on_record: (cells, progress) => {
+                lastLine = titleLines + progress.lines;
                 const breaks = cells.reduce((count, cell) => count + (cell.includes('\n') ? cell.split('\n').length - 1 : 0), 0);
                 visit(cells, lastLine - breaks, lastLine);
                 return null;

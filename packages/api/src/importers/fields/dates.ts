@@ -12,7 +12,7 @@ export interface WrittenDate {
     weekday?: number;
 }
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+type DateOrder = 'dayFirst' | 'monthFirst';
 
 const LONGEST_DATE = 50;
 const LOCALES = ['en', 'de', 'es', 'fr', 'it', 'pt', 'tr'];

@@ -1,8 +1,8 @@
 import { MATCH_FIGURES, type MatchFigures, type MatchStatus } from '@football-filter/shared';
 import { nameKey } from '../../catalogue';
+import { remembering } from '../../utils/remembering';
 import { quoted, UnreadableLine } from '../errors';
 import type { Note } from '../Reading';
-import { remembering } from '../remembering';
 import { isBlank, readFigure } from './figures';
 
 /** What a line says of a match that was played. */

@@ -1,6 +1,6 @@
 import type { CatalogueLeague } from '../../catalogue';
 import type { MatchRecord } from '../../services/ingest/records';
-import { remembering } from '../remembering';
+import { remembering } from '../../utils/remembering';
 
 export type Round = Pick<MatchRecord, 'stage' | 'playOff'>;
 

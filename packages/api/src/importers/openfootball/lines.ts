@@ -6,7 +6,7 @@ const LONGEST_LINE = 400;
 const RULE = /^[-=_\s]+$/;
 
 /** The lines that say something, trimmed and without their `#` comments. */
-export function* contentLines(text: string): Generator<[line: number, content: string]> {
+function* contentLines(text: string): Generator<[line: number, content: string]> {
     let line = 0;
     for (let start = 0; start < text.length;) {
         const found = text.indexOf('\n', start);

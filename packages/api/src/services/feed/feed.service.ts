@@ -3,10 +3,10 @@ import { findLeague } from '../../catalogue';
 import { kickoffOf } from '../../importers/fields/kickoff';
 import { Refusal } from '../../middleware/refusal';
 import { FEED_SOURCE, RefusedBatch, type IngestReport, type IngestService } from '../ingest';
-import type { MatchRecord } from '../ingest/records';
+import { newBatch, type MatchRecord } from '../ingest/records';
 import type { FeedMatch } from './feedSchema';
 
-export type FeedReceipt = IngestReport['matches'] & {
+type FeedReceipt = IngestReport['matches'] & {
     /** In the order in which the matches were sent. */
     ids: (string | null)[];
     newTeams: string[];
@@ -31,14 +31,7 @@ export function createFeedService(ingest: IngestService, feedToken: string | und
         },
 
         async take(matches) {
-            const batch = {
-                source: FEED_SOURCE,
-                matches: matches.map(asRecord),
-                players: [],
-                deductions: [],
-                aliases: [],
-                remarks: [],
-            };
+            const batch = newBatch(FEED_SOURCE, { matches: matches.map(asRecord) });
             const result = await ingest.store(batch, { everyMatch: true }).catch((error) => {
                 throw error instanceof RefusedBatch ? new Refusal('invalidRequest', error.message) : error;
             });

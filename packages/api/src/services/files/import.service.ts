@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { MAX_FILE_BYTES, readBatch, UnreadableFile, type ReadOptions } from '../../importers';
+import { checkLimit, readBatch, UnreadableFile, type ReadOptions } from '../../importers';
 import { RefusedBatch, type IngestReport, type IngestService } from '../ingest';
 import { inImportOrder, type ReadFile } from './importOrder';
 import { listFiles } from './listFiles';
@@ -30,20 +30,15 @@ export function createImportService(ingest: IngestService): ImportService {
         const content = await readContent(path).catch((error) => refusal(path, error));
         if ('state' in content) return content;
 
-        const contentHash = hash('sha256', content.bytes);
+        const { bytes, modified } = content;
+        const contentHash = hash('sha256', bytes);
         // The name and the options can say which league the content is about.
         const fingerprint = JSON.stringify([contentHash, basename(path), options.league, options.timezone, options.encoding]);
         const earlier = await ingest.recall(fingerprint);
         if (earlier) return { path, state: 'unchanged', report: asUnchanged(earlier) };
 
         try {
-            return {
-                path,
-                fingerprint,
-                contentHash,
-                modified: content.modified,
-                batch: readBatch({ path, bytes: content.bytes }, options),
-            };
+            return { path, fingerprint, contentHash, modified, batch: readBatch({ path, bytes }, options) };
         } catch (error) {
             return refusal(path, error as Error);
         }
@@ -90,8 +85,7 @@ export function createImportService(ingest: IngestService): ImportService {
 async function readContent(path: string): Promise<{ bytes: Buffer; modified: number }> {
     const status = await stat(path);
     if (!status.isFile()) throw new UnreadableFile('it is neither a plain file nor a folder that can be read');
-    if (status.size > MAX_FILE_BYTES)
-        throw new UnreadableFile(`it is larger than ${MAX_FILE_BYTES / 2 ** 20} MB; split it by league or season`);
+    checkLimit('bytes', status.size);
     return { bytes: await readFile(path), modified: status.mtimeMs };
 }
 

@@ -1,5 +1,5 @@
 import { MATCH_FIGURES } from '@football-filter/shared';
-import { groupBy } from '../ingest/collections';
+import { groupBy } from '../../utils/collections';
 import type { Batch, MatchRecord } from '../ingest/records';
 
 export interface ReadFile {

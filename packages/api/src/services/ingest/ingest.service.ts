@@ -6,7 +6,7 @@ import type { Batch } from './records';
 import { RefusedBatch, type IngestReport, type IngestResult } from './report';
 import { storeBatch } from './storeBatch';
 
-export interface IngestOptions {
+interface IngestOptions {
     /** Names the content, so that `recall` knows it again. */
     fingerprint?: string;
     /** Refuses the batch rather than leave one of its matches out. */

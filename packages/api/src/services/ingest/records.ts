@@ -70,3 +70,7 @@ export interface Batch {
     aliases: AliasRecord[];
     remarks: LineRemark[];
 }
+
+export function newBatch(source: string, content: Partial<Batch> = {}): Batch {
+    return { source, matches: [], players: [], deductions: [], aliases: [], remarks: [], ...content };
+}

@@ -1,12 +1,12 @@
 import type { Queryable } from '../../db/database';
-import { groupBy } from './collections';
+import { groupBy } from '../../utils/collections';
 import { leagueIdsOf, loadSeasons } from './matches/matches.store';
 import type { DeductionRecord, LineRemark, PlayerRecord } from './records';
 import { bulkTable } from './table';
 import { seasonKey } from './teams/spelling';
 
 /** A row about one team in one season. */
-export interface TeamRow {
+interface TeamRow {
     leagueId: string;
     season: string;
     teamId: string;
@@ -17,7 +17,7 @@ type Player = TeamRow & Pick<PlayerRecord, 'name' | 'goals' | 'assists' | 'yello
 type Deduction = TeamRow & Pick<DeductionRecord, 'points'>;
 type Reported<Row> = Row & Pick<PlayerRecord, 'line' | 'team'>;
 
-export interface StoredSquads {
+interface StoredSquads {
     players: number;
     deductions: number;
     changedLeagueIds: string[];

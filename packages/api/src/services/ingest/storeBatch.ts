@@ -1,6 +1,6 @@
 import type { Queryable } from '../../db/database';
+import { distinct } from '../../utils/collections';
 import { checkBatch } from './checks';
-import { distinct } from './collections';
 import type { MatchChange, ReportedMatch } from './matches/match';
 import { leagueIdsOf } from './matches/matches.store';
 import { storeMatches } from './matches/storeMatches';

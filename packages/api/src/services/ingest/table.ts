@@ -6,7 +6,7 @@ const ROWS_PER_STATEMENT = 10_000;
 /** `instant` is milliseconds in a row and `timestamptz` in the table. */
 type ColumnType = 'text' | 'integer' | 'boolean' | 'jsonb' | 'instant';
 
-export interface Table<Row> {
+interface Table<Row> {
     select(database: Queryable, condition: string, values: unknown[]): Promise<Row[]>;
     insert(database: Queryable, rows: Row[]): Promise<void>;
     /** Inserts or replaces, and returns the rows that were new or different. */

@@ -9,7 +9,7 @@ import { tableStage } from './tableStage';
 /** Raise it whenever the same records would give another snapshot, so that stored ones are built again. */
 export const BUILDER_VERSION = 2;
 
-export interface BuiltSnapshot {
+interface BuiltSnapshot {
     snapshot: Snapshot;
     /** The times at which another season or stage takes over, with no change to the records. */
     handovers: number[];

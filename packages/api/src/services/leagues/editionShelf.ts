@@ -4,7 +4,7 @@ import { publishEdition, readStoredEditions, stillStands, type Edition, type Occ
 import { revisionReader } from './revisions';
 
 /** The current edition of each of these leagues that has data, in their order. */
-export type EditionShelf = (leagues: readonly CatalogueLeague[]) => Promise<Edition[]>;
+type EditionShelf = (leagues: readonly CatalogueLeague[]) => Promise<Edition[]>;
 
 /**
  * Keeps editions in memory. Every call first asks the database which leagues have changed, so that no instance

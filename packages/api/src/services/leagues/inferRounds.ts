@@ -1,5 +1,5 @@
 import type { SeasonFormat } from '../../catalogue';
-import { groupBy } from '../ingest/collections';
+import { groupBy } from '../../utils/collections';
 import type { LeagueMatch } from './leagueRecords';
 import { REGULAR_SEASON } from './tableStage';
 

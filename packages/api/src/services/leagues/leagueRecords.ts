@@ -24,7 +24,7 @@ interface LeaguePlayer {
     yellowCards: number | null;
 }
 
-export interface NamedTeam {
+interface NamedTeam {
     id: string;
     name: string;
 }

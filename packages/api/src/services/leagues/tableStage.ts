@@ -11,7 +11,7 @@ interface Stage extends Phase {
     teamIds: Set<string>;
 }
 
-export interface TableStage {
+interface TableStage {
     /** `null` in a season of one stage. */
     name: string | null;
     matches: LeagueMatch[];

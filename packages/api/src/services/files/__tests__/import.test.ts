@@ -5,7 +5,7 @@ import { commandLine } from '../../../__tests__/support/commandLine';
 import { temporaryFolder } from '../../../__tests__/support/folders';
 import { createLogger } from '../../../config/logger';
 import { openDatabase } from '../../../db/open';
-import { MAX_FILE_BYTES } from '../../../importers';
+import { LIMITS } from '../../../importers/limits';
 import { ingestOnTestDatabase } from '../../ingest/__tests__/support';
 import { describeOutcome } from '../describeImport';
 import { createImportService } from '../import.service';
@@ -44,7 +44,7 @@ it('reports each file, and knows unchanged content again', async () => {
 
 it('refuses what is too large, not data or not there, and goes on', async () => {
     const folder = temporaryFolder({ 'a.csv': '', 'b.csv': '<html>', 'c.csv': LATER });
-    truncateSync(path.join(folder, 'a.csv'), MAX_FILE_BYTES + 1);
+    truncateSync(path.join(folder, 'a.csv'), LIMITS.bytes.most + 1);
     expect(await imports.importPaths([folder, path.join(folder, 'gone.csv')])).toMatchObject([
         { state: 'refused', reason: expect.stringContaining('100 MB') },
         { state: 'refused', reason: expect.stringContaining('web page') },

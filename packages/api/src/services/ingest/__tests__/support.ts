@@ -1,38 +1,27 @@
-import { MATCH_FIGURES, type MatchFigures } from '@football-filter/shared';
 import { createIngestService } from '..';
 import { sharedTestDatabase } from '../../../__tests__/support/database';
+import { batchOf, matchOn } from '../../../__tests__/support/football';
 import { matchTable } from '../matches/matches.store';
 import type { Batch, MatchRecord } from '../records';
-
-const NO_FIGURES = Object.fromEntries(MATCH_FIGURES.map((figure) => [figure, null])) as MatchFigures;
 
 /** `2025-08-16 Home v Away 2-1 (1-0)`. Without a score it is a fixture. The season is the one that the date is in. */
 export function match(text: string, more: Partial<MatchRecord> = {}): MatchRecord {
     const [, date, home, away, ...goals] = /^(\S+) (.+) v (.+?)(?: (\d+)-(\d+))?(?: \((\d+)-(\d+)\))?$/.exec(text)!;
     const [homeGoals, awayGoals, homeGoalsHT, awayGoalsHT] = goals.map((figure) => (figure ? Number(figure) : null));
     const year = parseInt(date) - Number(date.slice(5) < '07');
-    return {
-        ...NO_FIGURES,
+    return matchOn(date, 'Home v Away', {
         ...{ homeGoals, awayGoals, homeGoalsHT, awayGoalsHT },
-        line: 0,
-        leagueId: 'eng.1',
         season: `${year}/${String(year + 1).slice(2)}`,
-        stage: null,
-        playOff: false,
-        kickoff: Date.parse(`${date}T15:00Z`),
-        timeKnown: true,
         home: { name: home },
         away: { name: away },
         status: homeGoals === null ? 'scheduled' : 'finished',
-        minute: null,
-        referee: null,
         ...more,
-    };
+    });
 }
 
 export function batch(source: string, matches: (string | MatchRecord)[], more: Partial<Batch> = {}): Batch {
-    const records = matches.map((each, index) => ({ ...(typeof each === 'string' ? match(each) : each), line: index + 1 }));
-    return { source, matches: records, players: [], deductions: [], aliases: [], remarks: [], ...more };
+    const records = matches.map((each) => (typeof each === 'string' ? match(each) : each));
+    return batchOf(records, { source, ...more });
 }
 
 /** Each club is its name and then its aliases. */

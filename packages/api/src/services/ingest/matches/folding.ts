@@ -1,5 +1,5 @@
 import type { Queryable } from '../../../db/database';
-import { groupBy } from '../collections';
+import { groupBy } from '../../../utils/collections';
 import { bulkTable } from '../table';
 import type { Match, MatchChange } from './match';
 import { loadMeetings, matchTable } from './matches.store';
@@ -18,9 +18,10 @@ export async function foldDoubles(database: Queryable, relabelled: Match[]): Pro
     for (const copies of groupRepeats(meetings).filter((repeats) => repeats.length > 1)) {
         const match = copies.reduce((known, copy) => mergeMatch(known, copy).match);
         await replaceCopies(database, copies.slice(1), match);
-        changes.push(...copies.map((before) => ({ before, after: { ...match, id: before.id } })));
+        const outdated = copies.filter((copy) => looksDifferent(copy, match));
+        changes.push(...outdated.map((before) => ({ before, after: { ...match, id: before.id } })));
     }
-    return changes.filter(({ before, after }) => looksDifferent(before, after));
+    return changes;
 }
 
 async function replaceCopies(database: Queryable, copies: Match[], match: Match): Promise<void> {

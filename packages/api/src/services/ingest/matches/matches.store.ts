@@ -1,6 +1,6 @@
 import { MATCH_FIGURES, type MatchFigure } from '@football-filter/shared';
 import type { Queryable } from '../../../db/database';
-import { distinct } from '../collections';
+import { distinct } from '../../../utils/collections';
 import { bulkTable } from '../table';
 import { seasonKey } from '../teams/spelling';
 import { pairingKey, type Match } from './match';
@@ -53,7 +53,7 @@ export async function loadMeetings(database: Queryable, matches: Match[]): Promi
     ]);
 }
 
-export interface LeagueHabits {
+interface LeagueHabits {
     leagueId: string;
     /** Whether its teams host the same opponent more than once in a regular season. */
     hasRepeats: boolean;

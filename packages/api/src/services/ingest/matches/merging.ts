@@ -2,7 +2,7 @@ import { isInPlay, MATCH_FIGURES } from '@football-filter/shared';
 import { hasHalfTimeAboveScore } from '../checks';
 import { FEED_SOURCE, isSameDay, type Match } from './match';
 
-export interface Merger {
+interface Merger {
     match: Match;
     /** What the report says that was not taken. */
     conflicts: string[];

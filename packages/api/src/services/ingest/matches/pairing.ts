@@ -1,11 +1,11 @@
 import { DAY } from '@football-filter/shared';
-import { distinct } from '../collections';
+import { distinct } from '../../../utils/collections';
 import { dayOf, isSameDay, type Match } from './match';
 
 type Coverage = (match: Match) => boolean;
 
 /** What else is known when a report and a stored match have the same teams but not the same day. */
-export interface Circumstances {
+interface Circumstances {
     /** Whether the batch lists the league's matches around this one's date, and so would have listed it. */
     batchCovers: Coverage;
     /** Whether the stored results do. */

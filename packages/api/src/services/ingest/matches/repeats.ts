@@ -1,5 +1,5 @@
 import { isInPlay } from '@football-filter/shared';
-import { groupBy } from '../collections';
+import { groupBy } from '../../../utils/collections';
 import { isSameDay, pairingKey, type Match } from './match';
 
 /** Sorts matches into sets that are one match each: the same league, home and away team within a day. Each keeps its order. */

@@ -1,5 +1,5 @@
 import type { Queryable } from '../../../db/database';
-import { groupBy } from '../collections';
+import { groupBy } from '../../../utils/collections';
 import { contentId } from '../ids';
 import type { LineRemark } from '../records';
 import { dayOf, pairingKey, type Match, type MatchChange, type ReportedMatch } from './match';
@@ -8,7 +8,7 @@ import { looksDifferent, mergeMatch } from './merging';
 import { coverageOf, pairByDay, pairMoved } from './pairing';
 import { groupRepeats, mostAdvanced } from './repeats';
 
-export interface StoredMatches {
+interface StoredMatches {
     changes: MatchChange[];
     unchanged: number;
     remarks: LineRemark[];

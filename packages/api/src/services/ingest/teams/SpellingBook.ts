@@ -1,5 +1,5 @@
 import type { Queryable } from '../../../db/database';
-import { distinct } from '../collections';
+import { distinct } from '../../../utils/collections';
 import type { Spelling } from './spelling';
 import { loadSpellings, loadSpellingsOfCountries, saveSpellings } from './teams.store';
 

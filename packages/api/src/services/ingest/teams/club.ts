@@ -1,6 +1,6 @@
 import { INTERNATIONAL } from '@football-filter/shared';
 import { findLeague } from '../../../catalogue';
-import { anyPair, groupBy } from '../collections';
+import { anyPair, groupBy } from '../../../utils/collections';
 import { partsOf, spellingKey, type NameParts } from './names';
 import { seasonKey, type Appearance, type Spelling } from './spelling';
 

@@ -1,5 +1,5 @@
 import { findLeague } from '../../../catalogue';
-import { anyPair, distinct } from '../collections';
+import { anyPair, distinct } from '../../../utils/collections';
 import { areKnownApart, type Club } from './club';
 import { findSuspects, haveSameScore, isSameOccasion, isUsedBy, type Outing, type Overlap, type Suspect } from './overlap';
 import { seasonKey, type Spelling } from './spelling';

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy } from '../../../utils/collections';
 import { isSameDay } from '../matches/match';
 import { resemble } from './likeness';
 import { partsOf } from './names';

@@ -1,4 +1,4 @@
-import { addTo, anyPair, distinct, groupBy } from '../collections';
+import { addTo, anyPair, distinct, groupBy } from '../../../utils/collections';
 import {
     areContemporaries,
     areToldApart,

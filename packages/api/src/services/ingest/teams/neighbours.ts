@@ -1,4 +1,4 @@
-import { addTo, distinct } from '../collections';
+import { addTo, distinct } from '../../../utils/collections';
 import { partsOf, spellingKey } from './names';
 import type { Spelling } from './spelling';
 

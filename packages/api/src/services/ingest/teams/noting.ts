@@ -1,5 +1,5 @@
 import { findLeague } from '../../../catalogue';
-import { groupBy } from '../collections';
+import { groupBy } from '../../../utils/collections';
 import type { Match } from '../matches/match';
 import { neighbouringPairs } from './neighbours';
 import { campaignsIn, playOnOneDay } from './overlap';

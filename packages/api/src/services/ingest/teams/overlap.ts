@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy } from '../../../utils/collections';
 import { dayOf, isSameDay, type Match } from '../matches/match';
 import { seasonKey, type Spelling } from './spelling';
 

@@ -1,5 +1,5 @@
 import type { Queryable } from '../../../db/database';
-import { groupBy } from '../collections';
+import { groupBy } from '../../../utils/collections';
 import { isSameDay, pairingKey, type Match } from '../matches/match';
 import { loadMeetings, loadSeasons } from '../matches/matches.store';
 import { RefusedBatch } from '../report';

@@ -1,5 +1,5 @@
 import type { Queryable } from '../../../db/database';
-import { distinct } from '../collections';
+import { distinct } from '../../../utils/collections';
 import type { AliasRecord } from '../records';
 import { bulkTable } from '../table';
 import type { ClubAlias } from './club';
