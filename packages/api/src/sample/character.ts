@@ -48,10 +48,6 @@ export const characterOf = remembering(({ id, countryCode, timeZone }: Catalogue
     };
 });
 
-export function playsOn(league: CatalogueLeague, day: number): boolean {
-    return (day - characterOf(league).weekday) % 7 < MATCH_DAYS;
-}
-
 export function matchDay(weekStart: number, dice: Dice): number {
     return weekStart + dice.below(MATCH_DAYS);
 }

@@ -1,13 +1,14 @@
-import { INTERNATIONAL } from '@football-filter/shared';
+import { DAY, INTERNATIONAL } from '@football-filter/shared';
 import { CATALOGUE, CONTINENTS, type CatalogueLeague } from '../catalogue';
-import { playsOn } from './character';
 import { clubsOf, type Club } from './clubs';
 import { Dice } from './dice';
 import { play } from './play';
-import { kickoffOn, type Fixture, type Season } from './seasons';
+import { leagueFixtures } from './roundRobin';
+import { kickoffOn, seasonsDuring, type Fixture, type Season } from './seasons';
 
 const ENTRANTS = 16;
 const WEEKS_BETWEEN_ROUNDS = 11;
+const REST = 2 * DAY;
 
 interface Entrant {
     club: Club;
@@ -29,7 +30,15 @@ function winnerOf(fixture: Fixture, hosts: Entrant, visitors: Entrant, dice: Dic
     return hostsWin ? hosts : visitors;
 }
 
-/** Every tie up to the final, each on a day when neither club's league plays. */
+function isRested({ club, league }: Entrant, kickoff: number): boolean {
+    if (league.kind === 'cup') return true;
+    const around = { from: kickoff - REST, to: kickoff + REST };
+    return seasonsDuring(league, around)
+        .flatMap((season) => leagueFixtures(season, around))
+        .every((other) => Math.abs(other.kickoff - kickoff) >= REST || (other.home !== club && other.away !== club));
+}
+
+/** Every tie up to the final, each well away from both clubs' league matches. */
 export function cupFixtures(season: Season): Fixture[] {
     const { league: cup, year, firstDay } = season;
     const dice = new Dice('draw', cup.id, year);
@@ -42,10 +51,10 @@ export function cupFixtures(season: Season): Fixture[] {
     while (waiting.length > 1) {
         const round = Math.log2(ENTRANTS) - Math.ceil(Math.log2(waiting.length));
         const [hosts, visitors] = waiting.splice(0, 2);
-        let day = firstDay + 7 * (firstWeek + round * WEEKS_BETWEEN_ROUNDS);
-        while (playsOn(hosts.league, day) || playsOn(visitors.league, day)) day++;
+        let kickoff = kickoffOn(firstDay + 7 * (firstWeek + round * WEEKS_BETWEEN_ROUNDS), cup, dice);
+        while (!isRested(hosts, kickoff) || !isRested(visitors, kickoff)) kickoff += DAY;
 
-        const fixture = { season, home: hosts.club, away: visitors.club, kickoff: kickoffOn(day, cup, dice) };
+        const fixture = { season, home: hosts.club, away: visitors.club, kickoff };
         fixtures.push(fixture);
         waiting.push(winnerOf(fixture, hosts, visitors, dice));
     }

@@ -55,10 +55,11 @@ export function seasonsDuring(league: CatalogueLeague, { from, to }: Period): Se
     return Array.from({ length: last - first + 1 }, (_, later) => seasonStarting(league, first + later));
 }
 
-/** The far west plays late and the far east early, which fills the quiet hours: some match is on at any time. */
+/** The far west plays late and Asia early, which fills the quiet hours: some match is on at any time. */
 function localHours(utcOffset: number): [first: number, count: number] {
-    if (utcOffset <= -5 * HOUR) return [18, 4];
-    return utcOffset >= 8 * HOUR ? [10, 7] : [11, 12];
+    if (utcOffset <= -5 * HOUR) return [17, 6];
+    if (utcOffset >= 8 * HOUR) return [12, 6];
+    return utcOffset > 3 * HOUR ? [10, 3] : [11, 12];
 }
 
 export function kickoffOn(day: number, league: CatalogueLeague, dice: Dice): number {
