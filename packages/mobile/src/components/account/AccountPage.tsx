@@ -1,9 +1,9 @@
-import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectAccountEmail } from '@/state/account/accountSlice';
 import { useAppSelector } from '@/state/hooks';
-import { Page } from '../common';
+import { Page, ScreenTitle } from '../common';
 import { useFavouriteChanges } from '../favourites/useFavouriteChanges';
 import { CredentialsCard } from './CredentialsCard';
 import { PermissionCard } from './PermissionCard';
@@ -24,7 +24,7 @@ export function AccountPage(): ReactElement {
 
     return (
         <Page>
-            <Stack.Screen options={{ title: t('account.title') }} />
+            <ScreenTitle title={t('account.title')} />
             {email === null ? <CredentialsCard onSignedIn={returnToBell} /> : <SignedInCard email={email} />}
             <PermissionCard />
         </Page>
