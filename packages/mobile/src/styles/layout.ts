@@ -9,6 +9,9 @@ export const TOUCH_TARGET = 44;
 /** Above this font scale, what sits side by side in a row is stacked, so that words stay whole. */
 export const LARGE_TEXT = 1.3;
 
+/** Headlines start large, so they grow only this far. So do the controls that stay pinned while all else scrolls. */
+export const MODEST_SCALE = { maxFontSizeMultiplier: 1.5 };
+
 /** For an input whose frame shows the focus, in place of the browser's box. */
 export const noFocusBox: TextStyle = { outlineStyle: 'solid', outlineWidth: 0 };
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centredColumn, space, useAppTheme } from '@/styles';
-import { ActionButton } from '../common';
+import { ActionButton, useIsCramped } from '../common';
 
 interface BuilderFooterProps {
     disabled: boolean;
@@ -23,6 +23,7 @@ export function BuilderFooter({
 }: PropsWithChildren<BuilderFooterProps>): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
+    const cramped = useIsCramped();
     const { bottom } = useSafeAreaInsets();
     return (
         <KeyboardStickyView
@@ -33,13 +34,21 @@ export function BuilderFooter({
                 {children}
                 <View style={styles.actions}>
                     <ActionButton
+                        pinned
                         mode="outlined"
                         label={t('builder.save')}
                         disabled={disabled}
                         onPress={onSave}
                         style={styles.action}
                     />
-                    <ActionButton icon="play" label={t('filters.run')} disabled={disabled} onPress={onRun} style={styles.action} />
+                    <ActionButton
+                        pinned
+                        icon={cramped ? undefined : 'play'}
+                        label={t('filters.run')}
+                        disabled={disabled}
+                        onPress={onRun}
+                        style={styles.action}
+                    />
                 </View>
             </View>
         </KeyboardStickyView>

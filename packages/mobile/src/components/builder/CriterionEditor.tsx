@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { draftActions, type DraftCard, type DraftEdit } from '@/state/builder/draft';
 import { space, useAppTheme } from '@/styles';
-import { ActionButton, IconAction, Segments } from '../common';
+import { ActionButton, IconAction, Segments, useIsCramped } from '../common';
 import { CriterionControls } from './CriterionControls';
 import { MeasureField } from './MeasureField';
 
@@ -24,6 +24,7 @@ export const CriterionEditor = memo(function CriterionEditor(props: CriterionEdi
     const { card, position, canCopy, canRemove, edit } = props;
     const { t } = useTranslation();
     const { colors } = useAppTheme();
+    const cramped = useIsCramped();
     const tell = useSnackbar();
     const { subject, measureKey } = card.criterion;
     const measure = findMeasure(measureKey);
@@ -36,7 +37,7 @@ export const CriterionEditor = memo(function CriterionEditor(props: CriterionEdi
 
     return (
         <>
-            <View style={styles.controls}>
+            <View style={[styles.controls, cramped && styles.snug]}>
                 <Segments
                     quiet
                     label={t('builder.subject')}
@@ -70,6 +71,8 @@ export const CriterionEditor = memo(function CriterionEditor(props: CriterionEdi
 
 const styles = StyleSheet.create({
     controls: { gap: space.m, padding: space.m },
+    // Just enough for a comparison and its number to share a line at 320 px.
+    snug: { paddingHorizontal: 7 },
     actions: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1, paddingVertical: 2, paddingRight: 2 },
     mirror: { flex: 1, alignItems: 'flex-start' },
 });

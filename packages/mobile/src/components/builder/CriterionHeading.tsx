@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { useFormats } from '@/hooks/useFormats';
 import { useCriterionWording } from '@/i18n/describeCriterion';
-import { space, tabular, useAppTheme } from '@/styles';
+import { MODEST_SCALE, space, tabular, useAppTheme } from '@/styles';
 import { MutedText, ToneChip } from '../common';
 
 export interface AloneCount {
@@ -44,6 +44,7 @@ export function CriterionHeading({ criterion, number, open, passing, candidates,
                     <Icon source={open ? 'chevron-up' : 'pencil-outline'} size={18} color={colors.onSurfaceVariant} />
                 </View>
                 <Text
+                    {...(open && MODEST_SCALE)}
                     variant={open ? 'titleMedium' : 'bodyMedium'}
                     onLayout={({ nativeEvent }) => open && valid && setSentenceHeight(nativeEvent.layout.height)}
                     style={open ? [styles.hero, !valid && { minHeight: sentenceHeight }] : styles.folded}

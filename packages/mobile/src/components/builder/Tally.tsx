@@ -1,14 +1,16 @@
 import type { FilterProblem } from '@football-filter/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useFormats } from '@/hooks/useFormats';
 import { useAppSelector } from '@/state/hooks';
 import { selectSyncProgress } from '@/state/sync';
-import { tabular, useAppTheme } from '@/styles';
+import { MODEST_SCALE, tabular, useAppTheme } from '@/styles';
 import { MutedText } from '../common';
 import type { LiveCounts } from './useLiveCounts';
+
+const LEAST_WIDTH = 140;
 
 interface TallyProps {
     counts: LiveCounts;
@@ -46,23 +48,20 @@ function useTallyLines({
 /** "37 of 912 fixtures", or what is in the way of a count. */
 export function Tally(props: TallyProps): ReactElement {
     const { colors } = useAppTheme();
+    const { fontScale } = useWindowDimensions();
     const [headline, detail] = useTallyLines(props);
     return (
-        <View role="status" aria-live="polite" style={styles.tally}>
-            <Text
-                variant="titleMedium"
-                maxFontSizeMultiplier={1.5}
-                style={[styles.headline, props.problem && { color: colors.error }]}
-            >
+        <View role="status" aria-live="polite" style={[styles.tally, { flexBasis: LEAST_WIDTH * fontScale }]}>
+            <Text variant="titleMedium" {...MODEST_SCALE} style={[styles.headline, props.problem && { color: colors.error }]}>
                 {headline}
             </Text>
-            <MutedText maxFontSizeMultiplier={1.5}>{detail}</MutedText>
+            <MutedText {...MODEST_SCALE}>{detail}</MutedText>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     // The buttons beside it grow only once they have a line of their own.
-    tally: { flexGrow: 100, flexBasis: 140 },
+    tally: { flexGrow: 100 },
     headline: { ...tabular, lineHeight: 20 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, Icon, Text, TouchableRipple } from 'react-native-paper';
-import { radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { MODEST_SCALE, radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
 
 interface ActionButtonProps {
     label: string;
@@ -11,6 +11,8 @@ interface ActionButtonProps {
     destructive?: boolean;
     disabled?: boolean;
     busy?: boolean;
+    /** In a pinned bar, which large text must not let grow over the page. */
+    pinned?: boolean;
     /** Where the label alone does not say what it acts on. */
     accessibilityLabel?: string;
     style?: StyleProp<ViewStyle>;
@@ -18,7 +20,7 @@ interface ActionButtonProps {
 
 /** Paper's own button is too low for a thumb and cuts long labels short. This one wraps them. */
 export function ActionButton(props: ActionButtonProps): ReactElement {
-    const { label, onPress, mode = 'filled', icon, destructive, busy, accessibilityLabel = label, style } = props;
+    const { label, onPress, mode = 'filled', icon, destructive, busy, pinned, accessibilityLabel = label, style } = props;
     const { colors } = useAppTheme();
     const disabled = props.disabled || busy;
     const accent = destructive ? colors.error : colors.primary;
@@ -51,7 +53,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
                 ) : (
                     icon && <Icon source={icon} size={18} color={color} />
                 )}
-                <Text variant="labelLarge" style={[styles.label, { color }]}>
+                <Text variant="labelLarge" {...(pinned && MODEST_SCALE)} style={[styles.label, { color }]}>
                     {label}
                 </Text>
             </View>

@@ -4,7 +4,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, useAppTheme } from '@/styles';
+import { MODEST_SCALE, space, useAppTheme } from '@/styles';
 
 interface AppDialogProps {
     title: string;
@@ -30,11 +30,12 @@ export function AppDialog({ title, actions, onDismiss, children }: PropsWithChil
                 <View
                     style={[
                         styles.dialog,
-                        { backgroundColor: colors.surface, marginTop: top + space.page, marginBottom: bottom + space.page },
+                        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+                        { marginTop: top + space.page, marginBottom: bottom + space.page },
                     ]}
                 >
                     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                        <Text role="heading" variant="titleLarge" maxFontSizeMultiplier={1.5}>
+                        <Text role="heading" variant="titleLarge" {...MODEST_SCALE}>
                             {title}
                         </Text>
                         {children}
@@ -49,7 +50,7 @@ export function AppDialog({ title, actions, onDismiss, children }: PropsWithChil
 
 const styles = StyleSheet.create({
     backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.page },
-    dialog: { zIndex: 1, flexShrink: 1, width: '100%', maxWidth: 440, borderRadius: 20 },
+    dialog: { zIndex: 1, flexShrink: 1, width: '100%', maxWidth: 440, borderRadius: 20, borderWidth: 1 },
     content: { padding: space.section, gap: space.page },
     actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.s },
 });

@@ -3,15 +3,13 @@ import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-nat
 import { LARGE_TEXT, space, useAppTheme } from '@/styles';
 import { MutedText } from './MutedText';
 
-/** Narrow columns grow with the text this far, which leaves room for the wide one. */
-export const MAX_CELL_SCALE = 1.3;
+/** Narrow columns grow with the text this far, at which four still share a line on a small phone. */
+export const MAX_CELL_SCALE = 1.8;
 
 export interface Column {
-    /** Without one, the column takes the rest of the row. */
+    /** Without one, the column takes the rest of the row or, once the text is large, a line of its own. */
     width?: number;
     align?: ViewStyle['alignItems'];
-    /** Whether the wide column takes a line of its own once the text is large. */
-    stacks?: boolean;
 }
 
 export function GridRow({ children }: PropsWithChildren): ReactElement {
@@ -26,12 +24,12 @@ export function GridRow({ children }: PropsWithChildren): ReactElement {
 export function GridCell({
     width,
     align,
-    stacks,
+
     heading,
     children,
 }: PropsWithChildren<Column & { heading?: string }>): ReactElement {
     const { fontScale } = useWindowDimensions();
-    const wide = stacks && fontScale > LARGE_TEXT ? styles.ownLine : styles.wide;
+    const wide = fontScale > LARGE_TEXT ? styles.ownLine : styles.wide;
     const size = width ? { width: width * Math.min(fontScale, MAX_CELL_SCALE) } : wide;
     return (
         <View role={heading ? 'columnheader' : 'cell'} style={[size, { alignItems: align }]}>

@@ -4,7 +4,7 @@ import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { centredColumn, space, useAppTheme } from '@/styles';
+import { centredColumn, MODEST_SCALE, space, useAppTheme } from '@/styles';
 import { IconAction } from './IconAction';
 
 /** The sheet comes in as a screen does, which on the web is at once. */
@@ -30,12 +30,7 @@ export function PickerSheet({ title, controls, onClose, children }: PropsWithChi
             <View style={[sides, { backgroundColor: colors.header, paddingTop: top }]}>
                 <View style={styles.bar}>
                     <IconAction icon="close" label={t('common.close')} color={colors.onHeader} onPress={onClose} />
-                    <Text
-                        role="heading"
-                        variant="titleLarge"
-                        maxFontSizeMultiplier={1.5}
-                        style={[styles.title, { color: colors.onHeader }]}
-                    >
+                    <Text role="heading" variant="titleLarge" {...MODEST_SCALE} style={[styles.title, { color: colors.onHeader }]}>
                         {title}
                     </Text>
                 </View>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { noFocusBox, radius, regular, space, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { MODEST_SCALE, noFocusBox, radius, regular, space, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { IconAction } from './IconAction';
 import { InputFrame } from './InputFrame';
 
@@ -22,6 +22,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
             <Icon source="magnify" size={22} color={colors.onSurfaceVariant} />
             <TextInput
                 role="searchbox"
+                {...MODEST_SCALE}
                 aria-label={label}
                 placeholder={label}
                 placeholderTextColor={colors.onSurfaceVariant}

@@ -1,15 +1,15 @@
 import type { TableRow } from '@football-filter/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { strong, tabular } from '@/styles';
+import { LARGE_TEXT, strong, tabular } from '@/styles';
 import { GridCell, GridRow, MAX_CELL_SCALE, type Column } from './Grid';
 import { MutedText } from './MutedText';
 
 const FIGURE: Column = { width: 32, align: 'flex-end' };
 const LAYOUT = { position: { width: 28 }, team: {}, played: FIGURE, goalDiff: FIGURE, points: FIGURE };
-const COLUMNS = Object.keys(LAYOUT) as (keyof typeof LAYOUT)[];
+const FIGURES = ['played', 'goalDiff', 'points'] as const;
 
 interface StandingsRow extends TableRow {
     /** Whether it is the row that the reader came for. */
@@ -21,20 +21,24 @@ interface StandingsRow extends TableRow {
 /** A league table, whole or in part. */
 export function StandingsTable({ label, rows }: { label: string; rows: readonly StandingsRow[] }): ReactElement {
     const { t } = useTranslation();
+    const { fontScale } = useWindowDimensions();
+    // A name on a line of its own goes above all its figures.
+    const columns =
+        fontScale > LARGE_TEXT ? (['team', 'position', ...FIGURES] as const) : (['position', 'team', ...FIGURES] as const);
     return (
         <View role="table" aria-label={label}>
             <GridRow>
-                {COLUMNS.map((column) => (
+                {columns.map((column) => (
                     <GridCell key={column} {...LAYOUT[column]} heading={t(`proof.standings.${column}`)} />
                 ))}
             </GridRow>
             {rows.map((row) => (
                 <GridRow key={row.teamId}>
-                    {COLUMNS.map((column) => (
+                    {columns.map((column) => (
                         <GridCell key={column} {...LAYOUT[column]}>
                             <Text
                                 variant="bodyMedium"
-                                maxFontSizeMultiplier={column === 'team' ? undefined : MAX_CELL_SCALE}
+                                maxFontSizeMultiplier={MAX_CELL_SCALE}
                                 style={[tabular, (row.stressed || column === 'points') && strong]}
                             >
                                 {column === 'team' ? row.team : String(row[column]).replace('-', '−')}

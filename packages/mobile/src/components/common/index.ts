@@ -21,3 +21,4 @@ export * from './SectionHeading';
 export * from './Segments';
 export * from './StandingsTable';
 export * from './ToneChip';
+export * from './useIsCramped';

@@ -1,14 +1,14 @@
 import { validateFilter, type Filter } from '@football-filter/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { deleteFilter } from '@/state/filters/filterThunks';
 import { useAppDispatch } from '@/state/hooks';
-import { CARD_WIDTH, space } from '@/styles';
+import { space } from '@/styles';
 import { openInBuilder } from '../builder/openInBuilder';
-import { ActionButton, IconAction, Panel } from '../common';
+import { ActionButton, IconAction, Panel, useIsCramped } from '../common';
 import { FilterSummary } from './FilterSummary';
 import { useRunFilter } from './useRunFilter';
 
@@ -25,7 +25,7 @@ export const FilterCard = memo(function FilterCard({ filter, onDuplicate, onShar
     const confirm = useConfirmation();
     const tell = useSnackbar();
     const run = useRunFilter();
-    const roomy = useWindowDimensions().width > CARD_WIDTH + 2 * space.page;
+    const cramped = useIsCramped();
     const { id, name } = filter;
     const edit = (): void => openInBuilder({ id });
 
@@ -55,7 +55,7 @@ export const FilterCard = memo(function FilterCard({ filter, onDuplicate, onShar
                 {valid ? (
                     <ActionButton
                         mode="tonal"
-                        icon={roomy ? 'play' : undefined}
+                        icon={cramped ? undefined : 'play'}
                         label={t('filters.run')}
                         accessibilityLabel={t('filters.actions.run', { name })}
                         onPress={() => run(filter)}

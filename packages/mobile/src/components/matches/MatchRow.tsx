@@ -54,7 +54,7 @@ export function MatchRow({ match, withDate, beside, values, valuesLabel, trailin
         <View style={[styles.content, !trailing && styles.inset]}>
             <View style={!stacked && styles.line}>
                 <MatchClock {...{ match, withDate, stacked, fontScale, t, formats }} />
-                <View style={[styles.teams, !stacked && styles.rest]}>
+                <View style={stacked ? styles.stackedTeams : styles.teams}>
                     {SUBJECTS.map((team) => (
                         <View key={team} style={[styles.line, styles.team]}>
                             <Text variant="bodyMedium" style={styles.name}>
@@ -93,7 +93,8 @@ const styles = StyleSheet.create({
     content: { gap: 6, paddingVertical: space.s, paddingLeft: space.page, paddingRight: space.s },
     inset: { paddingRight: space.page },
     line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    teams: { gap: 3 },
+    teams: { flex: 1, gap: 3 },
+    stackedTeams: { gap: space.m },
     team: { minHeight: 22 },
     name: { flex: 1, minWidth: 0, fontSize: 15, lineHeight: 18 },
     goals: { ...strong, ...tabular, fontSize: 15, lineHeight: 18, textAlign: 'right' },

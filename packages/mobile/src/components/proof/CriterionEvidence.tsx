@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useCriterionWording } from '@/i18n/describeCriterion';
-import { space } from '@/styles';
+import { MODEST_SCALE, space } from '@/styles';
 import { InlineNote, MutedText, Panel, ToneChip } from '../common';
 import { CriterionBadge } from '../results/CriterionBadge';
 import { BarStrip } from './BarStrip';
@@ -50,7 +50,7 @@ export const CriterionEvidence = memo(function CriterionEvidence({
                         label={t(passed ? 'proof.pass' : 'proof.fail')}
                     />
                 </View>
-                <Text role="heading" variant="titleMedium">
+                <Text role="heading" variant="titleMedium" {...MODEST_SCALE}>
                     {wording.sentence(criterion)}
                 </Text>
             </View>

@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
         paddingVertical: space.xs,
         borderTopWidth: StyleSheet.hairlineWidth,
     },
-    words: { flex: 1, fontSize: 13 },
+    words: { flex: 1, fontSize: 13, lineHeight: 18 },
 });

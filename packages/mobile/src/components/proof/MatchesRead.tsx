@@ -13,7 +13,6 @@ import type { EvidenceProps } from './CriterionEvidence';
 import { figuresBehind } from './figuresBehind';
 import { readsYesNo } from './stripScale';
 
-const OPPONENT: Column = { stacks: true };
 const SCORE: Column = { width: 64 };
 const VALUE: Column = { width: 46, align: 'center' };
 const CAPPED = { maxFontSizeMultiplier: MAX_CELL_SCALE };
@@ -61,7 +60,7 @@ export function MatchesRead({ criterion, evidence, index }: EvidenceProps & { in
         const figures = figuresBehind(t, index, criterion.measureKey, row);
         return (
             <GridRow key={row.matchId}>
-                <GridCell {...OPPONENT}>
+                <GridCell>
                     <Text variant="bodyMedium">{row.opponent}</Text>
                     <MutedText style={styles.detail}>{`${shortDate(row)} · ${row.competition}`}</MutedText>
                     {figures !== '' && <Text variant="labelSmall">{figures}</Text>}
@@ -96,7 +95,7 @@ export function MatchesRead({ criterion, evidence, index }: EvidenceProps & { in
         <Captioned title={title} detail={t('proof.table.orientation', { team })}>
             <View role="table" aria-label={title}>
                 <GridRow>
-                    <GridCell {...OPPONENT} heading={t('proof.table.opponent')} />
+                    <GridCell heading={t('proof.table.opponent')} />
                     <GridCell {...SCORE} heading={t('proof.table.score')} />
                     <GridCell {...VALUE} heading={t('proof.table.value')} />
                 </GridRow>

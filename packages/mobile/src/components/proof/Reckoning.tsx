@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useCriterionWording } from '@/i18n/describeCriterion';
-import { radius, space, tabular, useAppTheme } from '@/styles';
+import { MODEST_SCALE, radius, space, tabular, useAppTheme } from '@/styles';
 import { MutedText } from '../common';
 import { isTally, useValueWording } from '../results/useValueWording';
 import type { EvidenceProps } from './CriterionEvidence';
@@ -44,13 +44,17 @@ export function Reckoning({ criterion, evidence }: EvidenceProps): ReactElement 
             <View style={styles.figures}>
                 <View accessible style={styles.found}>
                     <MutedText>{mode === 'table' ? wording.measureName(criterion.measureKey) : t(`proof.found.${mode}`)}</MutedText>
-                    <Text variant={value === null ? 'titleMedium' : 'headlineSmall'} style={[tabular, { color: text }]}>
+                    <Text
+                        variant={value === null ? 'titleMedium' : 'headlineSmall'}
+                        {...MODEST_SCALE}
+                        style={[tabular, { color: text }]}
+                    >
                         {values.value(criterion, evidence)}
                     </Text>
                 </View>
                 <View accessible style={styles.needed}>
                     <MutedText>{t('proof.needed')}</MutedText>
-                    <Text variant={value === null ? 'titleMedium' : 'headlineSmall'} style={tabular}>
+                    <Text variant={value === null ? 'titleMedium' : 'headlineSmall'} {...MODEST_SCALE} style={tabular}>
                         {values.threshold(criterion)}
                     </Text>
                 </View>

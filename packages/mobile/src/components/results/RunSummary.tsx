@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { useFormats } from '@/hooks/useFormats';
-import { space, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { MODEST_SCALE, space, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { MutedText, Panel } from '../common';
 import { CriteriaKey } from './CriteriaKey';
 import { MissingLeaguesNote } from './MissingLeaguesNote';
@@ -25,7 +25,7 @@ export function RunSummary({ run, outcome }: { run: HeldRun; outcome: FilterRun 
             <Panel style={styles.panel}>
                 <View style={styles.question}>
                     <View>
-                        <Text role="heading" variant="titleLarge" style={styles.count}>
+                        <Text role="heading" variant="titleLarge" {...MODEST_SCALE} style={styles.count}>
                             {t('results.matched', {
                                 count: candidateCount,
                                 matched: formats.number(matches.length),
