@@ -65,9 +65,11 @@ describe('isPassedOver', () => {
         'E0.csv.part',
         'eng.leagues.txt',
         'eg.clubs.lang.ar.txt',
+        'espana/2023-24/squads/alaves.txt',
+        'clubs/0-world/at.txt',
     ])('passes over %s', (path) => expect(isPassedOver(path)).toBe(true));
 
-    it.each(['.data/E0.csv', 'notes.csv', 'eng.clubs.txt', '1-premierleague.txt', 'results.xlsx', 'leagues'])(
+    it.each(['.data/E0.csv', 'notes.csv', 'eng.clubs.txt', '1-premierleague.txt', 'results.xlsx', 'leagues', 'squads/players.csv'])(
         'does not pass over %s',
         (path) => expect(isPassedOver(path)).toBe(false)
     );

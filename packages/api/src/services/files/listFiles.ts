@@ -18,7 +18,8 @@ export async function listFiles(paths: string[]): Promise<string[]> {
         );
         const names = isFolder ? await readdir(entry).catch(() => undefined) : undefined;
         if (!names) files.push(entry);
-        for (const name of names?.sort() ?? []) if (!isPassedOver(name)) await visit(path.join(entry, name));
+        const children = names?.sort().map((name) => path.join(entry, name)) ?? [];
+        for (const child of children) if (!isPassedOver(child)) await visit(child);
     }
 
     for (const entry of paths) await visit(entry);
