@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { SqlConnection, SqlFile, StorageProblem } from './sqlFile';
 
 /** A file of any other version is started afresh, since all that it holds can be downloaded again. */
@@ -40,13 +41,13 @@ export class LeagueTable {
     /** Set where the file cannot be had. The table then stays empty, whatever is written to it. */
     problem: StorageProblem | null = null;
     private connection: SqlConnection | null = null;
-    private queue: Promise<unknown> = Promise.resolve();
+    private readonly turns = new Mutex();
 
     constructor(private readonly file: SqlFile) {}
 
     /** Opens the file and reads every row. A file that cannot be read is started afresh. */
     load(): Promise<LeagueRow[]> {
-        return this.inTurn(async () => {
+        return this.turns.runExclusive(async () => {
             this.problem = await this.file.claim();
             if (this.problem) return [];
             try {
@@ -61,7 +62,7 @@ export class LeagueTable {
 
     /** Rejects where there is no room. If the file turns out to be damaged, it is rebuilt with this row and the `others`. */
     save(row: LeagueRow, others: () => LeagueRow[]): Promise<void> {
-        return this.inTurn(async () => {
+        return this.turns.runExclusive(async () => {
             if (this.problem) return;
             try {
                 await this.write(row);
@@ -73,7 +74,7 @@ export class LeagueTable {
     }
 
     remove(ids: string[]): Promise<void> {
-        return this.inTurn(async () => {
+        return this.turns.runExclusive(async () => {
             const sql = 'DELETE FROM leagues WHERE id IN (SELECT value FROM json_each(?))';
             await this.connection?.runAsync(sql, [JSON.stringify(ids)]);
         });
@@ -81,16 +82,10 @@ export class LeagueTable {
 
     /** The size of the file. */
     bytes(): Promise<number> {
-        return this.inTurn(async () => {
+        return this.turns.runExclusive(async () => {
             const sql = 'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size';
             return (await this.connection?.getAllAsync<{ bytes: number }>(sql))?.[0].bytes ?? 0;
         });
-    }
-
-    private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-        const result = this.queue.then(task);
-        this.queue = result.catch(() => undefined);
-        return result;
     }
 
     private async connect(): Promise<SqlConnection> {

@@ -1,8 +1,8 @@
 import { favouriteChoiceSchema } from '@football-filter/shared';
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { readStored, writeStored } from '../storage';
 import { isRefusal, type AccountClient } from './accountClient';
-import { inTurn } from './inTurn';
 
 const STORAGE_KEY = 'outbox';
 
@@ -13,6 +13,7 @@ type FavouriteChange = z.infer<typeof changeSchema>;
 /** The changes to favourites that the backend has yet to hear of: the last one for each match, oldest first. */
 export class Outbox {
     private changes: FavouriteChange[] = [];
+    private readonly turns = new Mutex();
 
     constructor(private readonly client: AccountClient) {}
 
@@ -30,13 +31,15 @@ export class Outbox {
     }
 
     /** Rejects at the first change that does not get through, which stays first in line. */
-    readonly flush = inTurn(async () => {
-        while (this.changes.length > 0) {
-            const [change] = this.changes;
-            await this.send(change);
-            await this.keep(this.changes.filter((other) => other !== change));
-        }
-    });
+    flush(): Promise<void> {
+        return this.turns.runExclusive(async () => {
+            while (this.changes.length > 0) {
+                const [change] = this.changes;
+                await this.send(change);
+                await this.keep(this.changes.filter((other) => other !== change));
+            }
+        });
+    }
 
     private async send({ matchId, choice }: FavouriteChange): Promise<void> {
         try {

@@ -1,6 +1,6 @@
 import { isInPlay, type Clock, type MatchState, type MatchSummary } from '@football-filter/shared';
+import { Mutex } from 'async-mutex';
 import { favouriteStorage } from '../following/favouriteStorage';
-import { inTurn } from '../following/inTurn';
 import { withNews } from '../following/matchProgress';
 import type { SessionKeeper } from '../following/sessionKeeper';
 import { announce } from './announce';
@@ -10,6 +10,7 @@ import type { PushService } from './pushService';
 /** Works from what the phone knows: kick-off by the clock, and full time once the final score is seen. */
 export function createLocalPush(session: SessionKeeper, clock: Clock): PushService {
     const handlers = new Set<(match: MatchState) => void>();
+    const turns = new Mutex();
 
     async function followedMatches(news: MatchState[]): Promise<MatchSummary[]> {
         if (!session.token || (await osNotifications.permission()) !== 'granted') return [];
@@ -19,12 +20,13 @@ export function createLocalPush(session: SessionKeeper, clock: Clock): PushServi
         return favourites.filter(({ notify }) => notify).map(({ match }) => withNews(match, newsById.get(match.id)));
     }
 
-    const bringUpToDate = inTurn(async (news: MatchState[], justFollowedId?: string) => {
-        // Whoever rings the bell during a match knows that it has begun.
-        const isKnown = ({ id, status }: MatchState): boolean => id === justFollowedId && isInPlay(status);
-        const announced = await announce(await followedMatches(news), clock(), isKnown);
-        announced.forEach((match) => handlers.forEach((handler) => handler(match)));
-    });
+    const bringUpToDate = (news: MatchState[], justFollowedId?: string): Promise<void> =>
+        turns.runExclusive(async () => {
+            // Whoever rings the bell during a match knows that it has begun.
+            const isKnown = ({ id, status }: MatchState): boolean => id === justFollowedId && isInPlay(status);
+            const announced = await announce(await followedMatches(news), clock(), isKnown);
+            announced.forEach((match) => handlers.forEach((handler) => handler(match)));
+        });
 
     return {
         registerDevice: () => osNotifications.prepare(),
