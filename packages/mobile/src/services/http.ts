@@ -1,5 +1,5 @@
 import { refusalSchema, SECOND, type RefusalCode } from '@football-filter/shared';
-import axios, { AxiosError, type AxiosInstance } from 'axios';
+import axios, { AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { backendAddress } from './backendAddress';
 
@@ -10,7 +10,9 @@ export type FailureKind = 'timeout' | 'unreachable' | 'refused' | 'garbled';
 export class BackendFailure extends Error {
     constructor(
         readonly kind: FailureKind,
-        readonly code?: RefusalCode
+        readonly code?: RefusalCode,
+        /** The milliseconds for which a refusal asked to be left alone. */
+        readonly retryAfter?: number
     ) {
         super(`The call to the backend failed: ${code ?? kind}`);
     }
@@ -25,11 +27,17 @@ const PROXY_REFUSALS: Partial<Record<number, RefusalCode>> = {
     504: 'unavailable',
 };
 
+/** `Retry-After` holds seconds or a date. A date is read by the server's own clock, since the phone's may be wrong. */
+function askedWait({ 'retry-after': asked, date }: AxiosResponse['headers']): number | undefined {
+    const wait = /^\d+$/.test(asked) ? asked * SECOND : Date.parse(asked) - Date.parse(date);
+    return wait > 0 ? wait : undefined;
+}
+
 function sortFailure({ code, response }: AxiosError): BackendFailure {
     if (code === AxiosError.ETIMEDOUT) return new BackendFailure('timeout');
     if (!response) return new BackendFailure('unreachable');
     const refusal = refusalSchema.safeParse(response.data).data?.error.code ?? PROXY_REFUSALS[response.status];
-    return refusal ? new BackendFailure('refused', refusal) : new BackendFailure('garbled');
+    return refusal ? new BackendFailure('refused', refusal, askedWait(response.headers)) : new BackendFailure('garbled');
 }
 
 let readToken = (): string | null => null;

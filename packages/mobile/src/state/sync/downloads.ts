@@ -3,7 +3,7 @@ import { selectRegion } from '../preferences/preferencesSlice';
 import type { AppThunk } from '../store';
 import { saveLedger } from './ledger';
 import { canSync, pendingLeagues } from './schedule';
-import { faultOf, type Fault } from './setbacks';
+import { failureOf, type Failure } from './setbacks';
 import { downloadFailed, downloadsQueued, downloadStarted, downloadStored, syncChanged } from './syncSlice';
 
 const AT_ONCE = 4;
@@ -21,53 +21,53 @@ export const checkOnline =
     };
 
 const fetchAndKeep =
-    ({ id, version }: ListedLeague): AppThunk<Promise<Fault | null>> =>
+    ({ id, version }: ListedLeague): AppThunk<Promise<Failure | null>> =>
     async (_dispatch, getState, { backend, football, clock }) => {
         const parsed = await backend.snapshot(id);
-        if (parsed.status !== 'ok') return parsed.status === 'newerFormat' ? 'newerFormat' : 'garbled';
+        if (parsed.status !== 'ok') return { fault: parsed.status === 'newerFormat' ? 'newerFormat' : 'garbled' };
 
         const { snapshot } = parsed;
-        if (snapshot.league.id !== id) return 'garbled';
+        if (snapshot.league.id !== id) return { fault: 'garbled' };
         // Real and invented clubs never mix: the backend has turned since it gave its list.
-        if (snapshot.sample !== getState().sync.list.sample) return 'moved';
+        if (snapshot.sample !== getState().sync.list.sample) return { fault: 'moved' };
         return football.keep(snapshot, version, clock()).then(
             () => null,
-            () => 'noRoom'
+            () => ({ fault: 'noRoom' })
         );
     };
 
-/** Resolves to the fault, if the league failed. Being offline is no failure: the league goes back in the queue. */
+/** Resolves to the failure, if there was one. Being offline is no failure: the league goes back in the queue. */
 const downloadLeague =
-    (league: ListedLeague): AppThunk<Promise<Fault | null>> =>
+    (league: ListedLeague): AppThunk<Promise<Failure | null>> =>
     async (dispatch, _getState, { clock }) => {
         const { id, version } = league;
         dispatch(downloadStarted(id));
-        const fault = await dispatch(fetchAndKeep(league)).catch(faultOf);
-        if (!fault) {
+        const failure = await dispatch(fetchAndKeep(league)).catch(failureOf);
+        if (!failure) {
             dispatch(downloadStored({ id, version, at: clock() }));
         } else if (await dispatch(checkOnline())) {
-            dispatch(downloadFailed({ id, fault, at: clock() }));
+            dispatch(downloadFailed({ id, failure, at: clock() }));
             await dispatch(saveLedger());
-            return fault;
+            return failure;
         } else {
             dispatch(downloadsQueued({ ids: [id] }));
         }
         return null;
     };
 
-/** Works through the pending leagues, a few at a time. Resolves to the fault that made it stop early, if one did. */
-export const downloadPending = (): AppThunk<Promise<Fault | null>> => async (dispatch, getState) => {
+/** Works through the pending leagues, a few at a time. Resolves to the failure that made it stop early, if one did. */
+export const downloadPending = (): AppThunk<Promise<Failure | null>> => async (dispatch, getState) => {
     const queue = pendingLeagues(getState().sync, selectRegion(getState()));
     let failuresInARow = 0;
-    let outage: Fault | null = null;
+    let outage: Failure | null = null;
 
     const mayGoOn = (): boolean => !outage && canSync(getState().sync) && !getState().sync.listWanted;
 
     async function work(): Promise<void> {
         while (queue.length > 0 && mayGoOn()) {
-            const fault = await dispatch(downloadLeague(queue.shift()!));
-            failuresInARow = fault ? failuresInARow + 1 : 0;
-            if (fault === 'busy' || failuresInARow >= FAILURES_OF_AN_OUTAGE) outage ??= fault;
+            const failure = await dispatch(downloadLeague(queue.shift()!));
+            failuresInARow = failure ? failuresInARow + 1 : 0;
+            if (failure?.fault === 'busy' || failuresInARow >= FAILURES_OF_AN_OUTAGE) outage ??= failure;
         }
     }
 

@@ -15,30 +15,42 @@ const FAULTS = [
     'noLeagues',
     'onlySample',
 ] as const;
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
+
+export type Failure = Pick<Setback, 'fault' | 'retryAfter'>;
 
 const RETRY_DELAYS = [MINUTE, 5 * MINUTE, 30 * MINUTE];
 
-/** A run of failures: the last one's cause and time, and how many there have been. */
-export const setbackSchema = z.object({ fault: z.enum(FAULTS), at: z.number(), count: z.int().min(1) });
+/** A run of failures: the last one's cause and time, any wait that it asked for, and how many there have been. */
+export const setbackSchema = z.object({
+    fault: z.enum(FAULTS),
+    at: z.number(),
+    retryAfter: z.number().optional(),
+    count: z.int().min(1),
+});
 export type Setback = z.infer<typeof setbackSchema>;
 
-export function addSetback(before: Setback | null, fault: Fault, at: number): Setback {
-    return { fault, at, count: (before?.count ?? 0) + 1 };
+export function addSetback(before: Setback | null, failure: Failure, at: number): Setback {
+    return { ...failure, at, count: (before?.count ?? 0) + 1 };
 }
 
 /** A league that has used up its three retries is left to the daily sync. */
-export const leagueRetryDelay = ({ count }: Setback): number => RETRY_DELAYS[count - 1] ?? DAY;
+export const leagueRetryDelay = ({ count, retryAfter = 0 }: Setback): number =>
+    Math.max(RETRY_DELAYS[count - 1] ?? DAY, retryAfter);
 
 /** The backend as a whole is never given up on. */
-export const outageRetryDelay = ({ count }: Setback): number => RETRY_DELAYS[Math.min(count, RETRY_DELAYS.length) - 1];
+export const outageRetryDelay = (outage: Setback): number =>
+    leagueRetryDelay({ ...outage, count: Math.min(outage.count, RETRY_DELAYS.length) });
 
 /** A clock that was set back must not put things off for good, so a start in the future counts as long ago. */
 export const hasElapsed = (delay: number, since: number, now: number): boolean => now - since >= delay || since - now > MINUTE;
 
-export function faultOf(error: unknown): Fault {
-    if (!(error instanceof BackendFailure)) return 'garbled';
-    if (error.kind !== 'refused') return error.kind;
-    if (error.code === 'tooManyRequests') return 'busy';
-    return error.code === 'notFound' ? 'moved' : 'server';
+export function failureOf(error: unknown): Failure {
+    if (!(error instanceof BackendFailure)) return { fault: 'garbled' };
+    const { kind, code, retryAfter } = error;
+    if (kind !== 'refused') return { fault: kind };
+    // Whatever it asks, the daily sync still comes.
+    if (retryAfter) return { fault: 'busy', retryAfter: Math.min(retryAfter, DAY) };
+    if (code === 'tooManyRequests') return { fault: 'busy' };
+    return { fault: code === 'notFound' ? 'moved' : 'server' };
 }

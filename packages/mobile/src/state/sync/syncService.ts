@@ -5,7 +5,7 @@ import { checkOnline, downloadPending } from './downloads';
 import { saveLedger } from './ledger';
 import { canSync, dueRetries, isListDue } from './schedule';
 import { selectSyncProgress } from './selectors';
-import { addSetback, faultOf, type Fault } from './setbacks';
+import { addSetback, failureOf, type Failure } from './setbacks';
 import { downloadsQueued, leaguesListed, sampleWorldLeft, syncChanged } from './syncSlice';
 
 /** Looking costs no request. Unlike one long timer, it survives sleep and changes of the clock. */
@@ -24,13 +24,13 @@ const adoptList =
     };
 
 const fetchList =
-    (): AppThunk<Promise<Fault | null>> =>
+    (): AppThunk<Promise<Failure | null>> =>
     async (dispatch, _getState, { backend, football }) => {
         dispatch(syncChanged({ listWanted: false }));
         const list = await backend.leagues();
-        if (list.leagues.length === 0) return 'noLeagues';
+        if (list.leagues.length === 0) return { fault: 'noLeagues' };
         // A backend that was started without its database must not cost anyone their real data.
-        if (list.sample && football.index().leagues.some(({ sample }) => !sample)) return 'onlySample';
+        if (list.sample && football.index().leagues.some(({ sample }) => !sample)) return { fault: 'onlySample' };
         await dispatch(adoptList(list));
         return null;
     };
@@ -40,13 +40,14 @@ const syncOnce =
     (): AppThunk =>
     async (dispatch, getState, { clock }) => {
         const { outage: outageBefore } = getState().sync;
-        let fault = isListDue(getState().sync, clock()) ? await dispatch(fetchList()).catch(faultOf) : null;
-        if (!fault) {
+        let failure = isListDue(getState().sync, clock()) ? await dispatch(fetchList()).catch(failureOf) : null;
+        if (!failure) {
             dispatch(syncChanged({ outage: null }));
             dispatch(downloadsQueued({ ids: dueRetries(getState().sync, clock()) }));
-            fault = await dispatch(downloadPending());
+            failure = await dispatch(downloadPending());
         }
-        if (fault && (await dispatch(checkOnline()))) dispatch(syncChanged({ outage: addSetback(outageBefore, fault, clock()) }));
+        if (failure && (await dispatch(checkOnline())))
+            dispatch(syncChanged({ outage: addSetback(outageBefore, failure, clock()) }));
         if (selectSyncProgress(getState()).waiting === 0) dispatch(syncChanged({ syncedAt: getState().sync.listedAt }));
         await dispatch(saveLedger());
     };
@@ -96,16 +97,21 @@ export const resyncLeague =
 export const startLeagueSync =
     (): AppThunk<() => void> =>
     (dispatch, getState, { network }) => {
+        /** Unlike the user, the app never presses a backend that has said it is busy. */
+        function syncSoon(withList: boolean): void {
+            void dispatch(withList && getState().sync.outage?.fault !== 'busy' ? syncWithList() : syncLeagues());
+        }
+
         function onNetwork(online: boolean): void {
             const cameBack = online && !getState().sync.online;
             dispatch(syncChanged({ online }));
-            if (cameBack) void dispatch(syncWithList());
+            if (cameBack) syncSoon(true);
         }
 
         // Sample data does not wait for its day to be up, so that real data replaces it as soon as there is some.
         function onOpened(): void {
             const { list, outage } = getState().sync;
-            void dispatch(list.sample || (outage && outage.fault !== 'busy') ? syncWithList() : syncLeagues());
+            syncSoon(list.sample || outage !== null);
         }
 
         dispatch(syncChanged({ stopped: false }));

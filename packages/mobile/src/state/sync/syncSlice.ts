@@ -1,7 +1,7 @@
 import type { LeagueList } from '@football-filter/shared';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { StorageProblem } from '@/db/sqlFile';
-import { addSetback, type Fault, type Setback } from './setbacks';
+import { addSetback, type Failure, type Setback } from './setbacks';
 
 export interface LeagueDownload {
     syncState: 'pending' | 'downloading' | 'ready' | 'failed';
@@ -91,11 +91,11 @@ export const syncSlice = createSlice({
             state.downloads[id] = { syncState, heldVersion: version, lastSyncedAt: at, setback: null };
         },
 
-        downloadFailed(state, { payload: { id, fault, at } }: PayloadAction<{ id: string; fault: Fault; at: number }>) {
+        downloadFailed(state, { payload: { id, failure, at } }: PayloadAction<{ id: string; failure: Failure; at: number }>) {
             const download = state.downloads[id];
             download.syncState = 'failed';
-            download.setback = addSetback(download.setback, fault, at);
-            if (fault === 'moved') state.listWanted = true;
+            download.setback = addSetback(download.setback, failure, at);
+            if (failure.fault === 'moved') state.listWanted = true;
         },
     },
 });

@@ -1,4 +1,4 @@
-import { DAY, MAX_LIVE_IDS, MINUTE, SECOND } from '@football-filter/shared';
+import { DAY, HOUR, MAX_LIVE_IDS, MINUTE, SECOND } from '@football-filter/shared';
 import { someLeague, someLeagues } from '@/__tests__/support/someLeagues';
 import { createFootballClient } from '@/services/footballClient';
 import { createHttp, setTokenSource } from '@/services/http';
@@ -87,6 +87,29 @@ it.each<(typeof MISBEHAVIOURS)[number]>([
     expect(phone.goals).toEqual({ 'de.1': 1, 'es.1': 1 });
     await phone.wait(SECOND);
     expect(phone.sync.outage).toBeNull();
+    expect(phone.goals).toEqual({ 'de.1': 2, 'es.1': 2 });
+});
+
+const NOON = 'Wed, 01 Jul 2020 12:00:00 GMT';
+
+it.each([
+    [LIST, 429, '7200', 2 * HOUR],
+    [SPAIN, 503, '7200', 2 * HOUR],
+    [LIST, 503, 'Wed, 01 Jul 2020 15:00:00 GMT', 3 * HOUR],
+    [LIST, 429, '5', MINUTE],
+    [LIST, 429, 'soon', MINUTE],
+    [LIST, 429, '99999999999', DAY],
+])('waits as long as is reasonable when %s answers %i with Retry-After: %s', async (path, status, asked, wait) => {
+    server.faults = { [path]: (response) => void response.writeHead(status, { 'Retry-After': asked, Date: NOON }).end() };
+    await phone.wait(DAY);
+    server.faults = {};
+    server.requests.length = 0;
+
+    await phone.setOnline(false);
+    await phone.setOnline(true);
+    await phone.wait(wait - SECOND);
+    expect(server.requests).toEqual([]);
+    await phone.wait(SECOND);
     expect(phone.goals).toEqual({ 'de.1': 2, 'es.1': 2 });
 });
 
