@@ -23,10 +23,14 @@ export interface Formats {
 const TIME: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
 const DAY: Intl.DateTimeFormatOptions = { weekday: 'short', day: 'numeric', month: 'short' };
 
-/** Formatters are slow to make on Hermes, so each is made once, when first used. */
+/** Formatters are slow to make on Hermes, so each is made when first used, and again only in another time zone. */
 function dateFormat(locale: string, options: Intl.DateTimeFormatOptions): (time: number) => string {
-    let format: Intl.DateTimeFormat | undefined;
-    return (time) => (format ??= new Intl.DateTimeFormat(locale, options)).format(time);
+    let made: { offset: number; format(time: number): string } | undefined;
+    return (time) => {
+        const offset = new Date().getTimezoneOffset();
+        if (made?.offset !== offset) made = { offset, format: new Intl.DateTimeFormat(locale, options).format };
+        return made.format(time);
+    };
 }
 
 /** A date without a time is the same date everywhere; all else shows in the device's zone. */

@@ -16,6 +16,9 @@ interface Grouping {
     query?: string;
 }
 
+/** In football's own order, which no language's alphabet changes. */
+const HOME_NATIONS = ['GB-ENG', 'GB-SCT', 'GB-WLS', 'GB-NIR'];
+
 /** The region GB owns the home nations: `GB-ENG` and the rest. */
 export function isOwnCountry(countryCode: string, region: string | null): boolean {
     return countryCode.split('-')[0] === region;
@@ -42,7 +45,7 @@ export function groupByCountry<Entry extends League>(
     // Sorting folded names spares a phone its slow collator.
     return [...groups.values()]
         .filter((group) => group.leagues.length > 0)
-        .map((group) => ({ group, key: foldText(group.name) }))
+        .map((group) => ({ group, key: group.own ? String(HOME_NATIONS.indexOf(group.countryCode)) : foldText(group.name) }))
         .sort((a, b) => Number(b.group.own) - Number(a.group.own) || (a.key < b.key ? -1 : 1))
         .map(({ group }) => group);
 }
