@@ -1,2 +1,3 @@
 export * from './boards';
-export { seasonAverage, type SeasonAverage } from './season';
+export * from './ranking';
+export { seasonAverage } from './season';

@@ -1,97 +1,88 @@
 import {
     BOARD_MEASURES,
-    isMeasureKey,
-    MIN_LEADER_MATCHES,
+    BOARDS,
+    LEAST_MATCHES,
     rankLeaders,
     type Board,
     type BoardMeasure,
+    type Leader,
 } from '@football-filter/shared';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useLeagues } from '@/hooks/useFootball';
-import { useFormats } from '@/hooks/useFormats';
-import { useCriterionWording } from '@/i18n/describeCriterion';
-import { space, tabular } from '@/styles';
-import { Disclaimer, EmptyNotice, MutedText, Page, Segments } from '../common';
+import { centredColumn, space } from '@/styles';
+import { Disclaimer, EmptyNotice, FoundList, MutedText, Segments } from '../common';
+import { LeaderRow } from './LeaderRow';
 import { LeagueChoice } from './LeagueChoice';
+import { MeasureChoice } from './MeasureChoice';
 
-const BOARDS = Object.keys(BOARD_MEASURES) as Board[];
+const chooseLeague = (league: string): void => router.setParams({ league });
 
+/** The league is part of the address, so that a league's profile can link here. */
 export function LeaderBoards(): ReactElement {
     const { t } = useTranslation();
-    const formats = useFormats();
-    const { measureName } = useCriterionWording();
     const { league: leagueId = '' } = useLocalSearchParams<{ league?: string }>();
-    const [board, setBoard] = useState<Board>('teams');
-    const [wanted, setWanted] = useState<BoardMeasure>('points');
-    const measures: readonly BoardMeasure[] = BOARD_MEASURES[board];
-    const measure = measures.includes(wanted) ? wanted : measures[0];
+    const [wantedBoard, setWantedBoard] = useState<Board>('teams');
+    const [wantedMeasure, setWantedMeasure] = useState<BoardMeasure>();
     const leagues = useLeagues();
-    const leaders = useMemo(
-        () =>
-            rankLeaders(
-                leagues.filter(({ league }) => !leagueId || league.id === leagueId),
-                board,
-                measure
-            ),
-        [leagues, leagueId, board, measure]
+
+    // One league has no rivals to be ranked among, so whichever of the two is chosen last undoes the other.
+    const board = leagueId && wantedBoard === 'leagues' ? 'teams' : wantedBoard;
+    const chooseBoard = (chosen: Board): void => {
+        if (leagueId && chosen === 'leagues') chooseLeague('');
+        setWantedBoard(chosen);
+    };
+    const measures: readonly BoardMeasure[] = BOARD_MEASURES[board];
+    const measure = measures.find((key) => key === wantedMeasure) ?? measures[0];
+    const basis = board === 'players' ? t('leaders.totals') : t('leaders.averages', { least: LEAST_MATCHES[board] });
+
+    const leaders = useMemo(() => {
+        const ranked = leagues.filter(({ league }) => !leagueId || league.id === leagueId);
+        return rankLeaders(ranked, board, measure);
+    }, [leagues, leagueId, board, measure]);
+    const renderLeader = useCallback(
+        ({ item, index }: { item: Leader; index: number }) => (
+            <View style={styles.line}>
+                <LeaderRow leader={item} first={index === 0} last={index === leaders.length - 1} />
+            </View>
+        ),
+        [leaders]
     );
+
     return (
-        <Page>
-            <Segments<Board>
-                label={t('common.tabs.leaders')}
-                value={board}
-                onChange={setBoard}
-                options={BOARDS.map((value) => ({ value, label: t(`leaders.${value}`) }))}
-            />
-            <LeagueChoice leagueId={leagueId} onChange={(league) => router.setParams({ league })} />
-            <Segments<BoardMeasure>
-                quiet
-                label={t('leaders.measure')}
-                value={measure}
-                onChange={setWanted}
-                options={measures.map((value) => ({
-                    value,
-                    label: isMeasureKey(value) ? measureName(value) : t(`leaders.${value}`),
-                }))}
-            />
-            <MutedText>
-                {board === 'players' ? t('leaders.totals') : t('leaders.averages', { least: MIN_LEADER_MATCHES })}
-            </MutedText>
-            {leaders.length === 0 && <EmptyNotice icon="trophy-outline" title={t('common.noData')} message={t('leaders.empty')} />}
-            {leaders.map(({ rank, name, team, league, matches, value }, place) => (
-                <View key={place} style={styles.row}>
-                    <Text variant="titleSmall" style={[tabular, styles.rank]}>
-                        {rank}
-                    </Text>
-                    <View style={styles.words}>
-                        <Text variant="titleSmall">{name}</Text>
-                        <MutedText>
-                            {[
-                                team,
-                                board !== 'leagues' && league.name,
-                                formats.country(league.countryCode),
-                                matches && t('leaders.sample', { matches }),
-                            ]
-                                .filter(Boolean)
-                                .join(' · ')}
-                        </MutedText>
+        <FoundList
+            search={leagueId}
+            testID="leaders"
+            tabIndex={0}
+            data={leaders}
+            renderItem={renderLeader}
+            ListHeaderComponent={
+                <View style={[styles.line, styles.choices]}>
+                    <Segments
+                        label={t('common.tabs.leaders')}
+                        value={board}
+                        onChange={chooseBoard}
+                        options={BOARDS.map((value) => ({ value, label: t(`leaders.boards.${value}`) }))}
+                    />
+                    <View style={styles.pickers}>
+                        <MeasureChoice measures={measures} chosen={measure} basis={basis} onChoose={setWantedMeasure} />
+                        <LeagueChoice leagueId={leagueId} onChoose={chooseLeague} />
                     </View>
-                    <Text variant="titleMedium" style={tabular}>
-                        {matches === null ? formats.number(value) : formats.average(value)}
-                    </Text>
+                    <MutedText>{basis}</MutedText>
                 </View>
-            ))}
-            <Disclaimer />
-        </Page>
+            }
+            ListEmptyComponent={<EmptyNotice icon="trophy-outline" title={t('common.noData')} message={t('leaders.empty')} />}
+            ListFooterComponent={Disclaimer}
+            ListFooterComponentStyle={[styles.line, styles.foot]}
+        />
     );
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-    rank: { minWidth: space.section, textAlign: 'right' },
-    words: { flex: 1 },
+    line: { ...centredColumn, paddingHorizontal: space.page },
+    choices: { gap: space.m, paddingTop: space.page, paddingBottom: space.m },
+    pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+    foot: { paddingVertical: space.m },
 });

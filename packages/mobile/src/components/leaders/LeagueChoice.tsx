@@ -1,47 +1,58 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { useCountryGroups } from '@/hooks/useCountryGroups';
 import { useLeagueChoiceLabel } from '@/hooks/useLeagueChoiceLabel';
-import { ChoiceRow, MutedText, PickerButton, PickerSheet, SearchField } from '../common';
+import { ChoiceRow, EmptyNotice, FoundList, MutedText, PickerButton, PickerSheet, SearchField } from '../common';
 
-/** An empty id means all leagues. */
-export function LeagueChoice({ leagueId, onChange }: { leagueId: string; onChange(id: string): void }): ReactElement {
+interface LeagueChoiceProps {
+    /** Empty means all leagues. */
+    leagueId: string;
+    onChoose(leagueId: string): void;
+}
+
+function LeagueSheet({ leagueId, onChoose, onClose }: LeagueChoiceProps & { onClose(): void }): ReactElement {
     const { t } = useTranslation();
-    const [open, setOpen] = useState(false);
     const [search, setSearch] = useState('');
-    const chosen = useLeagueChoiceLabel(leagueId ? [leagueId] : []);
-    const found = useCountryGroups(search).flatMap((group) =>
-        group.leagues.map(({ id, name }) => ({ id, name, country: group.name }))
+    const found = useCountryGroups(search).flatMap(({ name: country, leagues }) =>
+        leagues.map(({ id, name }) => ({ id, name, country }))
     );
-    const title = t('builder.leagues.title');
     const choose = (id: string): void => {
-        setOpen(false);
-        onChange(id);
+        onClose();
+        onChoose(id);
     };
+
+    return (
+        <PickerSheet
+            title={t('leaders.chooseLeague')}
+            onClose={onClose}
+            controls={<SearchField label={t('leagues.search')} value={search} onChange={setSearch} />}
+        >
+            <FoundList
+                search={search}
+                data={search ? found : [{ id: '', name: t('filters.allLeagues'), country: '' }, ...found]}
+                renderItem={({ item: { id, name, country } }) => (
+                    <ChoiceRow role="radio" checked={id === leagueId} onPress={() => choose(id)}>
+                        <Text variant="titleSmall">{name}</Text>
+                        {!!country && <MutedText>{country}</MutedText>}
+                    </ChoiceRow>
+                )}
+                ListEmptyComponent={
+                    <EmptyNotice icon="magnify" title={t('leagues.notFound.title')} message={t('leagues.notFound.message')} />
+                }
+            />
+        </PickerSheet>
+    );
+}
+
+export function LeagueChoice({ leagueId, onChoose }: LeagueChoiceProps): ReactElement {
+    const { t } = useTranslation();
+    const [picking, setPicking] = useState(false);
+    const chosen = useLeagueChoiceLabel(leagueId ? [leagueId] : []);
     return (
         <>
-            <PickerButton label={title} value={chosen} onPress={() => setOpen(true)} />
-            {open && (
-                <PickerSheet
-                    title={title}
-                    onClose={() => setOpen(false)}
-                    controls={<SearchField label={t('builder.leagues.search')} value={search} onChange={setSearch} />}
-                >
-                    <FlashList
-                        key={search}
-                        data={[{ id: '', name: t('filters.allLeagues'), country: '' }, ...found]}
-                        keyboardShouldPersistTaps="handled"
-                        renderItem={({ item }) => (
-                            <ChoiceRow role="radio" checked={item.id === leagueId} onPress={() => choose(item.id)}>
-                                <Text variant="bodyMedium">{item.name}</Text>
-                                {!!item.country && <MutedText>{item.country}</MutedText>}
-                            </ChoiceRow>
-                        )}
-                    />
-                </PickerSheet>
-            )}
+            <PickerButton label={t('leaders.league')} value={chosen} onPress={() => setPicking(true)} />
+            {picking && <LeagueSheet leagueId={leagueId} onChoose={onChoose} onClose={() => setPicking(false)} />}
         </>
     );
 }

@@ -14,31 +14,38 @@ import { NoLeaguesYet } from './NoLeaguesYet';
 
 const openLeague = (id: string): void => router.push(`/competition/${encodeURIComponent(id)}`);
 
-export function LeagueBrowser(): ReactElement {
+function RefreshAction(): ReactElement | null {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const dispatch = useAppDispatch();
-    const offline = useAppSelector(selectIsOffline);
+    if (useAppSelector(selectIsOffline)) return null;
+    return (
+        <IconAction
+            icon="refresh"
+            label={t('leagues.refresh')}
+            color={colors.onHeader}
+            onPress={() => void dispatch(refreshLeagues())}
+        />
+    );
+}
+
+const OPTIONS = { headerRight: () => <RefreshAction /> };
+
+export function LeagueBrowser(): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
     const hasLeagues = useAppSelector(selectListedLeagues).length > 0;
     const [typed, setTyped] = useState('');
     const query = useDeferredValue(typed);
     const countries = useCountryGroups(query);
 
-    const refresh = (): void => void dispatch(refreshLeagues());
     const nothingFound = (
         <EmptyNotice icon="magnify-close" title={t('leagues.notFound.title')} message={t('leagues.notFound.message')} />
     );
 
     return (
         <>
-            <Tabs.Screen
-                options={{
-                    headerRight: () =>
-                        !offline && (
-                            <IconAction icon="refresh" label={t('leagues.refresh')} color={colors.onHeader} onPress={refresh} />
-                        ),
-                }}
-            />
+            <Tabs.Screen options={OPTIONS} />
             {hasLeagues && (
                 <View style={styles.tools}>
                     <SearchField label={t('leagues.search')} value={typed} onChange={setTyped} />
@@ -46,10 +53,10 @@ export function LeagueBrowser(): ReactElement {
                 </View>
             )}
             <LeagueDirectory
-                key={query}
+                search={query}
                 countries={countries}
                 onOpen={openLeague}
-                onRefresh={refresh}
+                onRefresh={() => void dispatch(refreshLeagues())}
                 ListEmptyComponent={hasLeagues ? nothingFound : <NoLeaguesYet />}
             />
         </>

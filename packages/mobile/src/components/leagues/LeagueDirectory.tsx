@@ -1,12 +1,12 @@
 import type { ListedLeague } from '@football-filter/shared';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { CountryGroup } from '@/i18n/groupByCountry';
 import { centredColumn, space } from '@/styles';
-import { ToneChip } from '../common';
+import { FoundList, ToneChip } from '../common';
 import { LeagueListRow } from './LeagueListRow';
 
 type Country = CountryGroup<ListedLeague>;
@@ -19,14 +19,13 @@ interface Line {
 
 interface LeagueDirectoryProps extends Pick<FlashListProps<Line>, 'ListHeaderComponent' | 'ListEmptyComponent' | 'onRefresh'> {
     countries: Country[];
+    /** What the countries were found by. */
+    search?: string;
     onOpen?(leagueId: string): void;
 }
 
 const keyOf = ({ country, league }: Line): string => (league ? `league ${league.id}` : country.countryCode);
 const typeOf = ({ league }: Line): string => (league ? 'league' : 'country');
-
-// A new search starts from its first result, not from whichever row was in view.
-const NO_ANCHORING = { disabled: true };
 
 function CountryHeading({ country }: { country: Country }): ReactElement {
     const { t } = useTranslation();
@@ -41,7 +40,7 @@ function CountryHeading({ country }: { country: Country }): ReactElement {
 }
 
 /** Leagues by country. Each row follows its own download, so the list itself is still while they arrive. */
-export function LeagueDirectory({ countries, onOpen, ...list }: LeagueDirectoryProps): ReactElement {
+export function LeagueDirectory({ countries, search = '', onOpen, ...list }: LeagueDirectoryProps): ReactElement {
     const lines = useMemo(
         () => countries.flatMap((country): Line[] => [{ country }, ...country.leagues.map((league) => ({ country, league }))]),
         [countries]
@@ -65,7 +64,8 @@ export function LeagueDirectory({ countries, onOpen, ...list }: LeagueDirectoryP
         [onOpen]
     );
     return (
-        <FlashList
+        <FoundList
+            search={search}
             {...list}
             data={lines}
             renderItem={renderLine}
@@ -73,9 +73,6 @@ export function LeagueDirectory({ countries, onOpen, ...list }: LeagueDirectoryP
             getItemType={typeOf}
             refreshing={false}
             tabIndex={0}
-            maintainVisibleContentPosition={NO_ANCHORING}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
             contentContainerStyle={styles.list}
         />
     );

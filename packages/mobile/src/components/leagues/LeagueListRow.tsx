@@ -7,15 +7,13 @@ import { useFormats } from '@/hooks/useFormats';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { resyncLeague, selectLeagueDownload, type LeagueDownload } from '@/state/sync';
 import { leagueRetryDelay, type Setback } from '@/state/sync/setbacks';
-import { radius, space, strong, tabular, useAppTheme } from '@/styles';
+import { space, strong, tabular, useAppTheme } from '@/styles';
 import { IconAction, MutedText } from '../common';
+import { CardRow, type CardPlace } from './CardRow';
 
-interface LeagueListRowProps {
+interface LeagueListRowProps extends CardPlace {
     league: ListedLeague;
     country: string;
-    /** A country's rows join up into one card. */
-    first: boolean;
-    last: boolean;
     onOpen?(leagueId: string): void;
 }
 
@@ -66,14 +64,7 @@ export const LeagueListRow = memo(function LeagueListRow({
     );
 
     return (
-        <View
-            style={[
-                styles.row,
-                first && styles.first,
-                last && styles.last,
-                { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-            ]}
-        >
+        <CardRow first={first} last={last}>
             {onOpen ? (
                 <TouchableRipple role="button" aria-label={label} onPress={() => onOpen(league.id)} style={styles.words}>
                     {content}
@@ -91,14 +82,11 @@ export const LeagueListRow = memo(function LeagueListRow({
                     onPress={() => void dispatch(resyncLeague(league.id))}
                 />
             )}
-        </View>
+        </CardRow>
     );
 });
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
-    first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-    last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
     content: {
         flexDirection: 'row',
         alignItems: 'center',
