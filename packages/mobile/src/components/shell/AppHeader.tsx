@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -9,15 +9,13 @@ import { IconAction } from '../common';
 import { SyncNotices } from '../sync';
 
 interface AppHeaderProps {
-    options: {
-        title?: string;
-        headerRight?(props: { tintColor: string; canGoBack: boolean }): ReactNode;
-    };
+    title?: string;
+    headerRight?(props: { tintColor: string; canGoBack: boolean }): ReactNode;
     canGoBack: boolean;
 }
 
 /** The slate bar over every screen. A screen fills it through its `title` and `headerRight` options. */
-export function AppHeader({ options, canGoBack }: AppHeaderProps): ReactElement {
+export const AppHeader = memo(function AppHeader({ title, headerRight, canGoBack }: AppHeaderProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { top, left, right } = useSafeAreaInsets();
@@ -39,14 +37,14 @@ export function AppHeader({ options, canGoBack }: AppHeaderProps): ReactElement 
                     maxFontSizeMultiplier={1.5}
                     style={[styles.title, !canGoBack && styles.indented, { color: colors.onHeader }]}
                 >
-                    {options.title}
+                    {title}
                 </Text>
-                {options.headerRight?.({ tintColor: colors.onHeader, canGoBack })}
+                {headerRight?.({ tintColor: colors.onHeader, canGoBack })}
             </View>
             <SyncNotices />
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 56, padding: space.xs },

@@ -57,7 +57,13 @@ export function AppRoot({ services, store }: AppRootProps): ReactElement | null 
                                     <Portal.Host>
                                         <Stack
                                             screenOptions={{
-                                                header: ({ options, back }) => <AppHeader options={options} canGoBack={!!back} />,
+                                                header: ({ options, back }) => (
+                                                    <AppHeader
+                                                        title={options.title}
+                                                        headerRight={options.headerRight}
+                                                        canGoBack={!!back}
+                                                    />
+                                                ),
                                             }}
                                         >
                                             <Stack.Screen name="(tabs)" options={{ headerShown: false }} />

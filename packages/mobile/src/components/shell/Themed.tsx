@@ -1,8 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { ThemeProvider, type DefaultTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ComponentProps, type PropsWithChildren, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useMemo, type ComponentProps, type PropsWithChildren, type ReactElement } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useAppSelector } from '@/state/hooks';
 import { selectAppearance } from '@/state/preferences/preferencesSlice';
@@ -14,6 +14,8 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
     // Icons only ever decorate a labelled control, so screen readers pass over them.
     icon: ({ name, size, color }) => <MaterialCommunityIcons aria-hidden name={name as IconName} size={size} color={color} />,
 };
+
+const SCHEMES = { system: 'unspecified', day: 'light', night: 'dark' } as const;
 
 function navigatorTheme({ dark, colors }: AppTheme): typeof DefaultTheme {
     return {
@@ -35,6 +37,8 @@ export function Themed({ children }: PropsWithChildren): ReactElement {
     const systemIsDark = useColorScheme() === 'dark';
     const theme = appearance === 'night' || (appearance === 'system' && systemIsDark) ? nightTheme : dayTheme;
     const navigator = useMemo(() => navigatorTheme(theme), [theme]);
+    // The keyboard, the share sheet and Android's bars follow. The web has no such call.
+    useEffect(() => Appearance.setColorScheme?.(SCHEMES[appearance]), [appearance]);
     return (
         <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <StatusBar style="light" />

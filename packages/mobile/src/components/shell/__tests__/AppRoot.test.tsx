@@ -12,3 +12,12 @@ it('speaks the device’s language', async () => {
     await renderApp('/nowhere', createTestServices({ deviceLocale: { languageTag: 'tr-TR', regionCode: 'TR' } }));
     expect(screen.getByText('Böyle bir sayfa yok')).toBeOnTheScreen();
 });
+
+it('marks the tab in front, and comes back to a tab as it was left', async () => {
+    await renderApp('/leaders?league=eng.1');
+    fireEvent.press(screen.getByLabelText('Settings'));
+    expect(await screen.findByText(/^Storage used/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Settings')).toBeSelected();
+    fireEvent.press(screen.getByLabelText('Leaders'));
+    expect(screen).toHavePathnameWithParams('/leaders?league=eng.1');
+});
