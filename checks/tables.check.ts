@@ -10,6 +10,9 @@ type PublishedRow = Record<'league' | 'season' | 'position' | 'team' | 'played' 
 const published = parse<PublishedRow>(readFileSync(expectedFile('tables.csv')), { columns: true });
 assert(published.length > 0);
 
+/** The rounds of the regular season, in leagues whose files run on into a second phase without saying so. */
+const REGULAR_ROUNDS = { 'be.1': 30, 'sco.1': 33 };
+
 for (const season of new Set(published.map((row) => row.season))) {
     describe(`the published final tables of ${season}`, () => {
         const rows = published.filter((row) => row.season === season);
@@ -21,6 +24,13 @@ for (const season of new Set(published.map((row) => row.season))) {
             server = await backend.serve();
         });
         after(() => server?.stop());
+
+        for (const [leagueId, rounds] of Object.entries(season === '2024-25' ? REGULAR_ROUNDS : {})) {
+            it(`${leagueId} is of its regular season`, async () => {
+                const { league, standings } = await fetchSnapshot(server!.url, leagueId);
+                assert.deepEqual([league.stage, ...new Set(standings.map(({ played }) => played))], ['Regular season', rounds]);
+            });
+        }
 
         for (const leagueId of new Set(rows.map((row) => row.league))) {
             it(leagueId, async () => {

@@ -1,10 +1,14 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import request from 'supertest';
+import { MIGRATIONS_FOLDER } from '../config/locations';
 import { aliasList } from '../services/ingest/__tests__/support';
 import { createTestApp } from './support/app';
 import { sharedTestDatabase } from './support/database';
 import { enter, FEED_TOKEN, feedMatch, FINISHED, LIVE } from './support/followers';
 
-const { app, services } = createTestApp({ database: sharedTestDatabase(), feedToken: FEED_TOKEN });
+const database = sharedTestDatabase();
+const { app, services } = createTestApp({ database, feedToken: FEED_TOKEN });
 
 const SPELLINGS = [
     { home: 'Alder', away: 'Birch' },
@@ -42,4 +46,13 @@ describe('a match that was stored under several names', () => {
         await fold(0, 1);
         expect(await phone.events()).toMatchObject([{ kind: 'fullTime', match: { id, homeGoals: 2 } }]);
     });
+});
+
+it('follows the matches of a database from before folded ids were kept', async () => {
+    await database.query('DROP TABLE folded_matches CASCADE');
+    const id = await feedMatch(app, LIVE);
+
+    const migration = readFileSync(path.join(MIGRATIONS_FOLDER, '005.do.folded.sql'), 'utf8');
+    await database.transaction((transaction) => transaction.runScript(migration));
+    expect((await request(app).get('/live').query({ ids: id })).body.matches).toMatchObject([{ id, status: 'live' }]);
 });

@@ -94,6 +94,14 @@ describe('a finished match', () => {
         expect(await lines()).toEqual([`${FIXTURE} ${score}`]);
     });
 
+    it.each([
+        ['feed', 'a'],
+        ['a', 'feed'],
+    ])('is the feed’s, when %s gives it before %s', async (...sources) => {
+        for (const source of sources) await store(source, [`2025-08-16 Alder v Birch ${source === 'feed' ? '2-0' : '1-1'}`]);
+        expect(await lines()).toEqual(['2025-08-16 Alder v Birch 2-0']);
+    });
+
     it('is not turned back by a stale update', async () => {
         await store('feed', [`${FIXTURE} 2-0`]);
         await store('feed', [live(80, '1-0')]);
