@@ -15,7 +15,6 @@ const FAULTS = [
     'noLeagues',
     'onlySample',
 ] as const;
-type Fault = (typeof FAULTS)[number];
 
 export type Failure = Pick<Setback, 'fault' | 'retryAfter'>;
 
