@@ -1,4 +1,4 @@
-import { MATCH_FIGURES } from '@football-filter/shared';
+import { DAY, MATCH_FIGURES, MAX_DAYS_AHEAD } from '@football-filter/shared';
 import { groupBy } from '../../utils/collections';
 import type { Batch, MatchRecord } from '../ingest/records';
 
@@ -11,12 +11,17 @@ export interface ReadFile {
 /**
  * Aliases come first, and players and deductions last. The source with the fullest figures goes before the others, since the
  * first to give a result keeps it. A source's files go from its oldest state to its newest, so that a correction follows what it
- * corrects. File names play no part.
+ * corrects. A list of the coming days' fixtures follows the seasons' files, whose dates were set months ago.
+ * File names play no part.
  */
 export function inImportOrder<File extends ReadFile>(files: File[]): File[] {
+    const newestResult = files.reduce((newest, { batch }) => Math.max(newest, lastKickoff(resultsOf(batch))), -Infinity);
     const ranked = [...groupBy(files, ({ batch }) => batch.source).values()].flatMap((ofSource) => {
         const fullness = figuresPerResult(ofSource.flatMap(({ batch }) => resultsOf(batch)));
-        return ofSource.map((file) => ({ file, rank: [kindOf(file.batch), -fullness, ...ageOf(file.batch), file.modified] }));
+        return ofSource.map((file) => ({
+            file,
+            rank: [kindOf(file.batch, newestResult), -fullness, ...ageOf(file.batch), file.modified],
+        }));
     });
     ranked.sort((one, other) => {
         const differences = one.rank.map((value, position) => value - other.rank[position]);
@@ -25,18 +30,21 @@ export function inImportOrder<File extends ReadFile>(files: File[]): File[] {
     return ranked.map(({ file }) => file);
 }
 
-function kindOf({ aliases, matches }: Batch): number {
+function kindOf(batch: Batch, newestResult: number): number {
+    const { aliases, matches } = batch;
     if (aliases.length > 0) return 0;
-    return matches.length > 0 ? 1 : 2;
+    if (matches.length === 0) return 3;
+
+    const daysCovered = (lastKickoff(matches) - firstKickoff(matches)) / DAY;
+    const listsComingDays = resultsOf(batch).length === 0 && daysCovered <= MAX_DAYS_AHEAD && lastKickoff(matches) > newestResult;
+    return listsComingDays ? 2 : 1;
 }
 
 /** The time that the file is known to be at least as new as, and then how much it holds. */
 function ageOf(batch: Batch): number[] {
     const results = resultsOf(batch);
-    const lastResult = results.reduce((last, { kickoff }) => Math.max(last, kickoff), -Infinity);
-    const firstKickoff = batch.matches.reduce((first, { kickoff }) => Math.min(first, kickoff), Infinity);
     const goals = batch.players.reduce((sum, player) => sum + (player.goals ?? 0), 0);
-    return [results.length > 0 ? lastResult : firstKickoff, results.length + goals];
+    return [results.length > 0 ? lastKickoff(results) : firstKickoff(batch.matches), results.length + goals];
 }
 
 function figuresPerResult(results: MatchRecord[]): number {
@@ -47,4 +55,12 @@ function figuresPerResult(results: MatchRecord[]): number {
 
 function resultsOf({ matches }: Batch): MatchRecord[] {
     return matches.filter(({ status }) => status === 'finished');
+}
+
+function firstKickoff(matches: MatchRecord[]): number {
+    return matches.reduce((first, { kickoff }) => Math.min(first, kickoff), Infinity);
+}
+
+function lastKickoff(matches: MatchRecord[]): number {
+    return matches.reduce((last, { kickoff }) => Math.max(last, kickoff), -Infinity);
 }

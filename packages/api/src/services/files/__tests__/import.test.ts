@@ -27,6 +27,23 @@ it.each([
     expect(await lines()).toEqual(CORRECTED);
 });
 
+it.each([
+    { played: '2025-08-16', listed: '2025-08-25', planned: '2025-08-23', expected: '2025-08-25' },
+    { played: '2025-08-30', listed: '2025-08-23', planned: '2025-09-10', expected: '2025-09-10' },
+])(
+    'believes a list of the next days’ fixtures over a season’s, unless it is old (%#)',
+    async ({ played, listed, planned, expected }) => {
+        await imports.importPaths([
+            temporaryFolder({
+                'E0.csv': `Div,Date,HomeTeam,AwayTeam,FTHG,FTAG,HC,AC\nE0,${played},Alder,Birch,1,1,5,4`,
+                'fixtures.csv': `Div,Date,HomeTeam,AwayTeam\nE0,${listed},Birch,Alder`,
+                'season.csv': csv(`${played},Alder,Birch,1,1`, `${planned},Birch,Alder,,`),
+            }),
+        ]);
+        expect(await lines()).toContain(`${expected} Birch v Alder`);
+    }
+);
+
 it('reports each file, and knows unchanged content again', async () => {
     const folder = temporaryFolder({ 'a.csv': `${LATER}\neng.1,2025-08-30,Alder,Alder,1,0` });
     const report = async () =>
