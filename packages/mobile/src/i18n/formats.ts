@@ -3,7 +3,7 @@ import { countryName } from './countries';
 import type { Language } from './languages';
 
 export interface Formats {
-    /** `2.67`, or `2,67`; at most two decimals. */
+    /** `2.67`, or `−2,67`; at most two decimals. */
     number(value: number): string;
     /** `2.50`; always two decimals. */
     average(value: number): string;
@@ -40,10 +40,15 @@ function kickoffFormat(locale: string, date: Intl.DateTimeFormatOptions, withTim
     return ({ kickoff, timeKnown }) => (timeKnown ? timed(kickoff) : untimed(kickoff));
 }
 
+function numberFormat(locale: string, minimumFractionDigits: number): (value: number) => string {
+    const { format } = new Intl.NumberFormat(locale, { minimumFractionDigits, maximumFractionDigits: 2 });
+    return (value) => format(value).replace('-', '−');
+}
+
 export function createFormats(language: Language, locale: string): Formats {
     return {
-        number: new Intl.NumberFormat(locale, { maximumFractionDigits: 2 }).format,
-        average: new Intl.NumberFormat(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 }).format,
+        number: numberFormat(locale, 0),
+        average: numberFormat(locale, 2),
         time: dateFormat(locale, TIME),
         moment: dateFormat(locale, { day: 'numeric', month: 'short', ...TIME }),
         day: kickoffFormat(locale, DAY),

@@ -1,3 +1,4 @@
+const PLAIN_WORDS = /^[!-~]+( [!-~]+)*$/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** Letters that Unicode does not split into a base and an accent. */
@@ -30,6 +31,8 @@ export function foldCase(text: string): string {
 
 /** Text without case or accents, for search: Başakşehir becomes `basaksehir`. */
 export function foldText(text: string): string {
+    // Most names are plain already, and normalising thousands of them at each key is slow on a phone.
+    if (PLAIN_WORDS.test(text)) return text.toLowerCase();
     return foldCase(text)
         .normalize('NFD')
         .replace(COMBINING_MARKS, '')

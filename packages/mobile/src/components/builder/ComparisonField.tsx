@@ -1,44 +1,34 @@
-import { COMPARATORS, type Comparator, type ProblemCode } from '@football-filter/shared';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { Comparator, ProblemCode } from '@football-filter/shared';
+import type { Dispatch, PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { COMPARATOR_SIGNS } from '@/i18n/describeCriterion';
-import { Segments } from '../common';
+import type { DraftEdit } from '@/state/builder/draft';
+import { CriterionChoice } from './CriterionChoice';
 import { Field, FieldRow } from './Field';
 
 interface ComparisonFieldProps {
     label: string;
-    comparator: Comparator;
+    field: 'comparator' | 'perMatchComparator';
+    value: Comparator;
     problem?: ProblemCode;
-    window: number;
-    onCompare(comparator: Comparator): void;
+    window?: number;
+    edit: Dispatch<DraftEdit>;
 }
 
 /** ≥, ≤ or =, then the number that it is given as its child. */
 export function ComparisonField({
-    comparator,
-    onCompare,
-    children,
     label,
-    ...row
+    problem,
+    window,
+    children,
+    ...choice
 }: PropsWithChildren<ComparisonFieldProps>): ReactElement {
     const { t } = useTranslation();
-    const options = COMPARATORS.map((value) => ({
-        value,
-        label: COMPARATOR_SIGNS[value],
-        accessibilityLabel: t(`builder.comparators.${value}`),
-    }));
     return (
         <Field label={label}>
-            <FieldRow {...row}>
+            <FieldRow problem={problem} window={window}>
                 <View style={styles.comparators}>
-                    <Segments
-                        quiet
-                        label={t('builder.comparison', { label })}
-                        options={options}
-                        value={comparator}
-                        onChange={onCompare}
-                    />
+                    <CriterionChoice {...choice} label={t('builder.comparison', { label })} />
                 </View>
                 {children}
             </FieldRow>

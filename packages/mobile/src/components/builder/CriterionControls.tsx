@@ -1,15 +1,16 @@
-import { AGGREGATIONS, countsMatches, modeOf, validateCriterion, VENUES, type Measure } from '@football-filter/shared';
+import { countsMatches, modeOf, validateCriterion, type Measure } from '@football-filter/shared';
 import type { Dispatch, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { draftActions, type DraftCard, type DraftEdit, type NumberField } from '@/state/builder/draft';
 import { perMatchSteps, thresholdSteps, WINDOW_STEPS } from '@/state/builder/steps';
-import { ActionButton, Segments } from '../common';
+import { ActionButton } from '../common';
 import { ComparisonField } from './ComparisonField';
+import { CriterionChoice } from './CriterionChoice';
 import { Field, FieldRow } from './Field';
 import { ProblemNote } from './ProblemNote';
 import { Stepper, type StepperProps } from './Stepper';
 
-const { aggregationChosen, conditionReset, numberEntered, optionChosen } = draftActions;
+const { conditionReset, numberEntered } = draftActions;
 
 interface CriterionControlsProps {
     card: DraftCard;
@@ -22,7 +23,6 @@ export function CriterionControls({ card: { criterion, typed }, measure, edit }:
     const { t } = useTranslation();
     const mode = modeOf(criterion);
     const problems = validateCriterion(criterion);
-    const { window } = criterion;
 
     const entry = (field: NumberField): Pick<StepperProps, 'value' | 'invalid' | 'onChange'> => ({
         value: typed[field] ?? criterion[field] ?? '',
@@ -34,13 +34,7 @@ export function CriterionControls({ card: { criterion, typed }, measure, edit }:
     return (
         <>
             {measure.kind === 'perMatch' && (
-                <Segments
-                    quiet
-                    label={t('builder.aggregation')}
-                    options={AGGREGATIONS.map((value) => ({ value, label: t(`builder.aggregations.${value}`) }))}
-                    value={criterion.aggregation}
-                    onChange={(aggregation) => edit(aggregationChosen(aggregation))}
-                />
+                <CriterionChoice field="aggregation" value={criterion.aggregation} label={t('builder.aggregation')} edit={edit} />
             )}
 
             {/* Only a link or a stored filter can bring these two, and no control on the card could mend them. */}
@@ -54,10 +48,10 @@ export function CriterionControls({ card: { criterion, typed }, measure, edit }:
                 !measure.yesNo && (
                     <ComparisonField
                         label={t('builder.perMatch')}
-                        comparator={criterion.perMatchComparator ?? 'gte'}
+                        field="perMatchComparator"
+                        value={criterion.perMatchComparator ?? 'gte'}
                         problem={problems.perMatchValue}
-                        window={window}
-                        onCompare={(perMatchComparator) => edit(optionChosen({ perMatchComparator }))}
+                        edit={edit}
                     >
                         <Stepper {...entries.perMatch} label={t('builder.perMatch')} steps={perMatchSteps(measure)} />
                     </ComparisonField>
@@ -66,10 +60,11 @@ export function CriterionControls({ card: { criterion, typed }, measure, edit }:
 
             <ComparisonField
                 label={t(`builder.thresholds.${mode}`)}
-                comparator={criterion.comparator}
+                field="comparator"
+                value={criterion.comparator}
                 problem={problems.threshold}
-                window={window}
-                onCompare={(comparator) => edit(optionChosen({ comparator }))}
+                window={criterion.window}
+                edit={edit}
             >
                 <Stepper
                     {...entries.threshold}
@@ -85,13 +80,7 @@ export function CriterionControls({ card: { criterion, typed }, measure, edit }:
                         <Stepper {...entries.window} label={t('builder.window')} steps={WINDOW_STEPS} whole />
                     </Field>
                     <Field label={t('builder.venue')}>
-                        <Segments
-                            quiet
-                            label={t('builder.venue')}
-                            options={VENUES.map((value) => ({ value, label: t(`builder.venues.${value}`) }))}
-                            value={criterion.venue}
-                            onChange={(venue) => edit(optionChosen({ venue }))}
-                        />
+                        <CriterionChoice field="venue" value={criterion.venue} label={t('builder.venue')} edit={edit} />
                     </Field>
                 </FieldRow>
             )}

@@ -1,15 +1,16 @@
-import { findMeasure, SUBJECTS } from '@football-filter/shared';
+import { findMeasure } from '@football-filter/shared';
 import { memo, type Dispatch, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { draftActions, type DraftCard, type DraftEdit } from '@/state/builder/draft';
 import { space, useAppTheme } from '@/styles';
-import { ActionButton, IconAction, Segments, useIsCramped } from '../common';
+import { ActionButton, IconAction, useIsCramped } from '../common';
+import { CriterionChoice } from './CriterionChoice';
 import { CriterionControls } from './CriterionControls';
 import { MeasureField } from './MeasureField';
 
-const { cardDuplicated, cardMirrored, cardPutBack, cardRemoved, subjectChosen } = draftActions;
+const { cardDuplicated, cardMirrored, cardPutBack, cardRemoved } = draftActions;
 
 export interface CriterionEditorProps {
     card: DraftCard;
@@ -38,13 +39,7 @@ export const CriterionEditor = memo(function CriterionEditor(props: CriterionEdi
     return (
         <>
             <View style={[styles.controls, cramped && styles.snug]}>
-                <Segments
-                    quiet
-                    label={t('builder.subject')}
-                    options={SUBJECTS.map((value) => ({ value, label: t(`builder.subjects.${value}`) }))}
-                    value={subject}
-                    onChange={(chosen) => edit(subjectChosen(chosen))}
-                />
+                <CriterionChoice field="subject" value={subject} label={t('builder.subject')} edit={edit} />
                 <MeasureField measureKey={measureKey} edit={edit} />
                 {measure && <CriterionControls card={card} measure={measure} edit={edit} />}
             </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useFormats } from '@/hooks/useFormats';
 import { LARGE_TEXT, strong, tabular } from '@/styles';
 import { GridCell, GridRow, MAX_CELL_SCALE, type Column } from './Grid';
 import { MutedText } from './MutedText';
@@ -21,6 +22,7 @@ interface StandingsRow extends TableRow {
 /** A league table, whole or in part. */
 export function StandingsTable({ label, rows }: { label: string; rows: readonly StandingsRow[] }): ReactElement {
     const { t } = useTranslation();
+    const { number } = useFormats();
     const { fontScale } = useWindowDimensions();
     // A name on a line of its own goes above all its figures.
     const columns =
@@ -41,7 +43,7 @@ export function StandingsTable({ label, rows }: { label: string; rows: readonly 
                                 maxFontSizeMultiplier={MAX_CELL_SCALE}
                                 style={[tabular, (row.stressed || column === 'points') && strong]}
                             >
-                                {column === 'team' ? row.team : String(row[column]).replace('-', '−')}
+                                {column === 'team' ? row.team : number(row[column])}
                             </Text>
                             {column === 'team' && row.note && <MutedText>{row.note}</MutedText>}
                         </GridCell>

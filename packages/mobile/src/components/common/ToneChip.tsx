@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { radius, regular, space, strong, tabular, useAppTheme, type Tone } from '@/styles';
+import { radius, regular, space, tabular, useAppTheme, type Tone } from '@/styles';
 
 interface ToneChipProps {
     label: string;
@@ -15,14 +15,23 @@ interface ToneChipProps {
 
 export function ToneChip({ label, before, after, tone = 'neutral', icon, style }: ToneChipProps): ReactElement {
     const { fill, text: color } = useAppTheme().tints[tone];
+    const value = (
+        <Text variant="labelMedium" style={[styles.value, { color }]}>
+            {label}
+        </Text>
+    );
     return (
         <View style={[styles.chip, { backgroundColor: fill }, style]}>
             {icon && <Icon source={icon} size={14} color={color} />}
-            <Text variant="labelMedium" style={[styles.words, { color }]}>
-                {before && `${before}\u00a0\u00a0`}
-                <Text style={[styles.value, { color }]}>{label}</Text>
-                {after && `  ${after}`}
-            </Text>
+            {before ? (
+                <Text variant="labelMedium" style={[styles.words, { color }]}>
+                    {`${before}\u00a0\u00a0`}
+                    {value}
+                    {after && `  ${after}`}
+                </Text>
+            ) : (
+                value
+            )}
         </View>
     );
 }
@@ -39,5 +48,5 @@ const styles = StyleSheet.create({
         paddingVertical: 3,
     },
     words: { ...regular, flexShrink: 1 },
-    value: { ...strong, ...tabular },
+    value: { ...tabular, flexShrink: 1 },
 });

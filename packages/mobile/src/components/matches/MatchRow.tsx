@@ -43,6 +43,7 @@ export function MatchRow({ match, withDate, beside, values, valuesLabel, trailin
     const formats = useFormats();
     const { fontScale } = useWindowDimensions();
     const stacked = fontScale > LARGE_TEXT;
+    const scoreWidth = SCORE_WIDTH * fontScale;
     const { home, away } = match;
     const score = scoreOf(match);
     const teams = score
@@ -57,12 +58,14 @@ export function MatchRow({ match, withDate, beside, values, valuesLabel, trailin
                 <View style={stacked ? styles.stackedTeams : styles.teams}>
                     {SUBJECTS.map((team) => (
                         <View key={team} style={[styles.line, styles.team]}>
-                            <Text variant="bodyMedium" style={styles.name}>
+                            <Text variant="bodyMedium" style={[styles.name, !score && { marginRight: scoreWidth + space.xs }]}>
                                 {match[team]}
                             </Text>
-                            <Text variant="bodyMedium" numberOfLines={1} style={[styles.goals, { width: SCORE_WIDTH * fontScale }]}>
-                                {score?.[team]}
-                            </Text>
+                            {score && (
+                                <Text variant="bodyMedium" numberOfLines={1} style={[styles.goals, { width: scoreWidth }]}>
+                                    {score[team]}
+                                </Text>
+                            )}
                             {beside?.(team)}
                         </View>
                     ))}

@@ -2,10 +2,10 @@ import { countsMatches, type ProofRow } from '@football-filter/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useFormats } from '@/hooks/useFormats';
 import { COMPARATOR_SIGNS } from '@/i18n/describeCriterion';
 import { space, tabular, useAppTheme } from '@/styles';
 import { MutedText } from '../common';
-import { useValueWording } from '../results/useValueWording';
 import type { EvidenceProps } from './CriterionEvidence';
 import { perMatchLevel, readsYesNo, stripScale } from './stripScale';
 
@@ -21,7 +21,7 @@ const MOST_WORDED = 8;
 export function BarStrip({ criterion, evidence: { rows } }: EvidenceProps): ReactElement {
     const { t } = useTranslation();
     const { colors, tints } = useAppTheme();
-    const { number } = useValueWording();
+    const { number } = useFormats();
     const yesNo = readsYesNo(criterion);
     const height = yesNo ? YES_NO_HEIGHT : AMOUNT_HEIGHT;
     const level = perMatchLevel(criterion);

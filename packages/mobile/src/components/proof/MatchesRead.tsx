@@ -7,7 +7,6 @@ import { Text } from 'react-native-paper';
 import { useFormats } from '@/hooks/useFormats';
 import { radius, strong, tabular, useAppTheme } from '@/styles';
 import { GridCell, GridRow, MAX_CELL_SCALE, MutedText, type Column } from '../common';
-import { useValueWording } from '../results/useValueWording';
 import { Captioned } from './Captioned';
 import type { EvidenceProps } from './CriterionEvidence';
 import { figuresBehind } from './figuresBehind';
@@ -47,8 +46,7 @@ function ValuePill({ row: { met, endedStreak }, text }: { row: ProofRow; text: s
 export function MatchesRead({ criterion, evidence, index }: EvidenceProps & { index: FootballIndex }): ReactElement {
     const { t } = useTranslation();
     const { tints } = useAppTheme();
-    const { shortDate } = useFormats();
-    const { number } = useValueWording();
+    const { number, shortDate } = useFormats();
     const { team, rows, skipped, available, value } = evidence;
     const title =
         value === null

@@ -1,5 +1,6 @@
 import { findMeasure, modeOf, type Criterion, type CriterionProof, type TableProof } from '@football-filter/shared';
 import { useTranslation } from 'react-i18next';
+import { useFormats } from '@/hooks/useFormats';
 import { COMPARATOR_SIGNS, useCriterionWording } from '@/i18n/describeCriterion';
 import { isTally, useValueWording } from '../results/useValueWording';
 
@@ -24,13 +25,14 @@ function tableOperation(measureKey: string, { row, comparedTo, teamCount }: Tabl
 export function useWorking(criterion: Criterion, evidence: CriterionProof): string | null {
     const { t } = useTranslation();
     const wording = useCriterionWording();
-    const { number, value: wordValue } = useValueWording();
+    const { number } = useFormats();
+    const values = useValueWording();
     const { value, rows, table } = evidence;
     if (value === null) return null;
 
     const { measureKey, window, perMatchComparator = 'eq', perMatchValue = 1 } = criterion;
     const mode = modeOf(criterion);
-    const result = wordValue(criterion, evidence);
+    const result = values.value(criterion, evidence);
     const measure = wording.measureName(measureKey);
 
     if (table) {

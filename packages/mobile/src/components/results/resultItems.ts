@@ -14,11 +14,11 @@ export function resultItems(
 ): ResultItem[] {
     const byLeague = new Map(leagues.map(({ id }) => [id, [] as MatchSummary[]]));
     matches.forEach((match) => byLeague.get(match.leagueId)?.push(match));
+    const listed = leagues.filter(({ id }) => byLeague.get(id)?.length);
 
-    return groupByCountry(leagues, grouping).flatMap((country) =>
+    return groupByCountry(listed, grouping).flatMap((country) =>
         country.leagues.flatMap(({ id, name }): ResultItem[] => {
             const own = byLeague.get(id) ?? [];
-            if (own.length === 0) return [];
             return [
                 { type: 'league', key: `league:${id}`, name, country: country.name, count: own.length },
                 ...own.map((match, row): ResultItem => ({ type: 'match', key: match.id, match, previous: own[row - 1] })),

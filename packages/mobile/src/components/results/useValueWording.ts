@@ -7,8 +7,6 @@ import { COMPARATOR_SIGNS } from '@/i18n/describeCriterion';
 import type { Formats } from '@/i18n/formats';
 
 export interface ValueWording {
-    /** With a true minus sign. */
-    number(value: number): string;
     /** "4/5", "2.67" or "5+"; where there is no value, the reason. */
     value(criterion: Criterion, verdict: CriterionVerdict): string;
     /** "≥ 3". */
@@ -23,15 +21,11 @@ export function isTally(criterion: Criterion): boolean {
     return mode === 'count' || (mode === 'sum' && !!findMeasure(criterion.measureKey)?.yesNo);
 }
 
-const withMinusSign = (number: string): string => number.replace('-', '−');
-
-function createValueWording(t: TFunction, formats: Formats): ValueWording {
-    const number = (value: number): string => withMinusSign(formats.number(value));
+function createValueWording(t: TFunction, { number, average }: Formats): ValueWording {
     const threshold: ValueWording['threshold'] = (criterion) =>
         `${COMPARATOR_SIGNS[criterion.comparator]}\u00a0${number(criterion.threshold)}`;
 
     return {
-        number,
         threshold,
         shortfall: (criterion, { passed, value }) =>
             passed || value === null ? undefined : t('results.needs', { threshold: threshold(criterion) }),
@@ -40,7 +34,7 @@ function createValueWording(t: TFunction, formats: Formats): ValueWording {
             if (value === null) return mode === 'table' ? t('common.noData') : t('results.onlyAvailable', { count: available });
             if (isTally(criterion)) return `${value}/${criterion.window}`;
             if (fillsWindow) return `${value}+`;
-            return mode === 'avg' || !Number.isInteger(value) ? withMinusSign(formats.average(value)) : number(value);
+            return mode === 'avg' || !Number.isInteger(value) ? average(value) : number(value);
         },
     };
 }

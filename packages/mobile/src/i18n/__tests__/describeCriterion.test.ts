@@ -91,6 +91,11 @@ it.each<[Language, Criterion, string]>([
         criterion('cornersFor', { aggregation: 'sum', comparator: 'lte', threshold: 20 }),
         'The home team took at most 20 corners in total in its last 5 home matches',
     ],
+    [
+        'en',
+        criterion('goalDifference', { aggregation: 'count', perMatchComparator: 'lte', perMatchValue: -2 }),
+        'The home team had a goal difference of at most −2 in at least 3 of its last 5 home matches',
+    ],
     ['en', criterion('winStreak'), 'The home team is on a winning run of at least 3 matches within its last 5 home matches'],
     ['en', criterion('tablePosition'), 'The home team is in the top 6 of the table'],
     ['en', criterion('tablePositionFromBottom', { threshold: 1 }), 'The home team is bottom of the table'],
