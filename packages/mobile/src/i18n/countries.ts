@@ -10,8 +10,8 @@ import type { Language } from './languages';
 
 [de, en, es, fr, pt, tr].forEach(registerLocale);
 
-/** Football's own regions, such as the home nations, come before the ISO list. */
+/** The app's own names come first: football's regions, and countries that the ISO list words stiffly or mixes up. */
 export function countryName(countryCode: string, language: Language): string {
     const regions: Partial<Record<string, string>> = translations[language].common.regions;
-    return regions[countryCode] ?? getName(countryCode, language) ?? countryCode;
+    return regions[countryCode] ?? getName(countryCode, language, { select: 'alias' }) ?? countryCode;
 }
