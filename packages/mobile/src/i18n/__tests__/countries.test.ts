@@ -1,7 +1,7 @@
 import { countryName } from '../countries';
 
 it('names countries as people do', () => {
-    const names = ['MD', 'IR', 'US', 'GB-SCT', 'ZZ'].map((code) => countryName(code, 'en'));
-    expect(names).toEqual(['Moldova', 'Iran', 'United States', 'Scotland', 'ZZ']);
+    const names = ['MD', 'IR', 'RU', 'GB-SCT', 'ZZ'].map((code) => countryName(code, 'en'));
+    expect(names).toEqual(['Moldova', 'Iran', 'Russia', 'Scotland', 'ZZ']);
     expect([countryName('CD', 'pt'), countryName('CG', 'pt')]).toEqual(['RD Congo', 'Congo']);
 });
