@@ -92,3 +92,31 @@ test('coming back from a proof keeps the position in a long list', async ({ page
     await page.getByRole('button', { name: 'Back' }).click();
     await expect.poll(rowInTheMiddle).toEqual(before);
 });
+
+test('a search of the misses starts at the top, and a proof leads to the criterion that failed', async ({
+    page,
+    sampleBackend,
+}) => {
+    await openApp(page, sampleBackend);
+    await runHomeWins(page, 3);
+    await page.getByRole('button', { name: 'Edit filter' }).click();
+    await page.getByRole('button', { name: 'Add the same for the other team' }).click();
+    await page.getByRole('button', { name: 'Run', exact: true }).click();
+    await page.getByRole('button', { name: /^Did not match/ }).click();
+
+    const listTop = page.getByText(/^Nearest misses first/);
+    await fixtureRows(page).first().hover();
+    await page.mouse.wheel(0, 5000);
+    await expect(listTop).not.toBeInViewport();
+    await page.getByRole('searchbox').fill('a');
+    await expect(listTop).toBeInViewport();
+
+    await page
+        .getByRole('button', { name: / vs .*Away · Wins 2\/5/ })
+        .first()
+        .click();
+    const second = page.getByTestId('criterion-proof').nth(1).getByText('Fail', { exact: true });
+    await expect(second).not.toBeInViewport();
+    await page.getByRole('button', { name: /^2 Away · Wins/ }).click();
+    await expect(second).toBeInViewport();
+});

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectAccountEmail } from '@/state/account/accountSlice';
 import { useAppSelector } from '@/state/hooks';
-import { Page, ScreenTitle } from '../common';
+import { FormPage, ScreenTitle } from '../common';
 import { useFavouriteChanges } from '../favourites/useFavouriteChanges';
 import { CredentialsCard } from './CredentialsCard';
 import { PermissionCard } from './PermissionCard';
@@ -23,10 +23,10 @@ export function AccountPage(): ReactElement {
     }
 
     return (
-        <Page>
+        <FormPage>
             <ScreenTitle title={t('account.title')} />
             {email === null ? <CredentialsCard onSignedIn={returnToBell} /> : <SignedInCard email={email} />}
             <PermissionCard />
-        </Page>
+        </FormPage>
     );
 }

@@ -7,7 +7,7 @@ import { draftReducer, queryOf, startDraft } from '@/state/builder/draft';
 import { selectTakenNames } from '@/state/filters/filtersSlice';
 import { sameQuery } from '@/state/filters/sameQuery';
 import { useAppSelector } from '@/state/hooks';
-import { InlineNote, Page, ScreenTitle, SectionHeading } from '../common';
+import { FormPage, InlineNote, ScreenTitle, SectionHeading } from '../common';
 import { NameDialog } from '../filters/NameDialog';
 import { useRunFilter } from '../filters/useRunFilter';
 import { ShareDialog } from '../sharing/ShareDialog';
@@ -64,7 +64,7 @@ export function FilterBuilder({ origin, filter: original, id }: StartingPoint): 
                 title={original.name || t(origin === 'link' ? 'sharing.sharedFilter' : 'filters.new')}
                 action={invalid ? undefined : share}
             />
-            <Page ref={page} footerHeight={footerHeight}>
+            <FormPage ref={page} footerHeight={footerHeight}>
                 {origin === 'template' && <InlineNote message={t('builder.fromTemplate')} />}
                 {origin === 'link' && <InlineNote icon="link-variant" message={t('builder.fromLink')} />}
                 {criteriaProblem && <ProblemNote problem={criteriaProblem.code} />}
@@ -90,7 +90,7 @@ export function FilterBuilder({ origin, filter: original, id }: StartingPoint): 
                     leagueIds={draft.leagueIds}
                     edit={edit}
                 />
-            </Page>
+            </FormPage>
             <BuilderFooter disabled={invalid} onSave={() => setStep('naming')} onRun={runDraft} onHeight={setFooterHeight}>
                 <Tally counts={counts} daysAhead={query.daysAhead} problem={problems[0]} />
             </BuilderFooter>

@@ -1,28 +1,34 @@
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centredColumn, space } from '@/styles';
 
-interface PageProps {
+function usePageProps(): ScrollViewProps {
+    const { bottom } = useSafeAreaInsets();
+    return { tabIndex: 0, contentContainerStyle: [styles.content, { paddingBottom: bottom + space.section }] };
+}
+
+/** A scrolling screen that stays clear of the home bar. */
+export function Page(props: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactElement {
+    return <ScrollView {...usePageProps()} {...props} />;
+}
+
+interface FormPageProps {
     ref?: Ref<KeyboardAwareScrollViewRef>;
     /** The height of a footer that rides on the keyboard. */
     footerHeight?: number;
 }
 
-/** A scrolling screen that stays clear of the keyboard and the home bar. */
-export function Page({ ref, footerHeight = 0, children }: PropsWithChildren<PageProps>): ReactElement {
-    const { bottom } = useSafeAreaInsets();
+/** A page that also keeps its fields clear of the keyboard, which makes it slower to open. */
+export function FormPage({ footerHeight = 0, ...props }: PropsWithChildren<FormPageProps>): ReactElement {
     return (
         <KeyboardAwareScrollView
-            ref={ref}
-            tabIndex={0}
+            {...usePageProps()}
+            {...props}
             bottomOffset={footerHeight + 2 * space.section}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: bottom + space.section }]}
-        >
-            {children}
-        </KeyboardAwareScrollView>
+        />
     );
 }
 

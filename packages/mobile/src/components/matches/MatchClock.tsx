@@ -7,7 +7,8 @@ import type { Formats } from '@/i18n/formats';
 import { radius, space, tabular, useAppTheme } from '@/styles';
 import { MutedText } from '../common';
 
-export const CLOCK_WIDTH = 58;
+/** Room for "10:45 AM". */
+export const CLOCK_WIDTH = 62;
 
 interface MatchClockProps {
     match: MatchState;

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { View, type ScrollView } from 'react-native';
 import { space } from '@/styles';
 import { Disclaimer, EmptyNotice, Page, ScreenTitle } from '../common';
 import { MissingLeaguesNote } from '../results/MissingLeaguesNote';
@@ -12,17 +11,14 @@ import { FixtureVerdict } from './FixtureVerdict';
 
 export function ProofPage({ run, matchId }: { run: HeldRun; matchId: string }): ReactElement {
     const { t } = useTranslation();
-    const {
-        filter: { criteria },
-        index,
-        at,
-    } = run;
+    const { index, at } = run;
+    const { criteria } = run.filter;
     const proof = useMemo(() => index.proof(criteria, matchId, at), [index, criteria, matchId, at]);
     useNewerData(run, proof === null);
     // The first criterion fills the screen, so the others can follow a moment later.
     const shown = useDeferredValue(criteria.length, 1);
 
-    const page = useRef<KeyboardAwareScrollViewRef>(null);
+    const page = useRef<ScrollView>(null);
     const tops = useRef<number[]>([]);
     const scrollTo = (position: number): void => page.current?.scrollTo({ y: tops.current[position] - space.page });
 

@@ -67,7 +67,7 @@ export function Reckoning({ criterion, evidence }: EvidenceProps): ReactElement 
 
 const styles = StyleSheet.create({
     reckoning: { gap: space.s, padding: space.m, borderRadius: radius.control },
-    figures: { flexDirection: 'row', gap: space.m },
+    figures: { flexDirection: 'row', alignItems: 'flex-end', gap: space.m },
     found: { flex: 1 },
     needed: { alignItems: 'flex-end' },
     gauge: { flexDirection: 'row', paddingVertical: space.xs },

@@ -42,5 +42,5 @@ export const FixtureRow = memo(function FixtureRow({ match, reader, inColumn }: 
 });
 
 const styles = StyleSheet.create({
-    cell: { minWidth: 48, marginLeft: space.xs, paddingHorizontal: space.xs },
+    cell: { minWidth: 44, marginLeft: space.xs, paddingHorizontal: space.xs },
 });

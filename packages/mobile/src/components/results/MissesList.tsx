@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '@/hooks/useFormats';
 import { centredColumn, space } from '@/styles';
-import { EmptyNotice, MutedText, ScreenTitle, SearchField } from '../common';
+import { EmptyNotice, FoundList, MutedText, ScreenTitle, SearchField } from '../common';
 import { CriteriaKey } from './CriteriaKey';
 import { FixtureRow } from './FixtureRow';
 import { RowCaption } from './ListHeadings';
 import { MissingLeaguesNote } from './MissingLeaguesNote';
-import { RunList } from './RunList';
 import { RunUpkeep } from './RunUpkeep';
 import type { HeldRun } from './useHeldRun';
+import { useListPadding } from './useListPadding';
 import { useRowReader } from './useRowReader';
 
 interface FoundMissesProps {
@@ -24,6 +24,7 @@ interface FoundMissesProps {
 const FoundMisses = memo(function FoundMisses({ run, misses, search }: FoundMissesProps): ReactElement {
     const { t } = useTranslation();
     const { country, day } = useFormats();
+    const padding = useListPadding();
     const reader = useRowReader(run);
     const isFound = searchFor(search);
     const found = misses.filter(({ home, away }) => isFound(home, away));
@@ -39,11 +40,12 @@ const FoundMisses = memo(function FoundMisses({ run, misses, search }: FoundMiss
     );
 
     return (
-        <RunList
+        <FoundList
             search={search}
             data={found}
             keyExtractor={({ id }) => id}
             renderItem={renderItem}
+            contentContainerStyle={padding}
             ListHeaderComponent={
                 <View style={styles.intro}>
                     <MissingLeaguesNote count={run.missingLeagues} />

@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '@/hooks/useFormats';
@@ -7,11 +8,11 @@ import { EmptyNotice, ScreenTitle } from '../common';
 import { FixtureRow } from './FixtureRow';
 import { LeagueHeading, RowCaption } from './ListHeadings';
 import { resultItems, type ResultItem } from './resultItems';
-import { RunList } from './RunList';
 import { RunSummary } from './RunSummary';
 import { RunUpkeep } from './RunUpkeep';
 import { useEditAction } from './useEditAction';
 import type { HeldRun } from './useHeldRun';
+import { useListPadding } from './useListPadding';
 import { useRowReader } from './useRowReader';
 import { useValueColumn } from './useValueColumn';
 
@@ -20,6 +21,7 @@ export const ResultsList = memo(function ResultsList({ run }: { run: HeldRun }):
     const { country: countryName, day } = useFormats();
     const region = useAppSelector(selectRegion);
     const { filter, index, at } = run;
+    const padding = useListPadding();
     const reader = useRowReader(run);
     const column = useValueColumn(filter.criteria);
     const edit = useEditAction(filter);
@@ -48,12 +50,13 @@ export const ResultsList = memo(function ResultsList({ run }: { run: HeldRun }):
     return (
         <>
             <ScreenTitle title={filter.name || t('results.title')} action={edit} />
-            <RunList
+            <FlashList
                 testID="results"
                 data={items}
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
                 renderItem={renderItem}
+                contentContainerStyle={padding}
                 ListHeaderComponent={<RunSummary run={run} outcome={outcome} />}
                 ListEmptyComponent={
                     <EmptyNotice
