@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     rank: { ...tabular, textAlign: 'center' },
     words: { flex: 1 },
     figure: { alignItems: 'flex-end' },
-    ownLine: { width: '100%' },
+    ownLine: { width: '100%', flexDirection: 'row-reverse', alignItems: 'baseline', gap: space.m },
     value: { ...tabular, lineHeight: 20 },
 });

@@ -1,6 +1,8 @@
 import type { StoredLeague } from '@football-filter/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '@/styles';
 import { MutedText, Panel, SectionHeading, StandingsTable } from '../common';
 
 export function LeagueStandings({ league, mostRows }: { league: StoredLeague; mostRows: number }): ReactElement {
@@ -14,10 +16,14 @@ export function LeagueStandings({ league, mostRows }: { league: StoredLeague; mo
             <SectionHeading title={title} />
             <MutedText>{t(league.hasTable ? 'leagueProfile.computed' : 'common.noData')}</MutedText>
             {league.hasTable && (
-                <Panel>
+                <Panel style={styles.table}>
                     <StandingsTable label={title} rows={rows} />
                 </Panel>
             )}
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    table: { paddingVertical: space.xs, paddingHorizontal: space.m },
+});

@@ -29,6 +29,14 @@ function RefreshAction(): ReactElement | null {
     );
 }
 
+function Progress(): ReactElement {
+    return (
+        <View style={styles.progress}>
+            <OverallProgress />
+        </View>
+    );
+}
+
 const OPTIONS = { headerRight: () => <RefreshAction /> };
 
 export function LeagueBrowser(): ReactElement {
@@ -47,9 +55,8 @@ export function LeagueBrowser(): ReactElement {
         <>
             <Tabs.Screen options={OPTIONS} />
             {hasLeagues && (
-                <View style={styles.tools}>
+                <View style={styles.search}>
                     <SearchField label={t('leagues.search')} value={typed} onChange={setTyped} />
-                    <OverallProgress />
                 </View>
             )}
             <LeagueDirectory
@@ -57,6 +64,7 @@ export function LeagueBrowser(): ReactElement {
                 countries={countries}
                 onOpen={openLeague}
                 onRefresh={() => void dispatch(refreshLeagues())}
+                ListHeaderComponent={hasLeagues ? Progress : null}
                 ListEmptyComponent={hasLeagues ? nothingFound : <NoLeaguesYet />}
             />
         </>
@@ -64,5 +72,6 @@ export function LeagueBrowser(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    tools: { ...centredColumn, gap: space.xs, paddingHorizontal: space.page, paddingTop: space.m, paddingBottom: space.xs },
+    search: { ...centredColumn, paddingHorizontal: space.page, paddingTop: space.m, paddingBottom: space.xs },
+    progress: { ...centredColumn, paddingHorizontal: space.page },
 });
