@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { seal, unseal } from './seal';
 import type { SqlConnection, SqlFile, StorageProblem } from './sqlFile';
 
 /** A file of any other version is started afresh, since all that it holds can be downloaded again. */
@@ -16,7 +17,7 @@ export interface LeagueRow {
     id: string;
     version: string;
     syncedAt: number;
-    packed: Uint8Array;
+    packed: Uint8Array<ArrayBuffer>;
 }
 
 async function readPragma(connection: SqlConnection, name: string): Promise<unknown> {
@@ -33,7 +34,10 @@ async function readRows(connection: SqlConnection): Promise<LeagueRow[]> {
         `SELECT CAST(group_concat(packed, '') AS BLOB) AS joined FROM (SELECT packed FROM leagues ORDER BY rowid)`
     );
     let end = 0;
-    return rows.map(({ size, ...row }) => ({ ...row, packed: joined.slice(end, (end += size)) }));
+    const unsealed = await Promise.all(rows.map(({ size }) => unseal(joined.slice(end, (end += size)))));
+    return rows.flatMap(({ id, version, syncedAt }, row) =>
+        unsealed[row] ? [{ id, version, syncedAt, packed: unsealed[row] }] : []
+    );
 }
 
 /** One row per league, on one connection, one task at a time. Each write is one statement, so it lands whole or not at all. */
@@ -45,7 +49,7 @@ export class LeagueTable {
 
     constructor(private readonly file: SqlFile) {}
 
-    /** Opens the file and reads every row. A file that cannot be read is started afresh. */
+    /** Opens the file and reads every row that is not damaged. A file that cannot be read is started afresh. */
     load(): Promise<LeagueRow[]> {
         return this.turns.runExclusive(async () => {
             this.problem = await this.file.claim();
@@ -107,7 +111,7 @@ export class LeagueTable {
 
     private async write({ id, version, syncedAt, packed }: LeagueRow): Promise<void> {
         const connection = await this.connect();
-        await connection.runAsync('REPLACE INTO leagues VALUES (?, ?, ?, ?)', [id, version, syncedAt, packed]);
+        await connection.runAsync('REPLACE INTO leagues VALUES (?, ?, ?, ?)', [id, version, syncedAt, await seal(packed)]);
     }
 
     /** Platforms word their errors differently, so the file itself is asked. */

@@ -1,126 +1,70 @@
 import type { Venue } from '../filters';
 import type { StoredLeague } from '../football';
-import { HISTORY_LISTS, LISTS_PER_TEAM } from '../football/layout';
+import { before, merge, spellIn, type Histories, type Membership, type Spell } from './spells';
 
-/** A club as one league knows it. */
-export interface Membership {
-    league: StoredLeague;
-    team: number;
+/** A club's leagues, and its matches from all of them. */
+type Club = Histories & { memberships: Membership[] };
+
+/** Whose history is more, or less, than their lists in one league. Everyone else's is plain: it can be read as it is stored. */
+export interface Roster {
+    /** By team: those that play in other leagues too. */
+    shared: (Club | null)[];
+    /** Up to this time a fixture may have results after it, or results from before the cut-off, to leave out. */
+    plainAfter: number;
 }
 
-/**
- * Some of a club's matches in a row, all in one league: `league.histories` from `from` up to `to`.
- * Most histories are one spell. A promotion makes two, and each cup tie splits one.
- */
-export interface Spell {
-    league: StoredLeague;
-    from: number;
-    to: number;
-    older: Spell | null;
-}
-
-const listOf = (team: number, venue: Venue): number => team * LISTS_PER_TEAM + HISTORY_LISTS[venue];
-
-const kickoffAt = (league: StoredLeague, at: number): number => league.kickoffs[league.histories[at] >> 1];
-
-function spellIn({ league, team }: Membership, venue: Venue, cutoff: number): Spell | null {
-    const list = listOf(team, venue);
-    const from = league.historyStarts[list];
-    let to = league.historyStarts[list + 1];
-    while (to > from && kickoffAt(league, to - 1) < cutoff) to--;
-    return to > from ? { league, from, to, older: null } : null;
-}
-
-/** Whether the match at `at` comes before the first match of `other`: newest first, ties by id. */
-function precedes(league: StoredLeague, at: number, other: Spell): boolean {
-    const match = league.histories[at] >> 1;
-    const otherMatch = other.league.histories[other.from] >> 1;
-    const lead = league.kickoffs[match] - other.league.kickoffs[otherMatch];
-    return lead === 0 ? league.matchId(match) <= other.league.matchId(otherMatch) : lead > 0;
-}
-
-/** Interleaves two histories, splitting a spell wherever the other has a match within it. */
-function merge(one: Spell | null, other: Spell | null): Spell | null {
-    let newest: Spell | null = null;
-    let oldest: Spell | null = null;
-    while (one && other) {
-        const leading: Spell = precedes(one.league, one.from, other) ? one : other;
-        const trailing: Spell = leading === one ? other : one;
-        const { league, from, to } = leading;
-        let split = precedes(league, to - 1, trailing) ? to : from + 1;
-        while (split < to && precedes(league, split, trailing)) split++;
-
-        one = split < to ? { league, from: split, to, older: leading.older } : leading.older;
-        other = trailing;
-        const taken: Spell = { league, from, to: split, older: trailing };
-        if (oldest) oldest.older = taken;
-        else newest = taken;
-        oldest = taken;
-    }
-    return newest ?? one ?? other;
-}
-
-/** What is left of a history without the matches from this time on. */
-function before(history: Spell | null, time: number): Spell | null {
-    for (let spell = history; spell; spell = spell.older) {
-        for (let at = spell.from; at < spell.to; at++) {
-            if (kickoffAt(spell.league, at) < time) return at === spell.from ? spell : { ...spell, from: at };
+/** The memberships of each club that has more than one. */
+function findSharedClubs(leagues: readonly StoredLeague[]): Map<string, Membership[]> {
+    const firstSeenIn = new Map<string, StoredLeague>();
+    const shared = new Map<string, Membership[]>();
+    leagues.forEach((league) => {
+        const { teamIds } = league;
+        for (let team = 0, { length } = teamIds; team < length; team++) {
+            const id = teamIds[team];
+            const first = firstSeenIn.get(id);
+            if (!first) firstSeenIn.set(id, league);
+            else if (shared.has(id)) shared.get(id)!.push({ league, team });
+            else shared.set(id, [{ league: first, team: first.teamIds.indexOf(id) }].concat({ league, team }));
         }
-    }
-    return null;
+    });
+    return shared;
 }
 
-type SharedClub = Record<Venue, Spell | null> & { memberships: Membership[] };
+function gather(memberships: Membership[], cutoff: number): Club {
+    const merged = (venue: Venue): Spell | null =>
+        memberships.reduce<Spell | null>((history, membership) => merge(history, spellIn(membership, venue, cutoff)), null);
+    return { memberships, home: merged('home'), away: merged('away'), all: merged('all') };
+}
 
 /** Teams across leagues, and their finished matches since a cut-off. Times are in minutes since 1970, as leagues store them. */
 export class Clubs {
-    /** By team id, only those that play in several leagues. For the others, their league has it all. */
-    private readonly shared = new Map<string, SharedClub>();
+    private readonly rosters = new Map<StoredLeague, Roster>();
 
     constructor(
         leagues: readonly StoredLeague[],
         private readonly cutoff: number
     ) {
-        const firstSeenIn = new Map<string, StoredLeague>();
-        const several = new Map<string, Membership[]>();
-        for (const league of leagues) {
-            league.teamIds.forEach((id, team) => {
-                const first = firstSeenIn.get(id);
-                if (!first) firstSeenIn.set(id, league);
-                else
-                    several.set(
-                        id,
-                        (several.get(id) ?? [{ league: first, team: first.teamIds.indexOf(id) }]).concat({ league, team })
-                    );
-            });
-        }
-        several.forEach((memberships, id) => {
-            const merged = (venue: Venue): Spell | null =>
-                memberships.reduce<Spell | null>((history, membership) => merge(history, spellIn(membership, venue, cutoff)), null);
-            this.shared.set(id, { memberships, home: merged('home'), away: merged('away'), all: merged('all') });
+        leagues.forEach((league) => {
+            const plainAfter = league.kickoffs[0] < cutoff ? Infinity : league.latestResult();
+            this.rosters.set(league, { shared: new Array(league.teamIds.length).fill(null), plainAfter });
+        });
+        findSharedClubs(leagues).forEach((memberships) => {
+            const club = gather(memberships, cutoff);
+            memberships.forEach(({ league, team }) => (this.rosterOf(league).shared[team] = club));
         });
     }
 
+    rosterOf(league: StoredLeague): Roster {
+        return this.rosters.get(league)!;
+    }
+
     membershipsOf(league: StoredLeague, team: number): Membership[] {
-        return this.shared.get(league.teamIds[team])?.memberships ?? [{ league, team }];
+        return this.rosterOf(league).shared[team]?.memberships ?? [{ league, team }];
     }
 
-    /** Newest first. */
-    historyOf(league: StoredLeague, team: number, venue: Venue, until: number): Spell | null {
-        const shared = this.shared.get(league.teamIds[team]);
-        return before(shared ? shared[venue] : spellIn({ league, team }, venue, this.cutoff), until);
-    }
-
-    /** Whether the team's history is just its lists in this league, with nothing to add or cut off. */
-    hasPlainHistory(league: StoredLeague, team: number, until: number): boolean {
-        const list = listOf(team, 'all');
-        const from = league.historyStarts[list];
-        const to = league.historyStarts[list + 1];
-        return (
-            !this.shared.has(league.teamIds[team]) &&
-            kickoffAt(league, from) < until &&
-            kickoffAt(league, to - 1) >= this.cutoff &&
-            to > from
-        );
+    historiesOf(league: StoredLeague, team: number, until: number): Histories {
+        const histories = this.rosterOf(league).shared[team] ?? gather([{ league, team }], this.cutoff);
+        if (before(histories.all, until) === histories.all) return histories;
+        return { home: before(histories.home, until), away: before(histories.away, until), all: before(histories.all, until) };
     }
 }

@@ -19,10 +19,11 @@ export function evaluate(
     if (!measure || !isValidCriterion(criterion)) {
         values.fill(NaN);
     } else if (measure.kind === 'table') {
-        positions.forEach((position) => {
-            const place = placeOf(lineup.clubs, lineup.fixtures[position], criterion.subject, measure);
-            values[position] = (place && readTableMeasure(measure, place)) ?? NaN;
-        });
+        const { clubs, fixtures } = lineup;
+        for (let at = 0, { length } = positions; at < length; at++) {
+            const place = placeOf(clubs, fixtures[positions[at]], criterion.subject, measure);
+            values[positions[at]] = (place && readTableMeasure(measure, place)) ?? NaN;
+        }
     } else {
         readHistories(criterion, scorerOf(criterion, measure, readings), lineup, positions, values);
     }

@@ -31,7 +31,7 @@ export class FootballIndex {
         return {
             until: latestKickoff(query, now),
             candidateCount: candidates.length,
-            matches: matchday.summaries(matched),
+            matches: matchday.summariesAt(matched),
         };
     }
 

@@ -1,67 +1,50 @@
 import { modeOf, type Criterion } from '../filters';
-import { figureSetOf } from '../football';
-import { HISTORY_LISTS, LISTS_PER_TEAM } from '../football/layout';
+import { HISTORY_LISTS } from '../football/layout';
 import { roundedQuotient } from '../measures';
-import type { Spell } from './clubs';
-import type { Lineup, Positions } from './lineup';
-import { newScoreTable, UNCERTAIN } from './scoreTable';
-import { NO_DATA, type Scorer } from './scoring';
+import type { Lineup, Positions, Stretch } from './lineup';
+import { GAPLESS, type Scorer } from './scoring';
+import { quickTally, thoroughTally, type Tally } from './tally';
+import { byWalking, type TotalAt } from './walk';
 
-/** The rule behind results, verdicts and proofs alike: the total of the newest `window` matches with data, or `NaN`. */
-function walk(history: Spell | null, window: number, isStreak: boolean, scoreOf: Scorer['scoreOf']): number {
-    let total = 0;
-    let usable = 0;
-    let allowed = 2 * window;
-    for (let spell = history; spell; spell = spell.older) {
-        for (let at = spell.from; at < spell.to && allowed > 0; at++, allowed--) {
-            const score = scoreOf(spell.league, spell.league.histories[at]);
-            if (score === NO_DATA) continue;
-            // A streak grows only while every match so far has added to it.
-            if (!isStreak || total === usable) total += score;
-            if (++usable === window) return total;
-        }
-    }
-    return NaN;
-}
-
-type TotalAt = (position: number) => number;
-
-function byWalking(criterion: Criterion, { clubs, fixtures }: Lineup, scoreOf: Scorer['scoreOf']): TotalAt {
-    const { subject, venue, window } = criterion;
-    const isStreak = modeOf(criterion) === 'streak';
-    return (position) => {
-        const { league, match } = fixtures[position];
-        return walk(clubs.historyOf(league, league[subject][match], venue, league.kickoffs[match]), window, isStreak, scoreOf);
-    };
+interface Job {
+    criterion: Criterion;
+    needed: number;
+    sources: Int32Array;
+    tally: Tally;
+    walkAt: TotalAt;
+    positions: Positions;
+    totals: Float64Array;
 }
 
 /**
- * Most teams have a plain history with no gaps, and then the walk comes down to adding up scores that earlier walks found.
- * That is three times as quick in an interpreter. Wherever there is any doubt, it walks.
+ * Reads the positions from `next` on that lie in one league, and returns where it stopped. Most teams have a plain history
+ * with no gaps, and then the walk comes down to one tally. Wherever there is any doubt, this walks.
+ *
+ * The loop never leaves a round early nor declares anything in a branch: Hermes would copy every variable on every round.
  */
-function byShortcut(criterion: Criterion, lineup: Lineup, scorer: Scorer): TotalAt {
-    const { scoreOf, sum } = newScoreTable(scorer);
-    const walkAt = byWalking(criterion, lineup, scoreOf);
-    if (modeOf(criterion) === 'streak') return walkAt;
-
-    const { window } = criterion;
-    const { fixtures } = lineup;
-    const teams = lineup.plainTeams[criterion.subject];
+function readStretch(job: Job, { league, end }: Stretch, next: number): number {
+    const { criterion, needed, sources, tally, walkAt, positions, totals } = job;
+    const { historyStarts } = league;
     const venueList = HISTORY_LISTS[criterion.venue];
-    const needed = figureSetOf(scorer.needs);
-    return (position) => {
-        const team = teams[position];
-        if (team < 0) return walkAt(position);
+    const window = (league.figuresHeld & needed) === needed ? criterion.window : Infinity;
+    const doubtful = GAPLESS;
 
-        const { league } = fixtures[position];
-        const list = team * LISTS_PER_TEAM + venueList;
-        const from = league.historyStarts[list];
-        if (from + window > league.historyStarts[list + 1]) return NaN;
+    for (let position = positions[next]; position < end; position = positions[++next]) {
+        const source = sources[position];
+        const list = source < 0 ? 0 : source + venueList;
+        const from = historyStarts[list];
+        const to = from + window;
+        const total = source >= 0 && to <= historyStarts[list + 1] ? tally(league, from, to) : doubtful;
+        totals[position] = total < doubtful ? total : walkAt(position);
+    }
+    return next;
+}
 
-        const total = sum(league, from, from + window);
-        if (total < UNCERTAIN) return total;
-        return league.hasFigures(needed) ? walkAt(position) : NaN;
-    };
+function average(totals: Float64Array, positions: Positions, window: number): void {
+    for (let at = 0, { length } = positions; at < length; at++) {
+        const position = positions[at];
+        totals[position] = roundedQuotient(totals[position], window);
+    }
 }
 
 /** Writes the criterion's value at each position, or `NaN` where there are too few matches. */
@@ -72,11 +55,17 @@ export function readHistories(
     positions: Positions,
     values: Float64Array
 ): void {
-    const totalAt = scorer.listing ? byWalking(criterion, lineup, scorer.scoreOf) : byShortcut(criterion, lineup, scorer);
-    const isAverage = modeOf(criterion) === 'avg';
-    for (let at = 0, { length } = positions; at < length; at++) {
-        const position = positions[at];
-        const total = totalAt(position);
-        values[position] = isAverage ? roundedQuotient(total, criterion.window) : total;
+    const mode = modeOf(criterion);
+    const tally = scorer.listing ? thoroughTally(scorer) : quickTally(scorer);
+    // A proof lists the matches with no data, also in a league that never has any.
+    const needed = scorer.listing ? 0 : scorer.figures;
+    const walkAt = byWalking(criterion, lineup, tally, needed);
+
+    if (scorer.listing || mode === 'streak') {
+        for (let at = 0, { length } = positions; at < length; at++) values[positions[at]] = walkAt(positions[at]);
+    } else {
+        const job = { criterion, needed, sources: lineup[criterion.subject], tally, walkAt, positions, totals: values };
+        lineup.stretches.reduce((next, stretch) => (positions[next] < stretch.end ? readStretch(job, stretch, next) : next), 0);
     }
+    if (mode === 'avg') average(values, positions, criterion.window);
 }

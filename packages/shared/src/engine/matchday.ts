@@ -9,30 +9,37 @@ export const dayOf = (time: number): number => Math.floor(time / DAY);
 
 export const latestKickoff = ({ daysAhead }: FilterQuery, now: number): number => now + Math.min(daysAhead, MAX_DAYS_AHEAD) * DAY;
 
+function addFixtures(fixtures: Fixture[], league: StoredLeague, since: number, until: number): void {
+    const first = league.firstMatchFrom(since);
+    const summaries = league.summaries(first, league.firstMatchFrom(until));
+    for (let at = 0, { length } = summaries; at < length; at++) {
+        const summary = summaries[at];
+        if (awaitsResult(summary.status)) fixtures.push({ summary, league, match: first + at });
+    }
+}
+
 /**
  * Every fixture that can be a candidate at some time of one UTC day.
  * The history cut-off moves only at a UTC midnight, so their values hold for the whole day.
  */
 export class Matchday {
-    readonly fixtures: Fixture[] = [];
-    readonly values: ValueCache;
-    private lastCandidates?: { key: string; positions: Positions };
-    private readonly kickoffs: number[];
     readonly clubs: Clubs;
+    readonly values: ValueCache;
+    private readonly fixtures: Fixture[] = [];
+    /** These two are by position, as `fixtures` is. Reading them saves a visit to each fixture. */
+    readonly summaries: MatchSummary[];
+    private readonly kickoffs: number[];
     private ids?: string[];
+    private lastCandidates?: { key: string; positions: Positions };
 
     constructor(
         private readonly leagues: readonly StoredLeague[],
         readonly day: number
     ) {
+        leagues.forEach((league) => addFixtures(this.fixtures, league, (day - 1) * DAY, (day + 1 + MAX_DAYS_AHEAD) * DAY));
+        this.summaries = this.fixtures.map(({ summary }) => summary);
+        this.kickoffs = this.summaries.map(({ kickoff }) => kickoff);
         this.clubs = new Clubs(leagues, historyCutoff(day * DAY) / MINUTE);
-        leagues.forEach((league) => {
-            const end = league.firstMatchFrom((day + 1 + MAX_DAYS_AHEAD) * DAY);
-            for (let match = league.firstMatchFrom((day - 1) * DAY); match < end; match++) {
-                if (awaitsResult(league.status(match))) this.fixtures.push(fixtureAt(league, match));
-            }
-        });
-        this.kickoffs = this.fixtures.map(({ summary }) => summary.kickoff);
         this.values = new ValueCache(lineUp(this.clubs, this.fixtures));
     }
 
@@ -43,17 +50,17 @@ export class Matchday {
         return this.lastCandidates.positions;
     }
 
-    summaries(positions: Positions): MatchSummary[] {
-        const { fixtures } = this;
+    summariesAt(positions: Positions): MatchSummary[] {
+        const { summaries } = this;
         const { length } = positions;
-        const summaries = new Array<MatchSummary>(length);
-        for (let at = 0; at < length; at++) summaries[at] = fixtures[positions[at]].summary;
-        return summaries;
+        const chosen = new Array<MatchSummary>(length);
+        for (let at = 0; at < length; at++) chosen[at] = summaries[positions[at]];
+        return chosen;
     }
 
     /** Any match at all: those of the day quickly, and others by a longer search. */
     find(matchId: string): Fixture | null {
-        this.ids ??= this.fixtures.map(({ summary }) => summary.id);
+        this.ids ??= this.summaries.map(({ id }) => id);
         const known = this.fixtures[this.ids.indexOf(matchId)];
         if (known) return known;
 
@@ -67,13 +74,13 @@ export class Matchday {
     private selectCandidates(query: FilterQuery, now: number): Positions {
         const until = latestKickoff(query, now);
         const chosen = query.leagueIds.length > 0 ? new Set(query.leagueIds) : null;
-        const { fixtures, kickoffs } = this;
-        const positions = new Int32Array(fixtures.length);
+        const { summaries, kickoffs } = this;
+        const positions = new Int32Array(kickoffs.length);
         let count = 0;
-        for (let position = 0, { length } = fixtures; position < length; position++) {
+        for (let position = 0, { length } = kickoffs; position < length; position++) {
             const kickoff = kickoffs[position];
-            if (kickoff > until || (kickoff < now && isOverdue(fixtures[position].summary, now))) continue;
-            if (!chosen || chosen.has(fixtures[position].summary.leagueId)) positions[count++] = position;
+            if (kickoff > until || (kickoff < now && isOverdue(summaries[position], now))) continue;
+            if (!chosen || chosen.has(summaries[position].leagueId)) positions[count++] = position;
         }
         return positions.subarray(0, count);
     }

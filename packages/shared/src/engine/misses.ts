@@ -1,33 +1,38 @@
-import { countsMatches, satisfies, type Criterion } from '../filters';
+import { countsMatches, MAX_CRITERIA, rangeOf, type Criterion } from '../filters';
 import type { Positions } from './lineup';
 import type { Matchday } from './matchday';
 import type { Miss } from './types';
 
 /** Further than any value can be from a threshold. */
 const NO_VALUE_DISTANCE = 1;
+/** What a failed criterion weighs: more than all distances together, so that one number orders by both. */
+const FAILURE = MAX_CRITERIA + 1;
 
 /** From 0 to 1, so that criteria of different scales can be added up. */
-function distance(value: number, criterion: Criterion): number {
-    if (Number.isNaN(value)) return NO_VALUE_DISTANCE;
-    const scale = countsMatches(criterion) ? criterion.window : Math.max(1, criterion.threshold);
-    const gap = Math.abs(value - criterion.threshold);
-    return gap / (gap + scale);
+function distanceFrom(criterion: Criterion): (value: number) => number {
+    const { window, threshold } = criterion;
+    const scale = countsMatches(criterion) ? window : Math.max(1, threshold);
+    return (value) => {
+        const gap = Math.abs(value - threshold);
+        return Number.isNaN(gap) ? NO_VALUE_DISTANCE : gap / (gap + scale);
+    };
 }
 
 /** Nearest first: fewest failed criteria, then closest to their thresholds, then in the order of results. */
-export function rankMisses(matchday: Matchday, criteria: readonly Criterion[], candidates: Positions): Miss[] {
-    const entries = Array.from(candidates, (position) => ({ position, failed: [] as number[], distance: 0 }));
+export function rankMisses({ values, summaries }: Matchday, criteria: readonly Criterion[], candidates: Positions): Miss[] {
+    const failed = new Array<number[] | undefined>(summaries.length);
+    const remoteness = new Float64Array(summaries.length);
     criteria.forEach((criterion, number) => {
-        const values = matchday.values.valuesOf(criterion, candidates);
-        for (const entry of entries) {
-            const value = values[entry.position];
-            if (satisfies(value, criterion.comparator, criterion.threshold)) continue;
-            entry.failed.push(number);
-            entry.distance += distance(value, criterion);
-        }
+        const column = values.valuesOf(criterion, candidates);
+        const [least, most] = rangeOf(criterion.comparator, criterion.threshold);
+        const distanceOf = distanceFrom(criterion);
+        candidates.forEach((position) => {
+            const value = column[position];
+            if (value >= least && value <= most) return;
+            (failed[position] ??= []).push(number);
+            remoteness[position] += FAILURE + distanceOf(value);
+        });
     });
-    return entries
-        .filter(({ failed }) => failed.length > 0)
-        .sort((a, b) => a.failed.length - b.failed.length || a.distance - b.distance || a.position - b.position)
-        .map(({ position, failed }) => ({ match: matchday.fixtures[position].summary, failed }));
+    const missed = candidates.filter((position) => remoteness[position] > 0).sort((a, b) => remoteness[a] - remoteness[b] || a - b);
+    return Array.from(missed, (position) => ({ match: summaries[position], failed: failed[position]! }));
 }

@@ -1,9 +1,11 @@
 import { modeOf, rangeOf, type Criterion } from '../filters';
-import type { StoredLeague } from '../football';
-import { TEAM_FIGURES, type MatchMeasure, type TeamFigure } from '../measures';
+import { figureSetOf, type StoredLeague } from '../football';
+import { TEAM_FIGURES, type MatchMeasure } from '../measures';
 
-/** Above any real score. */
+/** Over twice any real total, so that a total also tells how many of its matches had no data. */
 export const NO_DATA = 30_000;
+/** A total below this has data for every match. */
+export const GAPLESS = NO_DATA / 2;
 
 /** One match that a criterion looked at. */
 export interface Reading {
@@ -16,7 +18,9 @@ export interface Reading {
 export interface Scorer {
     /** What one match adds to the criterion's total: its value; for a count, 1 or 0; or `NO_DATA`. */
     scoreOf(league: StoredLeague, side: number): number;
-    needs: readonly TeamFigure[];
+    /** The figures that it reads, as `figureSetOf` writes them, and the one or two of a league's columns that hold them. */
+    figures: number;
+    columns: number[];
     /** Whether it lists each match that it scores, so that none may be passed by. */
     listing: boolean;
 }
@@ -26,7 +30,8 @@ export function scorerOf(criterion: Criterion, { needs, formula }: MatchMeasure,
     const counts = modeOf(criterion) === 'count';
     const [least, most] = rangeOf(criterion.perMatchComparator ?? 'eq', criterion.perMatchValue ?? 1);
     // Half of a figure's position is its column, and an odd one is the opponent's.
-    const [a, b = a, c = a, d = a] = needs.map((figure) => TEAM_FIGURES.indexOf(figure));
+    const places = needs.map((figure) => TEAM_FIGURES.indexOf(figure));
+    const [a, b = a, c = a, d = a] = places;
 
     function scoreOf(league: StoredLeague, side: number): number {
         const { figures } = league;
@@ -42,5 +47,6 @@ export function scorerOf(criterion: Criterion, { needs, formula }: MatchMeasure,
         return score;
     }
 
-    return { scoreOf, needs, listing: readings !== undefined };
+    const columns = [...new Set(places.map((place) => place >> 1))];
+    return { scoreOf, figures: figureSetOf(needs), columns, listing: readings !== undefined };
 }

@@ -1,8 +1,9 @@
 import type { Subject } from '../filters';
 import type { Standing, StoredLeague } from '../football';
 import type { TableMeasure, TablePlace } from '../measures';
-import type { Clubs, Membership } from './clubs';
+import type { Clubs } from './clubs';
 import type { Fixture } from './fixtures';
+import type { Membership } from './spells';
 import type { TableProof, TableRow } from './types';
 
 interface LeaguePlace extends TablePlace {

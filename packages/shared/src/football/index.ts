@@ -5,3 +5,4 @@ export * from './snapshot';
 export * from './storedLeague';
 export * from './time';
 export * from './types';
+export * from './upgradeLeague';

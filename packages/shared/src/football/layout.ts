@@ -1,10 +1,11 @@
 import type { SnapshotLeague } from './snapshot';
 import { MATCH_STATUSES } from './types';
 
-// What `packLeague` and `unpackLeague` agree on. Raise the version when the sections or their meaning change.
+// What `packLeague` and `unpackLeague` agree on. When the sections or their meaning change, raise the version
+// and extend `upgradeLeague`.
 
-export const LAYOUT_VERSION = 2;
-export const SECTION_COUNT = 17;
+export const LAYOUT_VERSION = 3;
+export const SECTION_COUNT = 18;
 
 /** Stands for a missing figure. */
 export const MISSING = -1;

@@ -10,6 +10,7 @@ import {
     TIME_KNOWN,
     type LeagueHead,
 } from './layout';
+import { scorelinesOf } from './scorelines';
 import { joinSections } from './sections';
 import type { MatchColumns, Snapshot } from './snapshot';
 import { MATCH_FIGURES } from './types';
@@ -75,10 +76,12 @@ function packTable({ standings, teams }: Snapshot): { ranking: number[]; figures
 }
 
 /** The one row that a phone stores for a league. The snapshot must be one that `parseSnapshot` accepts. */
-export function packLeague(snapshot: Snapshot): Uint8Array {
+export function packLeague(snapshot: Snapshot): Uint8Array<ArrayBuffer> {
     const { sample, league, teams, matches } = snapshot;
     const finished = finishedMatches(matches);
     const idWidth = matches.id.reduce((width, id) => Math.max(width, id.length), 1);
+    const figures = figureSections(matches);
+    const [histories, historyStarts] = historySections(snapshot, finished);
     const table = packTable(snapshot);
     const head: LeagueHead = {
         layout: LAYOUT_VERSION,
@@ -98,12 +101,14 @@ export function packLeague(snapshot: Snapshot): Uint8Array {
         new Uint16Array(matches.home),
         new Uint16Array(matches.away),
         new Uint8Array(states),
-        ...figureSections(matches),
-        ...historySections(snapshot, finished),
+        ...figures,
+        histories,
+        historyStarts,
         table.figures,
         asciiBytes(matches.id.map((id) => id.padEnd(idWidth)).join('')),
         jsonBytes(teams.map((team) => team.id)),
         jsonBytes(teams.map((team) => team.name)),
         jsonBytes({ referees: snapshot.referees, players: snapshot.players }),
+        scorelinesOf(histories, figures[0]),
     ]);
 }

@@ -1,6 +1,7 @@
 import { TEAM_FIGURES, type TeamFigure, type TeamFigures } from '../measures/types';
 import { asciiText, jsonValue } from './ascii';
 import {
+    FINISHED,
     IN_SEASON,
     LAYOUT_VERSION,
     MISSING,
@@ -19,6 +20,8 @@ interface People {
     referees: Referee[];
     players: PlayerColumns;
 }
+
+const FIGURE_PAIRS = MATCH_FIGURES.filter((_, position) => position % 2 === 0);
 
 const figureOrNull = (figure: number): number | null => (figure === MISSING ? null : figure);
 
@@ -43,9 +46,13 @@ export class StoredLeague {
     readonly figures: Int8Array[];
     /** The same bytes by match: both sides' figures as one number. */
     readonly figurePairs: Uint16Array[];
+    /** Every figure that some finished match has, as `figureSetOf` writes them. */
+    readonly figuresHeld: number;
     /** Every team's lists of finished sides, newest first, end to end; and where each list starts. */
     readonly histories: Uint16Array;
     readonly historyStarts: Uint32Array;
+    /** In step with `histories`: see `scorelinesOf`. */
+    readonly scorelines: Uint8Array;
 
     private readonly head: LeagueHead;
     private readonly states: Uint8Array;
@@ -66,8 +73,9 @@ export class StoredLeague {
         this.home = next(Uint16Array);
         this.away = next(Uint16Array);
         this.states = next(Uint8Array);
-        this.figures = Array.from({ length: MATCH_FIGURES.length / 2 }, () => next(Int8Array));
-        this.figurePairs = this.figures.map(({ buffer, byteOffset }) => new Uint16Array(buffer, byteOffset, this.matchCount));
+        this.figurePairs = FIGURE_PAIRS.map(() => next(Uint16Array));
+        this.figures = this.figurePairs.map(({ buffer, byteOffset, byteLength }) => new Int8Array(buffer, byteOffset, byteLength));
+        this.figuresHeld = this.head.figureSets.reduce((held, set) => held | set, 0);
         this.histories = next(Uint16Array);
         this.historyStarts = next(Uint32Array);
         this.table = next(Int32Array);
@@ -77,6 +85,7 @@ export class StoredLeague {
             teamNames: next(Uint8Array),
             people: next(Uint8Array),
         };
+        this.scorelines = next(Uint8Array);
     }
 
     get teamIds(): readonly string[] {
@@ -165,23 +174,42 @@ export class StoredLeague {
         return low;
     }
 
+    /** The kick-off of the latest finished match, or 0. */
+    latestResult(): number {
+        let match = this.matchCount - 1;
+        while (match >= 0 && (this.states[match] & STATUS_BITS) !== FINISHED) match--;
+        return this.kickoffs[match] ?? 0;
+    }
+
     summary(match: number): MatchSummary {
-        const { league, teamNames } = this;
+        return this.summaries(match, match + 1)[0];
+    }
+
+    /** Of the matches from `from` up to `to`. Decoding their ids in one go is most of the gain over `summary`. */
+    summaries(from: number, to: number): MatchSummary[] {
+        const { league, teamNames, kickoffs, home, away, states } = this;
+        const { idWidth } = this.head;
         const goals = this.figures[0];
-        return {
-            id: this.matchId(match),
-            leagueId: league.id,
-            leagueName: league.name,
-            countryCode: league.countryCode,
-            kickoff: this.kickoffs[match] * MINUTE,
-            timeKnown: (this.states[match] & TIME_KNOWN) !== 0,
-            home: teamNames[this.home[match]],
-            away: teamNames[this.away[match]],
-            status: this.status(match),
-            minute: null,
-            homeGoals: figureOrNull(goals[2 * match]),
-            awayGoals: figureOrNull(goals[2 * match + 1]),
-        };
+        const ids = asciiText(this.text.matchIds, from * idWidth, to * idWidth);
+        const summaries = new Array<MatchSummary>(to - from);
+        for (let match = from, at = 0; match < to; match++) {
+            const state = states[match];
+            summaries[match - from] = {
+                id: ids.slice(at, (at += idWidth)).trimEnd(),
+                leagueId: league.id,
+                leagueName: league.name,
+                countryCode: league.countryCode,
+                kickoff: kickoffs[match] * MINUTE,
+                timeKnown: (state & TIME_KNOWN) !== 0,
+                home: teamNames[home[match]],
+                away: teamNames[away[match]],
+                status: MATCH_STATUSES[state & STATUS_BITS],
+                minute: null,
+                homeGoals: figureOrNull(goals[2 * match]),
+                awayGoals: figureOrNull(goals[2 * match + 1]),
+            };
+        }
+        return summaries;
     }
 
     /** The match as one of its teams sees it, for `readMatchMeasure`. */
@@ -205,7 +233,7 @@ export function figureSetOf(figures: readonly TeamFigure[]): number {
     return figures.reduce((set, figure) => set | (1 << TEAM_FIGURES.indexOf(figure)), 0);
 }
 
-/** Throws a `DamagedLeagueError` unless the bytes are as `packLeague` wrote them. They must not change afterwards. */
+/** The bytes must be as `packLeague` wrote them, which is for whoever stored them to check, and must not change afterwards. */
 export function unpackLeague(bytes: Uint8Array): StoredLeague {
     return new StoredLeague(bytes);
 }

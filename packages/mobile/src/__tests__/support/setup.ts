@@ -8,7 +8,15 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 // The preset would claim to be Expo Go.
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => require('./fakeNotifications').phone.inExpoGo }));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+    const { createHash, randomUUID } = require('node:crypto');
+    return {
+        randomUUID,
+        CryptoDigestAlgorithm: { SHA256: 'sha256' },
+        digest: async (algorithm: string, bytes: Uint8Array) =>
+            Uint8Array.from(createHash(algorithm).update(bytes).digest()).buffer,
+    };
+});
 jest.mock('expo-notifications', () => require('./fakeNotifications').fakeNotificationsModule);
 jest.mock('expo-secure-store', () => require('./fakeKeychain').fakeSecureStoreModule);
 // Only Metro has `require.context`.
