@@ -1,18 +1,16 @@
 import { MAX_FIGURE } from '@football-filter/shared';
 import { z } from 'zod';
-import { isBeforeSeason } from '../../services/ingest/checks';
-import { quoted, UnreadableFile, UnreadableLine } from '../errors';
+import { UnreadableFile, UnreadableLine } from '../errors';
 import { dateOrderOf, readDay } from '../fields/dates';
 import { orMissing } from '../fields/figures';
 import { kickoffOf, readTime } from '../fields/kickoff';
 import { leagueOfFile } from '../fields/leagues';
 import { readOutcome, type Score } from '../fields/outcome';
 import { readRound } from '../fields/rounds';
-import { type Season, seasonLabel, seasonOfPath, seasonWithin } from '../fields/seasons';
+import { seasonOfPath, seasonWithin } from '../fields/seasons';
 import { MatchList } from '../MatchList';
-import type { Note, Reading } from '../Reading';
+import type { Reading } from '../Reading';
 import { readTaggedTeam } from './teams';
-import { dayAfterNewYear } from './years';
 
 const optionalText = z
     .union([z.string(), z.number()])
@@ -81,24 +79,12 @@ function scoreOf({ score, score1, score2 }: z.infer<typeof matchSchema>): Score 
     };
 }
 
-/** Reads the file's dates in their order. One from the spring before the season may be a year short. */
-function dayReader(text: string, season: Season | undefined): (date: string, note: Note) => number {
-    const order = dateOrderOf(text.match(/(?<="date": ?")[^"]{0,20}/g) ?? []);
-    let previous: number | undefined;
-    return (date, note) => {
-        const written = readDay(date, order);
-        const meant = season && isBeforeSeason(written, seasonLabel(season)) ? dayAfterNewYear(written, previous) : undefined;
-        if (meant) note(`${quoted(date)} is before the season, and is read as a year later, which follows the date above`);
-        return (previous = meant ?? written);
-    };
-}
-
 export function readFootballJson(text: string, reading: Reading): void {
     const file = parseFile(text);
     const league = leagueOfFile(file.name, reading);
     const season = seasonWithin(file.name) ?? seasonOfPath(reading.path);
     const lineOf = lineFinder(text, file.matches.length);
-    const dayOf = dayReader(text, season);
+    const order = dateOrderOf(text.match(/(?<="date": ?")[^"]{0,20}/g) ?? []);
     const matches = new MatchList();
 
     file.matches.forEach((entry, index) =>
@@ -111,7 +97,7 @@ export function readFootballJson(text: string, reading: Reading): void {
                 home: readTaggedTeam(match.team1, 'home team'),
                 away: readTaggedTeam(match.team2, 'away team'),
                 referee: null,
-                ...kickoffOf(dayOf(match.date, note), time, league.timeZone),
+                ...kickoffOf(readDay(match.date, order), time, league.timeZone),
                 ...readRound(`${match.stage}, ${match.round}`, league),
                 ...readOutcome(scoreOf(match), match.status, note),
             });

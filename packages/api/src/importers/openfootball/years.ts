@@ -1,5 +1,4 @@
 import { DAY } from '@football-filter/shared';
-import { DateTime } from 'luxon';
 import { dayOf, type WrittenDate } from '../fields/dates';
 import type { Season } from '../fields/seasons';
 
@@ -35,10 +34,4 @@ export function dayNear({ year, month, day }: WrittenDate, previous: number): nu
     const years = year === undefined ? [previousYear - 1, previousYear, previousYear + 1] : [year];
     const days = years.flatMap((candidate) => dayOf(candidate, month, day) ?? []);
     return days.sort((a, b) => Math.abs(a - previous) - Math.abs(b - previous))[0];
-}
-
-/** Some files forget to turn the year: 29 December 2025 is followed by 1 January 2025. Gives the day that such a date means. */
-export function dayAfterNewYear(day: number, previous: number | undefined): number | undefined {
-    const yearLater = DateTime.fromMillis(day, { zone: 'utc' }).plus({ years: 1 }).toMillis();
-    return previous !== undefined && Math.abs(yearLater - previous) < RUNNING_ON ? yearLater : undefined;
 }

@@ -32,15 +32,13 @@ export function checkBatch(batch: Batch): Batch {
 
 function matchFault(match: MatchRecord): string | undefined {
     if (!Number.isFinite(match.kickoff)) return 'the match has no date';
-    if (isBeforeSeason(match.kickoff, match.season) && findLeague(match.leagueId)?.kind === 'league') {
-        return `the date is before the season ${match.season} began`;
-    }
+    if (isBeforeItsSeason(match)) return `the date is before the season ${match.season} began`;
     return leagueFault(match) ?? teamFault(match.home) ?? teamFault(match.away) ?? textFault(match.referee, match.stage);
 }
 
 /** No league starts 2025/26 before June 2025. Such a date has the wrong year, and would double a match of the spring. */
-export function isBeforeSeason(time: number, season: string): boolean {
-    return season.includes('/') && time < Date.UTC(parseInt(season), 5);
+function isBeforeItsSeason({ leagueId, season, kickoff }: MatchRecord): boolean {
+    return season.includes('/') && kickoff < Date.UTC(parseInt(season), 5) && findLeague(leagueId)?.kind === 'league';
 }
 
 function playerFault(player: PlayerRecord): string | undefined {
