@@ -44,8 +44,13 @@ describe('a table from a source that names no rounds', () => {
     });
 
     it('leaves out a lower division’s guests, also when they play before the last round', () => {
-        const season = from('2025-08-01', [...draws(teams(10), 1), 'Guest 1-0 Other', ...draws(teams(10), 1), 'Guest 2-0 T9']);
+        const season = from('2025-08-01', [...draws(teams(10), 2).toSpliced(-3, 0, 'Guest 1-0 Other'), 'Guest 2-0 T9']);
         expect(tableOf('se.1', season)).toEqual({ stage: 'Regular season', teams: 10, played: [18] });
+    });
+
+    it('keeps the match of a name that was misspelt in mid-season', () => {
+        const season = from('2025-08-01', draws(teams(10), 2).with(0, 'T0 0-0 Typo'));
+        expect(tableOf('eng.1', season)).toEqual({ stage: null, teams: 11, played: [18, 17, 1] });
     });
 
     it('loses no result to a fixture that was never played', () => {
