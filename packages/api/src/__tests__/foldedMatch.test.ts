@@ -49,10 +49,14 @@ describe('a match that was stored under several names', () => {
 });
 
 it('follows the matches of a database from before folded ids were kept', async () => {
-    await database.query('DROP TABLE folded_matches CASCADE');
+    await database.query('DROP TABLE folded_matches');
+    await database.query('DROP FUNCTION current_match_id');
     const id = await feedMatch(app, LIVE);
 
-    const migration = readFileSync(path.join(MIGRATIONS_FOLDER, '005.do.folded.sql'), 'utf8');
-    await database.transaction((transaction) => transaction.runScript(migration));
+    for (const name of ['005.do.folded.sql', '007.do.match-ids.sql']) {
+        await database.transaction((transaction) =>
+            transaction.runScript(readFileSync(path.join(MIGRATIONS_FOLDER, name), 'utf8'))
+        );
+    }
     expect((await request(app).get('/live').query({ ids: id })).body.matches).toMatchObject([{ id, status: 'live' }]);
 });

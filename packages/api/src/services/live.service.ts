@@ -10,10 +10,10 @@ export function createLiveService(database: Database): LiveService {
     return {
         statesOf: (matchIds) =>
             database.query(
-                `SELECT id, status, minute, home_goals AS "homeGoals", away_goals AS "awayGoals",
+                `SELECT asked.id, status, minute, home_goals AS "homeGoals", away_goals AS "awayGoals",
                         round(date_part('epoch', kickoff) * 1000) AS kickoff, time_known AS "timeKnown"
                  FROM unnest($1::text[]) WITH ORDINALITY AS asked (id, position)
-                 JOIN followable_matches USING (id) ORDER BY position`,
+                 JOIN matches ON matches.id = current_match_id(asked.id) ORDER BY position`,
                 [[...new Set(matchIds)]]
             ),
     };

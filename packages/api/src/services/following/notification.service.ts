@@ -24,11 +24,11 @@ export function createNotificationService(database: Database): NotificationServi
 
         async waitingFor({ id }) {
             const rows = await database.query<EventRow>(
-                `SELECT match_events.id AS "eventId", kind, matches.id, home.name AS home, away.name AS away,
+                `SELECT match_events.id AS "eventId", kind, match_id AS id, home.name AS home, away.name AS away,
                         status, minute, home_goals AS "homeGoals", away_goals AS "awayGoals",
                         round(date_part('epoch', kickoff) * 1000) AS kickoff, time_known AS "timeKnown"
                  FROM match_events
-                 JOIN followable_matches AS matches ON matches.id = match_id
+                 JOIN matches ON matches.id = current_match_id(match_id)
                  JOIN teams AS home ON home.id = home_team_id
                  JOIN teams AS away ON away.id = away_team_id
                  WHERE session_id = $1 AND status NOT IN ('postponed', 'cancelled')

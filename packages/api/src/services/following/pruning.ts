@@ -16,7 +16,7 @@ export function createPruning(database: Database, clock: Clock): () => Promise<v
         await database.query('DELETE FROM match_events WHERE queued_at < $1', [new Date(now - NEWS_LIFETIME)]);
         await database.query(
             `DELETE FROM favourites WHERE starred_at < $1 AND NOT EXISTS (
-                 SELECT FROM followable_matches WHERE id = match_id AND (kickoff >= $1 OR status = 'postponed'))`,
+                 SELECT FROM matches WHERE id = current_match_id(match_id) AND (kickoff >= $1 OR status = 'postponed'))`,
             [new Date(now - FAVOURITE_AFTERLIFE)]
         );
     };
