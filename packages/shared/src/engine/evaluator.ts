@@ -19,10 +19,11 @@ export function evaluate(
     if (!measure || !isValidCriterion(criterion)) {
         values.fill(NaN);
     } else if (measure.kind === 'table') {
-        const { clubs, fixtures } = lineup;
+        const { clubs, leagues, matches } = lineup;
         for (let at = 0, { length } = positions; at < length; at++) {
-            const place = placeOf(clubs, fixtures[positions[at]], criterion.subject, measure);
-            values[positions[at]] = (place && readTableMeasure(measure, place)) ?? NaN;
+            const position = positions[at];
+            const place = placeOf(clubs, leagues[position], matches[position], criterion.subject, measure);
+            values[position] = (place && readTableMeasure(measure, place)) ?? NaN;
         }
     } else {
         readHistories(criterion, scorerOf(criterion, measure, readings), lineup, positions, values);
@@ -30,8 +31,8 @@ export function evaluate(
 }
 
 /** The same for one fixture, adding the matches that were looked at to `readings`. */
-export function evaluateOne(criterion: Criterion, clubs: Clubs, fixture: Fixture, readings: Reading[]): number | null {
+export function evaluateOne(criterion: Criterion, clubs: Clubs, { league, match }: Fixture, readings: Reading[]): number | null {
     const values = new Float64Array(1);
-    evaluate(criterion, lineUp(clubs, [fixture]), Int32Array.of(0), values, readings);
+    evaluate(criterion, lineUp(clubs, [{ league, end: 1 }], Uint16Array.of(match)), Int32Array.of(0), values, readings);
     return Number.isNaN(values[0]) ? null : values[0];
 }

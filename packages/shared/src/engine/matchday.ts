@@ -2,20 +2,42 @@ import { MAX_DAYS_AHEAD, type FilterQuery } from '../filters';
 import { DAY, historyCutoff, MINUTE, type MatchSummary, type StoredLeague } from '../football';
 import { Clubs } from './clubs';
 import { awaitsResult, fixtureAt, isOverdue, type Fixture } from './fixtures';
-import { lineUp, type Positions } from './lineup';
+import { lineUp, type Lineup, type Positions, type Stretch } from './lineup';
 import { ValueCache } from './valueCache';
 
 export const dayOf = (time: number): number => Math.floor(time / DAY);
 
 export const latestKickoff = ({ daysAhead }: FilterQuery, now: number): number => now + Math.min(daysAhead, MAX_DAYS_AHEAD) * DAY;
 
-function addFixtures(fixtures: Fixture[], league: StoredLeague, since: number, until: number): void {
-    const first = league.firstMatchFrom(since);
-    const summaries = league.summaries(first, league.firstMatchFrom(until));
-    for (let at = 0, { length } = summaries; at < length; at++) {
-        const summary = summaries[at];
-        if (awaitsResult(summary.status)) fixtures.push({ summary, league, match: first + at });
-    }
+interface Listing {
+    stretches: Stretch[];
+    matches: Uint16Array;
+    summaries: MatchSummary[];
+    kickoffs: Float64Array;
+}
+
+/** The matches of a period that await their result, league by league. */
+function listFixtures(leagues: readonly StoredLeague[], since: number, until: number): Listing {
+    const periods = leagues.map((league) => ({ league, from: league.firstMatchFrom(since), to: league.firstMatchFrom(until) }));
+    const room = periods.reduce((count, { from, to }) => count + to - from, 0);
+    const matches = new Uint16Array(room);
+    const kickoffs = new Float64Array(room);
+    const summaries = new Array<MatchSummary>(room);
+
+    let end = 0;
+    const stretches = periods.map(({ league, from, to }) => {
+        const listed = league.summaries(from, to);
+        for (let match = from; match < to; match++) {
+            const summary = listed[match - from];
+            if (!awaitsResult(summary.status)) continue;
+            matches[end] = match;
+            kickoffs[end] = summary.kickoff;
+            summaries[end++] = summary;
+        }
+        return { league, end };
+    });
+    summaries.length = end;
+    return { stretches, summaries, matches: matches.subarray(0, end), kickoffs: kickoffs.subarray(0, end) };
 }
 
 /**
@@ -25,10 +47,10 @@ function addFixtures(fixtures: Fixture[], league: StoredLeague, since: number, u
 export class Matchday {
     readonly clubs: Clubs;
     readonly values: ValueCache;
-    private readonly fixtures: Fixture[] = [];
-    /** These two are by position, as `fixtures` is. Reading them saves a visit to each fixture. */
+    /** By position in the lineup. */
     readonly summaries: MatchSummary[];
-    private readonly kickoffs: number[];
+    private readonly kickoffs: Float64Array;
+    private readonly lineup: Lineup;
     private ids?: string[];
     private lastCandidates?: { key: string; positions: Positions };
 
@@ -36,11 +58,16 @@ export class Matchday {
         private readonly leagues: readonly StoredLeague[],
         readonly day: number
     ) {
-        leagues.forEach((league) => addFixtures(this.fixtures, league, (day - 1) * DAY, (day + 1 + MAX_DAYS_AHEAD) * DAY));
-        this.summaries = this.fixtures.map(({ summary }) => summary);
-        this.kickoffs = this.summaries.map(({ kickoff }) => kickoff);
+        const { stretches, matches, summaries, kickoffs } = listFixtures(
+            leagues,
+            (day - 1) * DAY,
+            (day + 1 + MAX_DAYS_AHEAD) * DAY
+        );
+        this.summaries = summaries;
+        this.kickoffs = kickoffs;
         this.clubs = new Clubs(leagues, historyCutoff(day * DAY) / MINUTE);
-        this.values = new ValueCache(lineUp(this.clubs, this.fixtures));
+        this.lineup = lineUp(this.clubs, stretches, matches);
+        this.values = new ValueCache(this.lineup);
     }
 
     /** Kick-offs are whole minutes, so within a minute every edit of a filter's criteria gets the same answer. */
@@ -60,9 +87,10 @@ export class Matchday {
 
     /** Any match at all: those of the day quickly, and others by a longer search. */
     find(matchId: string): Fixture | null {
-        this.ids ??= this.summaries.map(({ id }) => id);
-        const known = this.fixtures[this.ids.indexOf(matchId)];
-        if (known) return known;
+        const { summaries, lineup } = this;
+        const position = (this.ids ??= summaries.map(({ id }) => id)).indexOf(matchId);
+        if (position >= 0)
+            return { summary: summaries[position], league: lineup.leagues[position], match: lineup.matches[position] };
 
         for (const league of this.leagues) {
             const match = league.findMatch(matchId);

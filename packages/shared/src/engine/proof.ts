@@ -57,7 +57,7 @@ function prove(clubs: Clubs, fixture: Fixture, criterion: Criterion, now: number
     const readings: Reading[] = [];
     const verdict = judge(clubs, fixture, criterion, now, readings);
     const measure = findMeasure(criterion.measureKey);
-    const place = measure?.kind === 'table' ? placeOf(clubs, fixture, criterion.subject, measure) : null;
+    const place = measure?.kind === 'table' ? placeOf(clubs, fixture.league, fixture.match, criterion.subject, measure) : null;
     return {
         ...verdict,
         team: fixture.summary[criterion.subject],

@@ -2,7 +2,6 @@ import type { Subject } from '../filters';
 import type { Standing, StoredLeague } from '../football';
 import type { TableMeasure, TablePlace } from '../measures';
 import type { Clubs } from './clubs';
-import type { Fixture } from './fixtures';
 import type { Membership } from './spells';
 import type { TableProof, TableRow } from './types';
 
@@ -15,31 +14,36 @@ function latestKickoff({ league, team }: Membership): number {
     return match < 0 ? -1 : league.kickoffs[match];
 }
 
-/** In the fixture's league; for a cup tie, in the league in which the club plays last. */
-function membershipOf(clubs: Clubs, { league, match }: Fixture, subject: Subject): Membership | undefined {
-    const team = league[subject][match];
-    if (league.league.kind === 'league') return { league, team };
+/** The league in which a cup's team plays last. */
+function ownLeagueOf(clubs: Clubs, cup: StoredLeague, team: number): Membership | undefined {
     return clubs
-        .membershipsOf(league, team)
-        .filter((membership) => membership.league.league.kind === 'league')
+        .membershipsOf(cup, team)
+        .filter(({ league }) => league.league.kind === 'league')
         .sort((a, b) => latestKickoff(b) - latestKickoff(a))[0];
 }
 
-export function placeOf(clubs: Clubs, fixture: Fixture, subject: Subject, { comparedTo }: TableMeasure): LeaguePlace | null {
-    const membership = membershipOf(clubs, fixture, subject);
-    const own = membership?.league.standingOf(membership.team);
-    if (!membership || !own) return null;
-
-    const { league } = membership;
+function placeIn(league: StoredLeague, team: number, rival: number | null, { comparedTo }: TableMeasure): LeaguePlace | null {
     const { ranking } = league;
-    let other: Standing | null = null;
-    if (comparedTo === 'opponent') {
-        const rival = membershipOf(clubs, fixture, subject === 'home' ? 'away' : 'home');
-        if (rival?.league === league) other = league.standingOf(rival.team);
-    } else if (comparedTo) {
-        other = league.standingOf(ranking[comparedTo === 'leader' ? 0 : ranking.length - 1]);
-    }
-    return { league, own, other, teamCount: ranking.length };
+    const own = league.standingOf(team);
+    const compared = comparedTo === 'opponent' ? rival : comparedTo && ranking[comparedTo === 'leader' ? 0 : ranking.length - 1];
+    return own && { league, own, other: compared === null ? null : league.standingOf(compared), teamCount: ranking.length };
+}
+
+/** In the fixture's league; for a cup tie, in the club's own. */
+export function placeOf(
+    clubs: Clubs,
+    league: StoredLeague,
+    match: number,
+    subject: Subject,
+    measure: TableMeasure
+): LeaguePlace | null {
+    const team = subject === 'home' ? league.home[match] : league.away[match];
+    const opponent = subject === 'home' ? league.away[match] : league.home[match];
+    if (league.league.kind === 'league') return placeIn(league, team, opponent, measure);
+
+    const own = ownLeagueOf(clubs, league, team);
+    const rival = measure.comparedTo === 'opponent' ? ownLeagueOf(clubs, league, opponent) : undefined;
+    return own ? placeIn(own.league, own.team, rival?.league === own.league ? rival.team : null, measure) : null;
 }
 
 export function proveTable(place: LeaguePlace, { comparedTo: role }: TableMeasure): TableProof {

@@ -3,7 +3,7 @@ import { evaluate } from './evaluator';
 import type { Lineup, Positions } from './lineup';
 
 /** Room for a full filter and a few edits. The least recently used criterion makes way. */
-const CAPACITY = MAX_CRITERIA + 5;
+const CAPACITY = MAX_CRITERIA + 3;
 const UNREAD = Infinity;
 
 /** All that decides a criterion's values. The comparator and threshold only judge them, so editing those costs nothing. */
@@ -37,7 +37,7 @@ export class ValueCache {
         const { columns, lineup } = this;
         const key = isValidCriterion(criterion) ? keyOf(criterion) : 'invalid';
         const known = columns.get(key);
-        const values = known ?? new Float64Array(lineup.fixtures.length).fill(UNREAD);
+        const values = known ?? new Float64Array(lineup.matches.length).fill(UNREAD);
         columns.delete(key);
         columns.set(key, values);
         if (columns.size > CAPACITY) columns.delete([...columns.keys()][0]);

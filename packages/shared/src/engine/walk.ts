@@ -44,7 +44,7 @@ export type TotalAt = (position: number) => number;
 
 export function byWalking(criterion: Criterion, lineup: Lineup, tally: Tally, needed: number): TotalAt {
     const { subject, venue } = criterion;
-    const { fixtures, gathered, [subject]: sources } = lineup;
+    const { leagues, gathered, [subject]: sources } = lineup;
     const venueList = HISTORY_LISTS[venue];
     const walk = walkOf(criterion, tally);
     return (position) => {
@@ -53,7 +53,7 @@ export function byWalking(criterion: Criterion, lineup: Lineup, tally: Tally, ne
             const history = gathered[~source][venue];
             return history ? walk(history.league, history.from, history.to, history.older) : NaN;
         }
-        const { league } = fixtures[position];
+        const league = leagues[position];
         if ((league.figuresHeld & needed) !== needed) return NaN;
         const { historyStarts } = league;
         return walk(league, historyStarts[source + venueList], historyStarts[source + venueList + 1], null);
