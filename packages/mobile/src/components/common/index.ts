@@ -22,3 +22,4 @@ export * from './Segments';
 export * from './StandingsTable';
 export * from './ToneChip';
 export * from './useIsCramped';
+export * from './useLookAhead';

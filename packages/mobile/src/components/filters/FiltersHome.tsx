@@ -9,7 +9,7 @@ import { selectSavedFilters, selectShelf, selectTakenNames, shelfChosen, SHELVES
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { CARD_WIDTH, centredColumn, LARGE_TEXT, space, useAppTheme } from '@/styles';
 import { openInBuilder } from '../builder/openInBuilder';
-import { EmptyNotice, Segments } from '../common';
+import { EmptyNotice, Segments, useLookAhead } from '../common';
 import { ShareDialog } from '../sharing/ShareDialog';
 import { FilterCard } from './FilterCard';
 import { NameDialog } from './NameDialog';
@@ -27,6 +27,7 @@ export function FiltersHome(): ReactElement {
     const saved = useAppSelector(selectSavedFilters);
     const takenNames = useAppSelector((state) => selectTakenNames(state));
     const templates = useTemplates();
+    const drawDistance = useLookAhead();
     const [copy, setCopy] = useState<Filter>();
     const [shared, setShared] = useState<Filter>();
 
@@ -61,6 +62,7 @@ export function FiltersHome(): ReactElement {
                     // Starts again at the top when a filter is added, since that is where it goes.
                     key={`${shelf} ${columns} ${saved[0]?.id}`}
                     data={filters}
+                    drawDistance={drawDistance}
                     numColumns={columns}
                     keyExtractor={({ id }) => id}
                     renderItem={({ item }) => <FilterCard filter={item} onDuplicate={offerCopy} onShare={setShared} />}
