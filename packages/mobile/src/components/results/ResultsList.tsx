@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '@/hooks/useFormats';
 import { useAppSelector } from '@/state/hooks';
 import { selectRegion } from '@/state/preferences/preferencesSlice';
-import { EmptyNotice, ScreenTitle } from '../common';
+import { EmptyNotice, FIRST_ROWS_AT_ONCE, ScreenTitle } from '../common';
 import { FixtureRow } from './FixtureRow';
 import { LeagueHeading, RowCaption } from './ListHeadings';
 import { resultItems, type ResultItem } from './resultItems';
@@ -56,6 +56,7 @@ export const ResultsList = memo(function ResultsList({ run }: { run: HeldRun }):
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
                 renderItem={renderItem}
+                overrideProps={FIRST_ROWS_AT_ONCE}
                 contentContainerStyle={padding}
                 ListHeaderComponent={<RunSummary run={run} outcome={outcome} />}
                 ListEmptyComponent={
