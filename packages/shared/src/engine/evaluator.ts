@@ -1,11 +1,11 @@
 import { isValidCriterion, type Criterion } from '../filters';
-import { findMeasure, readTableMeasure } from '../measures';
+import { findMeasure } from '../measures';
 import type { Clubs } from './clubs';
 import type { Fixture } from './fixtures';
 import { readHistories } from './history';
 import { lineUp, type Lineup, type Positions } from './lineup';
 import { scorerOf, type Reading } from './scoring';
-import { placeOf } from './table';
+import { readTables } from './table';
 
 /** Writes the criterion's value at each position, or `NaN` for none. One that does not validate never has a value. */
 export function evaluate(
@@ -19,12 +19,7 @@ export function evaluate(
     if (!measure || !isValidCriterion(criterion)) {
         values.fill(NaN);
     } else if (measure.kind === 'table') {
-        const { clubs, leagues, matches } = lineup;
-        for (let at = 0, { length } = positions; at < length; at++) {
-            const position = positions[at];
-            const place = placeOf(clubs, leagues[position], matches[position], criterion.subject, measure);
-            values[position] = (place && readTableMeasure(measure, place)) ?? NaN;
-        }
+        readTables(criterion.subject, measure, lineup, positions, values);
     } else {
         readHistories(criterion, scorerOf(criterion, measure, readings), lineup, positions, values);
     }

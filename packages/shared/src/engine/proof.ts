@@ -4,7 +4,7 @@ import type { Clubs } from './clubs';
 import { evaluateOne } from './evaluator';
 import type { Fixture } from './fixtures';
 import type { Reading } from './scoring';
-import { placeOf, proveTable } from './table';
+import { proveTable } from './table';
 import type { CriterionProof, CriterionVerdict, Proof, ProofRow, Verdict } from './types';
 import { countUnresolved } from './unresolved';
 
@@ -57,12 +57,11 @@ function prove(clubs: Clubs, fixture: Fixture, criterion: Criterion, now: number
     const readings: Reading[] = [];
     const verdict = judge(clubs, fixture, criterion, now, readings);
     const measure = findMeasure(criterion.measureKey);
-    const place = measure?.kind === 'table' ? placeOf(clubs, fixture.league, fixture.match, criterion.subject, measure) : null;
     return {
         ...verdict,
         team: fixture.summary[criterion.subject],
         rows: rowsOf(readings, criterion),
-        table: place && measure?.kind === 'table' ? proveTable(place, measure) : null,
+        table: measure?.kind === 'table' ? proveTable(clubs, fixture, criterion.subject, measure) : null,
     };
 }
 

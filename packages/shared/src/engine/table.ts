@@ -1,12 +1,17 @@
 import type { Subject } from '../filters';
-import type { Standing, StoredLeague } from '../football';
-import type { TableMeasure, TablePlace } from '../measures';
+import type { StoredLeague, TableFigures } from '../football';
+import { readTableMeasure, type TableMeasure, type TablePlace } from '../measures';
 import type { Clubs } from './clubs';
+import type { Fixture } from './fixtures';
+import type { Lineup, Positions } from './lineup';
 import type { Membership } from './spells';
 import type { TableProof, TableRow } from './types';
 
-interface LeaguePlace extends TablePlace {
-    league: StoredLeague;
+const NOBODY = -1;
+
+/** Where a fixture's team is in a table, and whom the measure compares it to. */
+interface Seat extends Membership {
+    compared: number;
 }
 
 function latestKickoff({ league, team }: Membership): number {
@@ -22,39 +27,80 @@ function ownLeagueOf(clubs: Clubs, cup: StoredLeague, team: number): Membership 
         .sort((a, b) => latestKickoff(b) - latestKickoff(a))[0];
 }
 
-function placeIn(league: StoredLeague, team: number, rival: number | null, { comparedTo }: TableMeasure): LeaguePlace | null {
-    const { ranking } = league;
-    const own = league.standingOf(team);
-    const compared = comparedTo === 'opponent' ? rival : comparedTo && ranking[comparedTo === 'leader' ? 0 : ranking.length - 1];
-    return own && { league, own, other: compared === null ? null : league.standingOf(compared), teamCount: ranking.length };
+/** For a cup tie, moves the seat to the club's own league. An opponent from another league cannot be compared. */
+function leaveCup(clubs: Clubs, seat: Seat): Seat | null {
+    const own = ownLeagueOf(clubs, seat.league, seat.team);
+    const rival = seat.compared === NOBODY ? undefined : ownLeagueOf(clubs, seat.league, seat.compared);
+    return own ? { ...own, compared: rival?.league === own.league ? rival.team : NOBODY } : null;
 }
 
-/** In the fixture's league; for a cup tie, in the club's own. */
-export function placeOf(
+/** The seat that it returns may be overwritten by the next call: making an object a fixture would take most of the time. */
+function seating(
     clubs: Clubs,
-    league: StoredLeague,
-    match: number,
     subject: Subject,
-    measure: TableMeasure
-): LeaguePlace | null {
-    const team = subject === 'home' ? league.home[match] : league.away[match];
-    const opponent = subject === 'home' ? league.away[match] : league.home[match];
-    if (league.league.kind === 'league') return placeIn(league, team, opponent, measure);
-
-    const own = ownLeagueOf(clubs, league, team);
-    const rival = measure.comparedTo === 'opponent' ? ownLeagueOf(clubs, league, opponent) : undefined;
-    return own ? placeIn(own.league, own.team, rival?.league === own.league ? rival.team : null, measure) : null;
+    { comparedTo }: TableMeasure
+): (league: StoredLeague, match: number) => Seat | null {
+    const reused = {} as Seat;
+    const atHome = subject === 'home';
+    return (league, match) => {
+        reused.league = league;
+        reused.team = (atHome ? league.home : league.away)[match];
+        reused.compared = comparedTo === 'opponent' ? (atHome ? league.away : league.home)[match] : NOBODY;
+        const seat = league.league.kind === 'league' ? reused : leaveCup(clubs, reused);
+        if (seat && comparedTo && comparedTo !== 'opponent') {
+            const { ranking } = seat.league;
+            seat.compared = ranking[comparedTo === 'leader' ? 0 : ranking.length - 1] ?? NOBODY;
+        }
+        return seat;
+    };
 }
 
-export function proveTable(place: LeaguePlace, { comparedTo: role }: TableMeasure): TableProof {
-    const { league, teamIds, teamNames } = place.league;
-    const named = (standing: Standing): TableRow => ({ ...standing, team: teamNames[teamIds.indexOf(standing.teamId)] });
-    const { other } = place;
-    return {
-        leagueName: league.name,
-        stage: league.stage,
-        teamCount: place.teamCount,
-        row: named(place.own),
-        comparedTo: role && other ? { role, row: named(other) } : null,
+/** Writes the measure's value at each position, or `NaN` where the team is in no table. */
+export function readTables(
+    subject: Subject,
+    measure: TableMeasure,
+    lineup: Lineup,
+    positions: Positions,
+    values: Float64Array
+): void {
+    const { clubs, leagues, matches } = lineup;
+    const seatOf = seating(clubs, subject, measure);
+    const [own, other] = [{}, {}] as TableFigures[];
+    const place: TablePlace = { own, other: null, teamCount: 0 };
+
+    function valueAt({ league, team, compared }: Seat): number | null {
+        if (!league.copyStanding(team, own)) return null;
+        place.other = compared === NOBODY ? null : league.copyStanding(compared, other);
+        place.teamCount = league.ranking.length;
+        return readTableMeasure(measure, place);
+    }
+
+    for (let at = 0, { length } = positions; at < length; at++) {
+        const position = positions[at];
+        const seat = seatOf(leagues[position], matches[position]);
+        values[position] = (seat && valueAt(seat)) ?? NaN;
+    }
+}
+
+/** `null` where the team is in no table. */
+export function proveTable(clubs: Clubs, fixture: Fixture, subject: Subject, measure: TableMeasure): TableProof | null {
+    const seat = seating(clubs, subject, measure)(fixture.league, fixture.match);
+    if (!seat) return null;
+
+    const { league } = seat;
+    const rowOf = (team: number): TableRow | null => {
+        const standing = team === NOBODY ? null : league.standingOf(team);
+        return standing && { ...standing, team: league.teamNames[team] };
     };
+    const [row, comparedRow] = [rowOf(seat.team), rowOf(seat.compared)];
+    const role = measure.comparedTo;
+    return (
+        row && {
+            leagueName: league.league.name,
+            stage: league.league.stage,
+            teamCount: league.ranking.length,
+            row,
+            comparedTo: role && comparedRow && { role, row: comparedRow },
+        }
+    );
 }

@@ -14,7 +14,15 @@ import {
 import { DamagedLeagueError, readSections } from './sections';
 import type { PlayerColumns, SnapshotLeague } from './snapshot';
 import { MINUTE } from './time';
-import { MATCH_FIGURES, MATCH_STATUSES, type MatchStatus, type MatchSummary, type Referee, type Standing } from './types';
+import {
+    MATCH_FIGURES,
+    MATCH_STATUSES,
+    type MatchStatus,
+    type MatchSummary,
+    type Referee,
+    type Standing,
+    type TableFigures,
+} from './types';
 
 interface People {
     referees: Referee[];
@@ -118,17 +126,19 @@ export class StoredLeague {
     }
 
     standingOf(team: number): Standing | null {
+        const standing = { leagueId: this.league.id, teamId: this.teamIds[team], position: 0, played: 0, points: 0, goalDiff: 0 };
+        return this.copyStanding(team, standing);
+    }
+
+    /** Fills an object that the caller has, which is far quicker than making one. `null` where the team is not in the table. */
+    copyStanding<Figures extends TableFigures>(team: number, figures: Figures): Figures | null {
         const { table } = this;
         const row = team * TABLE_FIGURES.length;
-        if (table[row] === 0) return null;
-        return {
-            leagueId: this.league.id,
-            teamId: this.teamIds[team],
-            position: table[row],
-            played: table[row + 1],
-            points: table[row + 2],
-            goalDiff: table[row + 3],
-        };
+        if ((figures.position = table[row]) === 0) return null;
+        figures.played = table[row + 1];
+        figures.points = table[row + 2];
+        figures.goalDiff = table[row + 3];
+        return figures;
     }
 
     status(match: number): MatchStatus {

@@ -39,13 +39,16 @@ export interface Team {
     leagueId: string;
 }
 
-export interface Standing {
-    leagueId: string;
-    teamId: string;
+export interface TableFigures {
     position: number;
     played: number;
     points: number;
     goalDiff: number;
+}
+
+export interface Standing extends TableFigures {
+    leagueId: string;
+    teamId: string;
 }
 
 export interface Referee {

@@ -1,4 +1,4 @@
-import type { Standing } from '../football';
+import type { TableFigures } from '../football';
 
 export const MEASURE_CATEGORIES = ['goals', 'corners', 'cards', 'firstHalf', 'streak', 'table'] as const;
 export type MeasureCategory = (typeof MEASURE_CATEGORIES)[number];
@@ -39,9 +39,9 @@ export interface MatchMeasure extends MeasureTraits {
 }
 
 export interface TablePlace {
-    own: Standing;
+    own: TableFigures;
     /** The row that the measure is `comparedTo`. `null` without one, or where the opponent is in another table. */
-    other: Standing | null;
+    other: TableFigures | null;
     teamCount: number;
 }
 
