@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCountryGroups } from '@/hooks/useCountryGroups';
@@ -43,9 +43,8 @@ export function LeagueBrowser(): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const hasLeagues = useAppSelector(selectListedLeagues).length > 0;
-    const [typed, setTyped] = useState('');
-    const query = useDeferredValue(typed);
-    const countries = useCountryGroups(query);
+    const [search, setSearch] = useState('');
+    const countries = useCountryGroups(search);
 
     const nothingFound = (
         <EmptyNotice icon="magnify-close" title={t('leagues.notFound.title')} message={t('leagues.notFound.message')} />
@@ -56,11 +55,11 @@ export function LeagueBrowser(): ReactElement {
             <Tabs.Screen options={OPTIONS} />
             {hasLeagues && (
                 <View style={styles.search}>
-                    <SearchField label={t('leagues.search')} value={typed} onChange={setTyped} />
+                    <SearchField label={t('leagues.search')} value={search} onChange={setSearch} />
                 </View>
             )}
             <LeagueDirectory
-                search={query}
+                search={search}
                 countries={countries}
                 onOpen={openLeague}
                 onRefresh={() => void dispatch(refreshLeagues())}
