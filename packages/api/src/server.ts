@@ -6,6 +6,8 @@ import { SECOND } from '@football-filter/shared';
 /** Longer than the minute for which proxies keep an idle connection, so that they never use one as it closes. */
 const KEEP_ALIVE = 65 * SECOND;
 const TIME_TO_FINISH = 5 * SECOND;
+/** Node accepts one connection a turn of its event loop. Short turns let newcomers in while others keep the server busy. */
+const REQUESTS_PER_TURN = 8;
 
 const LISTEN_PROBLEMS: Record<string, (host: string, port: number) => string> = {
     EADDRINUSE: (_host, port) => `Port ${port} is already in use. Stop what is using it, or choose another with --port.`,
@@ -24,21 +26,29 @@ interface HttpServer {
 /** Claims the port at once, so that a taken one is reported before any slow work begins. */
 export async function listen(host: string, port: number): Promise<HttpServer> {
     const waiting: [IncomingMessage, ServerResponse][] = [];
-    let answer: RequestListener = (request, response) => waiting.push([request, response]);
+    let app: RequestListener | undefined;
 
-    const server = createServer({ keepAliveTimeout: KEEP_ALIVE }, (request, response) => answer(request, response));
+    function answerSome(): void {
+        if (!app) return;
+        for (const [request, response] of waiting.splice(0, REQUESTS_PER_TURN)) app(request, response);
+        if (waiting.length > 0) setImmediate(answerSome);
+    }
+
+    const server = createServer({ keepAliveTimeout: KEEP_ALIVE }, (request, response) => {
+        if (waiting.push([request, response]) === 1) setImmediate(answerSome);
+    });
     await once(server.listen(port, host), 'listening').catch((error) => {
         throw new Error(LISTEN_PROBLEMS[error.code]?.(host, port) ?? `Cannot listen on ${host}: ${error.message}`);
     });
 
     return {
         url: `http://${isIPv6(host) ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,
-        answerWith(app) {
-            answer = app;
-            for (const [request, response] of waiting.splice(0)) app(request, response);
+        answerWith(listener) {
+            app = listener;
+            answerSome();
         },
         async close() {
-            for (const [, response] of waiting) response.destroy();
+            if (!app) for (const [, response] of waiting) response.destroy();
             const sweep = setInterval(() => server.closeIdleConnections(), 50);
             const deadline = setTimeout(() => server.closeAllConnections(), TIME_TO_FINISH);
             await once(server.close(), 'close');

@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events';
+import { setTimeout as pause } from 'node:timers/promises';
 import request from 'supertest';
 import { listen } from '../server';
 
@@ -24,4 +25,15 @@ it('finishes the request under way when it closes, and takes no new one', async 
 
     expect(await underWay).toBe('done');
     await closed;
+});
+
+it('answers every request of a crowd that came before it was ready', async () => {
+    const server = await listen('127.0.0.1', 0);
+    const paths = Array.from({ length: 30 }, (_, number) => `/${number}`);
+    const answers = Promise.all(paths.map(async (path) => (await request(server.url).get(path)).text));
+    await pause(100);
+
+    server.answerWith(({ url }, response) => response.end(url));
+    expect(await answers).toEqual(paths);
+    await server.close();
 });
