@@ -1,5 +1,5 @@
 import { searchFor, type MatchSummary } from '@football-filter/shared';
-import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '@/hooks/useFormats';
@@ -14,18 +14,14 @@ import type { HeldRun } from './useHeldRun';
 import { useListPadding } from './useListPadding';
 import { useRowReader } from './useRowReader';
 
-interface FoundMissesProps {
-    run: HeldRun;
-    misses: MatchSummary[];
-    search: string;
-}
-
-/** Memoised, so that a key press reaches the search field before the list follows. */
-const FoundMisses = memo(function FoundMisses({ run, misses, search }: FoundMissesProps): ReactElement {
+export function MissesList({ run }: { run: HeldRun }): ReactElement {
     const { t } = useTranslation();
-    const { country, day } = useFormats();
+    const { country, day, number } = useFormats();
+    const [search, setSearch] = useState('');
     const padding = useListPadding();
     const reader = useRowReader(run);
+
+    const misses = useMemo(() => run.index.misses(run.filter, run.at).map(({ match }) => match), [run]);
     const isFound = searchFor(search);
     const found = misses.filter(({ home, away }) => isFound(home, away));
 
@@ -40,44 +36,36 @@ const FoundMisses = memo(function FoundMisses({ run, misses, search }: FoundMiss
     );
 
     return (
-        <FoundList
-            search={search}
-            data={found}
-            keyExtractor={({ id }) => id}
-            renderItem={renderItem}
-            contentContainerStyle={padding}
-            ListHeaderComponent={
-                <View style={styles.intro}>
-                    <MissingLeaguesNote count={run.missingLeagues} />
-                    {search === '' && <CriteriaKey criteria={run.filter.criteria} />}
-                    {found.length > 0 && <MutedText>{t('results.misses.order')}</MutedText>}
-                </View>
-            }
-            ListEmptyComponent={
-                misses.length === 0 ? (
-                    <EmptyNotice icon="check-all" title={t('results.misses.none')} />
-                ) : (
-                    <EmptyNotice icon="magnify" title={t('results.misses.notFound')} message={t('results.misses.notFoundHint')} />
-                )
-            }
-        />
-    );
-});
-
-export function MissesList({ run }: { run: HeldRun }): ReactElement {
-    const { t } = useTranslation();
-    const formats = useFormats();
-    const [typed, setTyped] = useState('');
-    const search = useDeferredValue(typed);
-    const misses = useMemo(() => run.index.misses(run.filter, run.at).map(({ match }) => match), [run]);
-
-    return (
         <>
-            <ScreenTitle title={t('results.misses.title', { total: formats.number(misses.length) })} />
+            <ScreenTitle title={t('results.misses.title', { total: number(misses.length) })} />
             <View style={styles.search}>
-                <SearchField label={t('results.misses.search')} value={typed} onChange={setTyped} />
+                <SearchField label={t('results.misses.search')} value={search} onChange={setSearch} />
             </View>
-            <FoundMisses run={run} misses={misses} search={search} />
+            <FoundList
+                search={search}
+                data={found}
+                keyExtractor={({ id }) => id}
+                renderItem={renderItem}
+                contentContainerStyle={padding}
+                ListHeaderComponent={
+                    <View style={styles.intro}>
+                        <MissingLeaguesNote count={run.missingLeagues} />
+                        {search === '' && <CriteriaKey criteria={run.filter.criteria} />}
+                        {found.length > 0 && <MutedText>{t('results.misses.order')}</MutedText>}
+                    </View>
+                }
+                ListEmptyComponent={
+                    misses.length === 0 ? (
+                        <EmptyNotice icon="check-all" title={t('results.misses.none')} />
+                    ) : (
+                        <EmptyNotice
+                            icon="magnify"
+                            title={t('results.misses.notFound')}
+                            message={t('results.misses.notFoundHint')}
+                        />
+                    )
+                }
+            />
             <RunUpkeep run={run} matches={misses} />
         </>
     );
