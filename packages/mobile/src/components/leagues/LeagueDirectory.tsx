@@ -81,6 +81,13 @@ export function LeagueDirectory({ countries, search = '', onOpen, ...list }: Lea
 const styles = StyleSheet.create({
     list: { paddingBottom: space.section },
     line: { ...centredColumn, paddingHorizontal: space.page },
-    heading: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingTop: space.page, paddingBottom: space.s },
+    heading: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: space.s,
+        paddingTop: space.page,
+        paddingBottom: space.s,
+    },
     name: { flexShrink: 1 },
 });

@@ -18,7 +18,9 @@ export function OverallProgress(): ReactElement {
     return (
         <View style={styles.progress}>
             <View style={styles.words}>
-                <MutedText style={styles.label}>{label}</MutedText>
+                <MutedText maxFontSizeMultiplier={1.5} style={styles.label}>
+                    {label}
+                </MutedText>
                 <SyncPill />
             </View>
             <View
