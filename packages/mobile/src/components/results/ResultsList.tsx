@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '@/hooks/useFormats';
 import { useAppSelector } from '@/state/hooks';
 import { selectRegion } from '@/state/preferences/preferencesSlice';
-import { EmptyNotice, FIRST_ROWS_AT_ONCE, ScreenTitle } from '../common';
+import { EmptyNotice, FIRST_ROWS_AT_ONCE, ScreenTitle, useLookAhead } from '../common';
 import { FixtureRow } from './FixtureRow';
 import { LeagueHeading, RowCaption } from './ListHeadings';
 import { resultItems, type ResultItem } from './resultItems';
@@ -22,6 +22,7 @@ export const ResultsList = memo(function ResultsList({ run }: { run: HeldRun }):
     const region = useAppSelector(selectRegion);
     const { filter, index, at } = run;
     const padding = useListPadding();
+    const drawDistance = useLookAhead();
     const reader = useRowReader(run);
     const column = useValueColumn(filter.criteria);
     const edit = useEditAction(filter);
@@ -56,6 +57,7 @@ export const ResultsList = memo(function ResultsList({ run }: { run: HeldRun }):
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
                 renderItem={renderItem}
+                drawDistance={drawDistance}
                 overrideProps={FIRST_ROWS_AT_ONCE}
                 contentContainerStyle={padding}
                 ListHeaderComponent={<RunSummary run={run} outcome={outcome} />}
