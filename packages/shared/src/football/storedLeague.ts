@@ -222,7 +222,7 @@ export class StoredLeague {
         return summaries;
     }
 
-    /** The match as one of its teams sees it, for `readMatchMeasure`. */
+    /** The match as one of its teams sees it. */
     teamFigures(match: number, venue: 'home' | 'away'): TeamFigures {
         const side = 2 * match + (venue === 'home' ? 0 : 1);
         const view = {} as TeamFigures;

@@ -4,7 +4,7 @@ import { FIRST_HALF_MEASURES } from './firstHalf';
 import { GOAL_MEASURES } from './goals';
 import { STREAK_MEASURES } from './streaks';
 import { TABLE_MEASURES } from './table';
-import type { MatchMeasure, Measure, TableMeasure, TablePlace, TeamFigures } from './types';
+import type { Measure, TableMeasure, TablePlace } from './types';
 
 export const MEASURES = {
     ...GOAL_MEASURES,
@@ -26,14 +26,6 @@ export function isMeasureKey(key: string): key is MeasureKey {
 
 export function findMeasure(key: string): Measure | undefined {
     return isMeasureKey(key) ? MEASURES[key] : undefined;
-}
-
-/** The value of one match for one team; `null` where a figure is missing. For a streak, 1 if the match continues it. */
-export function readMatchMeasure({ needs, formula }: MatchMeasure, figures: TeamFigures): number | null {
-    const [first, second = 0, third = 0, fourth = 0] = needs.map((figure) => figures[figure]);
-    if (first === null || second === null || third === null || fourth === null) return null;
-    const value = formula(first, second, third, fourth);
-    return value === null ? null : Number(value);
 }
 
 export function readTableMeasure(measure: TableMeasure, place: TablePlace): number | null {

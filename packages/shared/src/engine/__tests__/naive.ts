@@ -1,7 +1,8 @@
 // The rules once more, as plainly as they can be written, sharing only the measures' formulas with the engine.
 import type { Criterion, FilterQuery } from '../../filters';
 import { DAY, historyCutoff, HOUR } from '../../football';
-import { findMeasure, readMatchMeasure, readTableMeasure, TEAM_FIGURES, type TableMeasure, type TeamFigures } from '../../measures';
+import { findMeasure, readTableMeasure, TEAM_FIGURES, type TableMeasure, type TeamFigures } from '../../measures';
+import { readMatchMeasure } from '../../testing';
 import type { LeagueSketch, MatchSketch } from '../../testing';
 
 export type Match = MatchSketch & { id: string; kickoff: number };

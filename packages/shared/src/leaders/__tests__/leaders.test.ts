@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { BOARD_MEASURES, rankLeaders, seasonAverage, type Leader } from '..';
 import { DAY, packLeague, unpackLeague } from '../../football';
-import { MEASURES, readMatchMeasure, roundedQuotient } from '../../measures';
+import { MEASURES, roundedQuotient } from '../../measures';
+import { readMatchMeasure } from '../../testing';
 import { buildSnapshot, type LeagueSketch, type MatchSketch } from '../../testing';
 import { teamAverages } from '../season';
 

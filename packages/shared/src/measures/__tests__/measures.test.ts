@@ -1,5 +1,6 @@
-import { findMeasure, MEASURE_KEYS, MEASURES, readMatchMeasure, readTableMeasure, roundedQuotient, TEAM_FIGURES } from '..';
+import { findMeasure, MEASURE_KEYS, MEASURES, readTableMeasure, roundedQuotient, TEAM_FIGURES } from '..';
 import type { MatchMeasure, TableMeasure, TeamFigures } from '..';
+import { readMatchMeasure } from '../../testing';
 
 const match = (...figures: (number | null)[]) =>
     Object.fromEntries(TEAM_FIGURES.map((name, at) => [name, figures[at]])) as TeamFigures;
