@@ -13,18 +13,25 @@ export interface Roster {
     plainAfter: number;
 }
 
+/** A membership fits one number, which spares an object for each of the many clubs that have only one. */
+const TEAMS_PER_LEAGUE = 2 ** 16;
+
 /** The memberships of each club that has more than one. */
 function findSharedClubs(leagues: readonly StoredLeague[]): Map<string, Membership[]> {
-    const firstSeenIn = new Map<string, StoredLeague>();
+    const firstSeen = new Map<string, number>();
     const shared = new Map<string, Membership[]>();
-    leagues.forEach((league) => {
+    const membershipAt = (place: number): Membership => ({
+        league: leagues[Math.floor(place / TEAMS_PER_LEAGUE)],
+        team: place % TEAMS_PER_LEAGUE,
+    });
+    leagues.forEach((league, number) => {
         const { teamIds } = league;
         for (let team = 0, { length } = teamIds; team < length; team++) {
             const id = teamIds[team];
-            const first = firstSeenIn.get(id);
-            if (!first) firstSeenIn.set(id, league);
+            const first = firstSeen.get(id);
+            if (first === undefined) firstSeen.set(id, number * TEAMS_PER_LEAGUE + team);
             else if (shared.has(id)) shared.get(id)!.push({ league, team });
-            else shared.set(id, [{ league: first, team: first.teamIds.indexOf(id) }].concat({ league, team }));
+            else shared.set(id, [membershipAt(first), { league, team }]);
         }
     });
     return shared;
