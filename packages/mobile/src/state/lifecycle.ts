@@ -3,7 +3,7 @@ import { restoreFavourites } from './favourites/favouriteThunks';
 import { startFollowing } from './favourites/following';
 import { restoreFilters } from './filters/filterThunks';
 import { restorePreferences } from './preferences/preferencesSlice';
-import { restoreResults } from './results';
+import { keepIndexReady, restoreResults } from './results';
 import type { AppThunk } from './store';
 import { restoreLeagues } from './sync/ledger';
 import { startLeagueSync } from './sync/syncService';
@@ -23,7 +23,7 @@ const RESTORERS: (() => AppThunk)[] = [
 ];
 
 /** What runs for as long as the app does. */
-const BACKGROUND_SERVICES: (() => AppThunk<Stop>)[] = [startFollowing, startLeagueSync];
+const BACKGROUND_SERVICES: (() => AppThunk<Stop>)[] = [startFollowing, startLeagueSync, keepIndexReady];
 
 export const restoreApp = (): AppThunk => async (dispatch) => {
     await Promise.all(RESTORERS.map((restore) => dispatch(restore())));

@@ -23,6 +23,11 @@ export class FootballIndex {
         );
     }
 
+    /** Does now what the day's first question would otherwise wait for. */
+    prepare(now: number): void {
+        this.matchday(now);
+    }
+
     /** A criterion that does not validate passes no fixture. */
     run(query: FilterQuery, now: number): FilterRun {
         const matchday = this.matchday(now);

@@ -1,2 +1,3 @@
+export * from './readiness';
 export * from './resultsSlice';
 export * from './resultsThunks';
