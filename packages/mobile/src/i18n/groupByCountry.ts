@@ -1,4 +1,4 @@
-import { foldText, searchFor, type League } from '@football-filter/shared';
+import { foldText, searchAmong, type League } from '@football-filter/shared';
 
 export interface CountryGroup<Entry extends League> {
     countryCode: string;
@@ -29,9 +29,9 @@ export function groupByCountry<Entry extends League>(
     leagues: readonly Entry[],
     { region, countryName, query = '' }: Grouping
 ): CountryGroup<Entry>[] {
-    const isFound = searchFor(query);
+    const find = searchAmong(leagues, ({ name, countryCode }) => `${name} ${countryName(countryCode)}`);
     const groups = new Map<string, CountryGroup<Entry>>();
-    for (const league of leagues) {
+    for (const league of find(query)) {
         const { countryCode } = league;
         const group = groups.get(countryCode) ?? {
             countryCode,
@@ -40,11 +40,10 @@ export function groupByCountry<Entry extends League>(
             leagues: [],
         };
         groups.set(countryCode, group);
-        if (isFound(league.name, group.name)) group.leagues.push(league);
+        group.leagues.push(league);
     }
     // Sorting folded names spares a phone its slow collator.
     return [...groups.values()]
-        .filter((group) => group.leagues.length > 0)
         .map((group) => ({ group, key: group.own ? String(HOME_NATIONS.indexOf(group.countryCode)) : foldText(group.name) }))
         .sort((a, b) => Number(b.group.own) - Number(a.group.own) || (a.key < b.key ? -1 : 1))
         .map(({ group }) => group);

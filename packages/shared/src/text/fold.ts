@@ -38,13 +38,3 @@ export function foldText(text: string): string {
         .replace(COMBINING_MARKS, '')
         .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter]);
 }
-
-/** A test of whether every word of the query occurs in the given texts. An empty query finds everything. */
-export function searchFor(query: string): (...texts: string[]) => boolean {
-    const words = foldText(query).split(' ').filter(Boolean);
-    if (words.length === 0) return () => true;
-    return (...texts) => {
-        const folded = foldText(texts.join(' '));
-        return words.every((word) => folded.includes(word));
-    };
-}

@@ -2,7 +2,7 @@ import {
     MEASURE_CATEGORIES,
     MEASURE_KEYS,
     MEASURES,
-    searchFor,
+    searchAmong,
     type MeasureCategory,
     type MeasureKey,
 } from '@football-filter/shared';
@@ -15,19 +15,20 @@ export type MeasureListRow = { type: 'category'; key: MeasureCategory } | { type
 /** The measures that a search finds, under their categories. */
 export function useMeasureRows(search: string, shown: CategoryChoice): MeasureListRow[] {
     const { measureName, measureDefinition, categoryName } = useCriterionWording();
+    const findByOwnWords = useMemo(
+        () => searchAmong(MEASURE_KEYS, (key) => `${measureName(key)} ${measureDefinition(key)}`),
+        [measureDefinition, measureName]
+    );
     return useMemo(() => {
-        const isFound = searchFor(search);
-        const byOwnWords = MEASURE_KEYS.filter((key) => search === '' || isFound(measureName(key), measureDefinition(key)));
+        const byOwnWords = findByOwnWords(search);
         // A category's name is only a last resort: "goals" should not lead with Wins, from "Goals and results".
-        const found =
-            byOwnWords.length > 0
-                ? byOwnWords
-                : MEASURE_KEYS.filter((key) => isFound(categoryName(MEASURES[key].category), measureName(key)));
+        const findByCategory = searchAmong(MEASURE_KEYS, (key) => `${categoryName(MEASURES[key].category)} ${measureName(key)}`);
+        const found = byOwnWords.length > 0 ? byOwnWords : findByCategory(search);
 
         return MEASURE_CATEGORIES.filter((category) => shown === 'all' || shown === category).flatMap((category) => {
             const own = found.filter((key) => MEASURES[key].category === category);
             if (own.length === 0) return [];
             return [{ type: 'category', key: category }, ...own.map((key) => ({ type: 'measure', key }) as const)] as const;
         });
-    }, [categoryName, measureDefinition, measureName, search, shown]);
+    }, [categoryName, findByOwnWords, measureName, search, shown]);
 }

@@ -1,4 +1,4 @@
-import { searchFor, type MatchSummary } from '@football-filter/shared';
+import { searchAmong, type MatchSummary } from '@football-filter/shared';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,8 +22,8 @@ export function MissesList({ run }: { run: HeldRun }): ReactElement {
     const reader = useRowReader(run);
 
     const misses = useMemo(() => run.index.misses(run.filter, run.at).map(({ match }) => match), [run]);
-    const isFound = searchFor(search);
-    const found = misses.filter(({ home, away }) => isFound(home, away));
+    const find = useMemo(() => searchAmong(misses, ({ home, away }) => `${home} ${away}`), [misses]);
+    const found = find(search);
 
     const renderItem = useCallback(
         ({ item }: { item: MatchSummary }) => (
