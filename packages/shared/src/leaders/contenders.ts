@@ -1,6 +1,6 @@
 import { figureSetOf, type SnapshotLeague, type StoredLeague } from '../football';
 import { MEASURES, roundedQuotient } from '../measures';
-import { BOARD_LENGTH, LEAST_MATCHES, type Board, type BoardMeasure } from './boards';
+import { LEAST_MATCHES, leastOnBoard, type Board, type BoardMeasure } from './boards';
 import { seasonAverage, teamAverages, type SeasonAverage } from './season';
 
 /** A team, player, referee or league, with its figure in one competition. */
@@ -50,7 +50,7 @@ function players(leagues: readonly StoredLeague[], key: BoardMeasure<'players'>)
     const bests = leagues.map((stored) =>
         stored.players[key].reduce<number>((best, value) => (value && value > best ? value : best), 0)
     );
-    const floor = bests.sort((a, b) => b - a)[BOARD_LENGTH - 1] ?? 0;
+    const floor = leastOnBoard(bests);
 
     const found: Contender[] = [];
     for (const {

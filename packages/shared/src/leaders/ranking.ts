@@ -1,5 +1,5 @@
 import type { StoredLeague } from '../football';
-import { BOARD_LENGTH, type Board, type BoardMeasure } from './boards';
+import { BOARD_LENGTH, leastOnBoard, type Board, type BoardMeasure } from './boards';
 import { CONTENDERS, type Contender } from './contenders';
 
 export interface Leader extends Contender {
@@ -11,6 +11,11 @@ const byStanding = (a: Contender, b: Contender): number =>
 
 /** The top 50, highest first. Equal values share a rank, and are listed by the size of their sample, then by name. */
 export function rankLeaders<Of extends Board>(leagues: readonly StoredLeague[], board: Of, key: BoardMeasure<Of>): Leader[] {
-    const top = CONTENDERS[board](leagues, key).sort(byStanding).slice(0, BOARD_LENGTH);
+    const contenders = CONTENDERS[board](leagues, key);
+    const floor = leastOnBoard(contenders.map(({ value }) => value));
+    const top = contenders
+        .filter(({ value }) => value >= floor)
+        .sort(byStanding)
+        .slice(0, BOARD_LENGTH);
     return top.map((leader) => ({ ...leader, rank: 1 + top.findIndex(({ value }) => value === leader.value) }));
 }
