@@ -20,8 +20,13 @@ export interface Formats {
     country(countryCode: string): string;
 }
 
-const TIME: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
 const DAY: Intl.DateTimeFormatOptions = { weekday: 'short', day: 'numeric', month: 'short' };
+
+/** A 24-hour clock keeps its leading zero, without which a kick-off at 03:00 reads as one in the afternoon. */
+function clockOf(locale: string): Intl.DateTimeFormatOptions {
+    const { hour12 } = new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions();
+    return { hour: hour12 ? 'numeric' : '2-digit', minute: '2-digit' };
+}
 
 /** Formatters are slow to make on Hermes, so each is made when first used, and again only in another time zone. */
 function dateFormat(locale: string, options: Intl.DateTimeFormatOptions): (time: number) => string {
@@ -46,14 +51,15 @@ function numberFormat(locale: string, minimumFractionDigits: number): (value: nu
 }
 
 export function createFormats(language: Language, locale: string): Formats {
+    const clock = clockOf(locale);
     return {
         number: numberFormat(locale, 0),
         average: numberFormat(locale, 2),
-        time: dateFormat(locale, TIME),
-        moment: dateFormat(locale, { day: 'numeric', month: 'short', ...TIME }),
+        time: dateFormat(locale, clock),
+        moment: dateFormat(locale, { day: 'numeric', month: 'short', ...clock }),
         day: kickoffFormat(locale, DAY),
         shortDate: kickoffFormat(locale, { day: '2-digit', month: '2-digit', year: '2-digit' }),
-        kickoff: kickoffFormat(locale, DAY, { ...DAY, ...TIME }),
+        kickoff: kickoffFormat(locale, DAY, { ...DAY, ...clock }),
         country: (countryCode) => countryName(countryCode, language),
     };
 }
