@@ -19,4 +19,5 @@ export const noFocusBox: TextStyle = { outlineStyle: 'solid', outlineWidth: 0 };
 export const CARD_WIDTH = 320;
 
 /** On tablets, forms and lists keep a readable width in the middle. */
-export const centredColumn: ViewStyle = { width: '100%', maxWidth: 600, alignSelf: 'center' };
+export const COLUMN_WIDTH = 600;
+export const centredColumn: ViewStyle = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' };

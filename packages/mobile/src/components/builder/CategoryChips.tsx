@@ -1,10 +1,10 @@
 import { MEASURE_CATEGORIES, type MeasureCategory } from '@football-filter/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { useCriterionWording } from '@/i18n/describeCriterion';
-import { radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { COLUMN_WIDTH, radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
 
 const CHOICES = ['all', ...MEASURE_CATEGORIES] as const;
 export type CategoryChoice = MeasureCategory | 'all';
@@ -18,6 +18,8 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactEle
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const wording = useCriterionWording();
+    // Only at the screen's edge is it plain that a strip goes on.
+    const wraps = useWindowDimensions().width > COLUMN_WIDTH;
     return (
         <ScrollView
             horizontal
@@ -26,7 +28,7 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactEle
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             style={styles.strip}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, wraps && styles.wrapped]}
         >
             {CHOICES.map((choice) => (
                 <TouchableRipple
@@ -49,5 +51,6 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactEle
 const styles = StyleSheet.create({
     strip: { marginHorizontal: -space.page },
     content: { gap: space.s, paddingHorizontal: space.page },
+    wrapped: { width: '100%', flexWrap: 'wrap' },
     chip: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.page, borderRadius: radius.control },
 });

@@ -14,6 +14,8 @@ interface MatchRowProps {
     match: MatchSummary;
     /** For lists without day headings. */
     withDate?: boolean;
+    /** Where the teams need the whole width, so that the clock goes above them. */
+    narrow?: boolean;
     /** Shown at the end of each team's line. */
     beside?(team: Subject): ReactNode;
     /** Shown under the teams. */
@@ -37,12 +39,12 @@ function spokenStatus(t: TFunction, { status, minute }: MatchSummary): string | 
 }
 
 /** The clock and the score have their room from the start, so a row keeps its height from kick-off to full time. */
-export function MatchRow({ match, withDate, beside, values, valuesLabel, trailing, onPress }: MatchRowProps): ReactElement {
+export function MatchRow({ match, withDate, narrow, beside, values, valuesLabel, trailing, onPress }: MatchRowProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const formats = useFormats();
     const { fontScale } = useWindowDimensions();
-    const stacked = fontScale > LARGE_TEXT;
+    const stacked = narrow || fontScale > LARGE_TEXT;
     const scoreWidth = SCORE_WIDTH * fontScale;
     const { home, away } = match;
     const score = scoreOf(match);

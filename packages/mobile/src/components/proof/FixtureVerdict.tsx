@@ -7,7 +7,7 @@ import { useFormats } from '@/hooks/useFormats';
 import { useLiveMatch } from '@/hooks/useLiveMatch';
 import { useLivePolling } from '@/hooks/useLivePolling';
 import { space, useAppTheme } from '@/styles';
-import { MutedText, Panel } from '../common';
+import { MutedText, Panel, useIsCramped } from '../common';
 import { StarToggle } from '../favourites/StarToggle';
 import { MatchRow } from '../matches/MatchRow';
 import { FailedCriterion } from './FailedCriterion';
@@ -24,6 +24,7 @@ export function FixtureVerdict({ proof, criteria, onShow }: FixtureVerdictProps)
     const { t } = useTranslation();
     const formats = useFormats();
     const { fill, text } = useAppTheme().tints[passed ? 'pass' : 'fail'];
+    const cramped = useIsCramped();
     const live = useLiveMatch(match);
     useLivePolling(useMemo(() => [match], [match]));
 
@@ -37,7 +38,7 @@ export function FixtureVerdict({ proof, criteria, onShow }: FixtureVerdictProps)
                 <MutedText variant="labelMedium">{`${match.leagueName} · ${formats.country(match.countryCode)}`}</MutedText>
                 <MutedText variant="labelMedium">{formats.day(match)}</MutedText>
             </View>
-            <MatchRow match={live} trailing={<StarToggle match={live} />} />
+            <MatchRow match={live} narrow={cramped} trailing={<StarToggle match={live} />} />
             <View style={[styles.verdict, { backgroundColor: fill }]}>
                 <Icon source={passed ? 'check-circle' : 'close-circle'} size={20} color={text} />
                 <Text role="heading" variant="titleSmall" style={[styles.words, { color: text }]}>

@@ -1,13 +1,13 @@
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { centredColumn, space, TOUCH_TARGET } from '@/styles';
+import { COLUMN_WIDTH, space, TOUCH_TARGET } from '@/styles';
 
 /** Centres a list on a tablet, where a narrower view would not scroll from its margins, and leaves room for the offer of newer data. */
 export function useListPadding(): ViewStyle {
     const { bottom } = useSafeAreaInsets();
     const { fontScale, width } = useWindowDimensions();
     return {
-        paddingHorizontal: Math.max(0, (width - Number(centredColumn.maxWidth)) / 2),
+        paddingHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2),
         paddingBottom: bottom + TOUCH_TARGET * fontScale + 2 * space.page,
     };
 }
