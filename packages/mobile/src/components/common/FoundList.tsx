@@ -1,16 +1,12 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useLookAhead } from './useLookAhead';
-
-/** FlashList fills its first screen two rows at a time, laying out after each pair. Low rows can come at once. */
-export const FIRST_ROWS_AT_ONCE = { initialDrawBatchSize: 12 };
+import { LongList, type LongListProps } from './LongList';
 
 const LET_ROWS_MOVE = { disabled: true };
 
 /** What a search found. Another search starts at the top, on the same recycled rows. */
-export function FoundList<Item>({ search, ...props }: FlashListProps<Item> & { search: string }): ReactElement {
+export function FoundList<Item>({ search, ...props }: LongListProps<Item> & { search: string }): ReactElement {
     const list = useRef<FlashListRef<Item>>(null);
-    const drawDistance = useLookAhead();
     const shown = useRef(search);
     useEffect(() => {
         if (shown.current !== search) list.current?.scrollToTop({ animated: false });
@@ -18,10 +14,8 @@ export function FoundList<Item>({ search, ...props }: FlashListProps<Item> & { s
     }, [search]);
 
     return (
-        <FlashList
+        <LongList
             ref={list}
-            overrideProps={FIRST_ROWS_AT_ONCE}
-            drawDistance={drawDistance}
             maintainVisibleContentPosition={LET_ROWS_MOVE}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"

@@ -21,13 +21,7 @@ export function GridRow({ children }: PropsWithChildren): ReactElement {
     );
 }
 
-export function GridCell({
-    width,
-    align,
-
-    heading,
-    children,
-}: PropsWithChildren<Column & { heading?: string }>): ReactElement {
+export function GridCell({ width, align, heading, children }: PropsWithChildren<Column & { heading?: string }>): ReactElement {
     const { fontScale } = useWindowDimensions();
     const wide = fontScale > LARGE_TEXT ? styles.ownLine : styles.wide;
     const size = width ? { width: width * Math.min(fontScale, MAX_CELL_SCALE) } : wide;

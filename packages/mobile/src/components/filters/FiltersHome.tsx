@@ -1,5 +1,4 @@
 import { nameForCopy, type Filter } from '@football-filter/shared';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,7 +8,7 @@ import { selectSavedFilters, selectShelf, selectTakenNames, shelfChosen, SHELVES
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { CARD_WIDTH, centredColumn, LARGE_TEXT, space, useAppTheme } from '@/styles';
 import { openInBuilder } from '../builder/openInBuilder';
-import { EmptyNotice, Segments, useLookAhead } from '../common';
+import { EmptyNotice, LongList, Segments } from '../common';
 import { ShareDialog } from '../sharing/ShareDialog';
 import { FilterCard } from './FilterCard';
 import { NameDialog } from './NameDialog';
@@ -27,7 +26,6 @@ export function FiltersHome(): ReactElement {
     const saved = useAppSelector(selectSavedFilters);
     const takenNames = useAppSelector((state) => selectTakenNames(state));
     const templates = useTemplates();
-    const drawDistance = useLookAhead();
     const [copy, setCopy] = useState<Filter>();
     const [shared, setShared] = useState<Filter>();
 
@@ -58,11 +56,11 @@ export function FiltersHome(): ReactElement {
                     />
                 </ScrollView>
             ) : (
-                <FlashList
+                <LongList
                     // Starts again at the top when a filter is added, since that is where it goes.
                     key={`${shelf} ${columns} ${saved[0]?.id}`}
                     data={filters}
-                    drawDistance={drawDistance}
+                    tallRows
                     numColumns={columns}
                     keyExtractor={({ id }) => id}
                     renderItem={({ item }) => <FilterCard filter={item} onDuplicate={offerCopy} onShare={setShared} />}

@@ -61,7 +61,6 @@ export function NameDialog({ title, filter, replacesId, onRename, onSaved, onDis
             <View style={styles.field}>
                 <DialogInput
                     label={t('filters.name')}
-
                     value={filter.name}
                     error={problem?.startsWith('name')}
                     onChangeText={rename}

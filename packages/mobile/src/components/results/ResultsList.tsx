@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '@/hooks/useFormats';
 import { useAppSelector } from '@/state/hooks';
 import { selectRegion } from '@/state/preferences/preferencesSlice';
-import { EmptyNotice, FIRST_ROWS_AT_ONCE, ScreenTitle, useLookAhead } from '../common';
+import { EmptyNotice, LongList, ScreenTitle } from '../common';
 import { FixtureRow } from './FixtureRow';
 import { LeagueHeading, RowCaption } from './ListHeadings';
 import { resultItems, type ResultItem } from './resultItems';
@@ -22,7 +21,6 @@ export const ResultsList = memo(function ResultsList({ run }: { run: HeldRun }):
     const region = useAppSelector(selectRegion);
     const { filter, index, at } = run;
     const padding = useListPadding();
-    const drawDistance = useLookAhead();
     const reader = useRowReader(run);
     const column = useValueColumn(filter.criteria);
     const edit = useEditAction(filter);
@@ -51,14 +49,12 @@ export const ResultsList = memo(function ResultsList({ run }: { run: HeldRun }):
     return (
         <>
             <ScreenTitle title={filter.name || t('results.title')} action={edit} />
-            <FlashList
+            <LongList
                 testID="results"
                 data={items}
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
                 renderItem={renderItem}
-                drawDistance={drawDistance}
-                overrideProps={FIRST_ROWS_AT_ONCE}
                 contentContainerStyle={padding}
                 ListHeaderComponent={<RunSummary run={run} outcome={outcome} />}
                 ListEmptyComponent={

@@ -1,5 +1,5 @@
 import type { MatchSummary } from '@football-filter/shared';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +16,8 @@ export function RunUpkeep({ run, matches }: { run: HeldRun; matches: readonly Ma
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
     const update = useNewerData(run, matches.length === 0);
-    useLivePolling(matches);
+    // Looking through thousands of matches for the live ones can wait for the first paint.
+    useLivePolling(useDeferredValue(matches, []));
     if (!update) return null;
     return (
         <View style={[styles.offer, { bottom: bottom + space.page }]}>

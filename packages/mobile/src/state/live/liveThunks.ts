@@ -44,8 +44,9 @@ export const refreshMatches =
 export const pollLiveMatches =
     (listed: readonly MatchSummary[]): AppThunk =>
     (dispatch, getState, { clock }) => {
-        const freshest = listed.map((match) => selectFreshest(getState(), match));
-        return dispatch(refreshMatches(freshest.filter((match) => isLiveOrDue(match, clock()))));
+        const [state, now] = [getState(), clock()];
+        const freshest = listed.map((match) => selectFreshest(state, match));
+        return dispatch(refreshMatches(freshest.filter((match) => isLiveOrDue(match, now))));
     };
 
 export const takePushedMatch =
