@@ -3,6 +3,9 @@ import type { Database } from '../../db/database';
 import { publishEdition, readStoredEditions, stillStands, type Edition, type Occasion } from './editions';
 import { revisionReader } from './revisions';
 
+/** Few enough to give other requests their turn in between, and enough that a crowd of those cannot hold up the list. */
+const BUILDS_AT_ONCE = 8;
+
 /** The current edition of each of these leagues that has data, in their order. */
 type EditionShelf = (leagues: readonly CatalogueLeague[]) => Promise<Edition[]>;
 
@@ -32,18 +35,21 @@ export function createEditionShelf(database: Database, occasionNow: () => Occasi
         const staleIds = withData.filter((league) => !ifCurrent(league, shelf.get(league.id))).map(({ id }) => id);
         const stored = staleIds.length > 0 ? await readStoredEditions(database, staleIds) : undefined;
 
-        // One league at a time, so that other requests get their turn in between.
-        const editions: Edition[] = [];
-        for (const league of withData) {
+        async function shelve(league: CatalogueLeague): Promise<Edition | undefined> {
             const edition =
                 ifCurrent(league, shelf.get(league.id)) ??
                 ifCurrent(league, stored?.get(league.id)) ??
                 // A build that is already under way may have read its records too early. Any later one is new enough.
                 ifCurrent(league, await builds.get(league.id)) ??
                 (await build(league));
-            if (!edition) continue;
-            shelf.set(league.id, edition);
-            editions.push(edition);
+            if (edition) shelf.set(league.id, edition);
+            return edition;
+        }
+
+        const editions: Edition[] = [];
+        for (let first = 0; first < withData.length; first += BUILDS_AT_ONCE) {
+            const batch = await Promise.all(withData.slice(first, first + BUILDS_AT_ONCE).map(shelve));
+            editions.push(...batch.filter((edition) => edition !== undefined));
         }
         return editions;
     };
