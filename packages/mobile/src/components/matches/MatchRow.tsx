@@ -44,7 +44,8 @@ export function MatchRow({ match, withDate, narrow, beside, values, valuesLabel,
     const { colors } = useAppTheme();
     const formats = useFormats();
     const { fontScale } = useWindowDimensions();
-    const stacked = narrow || fontScale > LARGE_TEXT;
+    const large = fontScale > LARGE_TEXT;
+    const stacked = narrow || large;
     const scoreWidth = SCORE_WIDTH * fontScale;
     const { home, away } = match;
     const score = scoreOf(match);
@@ -57,7 +58,7 @@ export function MatchRow({ match, withDate, narrow, beside, values, valuesLabel,
         <View style={[styles.content, !trailing && styles.inset]}>
             <View style={!stacked && styles.line}>
                 <MatchClock {...{ match, withDate, stacked, fontScale, t, formats }} />
-                <View style={stacked ? styles.stackedTeams : styles.teams}>
+                <View style={[large ? styles.largeTeams : styles.teams, !stacked && styles.rest]}>
                     {SUBJECTS.map((team) => (
                         <View key={team} style={[styles.line, styles.team]}>
                             <Text variant="bodyMedium" style={[styles.name, !score && { marginRight: scoreWidth + space.xs }]}>
@@ -98,8 +99,8 @@ const styles = StyleSheet.create({
     content: { gap: 6, paddingVertical: space.s, paddingLeft: space.page, paddingRight: space.s },
     inset: { paddingRight: space.page },
     line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    teams: { flex: 1, gap: 3 },
-    stackedTeams: { gap: space.m },
+    teams: { gap: 3 },
+    largeTeams: { gap: space.m },
     team: { minHeight: 22 },
     name: { flex: 1, minWidth: 0, fontSize: 15, lineHeight: 18 },
     goals: { ...strong, ...tabular, fontSize: 15, lineHeight: 18, textAlign: 'right' },
