@@ -1,8 +1,20 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, openApp, test } from './support';
+import { accessibilityFaults } from './support/accessibility';
 import { fixtureRows, runHomeWins } from './support/results';
 
-const PAGES = ['/', '/builder', '/misses', '/starred', '/competitions', '/competition/eng.1', '/leaders', '/settings', '/profile'];
+/** Each with the buttons that open a picker or a dialog over it. */
+const PAGES = {
+    '/': [/^Paste a link/, /^Share /],
+    '/builder': [/^Measure: /, /^Leagues: /, /^Save$/],
+    '/shared?f=damaged': [],
+    '/misses': [],
+    '/starred': [],
+    '/competitions': [],
+    '/competition/eng.1': [],
+    '/leaders': [/^Measure: /, /^League: /],
+    '/settings': [],
+    '/profile': [],
+};
 
 for (const colorScheme of ['light', 'dark'] as const) {
     test(`every screen is accessible and calls only its own backend (${colorScheme})`, async ({ page, sampleBackend }) => {
@@ -12,10 +24,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
         page.on('pageerror', (error) => faults.push(error.message));
         const scan = async () => {
             await expect(page.getByRole('heading').first()).toBeVisible();
-            const { violations } = await new AxeBuilder({ page }).analyze();
-            for (const { id, impact, nodes } of violations) {
-                if (impact === 'serious' || impact === 'critical') faults.push(`${page.url()} ${id}: ${nodes[0].html}`);
-            }
+            faults.push(...(await accessibilityFaults(page)));
         };
 
         await page.emulateMedia({ colorScheme });
@@ -30,9 +39,16 @@ for (const colorScheme of ['light', 'dark'] as const) {
         await fixtureRows(page).first().click();
         await expect(page).toHaveURL(/\/proof\//);
         await scan();
-        for (const route of PAGES) {
+        for (const [route, openers] of Object.entries(PAGES)) {
             await page.goto(sampleBackend.url + route);
             await scan();
+            for (const name of openers) {
+                await page.getByRole('button', { name }).first().click();
+                await expect(page.getByRole('dialog')).toBeVisible();
+                await scan();
+                await page.keyboard.press('Escape');
+                await expect(page.getByRole('dialog')).toBeHidden();
+            }
         }
         await page.getByRole('button', { name: 'Sign in', exact: true }).click();
         await expect(page.getByRole('alert').first()).toBeVisible();
