@@ -1,7 +1,7 @@
 import { modeOf, type Criterion } from '../filters';
 import { HISTORY_LISTS } from '../football/layout';
 import { roundedQuotient } from '../measures';
-import type { Lineup, Positions, Stretch } from './lineup';
+import { leagueByLeague, type Lineup, type Positions, type Stretch } from './lineup';
 import { GAPLESS, type Scorer } from './scoring';
 import { quickTally, thoroughTally, type Tally } from './tally';
 import { byWalking, type TotalAt } from './walk';
@@ -65,7 +65,7 @@ export function readHistories(
         for (let at = 0, { length } = positions; at < length; at++) values[positions[at]] = walkAt(positions[at]);
     } else {
         const job = { criterion, needed, sources: lineup[criterion.subject], tally, walkAt, positions, totals: values };
-        lineup.stretches.reduce((next, stretch) => (positions[next] < stretch.end ? readStretch(job, stretch, next) : next), 0);
+        leagueByLeague(lineup, positions, (stretch, next) => readStretch(job, stretch, next));
     }
     if (mode === 'avg') average(values, positions, criterion.window);
 }

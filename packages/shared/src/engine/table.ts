@@ -1,17 +1,17 @@
 import type { Subject } from '../filters';
-import type { StoredLeague, TableFigures } from '../football';
+import type { StoredLeague } from '../football';
 import { readTableMeasure, type TableMeasure, type TablePlace } from '../measures';
 import type { Clubs } from './clubs';
 import type { Fixture } from './fixtures';
-import type { Lineup, Positions } from './lineup';
+import { leagueByLeague, type Lineup, type Positions } from './lineup';
 import type { Membership } from './spells';
 import type { TableProof, TableRow } from './types';
 
 const NOBODY = -1;
 
-/** Where a fixture's team is in a table, and whom the measure compares it to. */
+/** Where a fixture's team is in a table, and its opponent in the same one. */
 interface Seat extends Membership {
-    compared: number;
+    opponent: number;
 }
 
 function latestKickoff({ league, team }: Membership): number {
@@ -27,31 +27,30 @@ function ownLeagueOf(clubs: Clubs, cup: StoredLeague, team: number): Membership 
         .sort((a, b) => latestKickoff(b) - latestKickoff(a))[0];
 }
 
-/** For a cup tie, moves the seat to the club's own league. An opponent from another league cannot be compared. */
-function leaveCup(clubs: Clubs, seat: Seat): Seat | null {
-    const own = ownLeagueOf(clubs, seat.league, seat.team);
-    const rival = seat.compared === NOBODY ? undefined : ownLeagueOf(clubs, seat.league, seat.compared);
-    return own ? { ...own, compared: rival?.league === own.league ? rival.team : NOBODY } : null;
+const opposite = (subject: Subject): Subject => (subject === 'home' ? 'away' : 'home');
+
+/** A cup tie's team sits in its own league, where an opponent from another league is nobody. */
+function seatOf(clubs: Clubs, league: StoredLeague, match: number, subject: Subject): Seat | null {
+    const [team, opponent] = [league[subject][match], league[opposite(subject)][match]];
+    if (league.league.kind === 'league') return { league, team, opponent };
+    const [own, rival] = [ownLeagueOf(clubs, league, team), ownLeagueOf(clubs, league, opponent)];
+    return own ? { ...own, opponent: rival?.league === own.league ? rival.team : NOBODY } : null;
 }
 
-/** The seat that it returns may be overwritten by the next call: making an object a fixture would take most of the time. */
-function seating(
-    clubs: Clubs,
-    subject: Subject,
-    { comparedTo }: TableMeasure
-): (league: StoredLeague, match: number) => Seat | null {
-    const reused = {} as Seat;
-    const atHome = subject === 'home';
-    return (league, match) => {
-        reused.league = league;
-        reused.team = (atHome ? league.home : league.away)[match];
-        reused.compared = comparedTo === 'opponent' ? (atHome ? league.away : league.home)[match] : NOBODY;
-        const seat = league.league.kind === 'league' ? reused : leaveCup(clubs, reused);
-        if (seat && comparedTo && comparedTo !== 'opponent') {
-            const { ranking } = seat.league;
-            seat.compared = ranking[comparedTo === 'leader' ? 0 : ranking.length - 1] ?? NOBODY;
-        }
-        return seat;
+function comparedTeam({ ranking }: StoredLeague, role: NonNullable<TableMeasure['comparedTo']>, opponent: number): number {
+    return role === 'opponent' ? opponent : (ranking[role === 'leader' ? 0 : ranking.length - 1] ?? NOBODY);
+}
+
+/** It fills the same objects for every team: making new ones would take most of the time. */
+function tableReader(league: StoredLeague, measure: TableMeasure): (team: number, opponent: number) => number {
+    const { comparedTo } = measure;
+    const own = { position: 0, played: 0, points: 0, goalDiff: 0 };
+    const other = { position: 0, played: 0, points: 0, goalDiff: 0 };
+    const place: TablePlace = { own, other: null, teamCount: league.ranking.length };
+    return (team, opponent) => {
+        const compared = comparedTo ? comparedTeam(league, comparedTo, opponent) : NOBODY;
+        place.other = compared === NOBODY ? null : league.copyStanding(compared, other);
+        return (league.copyStanding(team, own) && readTableMeasure(measure, place)) ?? NaN;
     };
 }
 
@@ -63,28 +62,28 @@ export function readTables(
     positions: Positions,
     values: Float64Array
 ): void {
-    const { clubs, leagues, matches } = lineup;
-    const seatOf = seating(clubs, subject, measure);
-    const [own, other] = [{}, {}] as TableFigures[];
-    const place: TablePlace = { own, other: null, teamCount: 0 };
+    const { clubs, matches } = lineup;
 
-    function valueAt({ league, team, compared }: Seat): number | null {
-        if (!league.copyStanding(team, own)) return null;
-        place.other = compared === NOBODY ? null : league.copyStanding(compared, other);
-        place.teamCount = league.ranking.length;
-        return readTableMeasure(measure, place);
+    function readCupTie(cup: StoredLeague, match: number): number {
+        const seat = seatOf(clubs, cup, match, subject);
+        return seat ? tableReader(seat.league, measure)(seat.team, seat.opponent) : NaN;
     }
 
-    for (let at = 0, { length } = positions; at < length; at++) {
-        const position = positions[at];
-        const seat = seatOf(leagues[position], matches[position]);
-        values[position] = (seat && valueAt(seat)) ?? NaN;
-    }
+    leagueByLeague(lineup, positions, ({ league, end }, next) => {
+        const read = league.league.kind === 'league' ? tableReader(league, measure) : null;
+        const teams = league[subject];
+        const opponents = league[opposite(subject)];
+        for (let position = positions[next]; position < end; position = positions[++next]) {
+            const match = matches[position];
+            values[position] = read ? read(teams[match], opponents[match]) : readCupTie(league, match);
+        }
+        return next;
+    });
 }
 
 /** `null` where the team is in no table. */
 export function proveTable(clubs: Clubs, fixture: Fixture, subject: Subject, measure: TableMeasure): TableProof | null {
-    const seat = seating(clubs, subject, measure)(fixture.league, fixture.match);
+    const seat = seatOf(clubs, fixture.league, fixture.match, subject);
     if (!seat) return null;
 
     const { league } = seat;
@@ -92,8 +91,9 @@ export function proveTable(clubs: Clubs, fixture: Fixture, subject: Subject, mea
         const standing = team === NOBODY ? null : league.standingOf(team);
         return standing && { ...standing, team: league.teamNames[team] };
     };
-    const [row, comparedRow] = [rowOf(seat.team), rowOf(seat.compared)];
     const role = measure.comparedTo;
+    const row = rowOf(seat.team);
+    const comparedRow = role && rowOf(comparedTeam(league, role, seat.opponent));
     return (
         row && {
             leagueName: league.league.name,
