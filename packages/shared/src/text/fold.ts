@@ -31,7 +31,7 @@ export function foldCase(text: string): string {
 
 /** Text without case or accents, for search: Başakşehir becomes `basaksehir`. */
 export function foldText(text: string): string {
-    // Most names are plain already, and normalising thousands of them at each key is slow on a phone.
+    // Most names are plain already, and normalising thousands of them is slow on a phone.
     if (PLAIN_WORDS.test(text)) return text.toLowerCase();
     return foldCase(text)
         .normalize('NFD')
