@@ -40,10 +40,14 @@ function readStretch(job: Job, { league, end }: Stretch, next: number): number {
     return next;
 }
 
+/** Thousands of teams share a few totals, so each of those is divided and rounded once. */
 function average(totals: Float64Array, positions: Positions, window: number): void {
+    const known = new Float64Array(GAPLESS);
     for (let at = 0, { length } = positions; at < length; at++) {
         const position = positions[at];
-        totals[position] = roundedQuotient(totals[position], window);
+        const total = totals[position];
+        if (total > 0) totals[position] = known[total] || (known[total] = roundedQuotient(total, window));
+        else if (total < 0) totals[position] = roundedQuotient(total, window);
     }
 }
 
