@@ -1,7 +1,7 @@
 import { modeOf, type Criterion } from '../filters';
 import { HISTORY_LISTS } from '../football/layout';
 import { roundedQuotient } from '../measures';
-import { leagueByLeague, type Lineup, type Positions, type Stretch } from './lineup';
+import type { Lineup, Positions, Stretch } from './lineup';
 import { GAPLESS, type Scorer } from './scoring';
 import { quickTally, thoroughTally, type Tally } from './tally';
 import { byWalking, type TotalAt } from './walk';
@@ -40,9 +40,9 @@ function readStretch(job: Job, { league, end }: Stretch, next: number): number {
     return next;
 }
 
-/** Thousands of teams share a few totals, so each of those is divided and rounded once. */
+/** Thousands of teams share a few small totals, so each of those is divided and rounded once. */
 function average(totals: Float64Array, positions: Positions, window: number): void {
-    const known = new Float64Array(GAPLESS);
+    const known = new Float64Array(2 ** 8);
     for (let at = 0, { length } = positions; at < length; at++) {
         const position = positions[at];
         const total = totals[position];
@@ -69,7 +69,10 @@ export function readHistories(
         for (let at = 0, { length } = positions; at < length; at++) values[positions[at]] = walkAt(positions[at]);
     } else {
         const job = { criterion, needed, sources: lineup[criterion.subject], tally, walkAt, positions, totals: values };
-        leagueByLeague(lineup, positions, (stretch, next) => readStretch(job, stretch, next));
+        for (let next = 0, number = 0; next < positions.length; number++) {
+            const stretch = lineup.stretches[number];
+            if (positions[next] < stretch.end) next = readStretch(job, stretch, next);
+        }
     }
     if (mode === 'avg') average(values, positions, criterion.window);
 }

@@ -50,14 +50,3 @@ export function lineUp(clubs: Clubs, stretches: Stretch[], matches: Uint16Array)
     stretches.forEach((stretch, number) => fillStretch(lineup, stretch, number > 0 ? stretches[number - 1].end : 0));
     return lineup;
 }
-
-/** Visits each stretch that has some of the positions. `read` starts at `positions[next]`, and returns where it stopped. */
-export function leagueByLeague(
-    { stretches }: Lineup,
-    positions: Positions,
-    read: (stretch: Stretch, next: number) => number
-): void {
-    for (let number = 0, next = 0; next < positions.length; number++) {
-        if (positions[next] < stretches[number].end) next = read(stretches[number], next);
-    }
-}

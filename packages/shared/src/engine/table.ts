@@ -1,9 +1,9 @@
 import type { Subject } from '../filters';
-import type { StoredLeague } from '../football';
+import type { StoredLeague, TableFigures } from '../football';
 import { readTableMeasure, type TableMeasure, type TablePlace } from '../measures';
 import type { Clubs } from './clubs';
 import type { Fixture } from './fixtures';
-import { leagueByLeague, type Lineup, type Positions } from './lineup';
+import type { Lineup, Positions } from './lineup';
 import type { Membership } from './spells';
 import type { TableProof, TableRow } from './types';
 
@@ -41,19 +41,6 @@ function comparedTeam({ ranking }: StoredLeague, role: NonNullable<TableMeasure[
     return role === 'opponent' ? opponent : (ranking[role === 'leader' ? 0 : ranking.length - 1] ?? NOBODY);
 }
 
-/** It fills the same objects for every team: making new ones would take most of the time. */
-function tableReader(league: StoredLeague, measure: TableMeasure): (team: number, opponent: number) => number {
-    const { comparedTo } = measure;
-    const own = { position: 0, played: 0, points: 0, goalDiff: 0 };
-    const other = { position: 0, played: 0, points: 0, goalDiff: 0 };
-    const place: TablePlace = { own, other: null, teamCount: league.ranking.length };
-    return (team, opponent) => {
-        const compared = comparedTo ? comparedTeam(league, comparedTo, opponent) : NOBODY;
-        place.other = compared === NOBODY ? null : league.copyStanding(compared, other);
-        return (league.copyStanding(team, own) && readTableMeasure(measure, place)) ?? NaN;
-    };
-}
-
 /** Writes the measure's value at each position, or `NaN` where the team is in no table. */
 export function readTables(
     subject: Subject,
@@ -62,23 +49,33 @@ export function readTables(
     positions: Positions,
     values: Float64Array
 ): void {
-    const { clubs, matches } = lineup;
+    const { clubs, leagues, matches } = lineup;
+    const { comparedTo } = measure;
+    const atHome = subject === 'home';
+    // The same objects are filled for every team: making new ones would take most of the time.
+    const [own, other] = [{}, {}] as TableFigures[];
+    const place: TablePlace = { own, other: null, teamCount: 0 };
+
+    function read(league: StoredLeague, team: number, opponent: number): number {
+        const compared = comparedTo ? comparedTeam(league, comparedTo, opponent) : NOBODY;
+        place.other = compared === NOBODY ? null : league.copyStanding(compared, other);
+        place.teamCount = league.ranking.length;
+        return (league.copyStanding(team, own) && readTableMeasure(measure, place)) ?? NaN;
+    }
 
     function readCupTie(cup: StoredLeague, match: number): number {
         const seat = seatOf(clubs, cup, match, subject);
-        return seat ? tableReader(seat.league, measure)(seat.team, seat.opponent) : NaN;
+        return seat ? read(seat.league, seat.team, seat.opponent) : NaN;
     }
 
-    leagueByLeague(lineup, positions, ({ league, end }, next) => {
-        const read = league.league.kind === 'league' ? tableReader(league, measure) : null;
-        const teams = league[subject];
-        const opponents = league[opposite(subject)];
-        for (let position = positions[next]; position < end; position = positions[++next]) {
-            const match = matches[position];
-            values[position] = read ? read(teams[match], opponents[match]) : readCupTie(league, match);
-        }
-        return next;
-    });
+    for (let at = 0, { length } = positions; at < length; at++) {
+        const position = positions[at];
+        const league = leagues[position];
+        const match = matches[position];
+        const team = (atHome ? league.home : league.away)[match];
+        const opponent = (atHome ? league.away : league.home)[match];
+        values[position] = league.league.kind === 'league' ? read(league, team, opponent) : readCupTie(league, match);
+    }
 }
 
 /** `null` where the team is in no table. */
