@@ -15,7 +15,7 @@ export interface LongListProps<Item> extends FlashListProps<Item> {
     tallRows?: boolean;
 }
 
-/** Opens as quickly with thousands of rows as with ten: whatever lies beyond the screen's edge waits for the first paint. */
+/** A list that may have thousands of rows. Whatever lies beyond the screen's edge waits for the first paint. */
 export function LongList<Item>({ data, tallRows, ...props }: LongListProps<Item>): ReactElement {
     const painted = useDeferredValue(true, false);
     return (
