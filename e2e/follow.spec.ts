@@ -21,7 +21,7 @@ async function openResults(page: Page, backend: Backend, hosts: string[], kickof
     const history = hosts.flatMap((host) =>
         days.map((day) => match(host, `${host} Guest ${day}`, `2026-12-${day}T15:00:00Z`, won))
     );
-    const feed = (news: object) => backend.feed({ matches: hosts.map((host) => match(host, `${host} Rival`, kickoff, news)) });
+    const feed = (update: object) => backend.feed({ matches: hosts.map((host) => match(host, `${host} Rival`, kickoff, update)) });
     await backend.feed({ matches: history });
     await feed(state);
     await openApp(page, backend);

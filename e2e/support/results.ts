@@ -19,8 +19,8 @@ export async function proofRows(page: Page) {
     await expect(table).toBeVisible();
     const texts = await table.getByRole('row').allInnerTexts();
     return texts.slice(1).map((text) => {
-        const [opponent, occasion, result, venue, value] = text.split('\n');
-        const [date, competition] = occasion.split(' · ');
+        const [opponent, details, result, venue, value] = text.split('\n');
+        const [date, competition] = details.split(' · ');
         return { opponent, date, competition, score: result.slice(2), venue, value };
     });
 }

@@ -2,7 +2,7 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import type { Logger } from 'pino';
 import type { Settings } from './config/settings';
-import { answerRefusals, refuseUnknownPath } from './middleware/refusal';
+import { sendErrors, rejectUnknownPath } from './middleware/errors';
 import { logRequests } from './middleware/requestLog';
 import { securityHeaders } from './middleware/securityHeaders';
 import { apiRoutes } from './routes';
@@ -20,7 +20,7 @@ export function createApp(services: Services, settings: Settings, logger: Logger
     app.use(apiRoutes(services));
     app.use(webRoutes(settings.webFolder));
 
-    app.use(refuseUnknownPath);
-    app.use(answerRefusals(logger));
+    app.use(rejectUnknownPath);
+    app.use(sendErrors(logger));
     return app;
 }

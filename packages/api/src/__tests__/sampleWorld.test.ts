@@ -9,9 +9,9 @@ import { sharedTestDatabase } from './support/database';
 const database = sharedTestDatabase();
 
 async function leaguesAt(time: number) {
-    const surroundings = { database, clock: () => time, logger: createLogger('silent'), sample: true };
-    const { services } = createTestApp(surroundings);
-    await (await startSampleWorld({ ...surroundings, ingest: services.ingest, leagues: [findLeague('eng.1')!] })).stop();
+    const dependencies = { database, clock: () => time, logger: createLogger('silent'), sample: true };
+    const { services } = createTestApp(dependencies);
+    await (await startSampleWorld({ ...dependencies, ingest: services.ingest, leagues: [findLeague('eng.1')!] })).stop();
     return services.leagues.list();
 }
 

@@ -2,7 +2,7 @@ import { defaultDatabaseFolder } from '../config/locations';
 import { createLogger } from '../config/logger';
 import { readSettings } from '../config/settings';
 import { openDatabase } from '../db/open';
-import { createServices, type Services, type Surroundings } from '../services';
+import { createServices, type Services, type Dependencies } from '../services';
 
 export interface DatabaseOption {
     db?: string;
@@ -11,13 +11,13 @@ export interface DatabaseOption {
 /** Opens the named database, or else the default one, for as long as a command's work takes. */
 export async function withServices<Result>(
     { db }: DatabaseOption,
-    work: (services: Services, surroundings: Surroundings) => Promise<Result>
+    work: (services: Services, dependencies: Dependencies) => Promise<Result>
 ): Promise<Result> {
     const { databaseLocation, dataFolder, clock, logLevel } = readSettings();
     const database = await openDatabase(db ?? databaseLocation ?? defaultDatabaseFolder(dataFolder));
     try {
-        const surroundings = { database, clock, logger: createLogger(logLevel), sample: false };
-        return await work(createServices(surroundings), surroundings);
+        const dependencies = { database, clock, logger: createLogger(logLevel), sample: false };
+        return await work(createServices(dependencies), dependencies);
     } finally {
         await database.close();
     }

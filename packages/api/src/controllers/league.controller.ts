@@ -1,6 +1,6 @@
 import type { RequestHandler } from 'express';
-import { Refusal } from '../middleware/refusal';
-import { unzipEdition } from '../services/leagues/editions';
+import { HttpError } from '../middleware/errors';
+import { unzipSnapshot } from '../services/leagues/cachedSnapshot';
 import type { LeagueService } from '../services/leagues/league.service';
 
 export function listLeagues(leagues: LeagueService): RequestHandler {
@@ -11,14 +11,14 @@ export function listLeagues(leagues: LeagueService): RequestHandler {
 
 export function sendSnapshot(leagues: LeagueService): RequestHandler<{ id: string }> {
     return async (request, response) => {
-        const edition = await leagues.edition(request.params.id);
-        if (!edition) throw new Refusal('notFound', 'There is no data for this league.');
+        const cached = await leagues.cached(request.params.id);
+        if (!cached) throw new HttpError('notFound', 'There is no data for this league.');
 
-        response.vary('Accept-Encoding').setHeader('ETag', `"${edition.version}"`);
+        response.vary('Accept-Encoding').setHeader('ETag', `"${cached.version}"`);
         if (request.fresh) return void response.status(304).end();
 
         const zipped = request.acceptsEncodings('gzip');
-        const body = zipped ? edition.gzipped : await unzipEdition(edition);
+        const body = zipped ? cached.gzipped : await unzipSnapshot(cached);
         if (zipped) response.setHeader('Content-Encoding', 'gzip');
         response.writeHead(200, { 'Content-Type': 'application/json; charset=utf-8', 'Content-Length': body.length }).end(body);
     };

@@ -2,4 +2,4 @@ export { UnreadableFile } from './errors';
 export { checkLimit } from './limits';
 export { isPassedOver } from './passedOver';
 export { checkReadOptions, readBatch } from './readBatch';
-export type { ReadOptions } from './Reading';
+export type { ReadOptions } from './BatchBuilder';

@@ -10,7 +10,7 @@ import { isClubList, readClubList } from './openfootball/clubs';
 import { readFootballJson } from './openfootball/footballJson';
 import { isFootballTxt, readFootballTxt } from './openfootball/footballTxt';
 import { REFERENCE_LIST } from './passedOver';
-import { Reading, type ReadOptions } from './Reading';
+import { BatchBuilder, type ReadOptions } from './BatchBuilder';
 
 /** The format is told from this many characters, so that a large file of something else is refused at once. */
 const OPENING_LENGTH = 64 * 1024;
@@ -23,9 +23,9 @@ export function readBatch(file: { path: string; bytes: Uint8Array }, options: Re
 
     const text = decode(file.bytes, options.encoding ?? 'utf-8').replace(/\r\n?/g, '\n');
     checkLimit('lines', text.split('\n', LIMITS.lines.most + 1).length);
-    const reading = new Reading(file.path, options);
-    readerFor(text.slice(0, OPENING_LENGTH), file.path)(text, reading);
-    return reading.finish();
+    const builder = new BatchBuilder(file.path, options);
+    readerFor(text.slice(0, OPENING_LENGTH), file.path)(text, builder);
+    return builder.finish();
 }
 
 export function checkReadOptions({ league, timezone, encoding }: ReadOptions): void {
@@ -52,7 +52,7 @@ function decode(bytes: Uint8Array, encoding: string): string {
     }
 }
 
-function readerFor(opening: string, path: string): (text: string, reading: Reading) => void {
+function readerFor(opening: string, path: string): (text: string, builder: BatchBuilder) => void {
     const start = opening.trimStart();
     if (start === '') throw new UnreadableFile('it is empty');
     if (start.startsWith('<')) throw new UnreadableFile('it is a web page, not data; download the file again');
@@ -62,7 +62,7 @@ function readerFor(opening: string, path: string): (text: string, reading: Readi
     if (/^(\{|\[\s*\{)/.test(start)) return readFootballJson;
 
     const header = findHeader(opening);
-    if (header) return (text, reading) => readCsv(text, header, reading);
+    if (header) return (text, builder) => readCsv(text, header, builder);
     if (isClubList(opening, path)) return readClubList;
     if (isFootballTxt(opening)) return readFootballTxt;
     throw new UnreadableFile(

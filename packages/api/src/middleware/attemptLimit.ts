@@ -1,7 +1,7 @@
 import { MINUTE } from '@football-filter/shared';
 import type { RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
-import { Refusal } from './refusal';
+import { HttpError } from './errors';
 
 export const MAX_ATTEMPTS = 20;
 
@@ -15,6 +15,6 @@ export function limitAttempts({ failuresOnly }: { failuresOnly: boolean }): Requ
         legacyHeaders: false,
         // Anyone can send these headers. They count only as far as TRUST_PROXY says, and are no cause for a warning.
         validate: { xForwardedForHeader: false, forwardedHeader: false },
-        handler: (_request, _response, next) => next(new Refusal('tooManyRequests', 'Too many attempts. Try again later.')),
+        handler: (_request, _response, next) => next(new HttpError('tooManyRequests', 'Too many attempts. Try again later.')),
     });
 }

@@ -2,7 +2,7 @@ import type { RequestHandler } from 'express';
 import type { FollowingServices } from '../services/following';
 import type { Session } from '../services/following/session.service';
 import { bearerToken } from './bearerToken';
-import { Refusal } from './refusal';
+import { HttpError } from './errors';
 
 /** A handler that stands after `signedIn`, and so finds the session in `response.locals`. */
 export type SessionHandler<Body = unknown, Params = object> = RequestHandler<Params, unknown, Body, object, { session: Session }>;
@@ -11,7 +11,7 @@ export function signedIn({ sessions, pruneOldRows }: FollowingServices): Session
     return async (request, response, next) => {
         const token = bearerToken(request);
         const session = token && (await sessions.resume(token));
-        if (!session) throw new Refusal('unauthorized', 'Sign in, and send the token as Authorization: Bearer <token>.');
+        if (!session) throw new HttpError('unauthorized', 'Sign in, and send the token as Authorization: Bearer <token>.');
 
         // Old rows come only from signed-in use, so that use also clears them away.
         await pruneOldRows();

@@ -1,7 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import express, { type NextFunction } from 'express';
 import type { z } from 'zod';
-import { Refusal } from './refusal';
+import { HttpError } from './errors';
 
 const DEFAULT_BODY_LIMIT = '16kb';
 const MAX_LISTED_ISSUES = 10;
@@ -23,7 +23,7 @@ export function validBody(schema: z.ZodType, limit: string | number = DEFAULT_BO
         readJson(request, response, (error) => {
             if (error) next(error);
             else if (request.body !== undefined) validate(request, response, next);
-            else next(new Refusal('invalidRequest', 'Send a JSON body, with Content-Type: application/json.'));
+            else next(new HttpError('invalidRequest', 'Send a JSON body, with Content-Type: application/json.'));
         });
 }
 
@@ -38,7 +38,7 @@ export function validParams(schema: z.ZodType): Validator {
 function validPart(part: RequestPart, schema: z.ZodType): Validator {
     return (request, _response, next) => {
         const result = schema.safeParse(request[part]);
-        if (!result.success) return next(new Refusal('invalidRequest', describeIssues(part, result.error.issues)));
+        if (!result.success) return next(new HttpError('invalidRequest', describeIssues(part, result.error.issues)));
         // `query` is a getter, so it cannot be assigned.
         Object.defineProperty(request, part, { value: result.data, writable: true, configurable: true });
         next();

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import compression from 'compression';
 import express, { Router, type RequestHandler } from 'express';
-import { Refusal } from '../middleware/refusal';
+import { HttpError } from '../middleware/errors';
 
 /** Expo puts a hash of the content in the name of every file under these. */
 const HASHED_FOLDERS = ['/_expo/static', '/assets'];
@@ -20,7 +20,7 @@ function sendPage(folder: string): RequestHandler {
     return (request, response, next) => {
         if (NEVER_A_PAGE.test(request.path) || !request.get('Accept')?.includes('text/html')) return next();
         response.vary('Accept').sendFile('index.html', { root: folder }, (error) => {
-            if (error && !response.headersSent) next(new Refusal('notFound', 'This server has no web build of the app.'));
+            if (error && !response.headersSent) next(new HttpError('notFound', 'This server has no web build of the app.'));
         });
     };
 }

@@ -1,8 +1,8 @@
 import { CATALOGUE, findLeague, type CatalogueLeague } from '../catalogue';
 import type { TeamName } from '../services/ingest/records';
-import { remembering } from '../utils/remembering';
-import { characterOf } from './character';
-import { Dice } from './dice';
+import { memoize } from '../utils/memoize';
+import { traitsOf } from './leagueTraits';
+import { SeededRandom } from './seededRandom';
 import { clubName } from './names';
 
 export interface Club {
@@ -16,7 +16,7 @@ export interface Club {
 /** Each league has this many clubs of its own: its largest size, and the newcomers. */
 const CLUBS_PER_LEAGUE = 28;
 const NEWCOMERS = 4;
-/** A league's first seats hold its weakest clubs, and the next as many its strongest. Those are the ones that change division. */
+/** A league's first places hold its weakest clubs, and the next as many its strongest. Those are the ones that change division. */
 const MOVERS = 2;
 
 const tierOf = ({ id }: CatalogueLeague): number => Number(/\.(\d)/.exec(id)?.[1] ?? 1);
@@ -26,21 +26,21 @@ function neighbourOf(league: CatalogueLeague, step: 1 | -1): CatalogueLeague | u
     return country ? findLeague(`${country}.${Number(tier) + step}`) : undefined;
 }
 
-function seatStrength(seat: number, dice: Dice): number {
-    if (seat < MOVERS) return dice.between(-0.35, -0.2);
-    return seat < 2 * MOVERS ? dice.between(0.2, 0.4) : dice.between(-0.25, 0.25);
+function strengthAt(place: number, random: SeededRandom): number {
+    if (place < MOVERS) return random.between(-0.35, -0.2);
+    return place < 2 * MOVERS ? random.between(0.2, 0.4) : random.between(-0.25, 0.25);
 }
 
-const ownClubs = remembering((league: CatalogueLeague): Club[] => {
+const ownClubs = memoize((league: CatalogueLeague): Club[] => {
     const { id, countryCode } = league;
     const first =
         CLUBS_PER_LEAGUE * CATALOGUE.filter((other) => other.countryCode === countryCode).findIndex((other) => other.id === id);
-    return Array.from({ length: CLUBS_PER_LEAGUE }, (_, seat) => {
-        const dice = new Dice('club', id, seat);
+    return Array.from({ length: CLUBS_PER_LEAGUE }, (_, place) => {
+        const random = new SeededRandom('club', id, place);
         return {
-            team: { name: clubName(countryCode, first + seat), ident: `${id}/${seat}`, countryCode },
-            strength: seatStrength(seat, dice) - 0.4 * (tierOf(league) - 1),
-            openness: dice.between(0.85, 1.15),
+            team: { name: clubName(countryCode, first + place), ident: `${id}/${place}`, countryCode },
+            strength: strengthAt(place, random) - 0.4 * (tierOf(league) - 1),
+            openness: random.between(0.85, 1.15),
         };
     });
 });
@@ -51,7 +51,7 @@ const ownClubs = remembering((league: CatalogueLeague): Club[] => {
  */
 export function clubsOf(league: CatalogueLeague, year: number): Club[] {
     const own = ownClubs(league);
-    const clubs = own.slice(0, characterOf(league).teamCount);
+    const clubs = own.slice(0, traitsOf(league).teamCount);
     const [above, below] = [neighbourOf(league, -1), neighbourOf(league, 1)];
 
     if (!below) clubs[0] = own[CLUBS_PER_LEAGUE - 1 - (year % NEWCOMERS)];

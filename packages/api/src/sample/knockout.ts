@@ -1,7 +1,7 @@
 import { DAY, INTERNATIONAL } from '@football-filter/shared';
 import { CATALOGUE, CONTINENTS, type CatalogueLeague } from '../catalogue';
 import { clubsOf, type Club } from './clubs';
-import { Dice } from './dice';
+import { SeededRandom } from './seededRandom';
 import { play } from './play';
 import { leagueFixtures } from './roundRobin';
 import { kickoffOn, seasonsDuring, type Fixture, type Season } from './seasons';
@@ -24,9 +24,9 @@ function feedersOf(cup: CatalogueLeague): CatalogueLeague[] {
     return feeders.length > 0 ? feeders : [cup];
 }
 
-function winnerOf(fixture: Fixture, hosts: Entrant, visitors: Entrant, dice: Dice): Entrant {
+function winnerOf(fixture: Fixture, hosts: Entrant, visitors: Entrant, random: SeededRandom): Entrant {
     const { homeGoals, awayGoals } = play(fixture);
-    const hostsWin = homeGoals.length === awayGoals.length ? dice.chance(0.5) : homeGoals.length > awayGoals.length;
+    const hostsWin = homeGoals.length === awayGoals.length ? random.chance(0.5) : homeGoals.length > awayGoals.length;
     return hostsWin ? hosts : visitors;
 }
 
@@ -41,22 +41,22 @@ function isRested({ club, league }: Entrant, kickoff: number): boolean {
 /** Every tie up to the final, each well away from both clubs' league matches. */
 export function cupFixtures(season: Season): Fixture[] {
     const { league: cup, year, firstDay } = season;
-    const dice = new Dice('draw', cup.id, year);
-    const feeders = dice.shuffled(feedersOf(cup)).slice(0, ENTRANTS);
+    const random = new SeededRandom('draw', cup.id, year);
+    const feeders = random.shuffled(feedersOf(cup)).slice(0, ENTRANTS);
     const eligible = feeders.flatMap((league) => clubsOf(league, year).map((club) => ({ club, league })));
-    const waiting = dice.shuffled(eligible).slice(0, ENTRANTS);
-    const firstWeek = 3 + dice.below(WEEKS_BETWEEN_ROUNDS);
+    const waiting = random.shuffled(eligible).slice(0, ENTRANTS);
+    const firstWeek = 3 + random.below(WEEKS_BETWEEN_ROUNDS);
 
     const fixtures: Fixture[] = [];
     while (waiting.length > 1) {
         const round = Math.log2(ENTRANTS) - Math.ceil(Math.log2(waiting.length));
         const [hosts, visitors] = waiting.splice(0, 2);
-        let kickoff = kickoffOn(firstDay + 7 * (firstWeek + round * WEEKS_BETWEEN_ROUNDS), cup, dice);
+        let kickoff = kickoffOn(firstDay + 7 * (firstWeek + round * WEEKS_BETWEEN_ROUNDS), cup, random);
         while (!isRested(hosts, kickoff) || !isRested(visitors, kickoff)) kickoff += DAY;
 
         const fixture = { season, home: hosts.club, away: visitors.club, kickoff };
         fixtures.push(fixture);
-        waiting.push(winnerOf(fixture, hosts, visitors, dice));
+        waiting.push(winnerOf(fixture, hosts, visitors, random));
     }
     return fixtures;
 }

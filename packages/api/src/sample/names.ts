@@ -1,34 +1,34 @@
-import { remembering } from '../utils/remembering';
-import { Dice } from './dice';
-import { TONGUES, type Tongue } from './tongues';
+import { memoize } from '../utils/memoize';
+import { SeededRandom } from './seededRandom';
+import { NAME_PARTS, type NameParts } from './nameParts';
 
 const words = (list: string): string[] => list.split(' ');
 
-const tongueOf = remembering(
-    (countryCode): Tongue =>
-        Object.values(TONGUES).find(({ countries }) => words(countries).includes(countryCode)) ?? TONGUES.african
+const namePartsOf = memoize(
+    (countryCode): NameParts =>
+        Object.values(NAME_PARTS).find(({ countries }) => words(countries).includes(countryCode)) ?? NAME_PARTS.african
 );
 
-const placesOf = remembering((countryCode) => {
-    const { stems, placeEndings } = tongueOf(countryCode);
+const placesOf = memoize((countryCode) => {
+    const { stems, placeEndings } = namePartsOf(countryCode);
     const places = words(stems).flatMap((stem) => words(placeEndings).map((ending) => stem + ending));
-    return new Dice('places', countryCode).shuffled(places);
+    return new SeededRandom('places', countryCode).shuffled(places);
 });
 
 /** No two of a country's clubs share a name: should the places run out, each gets a second kind of club. */
 export function clubName(countryCode: string, number: number): string {
     const places = placesOf(countryCode);
     const place = places[number % places.length];
-    const patterns = tongueOf(countryCode).clubs.split(',');
-    const pattern = new Dice('club', countryCode, place).below(patterns.length) + Math.floor(number / places.length);
+    const patterns = namePartsOf(countryCode).clubs.split(',');
+    const pattern = new SeededRandom('club', countryCode, place).below(patterns.length) + Math.floor(number / places.length);
     return patterns[pattern % patterns.length].replace('*', place);
 }
 
 /** As many different names as are asked for. */
-export function peopleNames(countryCode: string, count: number, dice: Dice): string[] {
-    const { givenNames, stems, surnameEndings } = tongueOf(countryCode);
+export function peopleNames(countryCode: string, count: number, random: SeededRandom): string[] {
+    const { givenNames, stems, surnameEndings } = namePartsOf(countryCode);
     const [given, roots, endings] = [givenNames, stems, surnameEndings].map(words);
     const names = new Set<string>();
-    while (names.size < count) names.add(`${dice.pick(given)} ${dice.pick(roots)}${dice.pick(endings)}`);
+    while (names.size < count) names.add(`${random.pick(given)} ${random.pick(roots)}${random.pick(endings)}`);
     return [...names];
 }

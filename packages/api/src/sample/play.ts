@@ -1,5 +1,5 @@
-import { characterOf } from './character';
-import { Dice } from './dice';
+import { traitsOf } from './leagueTraits';
+import { SeededRandom } from './seededRandom';
 import type { Fixture } from './seasons';
 
 type Pair = [home: number, away: number];
@@ -29,25 +29,28 @@ function fateOf(roll: number): Story['fate'] {
 }
 
 export function play({ season: { league }, home, away, kickoff }: Fixture): Story {
-    const character = characterOf(league);
-    const dice = new Dice(home.team.ident, away.team.ident, kickoff);
+    const traits = traitsOf(league);
+    const random = new SeededRandom(home.team.ident, away.team.ident, kickoff);
     const edge = HOME_ADVANTAGE + home.strength - away.strength;
-    const both = (mean: number, tilt: number): Pair => [dice.events(mean * Math.exp(tilt)), dice.events(mean * Math.exp(-tilt))];
+    const both = (mean: number, tilt: number): Pair => [
+        random.events(mean * Math.exp(tilt)),
+        random.events(mean * Math.exp(-tilt)),
+    ];
     const minutes = (goals: number): number[] =>
-        Array.from({ length: goals }, () => (dice.chance(FIRST_HALF_SHARE) ? 1 : 46) + dice.below(45));
+        Array.from({ length: goals }, () => (random.chance(FIRST_HALF_SHARE) ? 1 : 46) + random.below(45));
 
-    const [homeGoals, awayGoals] = both(character.goalsPerTeam * home.openness * away.openness, edge);
-    const recorded = !dice.chance(GAP_RATE);
-    const hasCards = recorded && character.hasCards;
-    const referee = dice.below(character.referees.length);
-    const strictness = 0.8 + (0.4 * referee) / character.referees.length;
+    const [homeGoals, awayGoals] = both(traits.goalsPerTeam * home.openness * away.openness, edge);
+    const recorded = !random.chance(GAP_RATE);
+    const hasCards = recorded && traits.hasCards;
+    const referee = random.below(traits.referees.length);
+    const strictness = 0.8 + (0.4 * referee) / traits.referees.length;
     return {
-        fate: league.kind === 'cup' ? 'played' : fateOf(dice.fraction()),
+        fate: league.kind === 'cup' ? 'played' : fateOf(random.fraction()),
         homeGoals: minutes(homeGoals),
         awayGoals: minutes(awayGoals),
-        corners: recorded && character.hasCorners ? both(character.cornersPerTeam, edge / 2) : null,
-        yellowCards: hasCards ? both(character.yellowCardsPerTeam * strictness, -edge / 3) : null,
+        corners: recorded && traits.hasCorners ? both(traits.cornersPerTeam, edge / 2) : null,
+        yellowCards: hasCards ? both(traits.yellowCardsPerTeam * strictness, -edge / 3) : null,
         redCards: hasCards ? both(RED_CARDS_PER_TEAM * strictness, -edge / 3) : null,
-        referee: character.referees[referee] ?? null,
+        referee: traits.referees[referee] ?? null,
     };
 }

@@ -1,9 +1,9 @@
 import { DAY } from '@football-filter/shared';
 import type { CatalogueLeague } from '../catalogue';
 import type { PlayerRecord } from '../services/ingest/records';
-import { characterOf } from './character';
+import { traitsOf } from './leagueTraits';
 import { clubsOf } from './clubs';
-import { Dice } from './dice';
+import { SeededRandom } from './seededRandom';
 import { peopleNames } from './names';
 import { play } from './play';
 import { progressAt } from './progress';
@@ -19,7 +19,7 @@ const ROLES = [
 
 /** The season's figures so far, as shares of each club's own. Only major leagues have them. */
 export function playersOf(league: CatalogueLeague, time: number): PlayerRecord[] {
-    if (league.kind === 'cup' || !characterOf(league).major) return [];
+    if (league.kind === 'cup' || !traitsOf(league).major) return [];
 
     const season = seasonAt(league, time);
     const totals = new Map(clubsOf(league, season.year).map((club) => [club, { goals: 0, yellowCards: 0 }]));
@@ -34,9 +34,9 @@ export function playersOf(league: CatalogueLeague, time: number): PlayerRecord[]
     }
 
     return [...totals].flatMap(([{ team }, { goals, yellowCards }]) => {
-        const dice = new Dice('squad', team.ident);
-        const share = (total: number, most: number): number => Math.floor(total * most * dice.between(0.5, 1));
-        return peopleNames(league.countryCode, ROLES.length, dice).map((name, role) => ({
+        const random = new SeededRandom('squad', team.ident);
+        const share = (total: number, most: number): number => Math.floor(total * most * random.between(0.5, 1));
+        return peopleNames(league.countryCode, ROLES.length, random).map((name, role) => ({
             line: 0,
             leagueId: league.id,
             season: season.label,

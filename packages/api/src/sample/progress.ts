@@ -1,11 +1,11 @@
 import { DAY, isInPlay, MINUTE, type MatchStatus } from '@football-filter/shared';
 import type { MatchRecord } from '../services/ingest/records';
-import { characterOf } from './character';
+import { traitsOf } from './leagueTraits';
 import type { Story } from './play';
 import type { Fixture } from './seasons';
 
 /** How long before its kick-off a match is called off, and how long after it a late result comes in. */
-export const NEWS_DELAY = 3 * DAY;
+export const UPDATE_DELAY = 3 * DAY;
 
 const HALF = 45;
 const BREAK = 15;
@@ -16,8 +16,8 @@ export type Progress = Pick<MatchRecord, 'status' | 'minute'>;
 const untimed = (status: MatchStatus): Progress => ({ status, minute: null });
 
 export function progressAt({ kickoff }: Fixture, { fate }: Story, time: number): Progress {
-    if (fate === 'postponed' || fate === 'cancelled') return untimed(time < kickoff - NEWS_DELAY ? 'scheduled' : fate);
-    if (fate === 'lateResult') return untimed(time < kickoff + NEWS_DELAY ? 'scheduled' : 'finished');
+    if (fate === 'postponed' || fate === 'cancelled') return untimed(time < kickoff - UPDATE_DELAY ? 'scheduled' : fate);
+    if (fate === 'lateResult') return untimed(time < kickoff + UPDATE_DELAY ? 'scheduled' : 'finished');
 
     const elapsed = Math.floor((time - kickoff) / MINUTE);
     if (elapsed < 0) return untimed('scheduled');
@@ -34,7 +34,7 @@ export function recordOf({ season, home, away, kickoff }: Fixture, story: Story,
     const goalsBy = (goals: number[], end: number, known: boolean): number | null =>
         known ? goals.filter((at) => at <= end).length : null;
     const hasScore = finished || isInPlay(status);
-    const hasHalfTime = finished && characterOf(league).hasHalfTimes;
+    const hasHalfTime = finished && traitsOf(league).hasHalfTimes;
     const { corners, yellowCards, redCards } = finished ? story : ({} as Partial<Story>);
     return {
         line: 0,

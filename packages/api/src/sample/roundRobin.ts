@@ -1,7 +1,7 @@
 import { DAY } from '@football-filter/shared';
-import { matchDay } from './character';
+import { matchDay } from './leagueTraits';
 import { clubsOf, type Club } from './clubs';
-import { Dice } from './dice';
+import { SeededRandom } from './seededRandom';
 import { kickoffOn, SEASON_WEEKS, type Fixture, type Period, type Season } from './seasons';
 
 /** The circle method: one club stays put while the others turn. Grounds alternate, and swap in the return half. */
@@ -19,7 +19,7 @@ function pairings(clubs: Club[], round: number): Club[][] {
 /** The fixtures of every round that touches the period. Each club meets every other at home and away. */
 export function leagueFixtures(season: Season, { from, to }: Period): Fixture[] {
     const { league, year, firstDay } = season;
-    const draw = new Dice('draw', league.id, year);
+    const draw = new SeededRandom('draw', league.id, year);
     const clubs = draw.shuffled(clubsOf(league, year));
     const rounds = 2 * (clubs.length - 1);
     // Leagues take their free weeks at different times.
@@ -29,12 +29,12 @@ export function leagueFixtures(season: Season, { from, to }: Period): Fixture[] 
         const weekStart = firstDay + 7 * Math.floor((round * (SEASON_WEEKS - 1)) / (rounds - 1) + stagger);
         if ((weekStart + 4) * DAY < from || (weekStart - 1) * DAY > to) return [];
 
-        const dice = new Dice('round', league.id, year, round);
+        const random = new SeededRandom('round', league.id, year, round);
         return pairings(clubs, round).map(([home, away]) => ({
             season,
             home,
             away,
-            kickoff: kickoffOn(matchDay(weekStart, dice), league, dice),
+            kickoff: kickoffOn(matchDay(weekStart, random), league, random),
         }));
     });
 }

@@ -1,9 +1,9 @@
 import { DAY, HOUR, MINUTE } from '@football-filter/shared';
 import type { CatalogueLeague } from '../catalogue';
 import { seasonLabel } from '../importers/fields/seasons';
-import { characterOf } from './character';
+import { traitsOf } from './leagueTraits';
 import type { Club } from './clubs';
-import type { Dice } from './dice';
+import type { SeededRandom } from './seededRandom';
 
 export interface Season {
     league: CatalogueLeague;
@@ -30,7 +30,7 @@ export interface Period {
 export const SEASON_WEEKS = 51;
 
 function seasonStarting(league: CatalogueLeague, year: number): Season {
-    const { weekday, openingDelay } = characterOf(league);
+    const { weekday, openingDelay } = traitsOf(league);
     const split = league.seasonKind === 'split';
     const opening = Date.UTC(year, split ? 6 : 0, split ? 2 + openingDelay : 2) / DAY;
     return {
@@ -62,8 +62,8 @@ function localHours(utcOffset: number): [first: number, count: number] {
     return utcOffset > 3 * HOUR ? [10, 3] : [11, 12];
 }
 
-export function kickoffOn(day: number, league: CatalogueLeague, dice: Dice): number {
-    const { utcOffset } = characterOf(league);
+export function kickoffOn(day: number, league: CatalogueLeague, random: SeededRandom): number {
+    const { utcOffset } = traitsOf(league);
     const [first, count] = localHours(utcOffset);
-    return day * DAY + first * HOUR + dice.below(4 * count) * 15 * MINUTE - utcOffset;
+    return day * DAY + first * HOUR + random.below(4 * count) * 15 * MINUTE - utcOffset;
 }

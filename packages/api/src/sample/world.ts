@@ -1,11 +1,11 @@
 import { DAY, historyCutoff, MAX_DAYS_AHEAD } from '@football-filter/shared';
 import type { CatalogueLeague } from '../catalogue';
 import { newBatch, type Batch, type MatchRecord } from '../services/ingest/records';
-import { characterOf } from './character';
+import { traitsOf } from './leagueTraits';
 import { cupFixtures } from './knockout';
 import { play } from './play';
 import { playersOf } from './players';
-import { NEWS_DELAY, progressAt, recordOf } from './progress';
+import { UPDATE_DELAY, progressAt, recordOf } from './progress';
 import { leagueFixtures } from './roundRobin';
 import { seasonAt, seasonsDuring, type Fixture, type Period } from './seasons';
 
@@ -19,7 +19,7 @@ const horizonAt = (time: number): number => startOfDay(time) + (MAX_DAYS_AHEAD +
 
 /** Major competitions go back to the cut-off. The others have their whole season, and at least some months. */
 function archiveStart(league: CatalogueLeague, now: number): number {
-    if (characterOf(league).major) return historyCutoff(now);
+    if (traitsOf(league).major) return historyCutoff(now);
     return Math.min((seasonAt(league, now).firstDay - 1) * DAY, startOfDay(now) - MINOR_ARCHIVE);
 }
 
@@ -30,7 +30,7 @@ function fixturesDuring(league: CatalogueLeague, period: Period): Fixture[] {
 }
 
 function matchesOf(league: CatalogueLeague, now: number, since: number | undefined): MatchRecord[] {
-    const from = since === undefined ? archiveStart(league, now) : Math.max(since - NEWS_DELAY, historyCutoff(now));
+    const from = since === undefined ? archiveStart(league, now) : Math.max(since - UPDATE_DELAY, historyCutoff(now));
     return fixturesDuring(league, { from, to: horizonAt(now) }).flatMap((fixture) => {
         const story = play(fixture);
         const progress = progressAt(fixture, story, now);

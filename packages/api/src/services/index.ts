@@ -11,7 +11,7 @@ import { createLeagueService, type LeagueService } from './leagues/league.servic
 import { createLiveService, type LiveService } from './live.service';
 
 /** All that the services take from outside. */
-export interface Surroundings {
+export interface Dependencies {
     database: Database;
     clock: Clock;
     logger: Logger;
@@ -32,20 +32,20 @@ export interface Services {
 }
 
 /** The one place where services are made and handed to each other. */
-export function createServices(surroundings: Surroundings): Services {
-    const { database } = surroundings;
+export function createServices(dependencies: Dependencies): Services {
+    const { database } = dependencies;
     const ingest = createIngestService({
         database,
-        clock: surroundings.clock,
-        onMatchesChanged: (transaction, changes) => queueEvents(transaction, changes, surroundings.clock()),
+        clock: dependencies.clock,
+        onMatchesChanged: (transaction, changes) => queueEvents(transaction, changes, dependencies.clock()),
     });
     return {
-        feed: createFeedService(ingest, surroundings.sample ? undefined : surroundings.feedToken),
-        following: createFollowingServices(database, surroundings.clock),
+        feed: createFeedService(ingest, dependencies.sample ? undefined : dependencies.feedToken),
+        following: createFollowingServices(database, dependencies.clock),
         health: createHealthService(database),
         imports: createImportService(ingest),
         ingest,
-        leagues: createLeagueService(surroundings),
+        leagues: createLeagueService(dependencies),
         live: createLiveService(database),
     };
 }

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { seal, unseal } from './seal';
+import { withChecksum, verifyChecksum } from './checksum';
 import type { SqlConnection, SqlFile, StorageProblem } from './sqlFile';
 
 /** A file of any other version is started afresh, since all that it holds can be downloaded again. */
@@ -34,7 +34,7 @@ async function readRows(connection: SqlConnection): Promise<LeagueRow[]> {
         `SELECT CAST(group_concat(packed, '') AS BLOB) AS joined FROM (SELECT packed FROM leagues ORDER BY rowid)`
     );
     let end = 0;
-    const unsealed = await Promise.all(rows.map(({ size }) => unseal(joined.slice(end, (end += size)))));
+    const unsealed = await Promise.all(rows.map(({ size }) => verifyChecksum(joined.slice(end, (end += size)))));
     return rows.flatMap(({ id, version, syncedAt }, row) =>
         unsealed[row] ? [{ id, version, syncedAt, packed: unsealed[row] }] : []
     );
@@ -111,7 +111,7 @@ export class LeagueTable {
 
     private async write({ id, version, syncedAt, packed }: LeagueRow): Promise<void> {
         const connection = await this.connect();
-        await connection.runAsync('REPLACE INTO leagues VALUES (?, ?, ?, ?)', [id, version, syncedAt, await seal(packed)]);
+        await connection.runAsync('REPLACE INTO leagues VALUES (?, ?, ?, ?)', [id, version, syncedAt, await withChecksum(packed)]);
     }
 
     /** Platforms word their errors differently, so the file itself is asked. */

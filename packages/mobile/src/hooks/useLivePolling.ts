@@ -19,7 +19,7 @@ export function useLivePolling(matches: readonly MatchSummary[]): void {
     const offline = useAppSelector(selectIsOffline);
     const polling = focused && !asleep && !offline;
 
-    // The minute starts anew for other matches, but not for news of the same ones.
+    // The minute starts anew for other matches, but not for updates to the same ones.
     const listedIds = useMemo(() => matches.map(({ id }) => id).join(), [matches]);
     const poll = useEffectEvent(() => void dispatch(pollLiveMatches(matches)));
 

@@ -1,4 +1,4 @@
-import { refusalSchema, SECOND, type RefusalCode } from '@football-filter/shared';
+import { errorBodySchema, SECOND, type ErrorCode } from '@football-filter/shared';
 import axios, { AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { backendAddress } from './backendAddress';
@@ -10,7 +10,7 @@ export type FailureKind = 'timeout' | 'unreachable' | 'refused' | 'garbled';
 export class BackendFailure extends Error {
     constructor(
         readonly kind: FailureKind,
-        readonly code?: RefusalCode,
+        readonly code?: ErrorCode,
         /** The milliseconds for which a refusal asked to be left alone. */
         readonly retryAfter?: number
     ) {
@@ -19,7 +19,7 @@ export class BackendFailure extends Error {
 }
 
 /** A proxy in front of the backend refuses with these, in a body of its own. */
-const PROXY_REFUSALS: Partial<Record<number, RefusalCode>> = {
+const PROXY_REFUSALS: Partial<Record<number, ErrorCode>> = {
     429: 'tooManyRequests',
     500: 'internal',
     502: 'unavailable',
@@ -36,7 +36,7 @@ function askedWait({ 'retry-after': asked, date }: AxiosResponse['headers']): nu
 function sortFailure({ code, response }: AxiosError): BackendFailure {
     if (code === AxiosError.ETIMEDOUT) return new BackendFailure('timeout');
     if (!response) return new BackendFailure('unreachable');
-    const refusal = refusalSchema.safeParse(response.data).data?.error.code ?? PROXY_REFUSALS[response.status];
+    const refusal = errorBodySchema.safeParse(response.data).data?.error.code ?? PROXY_REFUSALS[response.status];
     return refusal ? new BackendFailure('refused', refusal, askedWait(response.headers)) : new BackendFailure('garbled');
 }
 

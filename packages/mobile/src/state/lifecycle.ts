@@ -5,7 +5,7 @@ import { restoreFilters } from './filters/filterThunks';
 import { restorePreferences } from './preferences/preferencesSlice';
 import { keepIndexReady, restoreResults } from './results';
 import type { AppThunk } from './store';
-import { restoreLeagues } from './sync/ledger';
+import { restoreLeagues } from './sync/persistedSyncState';
 import { startLeagueSync } from './sync/syncService';
 import { restoreWelcome } from './welcome/welcomeSlice';
 

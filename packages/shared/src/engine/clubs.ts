@@ -1,12 +1,12 @@
 import type { Venue } from '../filters';
 import type { StoredLeague } from '../football';
-import { before, merge, spellIn, type Histories, type Membership, type Spell } from './spells';
+import { before, merge, segmentIn, type Histories, type Membership, type HistorySegment } from './historySegments';
 
 /** A club's leagues, and its matches from all of them. */
 type Club = Histories & { memberships: Membership[] };
 
 /** Whose history is more, or less, than their lists in one league. Everyone else's is plain: it can be read as it is stored. */
-export interface Roster {
+export interface CrossLeagueTeams {
     /** By team: those that play in other leagues too. */
     shared: (Club | null)[];
     /** Up to this time a fixture may have results after it, or results from before the cut-off, to leave out. */
@@ -38,14 +38,17 @@ function findSharedClubs(leagues: readonly StoredLeague[]): Map<string, Membersh
 }
 
 function gather(memberships: Membership[], cutoff: number): Club {
-    const merged = (venue: Venue): Spell | null =>
-        memberships.reduce<Spell | null>((history, membership) => merge(history, spellIn(membership, venue, cutoff)), null);
+    const merged = (venue: Venue): HistorySegment | null =>
+        memberships.reduce<HistorySegment | null>(
+            (history, membership) => merge(history, segmentIn(membership, venue, cutoff)),
+            null
+        );
     return { memberships, home: merged('home'), away: merged('away'), all: merged('all') };
 }
 
 /** Teams across leagues, and their finished matches since a cut-off. Times are in minutes since 1970, as leagues store them. */
 export class Clubs {
-    private readonly rosters = new Map<StoredLeague, Roster>();
+    private readonly crossLeagueTeams = new Map<StoredLeague, CrossLeagueTeams>();
 
     constructor(
         leagues: readonly StoredLeague[],
@@ -53,24 +56,24 @@ export class Clubs {
     ) {
         leagues.forEach((league) => {
             const plainAfter = league.kickoffs[0] < cutoff ? Infinity : league.latestResult();
-            this.rosters.set(league, { shared: new Array(league.teamIds.length).fill(null), plainAfter });
+            this.crossLeagueTeams.set(league, { shared: new Array(league.teamIds.length).fill(null), plainAfter });
         });
         findSharedClubs(leagues).forEach((memberships) => {
             const club = gather(memberships, cutoff);
-            memberships.forEach(({ league, team }) => (this.rosterOf(league).shared[team] = club));
+            memberships.forEach(({ league, team }) => (this.crossLeagueTeamsOf(league).shared[team] = club));
         });
     }
 
-    rosterOf(league: StoredLeague): Roster {
-        return this.rosters.get(league)!;
+    crossLeagueTeamsOf(league: StoredLeague): CrossLeagueTeams {
+        return this.crossLeagueTeams.get(league)!;
     }
 
     membershipsOf(league: StoredLeague, team: number): Membership[] {
-        return this.rosterOf(league).shared[team]?.memberships ?? [{ league, team }];
+        return this.crossLeagueTeamsOf(league).shared[team]?.memberships ?? [{ league, team }];
     }
 
     historiesOf(league: StoredLeague, team: number, until: number): Histories {
-        const histories = this.rosterOf(league).shared[team] ?? gather([{ league, team }], this.cutoff);
+        const histories = this.crossLeagueTeamsOf(league).shared[team] ?? gather([{ league, team }], this.cutoff);
         if (before(histories.all, until) === histories.all) return histories;
         return { home: before(histories.home, until), away: before(histories.away, until), all: before(histories.all, until) };
     }

@@ -1,7 +1,7 @@
 import { isValidCriterion, type Criterion, type FilterQuery } from '../filters';
 import { figureSetOf, type MatchSummary, type StoredLeague } from '../football';
 import { MEASURES, type Measure, type MeasureKey } from '../measures';
-import { dayOf, latestKickoff, Matchday } from './matchday';
+import { dayOf, latestKickoff, UpcomingFixtures } from './upcomingFixtures';
 import { rankMisses } from './misses';
 import { proofOf, verdictOn } from './proof';
 import type { FilterRun, Miss, Proof, Verdict } from './types';
@@ -15,7 +15,7 @@ const compareText = (a: string, b: string): number => Number(a > b) - Number(a <
 export class FootballIndex {
     /** By country, then id. */
     readonly leagues: readonly StoredLeague[];
-    private latest?: Matchday;
+    private latest?: UpcomingFixtures;
 
     constructor(leagues: Iterable<StoredLeague>) {
         this.leagues = [...leagues].sort(
@@ -25,48 +25,48 @@ export class FootballIndex {
 
     /** Does now what the day's first question would otherwise wait for. */
     prepare(now: number): void {
-        this.matchday(now);
+        this.upcoming(now);
     }
 
     /** A criterion that does not validate passes no fixture. */
     run(query: FilterQuery, now: number): FilterRun {
-        const matchday = this.matchday(now);
-        const candidates = matchday.candidates(query, now);
-        const matched = query.criteria.reduce((remaining, criterion) => matchday.values.passing(criterion, remaining), candidates);
+        const upcoming = this.upcoming(now);
+        const candidates = upcoming.candidates(query, now);
+        const matched = query.criteria.reduce((remaining, criterion) => upcoming.values.passing(criterion, remaining), candidates);
         return {
             until: latestKickoff(query, now),
             candidateCount: candidates.length,
-            matches: matchday.summariesAt(matched),
+            matches: upcoming.summariesAt(matched),
         };
     }
 
     /** How many candidates pass each criterion on its own; `null` for one that does not validate. */
     countAlone(query: FilterQuery, now: number): (number | null)[] {
-        const matchday = this.matchday(now);
-        const candidates = matchday.candidates(query, now);
+        const upcoming = this.upcoming(now);
+        const candidates = upcoming.candidates(query, now);
         return query.criteria.map((criterion) =>
-            isValidCriterion(criterion) ? matchday.values.passing(criterion, candidates).length : null
+            isValidCriterion(criterion) ? upcoming.values.passing(criterion, candidates).length : null
         );
     }
 
     /** The candidates that did not match, nearest first. */
     misses(query: FilterQuery, now: number): Miss[] {
-        const matchday = this.matchday(now);
-        return rankMisses(matchday, query.criteria, matchday.candidates(query, now));
+        const upcoming = this.upcoming(now);
+        return rankMisses(upcoming, query.criteria, upcoming.candidates(query, now));
     }
 
     /** What a row on screen shows. `null` if no league has the match. */
     verdict(criteria: readonly Criterion[], matchId: string, now: number): Verdict | null {
-        const matchday = this.matchday(now);
-        const fixture = matchday.find(matchId);
-        return fixture && verdictOn(matchday.clubs, fixture, criteria, now);
+        const upcoming = this.upcoming(now);
+        const fixture = upcoming.find(matchId);
+        return fixture && verdictOn(upcoming.clubs, fixture, criteria, now);
     }
 
     /** The verdict with the matches and table rows behind it, for any match. `null` if no league has it. */
     proof(criteria: readonly Criterion[], matchId: string, now: number): Proof | null {
-        const matchday = this.matchday(now);
-        const fixture = matchday.find(matchId);
-        return fixture && proofOf(matchday.clubs, fixture, criteria, now);
+        const upcoming = this.upcoming(now);
+        const fixture = upcoming.find(matchId);
+        return fixture && proofOf(upcoming.clubs, fixture, criteria, now);
     }
 
     /** Naming the match's league, where it is known, saves searching the others. */
@@ -92,9 +92,9 @@ export class FootballIndex {
         return this.leagues.filter(hasData).length;
     }
 
-    private matchday(now: number): Matchday {
+    private upcoming(now: number): UpcomingFixtures {
         const day = dayOf(now);
-        if (this.latest?.day !== day) this.latest = new Matchday(this.leagues, day);
+        if (this.latest?.day !== day) this.latest = new UpcomingFixtures(this.leagues, day);
         return this.latest;
     }
 }

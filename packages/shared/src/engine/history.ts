@@ -1,16 +1,16 @@
 import { modeOf, type Criterion } from '../filters';
 import { HISTORY_LISTS } from '../football/layout';
 import { roundedQuotient } from '../measures';
-import type { Lineup, Positions, Stretch } from './lineup';
-import { GAPLESS, type Scorer } from './scoring';
-import { quickTally, thoroughTally, type Tally } from './tally';
+import type { FixtureColumns, Positions, LeagueRange } from './fixtureColumns';
+import { GAPLESS, type MatchValueReader } from './matchValueReader';
+import { cachedRangeTotal, listingRangeTotal, type RangeTotal } from './rangeTotal';
 import { byWalking, type TotalAt } from './walk';
 
 interface Job {
     criterion: Criterion;
     needed: number;
     sources: Int32Array;
-    tally: Tally;
+    rangeTotal: RangeTotal;
     walkAt: TotalAt;
     positions: Positions;
     totals: Float64Array;
@@ -18,12 +18,12 @@ interface Job {
 
 /**
  * Reads the positions from `next` on that lie in one league, and returns where it stopped. Most teams have a plain history
- * with no gaps, and then the walk comes down to one tally. Wherever there is any doubt, this walks.
+ * with no gaps, and then the walk comes down to one range total. Wherever there is any doubt, this walks.
  *
  * The loop never leaves a round early nor declares anything in a branch: Hermes would copy every variable on every round.
  */
-function readStretch(job: Job, { league, end }: Stretch, next: number): number {
-    const { criterion, needed, sources, tally, walkAt, positions, totals } = job;
+function readRange(job: Job, { league, end }: LeagueRange, next: number): number {
+    const { criterion, needed, sources, rangeTotal, walkAt, positions, totals } = job;
     const { historyStarts } = league;
     const venueList = HISTORY_LISTS[criterion.venue];
     const window = (league.figuresHeld & needed) === needed ? criterion.window : Infinity;
@@ -34,7 +34,7 @@ function readStretch(job: Job, { league, end }: Stretch, next: number): number {
         const list = source < 0 ? 0 : source + venueList;
         const from = historyStarts[list];
         const to = from + window;
-        const total = source >= 0 && to <= historyStarts[list + 1] ? tally(league, from, to) : doubtful;
+        const total = source >= 0 && to <= historyStarts[list + 1] ? rangeTotal(league, from, to) : doubtful;
         totals[position] = total < doubtful ? total : walkAt(position);
     }
     return next;
@@ -54,24 +54,32 @@ function average(totals: Float64Array, positions: Positions, window: number): vo
 /** Writes the criterion's value at each position, or `NaN` where there are too few matches. */
 export function readHistories(
     criterion: Criterion,
-    scorer: Scorer,
-    lineup: Lineup,
+    reader: MatchValueReader,
+    fixtureColumns: FixtureColumns,
     positions: Positions,
     values: Float64Array
 ): void {
     const mode = modeOf(criterion);
-    const tally = scorer.listing ? thoroughTally(scorer) : quickTally(scorer);
+    const rangeTotal = reader.listing ? listingRangeTotal(reader) : cachedRangeTotal(reader);
     // A proof lists the matches with no data, also in a league that never has any.
-    const needed = scorer.listing ? 0 : scorer.figures;
-    const walkAt = byWalking(criterion, lineup, tally, needed);
+    const needed = reader.listing ? 0 : reader.figures;
+    const walkAt = byWalking(criterion, fixtureColumns, rangeTotal, needed);
 
-    if (scorer.listing || mode === 'streak') {
+    if (reader.listing || mode === 'streak') {
         for (let at = 0, { length } = positions; at < length; at++) values[positions[at]] = walkAt(positions[at]);
     } else {
-        const job = { criterion, needed, sources: lineup[criterion.subject], tally, walkAt, positions, totals: values };
+        const job = {
+            criterion,
+            needed,
+            sources: fixtureColumns[criterion.subject],
+            rangeTotal,
+            walkAt,
+            positions,
+            totals: values,
+        };
         for (let next = 0, number = 0; next < positions.length; number++) {
-            const stretch = lineup.stretches[number];
-            if (positions[next] < stretch.end) next = readStretch(job, stretch, next);
+            const range = fixtureColumns.ranges[number];
+            if (positions[next] < range.end) next = readRange(job, range, next);
         }
     }
     if (mode === 'avg') average(values, positions, criterion.window);

@@ -1,6 +1,6 @@
 import { countsMatches, MAX_CRITERIA, rangeOf, type Criterion } from '../filters';
-import type { Positions } from './lineup';
-import type { Matchday } from './matchday';
+import type { Positions } from './fixtureColumns';
+import type { UpcomingFixtures } from './upcomingFixtures';
 import type { Miss } from './types';
 
 /** Further than any value can be from a threshold. */
@@ -19,7 +19,7 @@ function distanceFrom(criterion: Criterion): (value: number) => number {
 }
 
 /** Nearest first: fewest failed criteria, then closest to their thresholds, then in the order of results. */
-export function rankMisses({ values, summaries }: Matchday, criteria: readonly Criterion[], candidates: Positions): Miss[] {
+export function rankMisses({ values, summaries }: UpcomingFixtures, criteria: readonly Criterion[], candidates: Positions): Miss[] {
     const failed = new Array<number[] | undefined>(summaries.length);
     const remoteness = new Float64Array(summaries.length);
     criteria.forEach((criterion, number) => {

@@ -3,39 +3,45 @@ import { findMeasure } from '../measures';
 import type { Clubs } from './clubs';
 import { evaluateOne } from './evaluator';
 import type { Fixture } from './fixtures';
-import type { Reading } from './scoring';
+import type { ExaminedMatch } from './matchValueReader';
 import { proveTable } from './table';
 import type { CriterionProof, CriterionVerdict, Proof, ProofRow, Verdict } from './types';
 import { countUnresolved } from './unresolved';
 
-function judge(clubs: Clubs, fixture: Fixture, criterion: Criterion, now: number, readings: Reading[] = []): CriterionVerdict {
+function judge(
+    clubs: Clubs,
+    fixture: Fixture,
+    criterion: Criterion,
+    now: number,
+    examined: ExaminedMatch[] = []
+): CriterionVerdict {
     const mode = modeOf(criterion);
-    const value = evaluateOne(criterion, clubs, fixture, readings);
-    const skipped = readings.filter((reading) => reading.value === null).length;
+    const value = evaluateOne(criterion, clubs, fixture, examined);
+    const skipped = examined.filter((examinedMatch) => examinedMatch.value === null).length;
     return {
         passed: value !== null && satisfies(value, criterion.comparator, criterion.threshold),
         value,
-        available: mode === 'table' ? Number(value !== null) : readings.length - skipped,
+        available: mode === 'table' ? Number(value !== null) : examined.length - skipped,
         skipped,
         fillsWindow: mode === 'streak' && value === criterion.window,
-        unresolved: mode === 'table' ? 0 : countUnresolved(clubs, fixture, criterion, readings[0], now),
+        unresolved: mode === 'table' ? 0 : countUnresolved(clubs, fixture, criterion, examined[0], now),
     };
 }
 
-function isMet({ value, score }: Reading, criterion: Criterion): boolean {
+function isMet({ value, score }: ExaminedMatch, criterion: Criterion): boolean {
     const mode = modeOf(criterion);
     if (value === null) return false;
     if (mode === 'count' || mode === 'streak') return score === 1;
     return satisfies(mode === 'sum' ? value * criterion.window : value, criterion.comparator, criterion.threshold);
 }
 
-function rowsOf(readings: Reading[], criterion: Criterion): ProofRow[] {
-    const streakEnd = modeOf(criterion) === 'streak' ? readings.findIndex(({ value }) => value === 0) : -1;
-    return readings.map((reading, position) => {
-        const { id, kickoff, timeKnown, leagueId, leagueName, home, away, homeGoals, awayGoals } = reading.league.summary(
-            reading.side >> 1
+function rowsOf(examined: ExaminedMatch[], criterion: Criterion): ProofRow[] {
+    const streakEnd = modeOf(criterion) === 'streak' ? examined.findIndex(({ value }) => value === 0) : -1;
+    return examined.map((examinedMatch, position) => {
+        const { id, kickoff, timeKnown, leagueId, leagueName, home, away, homeGoals, awayGoals } = examinedMatch.league.summary(
+            examinedMatch.side >> 1
         );
-        const atHome = reading.side % 2 === 0;
+        const atHome = examinedMatch.side % 2 === 0;
         return {
             matchId: id,
             kickoff,
@@ -46,21 +52,21 @@ function rowsOf(readings: Reading[], criterion: Criterion): ProofRow[] {
             venue: atHome ? 'home' : 'away',
             goalsFor: atHome ? homeGoals : awayGoals,
             goalsAgainst: atHome ? awayGoals : homeGoals,
-            value: reading.value,
-            met: isMet(reading, criterion) && (streakEnd < 0 || position < streakEnd),
+            value: examinedMatch.value,
+            met: isMet(examinedMatch, criterion) && (streakEnd < 0 || position < streakEnd),
             endedStreak: position === streakEnd,
         };
     });
 }
 
 function prove(clubs: Clubs, fixture: Fixture, criterion: Criterion, now: number): CriterionProof {
-    const readings: Reading[] = [];
-    const verdict = judge(clubs, fixture, criterion, now, readings);
+    const examined: ExaminedMatch[] = [];
+    const verdict = judge(clubs, fixture, criterion, now, examined);
     const measure = findMeasure(criterion.measureKey);
     return {
         ...verdict,
         team: fixture.summary[criterion.subject],
-        rows: rowsOf(readings, criterion),
+        rows: rowsOf(examined, criterion),
         table: measure?.kind === 'table' ? proveTable(clubs, fixture, criterion.subject, measure) : null,
     };
 }

@@ -3,14 +3,14 @@ import type { StoredLeague, TableFigures } from '../football';
 import { readTableMeasure, type TableMeasure, type TablePlace } from '../measures';
 import type { Clubs } from './clubs';
 import type { Fixture } from './fixtures';
-import type { Lineup, Positions } from './lineup';
-import type { Membership } from './spells';
+import type { FixtureColumns, Positions } from './fixtureColumns';
+import type { Membership } from './historySegments';
 import type { TableProof, TableRow } from './types';
 
 const NOBODY = -1;
 
 /** Where a fixture's team is in a table, and its opponent in the same one. */
-interface Seat extends Membership {
+interface TableEntry extends Membership {
     opponent: number;
 }
 
@@ -30,7 +30,7 @@ function ownLeagueOf(clubs: Clubs, cup: StoredLeague, team: number): Membership 
 const opposite = (subject: Subject): Subject => (subject === 'home' ? 'away' : 'home');
 
 /** A cup tie's team sits in its own league, where an opponent from another league is nobody. */
-function seatOf(clubs: Clubs, league: StoredLeague, match: number, subject: Subject): Seat | null {
+function tableEntryOf(clubs: Clubs, league: StoredLeague, match: number, subject: Subject): TableEntry | null {
     const [team, opponent] = [league[subject][match], league[opposite(subject)][match]];
     if (league.league.kind === 'league') return { league, team, opponent };
     const [own, rival] = [ownLeagueOf(clubs, league, team), ownLeagueOf(clubs, league, opponent)];
@@ -45,11 +45,11 @@ function comparedTeam({ ranking }: StoredLeague, role: NonNullable<TableMeasure[
 export function readTables(
     subject: Subject,
     measure: TableMeasure,
-    lineup: Lineup,
+    fixtureColumns: FixtureColumns,
     positions: Positions,
     values: Float64Array
 ): void {
-    const { clubs, leagues, matches } = lineup;
+    const { clubs, leagues, matches } = fixtureColumns;
     const { comparedTo } = measure;
     const atHome = subject === 'home';
     // The same objects are filled for every team: making new ones would take most of the time.
@@ -64,8 +64,8 @@ export function readTables(
     }
 
     function readCupTie(cup: StoredLeague, match: number): number {
-        const seat = seatOf(clubs, cup, match, subject);
-        return seat ? read(seat.league, seat.team, seat.opponent) : NaN;
+        const entry = tableEntryOf(clubs, cup, match, subject);
+        return entry ? read(entry.league, entry.team, entry.opponent) : NaN;
     }
 
     for (let at = 0, { length } = positions; at < length; at++) {
@@ -80,17 +80,17 @@ export function readTables(
 
 /** `null` where the team is in no table. */
 export function proveTable(clubs: Clubs, fixture: Fixture, subject: Subject, measure: TableMeasure): TableProof | null {
-    const seat = seatOf(clubs, fixture.league, fixture.match, subject);
-    if (!seat) return null;
+    const entry = tableEntryOf(clubs, fixture.league, fixture.match, subject);
+    if (!entry) return null;
 
-    const { league } = seat;
+    const { league } = entry;
     const rowOf = (team: number): TableRow | null => {
         const standing = team === NOBODY ? null : league.standingOf(team);
         return standing && { ...standing, team: league.teamNames[team] };
     };
     const role = measure.comparedTo;
-    const row = rowOf(seat.team);
-    const comparedRow = role && rowOf(comparedTeam(league, role, seat.opponent));
+    const row = rowOf(entry.team);
+    const comparedRow = role && rowOf(comparedTeam(league, role, entry.opponent));
     return (
         row && {
             leagueName: league.league.name,

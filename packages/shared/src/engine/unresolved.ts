@@ -2,14 +2,14 @@ import type { Criterion } from '../filters';
 import { historyCutoff, MINUTE } from '../football';
 import type { Clubs } from './clubs';
 import { awaitsResult, hasKickedOff, type Fixture } from './fixtures';
-import type { Reading } from './scoring';
+import type { ExaminedMatch } from './matchValueReader';
 
 /** How many of the team's matches between the newest one read and this fixture should have a result by now, and have none. */
 export function countUnresolved(
     clubs: Clubs,
     fixture: Fixture,
     { subject, venue }: Criterion,
-    newest: Reading | undefined,
+    newest: ExaminedMatch | undefined,
     now: number
 ): number {
     const since = newest ? (newest.league.kickoffs[newest.side >> 1] + 1) * MINUTE : historyCutoff(now);

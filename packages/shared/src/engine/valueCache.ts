@@ -1,6 +1,6 @@
 import { isValidCriterion, MAX_CRITERIA, modeOf, rangeOf, type Criterion } from '../filters';
 import { evaluate } from './evaluator';
-import type { Lineup, Positions } from './lineup';
+import type { FixtureColumns, Positions } from './fixtureColumns';
 
 /** Room for a full filter and a few edits. The least recently used criterion makes way. */
 const CAPACITY = MAX_CRITERIA + 3;
@@ -30,20 +30,20 @@ function within(positions: Positions, values: Float64Array, [least, most]: [numb
 export class ValueCache {
     private readonly columns = new Map<string, Float64Array>();
 
-    constructor(private readonly lineup: Lineup) {}
+    constructor(private readonly fixtureColumns: FixtureColumns) {}
 
     /** By fixture, and filled in at the given positions at least. No value is `NaN`, which fails every comparison. */
     valuesOf(criterion: Criterion, positions: Positions): Float64Array {
-        const { columns, lineup } = this;
+        const { columns, fixtureColumns } = this;
         const key = isValidCriterion(criterion) ? keyOf(criterion) : 'invalid';
         const known = columns.get(key);
-        const values = known ?? new Float64Array(lineup.matches.length).fill(UNREAD);
+        const values = known ?? new Float64Array(fixtureColumns.matches.length).fill(UNREAD);
         columns.delete(key);
         columns.set(key, values);
         if (columns.size > CAPACITY) columns.delete([...columns.keys()][0]);
 
         const unread = known ? within(positions, values, [UNREAD, UNREAD]) : positions;
-        if (unread.length > 0) evaluate(criterion, lineup, unread, values);
+        if (unread.length > 0) evaluate(criterion, fixtureColumns, unread, values);
         return values;
     }
 

@@ -1,19 +1,19 @@
 import { modeOf, type Criterion } from '../filters';
 import type { StoredLeague } from '../football';
 import { HISTORY_LISTS } from '../football/layout';
-import type { Lineup } from './lineup';
-import { GAPLESS, NO_DATA } from './scoring';
-import type { Spell } from './spells';
-import type { Tally } from './tally';
+import type { FixtureColumns } from './fixtureColumns';
+import { GAPLESS, NO_DATA } from './matchValueReader';
+import type { HistorySegment } from './historySegments';
+import type { RangeTotal } from './rangeTotal';
 
-/** Takes a history's first spell in pieces, since making an object of it costs as much as reading it. */
-type Walk = (league: StoredLeague, from: number, to: number, older: Spell | null) => number;
+/** Takes a history's first segment in pieces, since making an object of it costs as much as reading it. */
+type Walk = (league: StoredLeague, from: number, to: number, older: HistorySegment | null) => number;
 
 /**
  * The rule behind results, verdicts and proofs alike: the total of the newest `window` matches with data, or `NaN`.
  * It reads as many matches at a time as are still wanted, and then as many more as had no data.
  */
-function walkOf(criterion: Criterion, tally: Tally): Walk {
+function walkOf(criterion: Criterion, rangeTotal: RangeTotal): Walk {
     const { window } = criterion;
     const isStreak = modeOf(criterion) === 'streak';
     return (league, from, to, older) => {
@@ -27,7 +27,7 @@ function walkOf(criterion: Criterion, tally: Tally): Walk {
             if (count > allowed) count = allowed;
             if (count > to - from) count = to - from;
 
-            const scores = tally(league, from, (from += count));
+            const scores = rangeTotal(league, from, (from += count));
             const gaps = scores < GAPLESS ? 0 : Math.round(scores / NO_DATA);
             if (adding) total += scores - gaps * NO_DATA;
             if ((wanted -= count - gaps) === 0) return total;
@@ -42,11 +42,11 @@ function walkOf(criterion: Criterion, tally: Tally): Walk {
 /** The criterion's total for the fixture at a position, or `NaN` where its team has too few matches. */
 export type TotalAt = (position: number) => number;
 
-export function byWalking(criterion: Criterion, lineup: Lineup, tally: Tally, needed: number): TotalAt {
+export function byWalking(criterion: Criterion, fixtureColumns: FixtureColumns, rangeTotal: RangeTotal, needed: number): TotalAt {
     const { subject, venue } = criterion;
-    const { leagues, gathered, [subject]: sources } = lineup;
+    const { leagues, gathered, [subject]: sources } = fixtureColumns;
     const venueList = HISTORY_LISTS[venue];
-    const walk = walkOf(criterion, tally);
+    const walk = walkOf(criterion, rangeTotal);
     return (position) => {
         const source = sources[position];
         if (source < 0) {

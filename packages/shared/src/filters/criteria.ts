@@ -32,16 +32,20 @@ export function satisfies(value: number, comparator: Comparator, threshold: numb
 type Condition = Omit<Criterion, 'subject' | 'venue' | 'window' | 'measureKey'>;
 
 function startingCondition(measure: Measure, aggregation: Aggregation, window: number): Condition {
-    const { notable } = measure;
+    const { defaultThreshold } = measure;
     const atLeast = (threshold: number): Condition => ({ aggregation, comparator: 'gte', threshold });
     const shareOfWindow = (share: number): number => Math.max(1, Math.round(share * window));
 
-    if (measure.kind === 'table') return { ...atLeast(notable), comparator: measure.lowIsNotable ? 'lte' : 'gte' };
-    if (measure.kind === 'streak') return atLeast(Math.min(notable, window));
-    if (aggregation === 'avg') return atLeast(notable);
-    if (aggregation === 'sum') return atLeast(Math.min(MAX_THRESHOLD, shareOfWindow(notable)));
-    if (measure.yesNo) return { ...atLeast(shareOfWindow(notable)), perMatchComparator: 'eq', perMatchValue: 1 };
-    return { ...atLeast(shareOfWindow(Math.min(notable, 0.6))), perMatchComparator: 'gte', perMatchValue: Math.ceil(notable) };
+    if (measure.kind === 'table') return { ...atLeast(defaultThreshold), comparator: measure.defaultsToAtMost ? 'lte' : 'gte' };
+    if (measure.kind === 'streak') return atLeast(Math.min(defaultThreshold, window));
+    if (aggregation === 'avg') return atLeast(defaultThreshold);
+    if (aggregation === 'sum') return atLeast(Math.min(MAX_THRESHOLD, shareOfWindow(defaultThreshold)));
+    if (measure.yesNo) return { ...atLeast(shareOfWindow(defaultThreshold)), perMatchComparator: 'eq', perMatchValue: 1 };
+    return {
+        ...atLeast(shareOfWindow(Math.min(defaultThreshold, 0.6))),
+        perMatchComparator: 'gte',
+        perMatchValue: Math.ceil(defaultThreshold),
+    };
 }
 
 type Scope = Pick<Criterion, 'subject' | 'venue' | 'window'>;

@@ -5,7 +5,7 @@ import { MATCH_FIGURES, MATCH_STATUSES, MAX_FIGURE } from './types';
 /** Per league, and far above real use. Sixteen bits then number both sides of every match. */
 const MAX_ROWS = 32_000;
 const MAX_KICKOFF = 2 ** 31 - 1;
-const MAX_TALLY = 2 ** 15 - 1;
+const MAX_PLAYER_TOTAL = 2 ** 15 - 1;
 const MATCH_ID = /^[!-~]{1,64}$/;
 
 export type ParsedSnapshot =
@@ -78,9 +78,9 @@ function damagedPlayerColumn({ players, teams }: Snapshot): keyof PlayerColumns 
     return firstDamaged<keyof PlayerColumns>(players, {
         name: players.name.every((cell) => typeof cell === 'string'),
         team: isWholeUpTo(players.team, teams.length - 1),
-        goals: isWholeUpTo(players.goals, MAX_TALLY, true),
-        assists: isWholeUpTo(players.assists, MAX_TALLY, true),
-        yellowCards: isWholeUpTo(players.yellowCards, MAX_TALLY, true),
+        goals: isWholeUpTo(players.goals, MAX_PLAYER_TOTAL, true),
+        assists: isWholeUpTo(players.assists, MAX_PLAYER_TOTAL, true),
+        yellowCards: isWholeUpTo(players.yellowCards, MAX_PLAYER_TOTAL, true),
     });
 }
 

@@ -12,8 +12,8 @@ export const MAX_PASSWORD_BYTES = 72;
 
 export const MAX_FAVOURITES = 1000;
 export const MAX_EVENTS_PER_CALL = 200;
-/** This long after kick-off, a match is no longer news. */
-export const NEWS_LIFETIME = 3 * DAY;
+/** This long after kick-off, a match gives no more notifications. */
+export const EVENT_LIFETIME = 3 * DAY;
 
 /** The form and the server both check with this. A password is normalised, since keyboards compose accents differently. */
 export const credentialsSchema = z.object({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Every way the backend refuses a call. The app translates the code; the message is for operators. */
-export const REFUSAL_CODES = [
+export const ERROR_CODES = [
     'invalidRequest',
     'notFound',
     'tooLarge',
@@ -12,6 +12,6 @@ export const REFUSAL_CODES = [
     'unavailable',
     'internal',
 ] as const;
-export type RefusalCode = (typeof REFUSAL_CODES)[number];
+export type ErrorCode = (typeof ERROR_CODES)[number];
 
-export const refusalSchema = z.object({ error: z.object({ code: z.enum(REFUSAL_CODES), message: z.string() }) });
+export const errorBodySchema = z.object({ error: z.object({ code: z.enum(ERROR_CODES), message: z.string() }) });

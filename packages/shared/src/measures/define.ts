@@ -1,7 +1,7 @@
 import type { Formula, MatchMeasure, MeasureCategory, TeamFigure } from './types';
 
 type Needs = readonly TeamFigure[];
-type Define<Value> = (needs: Needs, notable: number, formula: Formula<Value>) => MatchMeasure;
+type Define<Value> = (needs: Needs, defaultThreshold: number, formula: Formula<Value>) => MatchMeasure;
 
 export const SCORE: Needs = ['goalsFor', 'goalsAgainst'];
 export const HALF_TIME: Needs = ['goalsForHT', 'goalsAgainstHT'];
@@ -20,8 +20,8 @@ export function measuresOf(category: MeasureCategory): {
 } {
     const plain = { category, kind: 'perMatch', yesNo: false, signed: false } as const;
     return {
-        yesNo: (needs, notable, formula) => ({ ...plain, needs, notable, formula, yesNo: true }),
-        amount: (needs, notable, formula) => ({ ...plain, needs, notable, formula }),
-        signed: (needs, notable, formula) => ({ ...plain, needs, notable, formula, signed: true }),
+        yesNo: (needs, defaultThreshold, formula) => ({ ...plain, needs, defaultThreshold, formula, yesNo: true }),
+        amount: (needs, defaultThreshold, formula) => ({ ...plain, needs, defaultThreshold, formula }),
+        signed: (needs, defaultThreshold, formula) => ({ ...plain, needs, defaultThreshold, formula, signed: true }),
     };
 }

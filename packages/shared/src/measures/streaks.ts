@@ -1,8 +1,8 @@
 import { HALF_TIME, SCORE } from './define';
 import type { Formula, MatchMeasure, TeamFigure } from './types';
 
-function streak(needs: readonly TeamFigure[], notable: number, continues: Formula<boolean>): MatchMeasure {
-    return { category: 'streak', kind: 'streak', yesNo: false, signed: false, needs, notable, formula: continues };
+function streak(needs: readonly TeamFigure[], defaultThreshold: number, continues: Formula<boolean>): MatchMeasure {
+    return { category: 'streak', kind: 'streak', yesNo: false, signed: false, needs, defaultThreshold, formula: continues };
 }
 
 export const STREAK_MEASURES = {

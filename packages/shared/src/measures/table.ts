@@ -1,16 +1,16 @@
 import { roundedQuotient } from './rounding';
 import type { TableMeasure } from './types';
 
-type Traits = Partial<Pick<TableMeasure, 'signed' | 'comparedTo' | 'lowIsNotable' | 'fromSeasonStart'>>;
+type Traits = Partial<Pick<TableMeasure, 'signed' | 'comparedTo' | 'defaultsToAtMost' | 'fromSeasonStart'>>;
 
-function table(notable: number, formula: TableMeasure['formula'], traits: Traits = {}): TableMeasure {
-    const usual = { yesNo: false, signed: false, comparedTo: null, lowIsNotable: false, fromSeasonStart: false };
-    return { category: 'table', kind: 'table', notable, formula, ...usual, ...traits };
+function table(defaultThreshold: number, formula: TableMeasure['formula'], traits: Traits = {}): TableMeasure {
+    const usual = { yesNo: false, signed: false, comparedTo: null, defaultsToAtMost: false, fromSeasonStart: false };
+    return { category: 'table', kind: 'table', defaultThreshold, formula, ...usual, ...traits };
 }
 
 export const TABLE_MEASURES = {
-    tablePosition: table(6, ({ own }) => own.position, { lowIsNotable: true }),
-    tablePositionFromBottom: table(6, ({ own, teamCount }) => teamCount + 1 - own.position, { lowIsNotable: true }),
+    tablePosition: table(6, ({ own }) => own.position, { defaultsToAtMost: true }),
+    tablePositionFromBottom: table(6, ({ own, teamCount }) => teamCount + 1 - own.position, { defaultsToAtMost: true }),
     tablePlayed: table(5, ({ own }) => own.played, { fromSeasonStart: true }),
     tablePoints: table(20, ({ own }) => own.points),
     tablePointsPerMatch: table(1.8, ({ own }) => roundedQuotient(own.points, own.played)),
@@ -19,11 +19,11 @@ export const TABLE_MEASURES = {
     tableGoalDifferencePerMatch: table(0.5, ({ own }) => roundedQuotient(own.goalDiff, own.played), { signed: true }),
     tablePointsBehindLeader: table(6, ({ own, other }) => other && other.points - own.points, {
         comparedTo: 'leader',
-        lowIsNotable: true,
+        defaultsToAtMost: true,
     }),
     tablePointsAboveLast: table(6, ({ own, other }) => other && own.points - other.points, {
         comparedTo: 'last',
-        lowIsNotable: true,
+        defaultsToAtMost: true,
     }),
     tablePlacesAboveOpponent: table(5, ({ own, other }) => other && other.position - own.position, {
         comparedTo: 'opponent',

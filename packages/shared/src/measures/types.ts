@@ -29,7 +29,7 @@ interface MeasureTraits {
     /** The value can be below zero. */
     signed: boolean;
     /** Where a new criterion starts: an average per match, a share of matches (yes/no), a run's length or a table figure. */
-    notable: number;
+    defaultThreshold: number;
 }
 
 export interface MatchMeasure extends MeasureTraits {
@@ -49,7 +49,7 @@ export interface TableMeasure extends MeasureTraits {
     kind: 'table';
     comparedTo: 'leader' | 'last' | 'opponent' | null;
     /** A new criterion starts with "at most", as it does for a position. */
-    lowIsNotable: boolean;
+    defaultsToAtMost: boolean;
     /** Has a value before the team's first match. */
     fromSeasonStart: boolean;
     formula: (place: TablePlace) => number | null;

@@ -39,8 +39,8 @@ function describeCriterion(criterion: Criterion): string {
     if (mode === 'table') return measureKey;
 
     const condition = mode === 'count' && perMatchComparator ? ` ${SIGNS[perMatchComparator]} ${perMatchValue}` : '';
-    const reading = mode === 'streak' ? measureKey : `${mode} of ${measureKey}${condition}`;
-    return `${reading} in the last ${window}${{ home: ' at home', away: ' away', all: '' }[venue]}`;
+    const builder = mode === 'streak' ? measureKey : `${mode} of ${measureKey}${condition}`;
+    return `${builder} in the last ${window}${{ home: ' at home', away: ' away', all: '' }[venue]}`;
 }
 
 function describeValue({ value, available, fillsWindow }: CriterionProof, criterion: Criterion): string {

@@ -2,12 +2,12 @@ import { parse } from 'node:path';
 import type { Kickoff } from '@football-filter/shared';
 import { Info } from 'luxon';
 import type { CatalogueLeague } from '../../catalogue';
-import { remembering } from '../../utils/remembering';
+import { memoize } from '../../utils/memoize';
 import { quoted, UnreadableLine } from '../errors';
 import { dateOrderOf, readDay } from '../fields/dates';
 import { isBlank, orMissing } from '../fields/figures';
 import { kickoffOf, readTime } from '../fields/kickoff';
-import type { Note, Reading } from '../Reading';
+import type { Note, BatchBuilder } from '../BatchBuilder';
 import type { Header, Row } from './table';
 
 const DATE_THEN_TIME = /^(.{5,40}?)(?:T|,?\s(?:- |at )?)(\d\d?(?:[:h]\d\d|\.\d\d$| ?[ap]m).{0,40})$/i;
@@ -27,7 +27,7 @@ function isPadding(times: string[]): boolean {
 }
 
 /** The zone of all the file's times, where that is not each league's own. */
-function zoneOfFile({ keys, columns }: Header, { batch, options, path }: Reading): string | undefined {
+function zoneOfFile({ keys, columns }: Header, { batch, options, path }: BatchBuilder): string | undefined {
     if (batch.source === 'football-data') return 'Europe/London';
     if ([columns.date, columns.time].some((position) => /utc|gmt/.test(keys[position ?? -1] ?? ''))) return 'UTC';
     return options.timezone ?? (/[-_ ]UTC\b/i.test(parse(path).name) ? 'UTC' : undefined);
@@ -44,13 +44,13 @@ function zoneOfRow(row: Row): string | undefined {
 export function kickoffReader(
     rows: Row[],
     header: Header,
-    reading: Reading
+    builder: BatchBuilder
 ): (row: Row, league: CatalogueLeague, note: Note) => Kickoff {
     const cells = [...new Set(rows.map((row) => row.get('date')))];
     const order = dateOrderOf(cells);
     const padded = isPadding(cells.map((cell) => dateAndTime(cell)[1]).filter(Boolean));
-    const fileZone = zoneOfFile(header, reading);
-    const readDateCell = remembering((cell) => {
+    const fileZone = zoneOfFile(header, builder);
+    const readDateCell = memoize((cell) => {
         const [date, timeInDate] = dateAndTime(cell);
         return { day: readDay(date, order), timeInDate };
     });

@@ -4,7 +4,7 @@ import { quoted, UnreadableLine } from '../errors';
 import { isBlank, orMissing, readFigure, wholeNumber } from '../fields/figures';
 import { readName, readTeamName } from '../fields/names';
 import { readSeason, seasonLabel, seasonOfPath, seasonWithin } from '../fields/seasons';
-import type { Reading } from '../Reading';
+import type { BatchBuilder } from '../BatchBuilder';
 import { leagueFinder } from './leagueColumn';
 import type { Row } from './table';
 
@@ -22,15 +22,15 @@ function seasonOf(row: Row, league: CatalogueLeague): string | undefined {
     return seasonLabel(season);
 }
 
-export function readPlayers(rows: Row[], reading: Reading): void {
+export function readPlayers(rows: Row[], builder: BatchBuilder): void {
     // A country column here is the player's own.
-    const leagueOf = leagueFinder(rows, reading, () => '');
-    const fileSeason = seasonWithin(basename(reading.path));
+    const leagueOf = leagueFinder(rows, builder, () => '');
+    const fileSeason = seasonWithin(basename(builder.path));
     for (const row of rows) {
-        reading.line(row.line, (note) => {
+        builder.line(row.line, (note) => {
             const [name, team] = [readName(row.get('player'), 'player'), { name: readTeamName(row.get('team')) }];
             const league = leagueOf(row);
-            reading.batch.players.push({
+            builder.batch.players.push({
                 line: row.line,
                 leagueId: league.id,
                 season: seasonOf(row, league) ?? (fileSeason?.kind === league.seasonKind ? seasonLabel(fileSeason) : null),
@@ -44,16 +44,16 @@ export function readPlayers(rows: Row[], reading: Reading): void {
     }
 }
 
-export function readDeductions(rows: Row[], reading: Reading): void {
-    const leagueOf = leagueFinder(rows, reading);
-    const fileSeason = seasonOfPath(reading.path);
+export function readDeductions(rows: Row[], builder: BatchBuilder): void {
+    const leagueOf = leagueFinder(rows, builder);
+    const fileSeason = seasonOfPath(builder.path);
     for (const row of rows) {
-        reading.line(row.line, () => {
+        builder.line(row.line, () => {
             const team = { name: readTeamName(row.get('team')) };
             const league = leagueOf(row);
             const season = seasonOf(row, league) ?? (fileSeason?.kind === league.seasonKind ? seasonLabel(fileSeason) : undefined);
             if (!season) throw new UnreadableLine('the season is missing');
-            reading.batch.deductions.push({ line: row.line, leagueId: league.id, season, team, points: pointsOf(row) });
+            builder.batch.deductions.push({ line: row.line, leagueId: league.id, season, team, points: pointsOf(row) });
         });
     }
 }
@@ -67,10 +67,10 @@ function pointsOf(row: Row): number {
     return 0 - Math.abs(points);
 }
 
-export function readAliases(rows: Row[], reading: Reading): void {
-    const leagueOf = leagueFinder(rows, reading);
+export function readAliases(rows: Row[], builder: BatchBuilder): void {
+    const leagueOf = leagueFinder(rows, builder);
     for (const row of rows) {
-        reading.line(row.line, () => {
+        builder.line(row.line, () => {
             const name = readTeamName(row.get('team') || row.get('player'));
             const aliases = row
                 .get('alias')
@@ -78,7 +78,7 @@ export function readAliases(rows: Row[], reading: Reading): void {
                 .map((alias) => readName(alias, 'alias'));
             const countryCode = row.get('country') === '' ? leagueOf(row).countryCode : countryNamed(row.get('country'));
             if (!countryCode) throw new UnreadableLine(`the country ${quoted(row.get('country'))} is unknown`);
-            reading.batch.aliases.push({ line: row.line, countryCode, name, aliases });
+            builder.batch.aliases.push({ line: row.line, countryCode, name, aliases });
         });
     }
 }

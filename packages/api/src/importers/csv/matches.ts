@@ -1,7 +1,7 @@
 import type { MatchFigure } from '@football-filter/shared';
 import { type CatalogueLeague, countryNamed } from '../../catalogue';
 import type { TeamName } from '../../services/ingest/records';
-import { remembering } from '../../utils/remembering';
+import { memoize } from '../../utils/memoize';
 import { UnreadableFile } from '../errors';
 import { isBlank, orMissing, readFigure } from '../fields/figures';
 import { readName, readTeamName } from '../fields/names';
@@ -9,7 +9,7 @@ import { isCalledOff, type Outcome, readOutcome, readScore, type Score } from '.
 import { readRound } from '../fields/rounds';
 import { readSeason, type Season } from '../fields/seasons';
 import { MatchList } from '../MatchList';
-import type { Note, Reading } from '../Reading';
+import type { Note, BatchBuilder } from '../BatchBuilder';
 import { kickoffReader } from './kickoffColumns';
 import { leagueFinder } from './leagueColumn';
 import type { Header, Row } from './table';
@@ -25,7 +25,7 @@ const OPTIONAL_FIGURES = Object.entries({
     awayRedCards: 'away red cards',
 }) as [MatchFigure, string][];
 
-const countryOf = remembering(countryNamed);
+const countryOf = memoize(countryNamed);
 
 /** Who publishes a file, by the headings that only their files have. */
 function sourceOf({ keys }: Header): string {
@@ -45,18 +45,18 @@ function checkScoreColumns({ columns, keys, line }: Header): void {
     }
 }
 
-export function readMatches(rows: Row[], reading: Reading, header: Header): void {
+export function readMatches(rows: Row[], builder: BatchBuilder, header: Header): void {
     checkScoreColumns(header);
-    reading.batch.source = sourceOf(header);
-    const leagueOf = leagueFinder(rows, reading);
-    const kickoffOf = kickoffReader(rows, header, reading);
+    builder.batch.source = sourceOf(header);
+    const leagueOf = leagueFinder(rows, builder);
+    const kickoffOf = kickoffReader(rows, header, builder);
     const matches = new MatchList();
 
     for (const row of rows) {
-        reading.line(row.line, (note) => {
+        builder.line(row.line, (note) => {
             const [home, away] = [teamOf(row, 'home'), teamOf(row, 'away')];
             const league = leagueOf(row);
-            matches.add(league, seasonOf(row, league, reading, note), {
+            matches.add(league, seasonOf(row, league, builder, note), {
                 line: row.line,
                 home,
                 away,
@@ -67,7 +67,7 @@ export function readMatches(rows: Row[], reading: Reading, header: Header): void
             });
         });
     }
-    reading.batch.matches = matches.records();
+    builder.batch.matches = matches.records();
 }
 
 function teamOf(row: Row, side: 'home' | 'away'): TeamName {
@@ -79,7 +79,7 @@ function teamOf(row: Row, side: 'home' | 'away'): TeamName {
 }
 
 /** `undefined` leaves the season to the dates. So does a lone year in a league of split seasons, as it may be either of the two. */
-function seasonOf(row: Row, league: CatalogueLeague, { batch }: Reading, note: Note): Season | undefined {
+function seasonOf(row: Row, league: CatalogueLeague, { batch }: BatchBuilder, note: Note): Season | undefined {
     const season = isBlank(row.get('season')) ? null : orMissing(() => readSeason(row.get('season')), note);
     const isHalfNamed = season?.kind === 'calendar' && league.seasonKind === 'split' && batch.source !== 'football-data';
     return season && !isHalfNamed ? season : undefined;

@@ -1,16 +1,16 @@
-import type { Reading } from '../Reading';
+import type { BatchBuilder } from '../BatchBuilder';
 import type { Layout } from './columns';
 import { readAliases, readDeductions, readPlayers } from './lists';
 import { readMatches } from './matches';
 import { type Header, readRows, type Row } from './table';
 
-const READERS: Record<Layout, (rows: Row[], reading: Reading, header: Header) => void> = {
+const READERS: Record<Layout, (rows: Row[], builder: BatchBuilder, header: Header) => void> = {
     matches: readMatches,
     players: readPlayers,
     deductions: readDeductions,
     aliases: readAliases,
 };
 
-export function readCsv(text: string, header: Header, reading: Reading): void {
-    READERS[header.layout](readRows(text, header, reading), reading, header);
+export function readCsv(text: string, header: Header, builder: BatchBuilder): void {
+    READERS[header.layout](readRows(text, header, builder), builder, header);
 }

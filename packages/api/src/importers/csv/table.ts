@@ -2,7 +2,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { nameKey } from '../../catalogue';
 import { UnreadableFile } from '../errors';
 import { checkLimit } from '../limits';
-import type { Reading } from '../Reading';
+import type { BatchBuilder } from '../BatchBuilder';
 import { type Column, type Columns, columnsOf, type Layout, layoutOf } from './columns';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -99,7 +99,7 @@ function eachRecord(text: string, header: Header, visit: (cells: string[], first
 }
 
 /** The rows under the header. Where files were pasted together, each part is read by its own header. */
-export function readRows(text: string, header: Header, reading: Reading): Row[] {
+export function readRows(text: string, header: Header, builder: BatchBuilder): Row[] {
     const rows: Row[] = [];
     const widths: number[] = [];
     let { columns } = header;
@@ -111,7 +111,7 @@ export function readRows(text: string, header: Header, reading: Reading): Row[] 
             columns = headings.columns;
             return;
         }
-        if (lastLine > firstLine) reading.line(firstLine, (note) => note(`a quoted cell runs on to line ${lastLine}`));
+        if (lastLine > firstLine) builder.line(firstLine, (note) => note(`a quoted cell runs on to line ${lastLine}`));
         rows.push(new Row(firstLine, cells, columns));
         widths.push(cells.length);
     });
@@ -119,6 +119,6 @@ export function readRows(text: string, header: Header, reading: Reading): Row[] 
     // A download that broke off ends, without a line break, in the one row that is shorter than all the others.
     const lastWidth = widths.pop() ?? 0;
     const cutOff = !text.endsWith('\n') && widths.length > 0 && widths.every((width) => width > lastWidth) ? rows.pop() : undefined;
-    if (cutOff) reading.skip(cutOff.line, 'the file breaks off in the middle of this row');
+    if (cutOff) builder.skip(cutOff.line, 'the file breaks off in the middle of this row');
     return rows;
 }

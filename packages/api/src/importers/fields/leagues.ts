@@ -1,7 +1,7 @@
 import { basename, dirname, parse } from 'node:path';
 import { type CatalogueLeague, findLeague, leaguesNamed } from '../../catalogue';
 import { quoted, UnreadableFile } from '../errors';
-import type { Reading } from '../Reading';
+import type { BatchBuilder } from '../BatchBuilder';
 import { SEASON_IN_TEXT } from './seasons';
 
 const LONGEST_NAME = 200;
@@ -27,7 +27,7 @@ export function ambiguousLeague(title: string, candidates: readonly CatalogueLea
 }
 
 /** The league of a file that is about one: from its own words, else `--league`, else its name. */
-export function leagueOfFile(title: string, { path, options }: Reading): CatalogueLeague {
+export function leagueOfFile(title: string, { path, options }: BatchBuilder): CatalogueLeague {
     const titled = leaguesTitled(title);
     const chosen = options.league === undefined ? undefined : findLeague(options.league);
     if (titled.length === 1 && chosen && chosen !== titled[0]) {

@@ -1,8 +1,8 @@
 import { MATCH_FIGURES, type MatchFigures, type MatchStatus } from '@football-filter/shared';
 import { nameKey } from '../../catalogue';
-import { remembering } from '../../utils/remembering';
+import { memoize } from '../../utils/memoize';
 import { quoted, UnreadableLine } from '../errors';
-import type { Note } from '../Reading';
+import type { Note } from '../BatchBuilder';
 import { isBlank, readFigure } from './figures';
 
 /** What a line says of a match that was played. */
@@ -24,7 +24,7 @@ const STATUS_WORDS = {
 };
 type StatusWord = keyof typeof STATUS_WORDS;
 
-const statusNamed = remembering((text) => {
+const statusNamed = memoize((text) => {
     const key = nameKey(text);
     return (Object.keys(STATUS_WORDS) as StatusWord[]).find((word) => STATUS_WORDS[word].test(key));
 });

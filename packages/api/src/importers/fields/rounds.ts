@@ -1,6 +1,6 @@
 import type { CatalogueLeague } from '../../catalogue';
 import type { MatchRecord } from '../../services/ingest/records';
-import { remembering } from '../../utils/remembering';
+import { memoize } from '../../utils/memoize';
 
 export type Round = Pick<MatchRecord, 'stage' | 'playOff'>;
 
@@ -30,7 +30,7 @@ export function readRound(text: string, league: CatalogueLeague): Round {
     return league.kind === 'cup' ? { stage: null, playOff: true } : leagueRound(text);
 }
 
-const leagueRound = remembering((text): Round => {
+const leagueRound = memoize((text): Round => {
     const heading = text.slice(0, 200).replace(/[\s\p{C}]+/gu, ' ');
     if (KNOCKOUT.test(heading)) return { stage: null, playOff: true };
 

@@ -2,7 +2,7 @@ import { countryNamed } from '../../catalogue';
 import type { AliasRecord } from '../../services/ingest/records';
 import { quoted, UnreadableLine } from '../errors';
 import { readName } from '../fields/names';
-import type { Reading } from '../Reading';
+import type { BatchBuilder } from '../BatchBuilder';
 import { eachLine, headingOf, shortLines } from './lines';
 
 const ADDRESS = /\/\/|~|\+\+|^@/;
@@ -27,12 +27,12 @@ function namesIn(text: string): string[] {
 }
 
 /** openfootball's club lists: under a country's heading, a line for each club, and under that its other names after `|`. */
-export function readClubList(text: string, reading: Reading): void {
-    reading.batch.source = 'openfootball';
+export function readClubList(text: string, builder: BatchBuilder): void {
+    builder.batch.source = 'openfootball';
     let countryCode: string | undefined;
     let club: AliasRecord | undefined;
 
-    eachLine(text, reading, (content, line) => {
+    eachLine(text, builder, (content, line) => {
         const heading = headingOf(content);
         if (heading?.level === 1) {
             club = undefined;
@@ -47,7 +47,7 @@ export function readClubList(text: string, reading: Reading): void {
             const [name, ...aliases] = namesIn(content.replace(RESERVE_TEAM_MARK, '').split(/[,@]/)[0]);
             if (!name) throw new UnreadableLine('the club has no name');
             club = { line, countryCode, name, aliases };
-            reading.batch.aliases.push(club);
+            builder.batch.aliases.push(club);
         }
     });
 }

@@ -9,7 +9,7 @@ import { readOutcome, type Score } from '../fields/outcome';
 import { readRound } from '../fields/rounds';
 import { seasonOfPath, seasonWithin } from '../fields/seasons';
 import { MatchList } from '../MatchList';
-import type { Reading } from '../Reading';
+import type { BatchBuilder } from '../BatchBuilder';
 import { readTaggedTeam } from './teams';
 
 const optionalText = z
@@ -79,16 +79,16 @@ function scoreOf({ score, score1, score2 }: z.infer<typeof matchSchema>): Score 
     };
 }
 
-export function readFootballJson(text: string, reading: Reading): void {
+export function readFootballJson(text: string, builder: BatchBuilder): void {
     const file = parseFile(text);
-    const league = leagueOfFile(file.name, reading);
-    const season = seasonWithin(file.name) ?? seasonOfPath(reading.path);
+    const league = leagueOfFile(file.name, builder);
+    const season = seasonWithin(file.name) ?? seasonOfPath(builder.path);
     const lineOf = lineFinder(text, file.matches.length);
     const order = dateOrderOf(text.match(/(?<="date": ?")[^"]{0,20}/g) ?? []);
     const matches = new MatchList();
 
     file.matches.forEach((entry, index) =>
-        reading.line(lineOf(index), (note) => {
+        builder.line(lineOf(index), (note) => {
             const { data: match, error } = matchSchema.safeParse(entry);
             if (!match) throw new UnreadableLine(`"${String(error.issues[0].path[0] ?? 'match')}" is missing or cannot be read`);
             const time = orMissing(() => readTime(match.time), note);
@@ -103,6 +103,6 @@ export function readFootballJson(text: string, reading: Reading): void {
             });
         })
     );
-    reading.batch.source = 'openfootball';
-    reading.batch.matches = matches.records();
+    builder.batch.source = 'openfootball';
+    builder.batch.matches = matches.records();
 }

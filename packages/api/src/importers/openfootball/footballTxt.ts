@@ -8,7 +8,7 @@ import { readOutcome, readScore } from '../fields/outcome';
 import { isRoundName, readRound } from '../fields/rounds';
 import { type Season, seasonOfPath, seasonWithin } from '../fields/seasons';
 import { MatchList } from '../MatchList';
-import type { Note, Reading } from '../Reading';
+import type { Note, BatchBuilder } from '../BatchBuilder';
 import { eachLine, headingOf, shortLines } from './lines';
 import { looksLikeMatch, type MatchParts, splitMatchLine } from './matchLine';
 import { readTaggedTeam } from './teams';
@@ -27,11 +27,11 @@ export function isFootballTxt(opening: string): boolean {
     return signs.filter(Boolean).length >= 2;
 }
 
-export function readFootballTxt(text: string, reading: Reading): void {
-    const schedule = new Schedule(reading);
-    eachLine(text, reading, (content, line, note) => schedule.read(content, line, note));
-    reading.batch.source = 'openfootball';
-    reading.batch.matches = schedule.matches.records();
+export function readFootballTxt(text: string, builder: BatchBuilder): void {
+    const schedule = new Schedule(builder);
+    eachLine(text, builder, (content, line, note) => schedule.read(content, line, note));
+    builder.batch.source = 'openfootball';
+    builder.batch.matches = schedule.matches.records();
 }
 
 function dateOfLine(content: string): WrittenDate | undefined {
@@ -49,8 +49,8 @@ class Schedule {
     private previousDay?: number;
     private time: TimeOfDay | null = null;
 
-    constructor(private readonly reading: Reading) {
-        this.season = seasonOfPath(reading.path);
+    constructor(private readonly builder: BatchBuilder) {
+        this.season = seasonOfPath(builder.path);
     }
 
     read(content: string, line: number, note: Note): void {
@@ -78,8 +78,8 @@ class Schedule {
     }
 
     private startCompetition(title: string): void {
-        this.league = leagueOfFile(title, this.reading);
-        this.season = seasonWithin(title) ?? seasonOfPath(this.reading.path);
+        this.league = leagueOfFile(title, this.builder);
+        this.season = seasonWithin(title) ?? seasonOfPath(this.builder.path);
         this.rounds = [];
         this.day = this.previousDay = undefined;
     }
@@ -106,7 +106,7 @@ class Schedule {
         if (match.time !== '') this.time = orMissing(() => readTime(match.time), note);
         const [home, away] = [readTaggedTeam(match.home, 'home team'), readTaggedTeam(match.away, 'away team')];
         if (this.day === undefined) throw new UnreadableLine('the match has no date above it');
-        this.league ??= leagueOfFile('', this.reading);
+        this.league ??= leagueOfFile('', this.builder);
         this.matches.add(this.league, this.season, {
             line,
             home,

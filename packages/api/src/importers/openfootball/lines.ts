@@ -1,5 +1,5 @@
 import { UnreadableLine } from '../errors';
-import type { Note, Reading } from '../Reading';
+import type { Note, BatchBuilder } from '../BatchBuilder';
 
 /** Far above any real line, and low enough that no pattern can take long over one. */
 const LONGEST_LINE = 400;
@@ -18,9 +18,9 @@ function* contentLines(text: string): Generator<[line: number, content: string]>
     }
 }
 
-export function eachLine(text: string, reading: Reading, read: (content: string, line: number, note: Note) => void): void {
+export function eachLine(text: string, builder: BatchBuilder, read: (content: string, line: number, note: Note) => void): void {
     for (const [line, content] of contentLines(text)) {
-        reading.line(line, (note) => {
+        builder.line(line, (note) => {
             if (content.length > LONGEST_LINE) throw new UnreadableLine('the line is too long');
             read(content, line, note);
         });

@@ -45,8 +45,8 @@ describe('the sample world', () => {
         const step = fc.integer({ min: 1, max: 30 * 24 * 60 }).map((minutes) => minutes * MINUTE);
         fc.assert(
             fc.property(fc.constantFrom(...CATALOGUE), anyTime, step, (league, since, gap) => {
-                const [earlier, news] = [sampleMatches([league], since), sampleMatches([league], since + gap, since)];
-                const stepped = byKey([...earlier.matches, ...news.matches]);
+                const [earlier, updates] = [sampleMatches([league], since), sampleMatches([league], since + gap, since)];
+                const stepped = byKey([...earlier.matches, ...updates.matches]);
                 const afresh = [...byKey(sampleMatches([league], since + gap).matches)];
                 expect(afresh.filter(([key, match]) => stepped.get(key) !== match)).toEqual([]);
             }),
@@ -106,8 +106,10 @@ describe('a sample country', () => {
     });
 
     it('never has a club play twice within a day', () => {
-        const outings = batch.matches.flatMap(({ home, away, kickoff }) => [home, away].map(({ ident }) => ({ ident, kickoff })));
-        const gaps = [...groupBy(outings, ({ ident }) => ident).values()].flatMap((ofClub) => {
+        const teamMatches = batch.matches.flatMap(({ home, away, kickoff }) =>
+            [home, away].map(({ ident }) => ({ ident, kickoff }))
+        );
+        const gaps = [...groupBy(teamMatches, ({ ident }) => ident).values()].flatMap((ofClub) => {
             const kickoffs = ofClub.map(({ kickoff }) => kickoff).sort((one, other) => one - other);
             return kickoffs.slice(1).map((kickoff, before) => kickoff - kickoffs[before]);
         });

@@ -1,7 +1,7 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 import { findLeague } from '../../catalogue';
 import { kickoffOf } from '../../importers/fields/kickoff';
-import { Refusal } from '../../middleware/refusal';
+import { HttpError } from '../../middleware/errors';
 import { FEED_SOURCE, RefusedBatch, type IngestReport, type IngestService } from '../ingest';
 import { newBatch, type MatchRecord } from '../ingest/records';
 import type { FeedMatch } from './feedSchema';
@@ -23,17 +23,17 @@ export interface FeedService {
 export function createFeedService(ingest: IngestService, feedToken: string | undefined): FeedService {
     return {
         admit(token) {
-            if (!feedToken) throw new Refusal('notFound', 'The feed is off. Set FEED_TOKEN to turn it on.');
+            if (!feedToken) throw new HttpError('notFound', 'The feed is off. Set FEED_TOKEN to turn it on.');
             // Hashes are all of one length, so the time taken tells nothing about the token, not even its length.
             if (!timingSafeEqual(hash('sha256', token ?? '', 'buffer'), hash('sha256', feedToken, 'buffer'))) {
-                throw new Refusal('unauthorized', 'Send the feed token as Authorization: Bearer <token>.');
+                throw new HttpError('unauthorized', 'Send the feed token as Authorization: Bearer <token>.');
             }
         },
 
         async take(matches) {
             const batch = newBatch(FEED_SOURCE, { matches: matches.map(asRecord) });
             const result = await ingest.store(batch, { everyMatch: true }).catch((error) => {
-                throw error instanceof RefusedBatch ? new Refusal('invalidRequest', error.message) : error;
+                throw error instanceof RefusedBatch ? new HttpError('invalidRequest', error.message) : error;
             });
             return {
                 ids: result.matchIds,

@@ -1,7 +1,7 @@
 import type { Credentials } from '@football-filter/shared';
 import bcrypt from 'bcrypt';
 import type { Database } from '../../db/database';
-import { Refusal } from '../../middleware/refusal';
+import { HttpError } from '../../middleware/errors';
 import type { SessionService } from './session.service';
 
 const BCRYPT_COST = 11;
@@ -24,7 +24,7 @@ export function createAccountService(database: Database, sessions: SessionServic
                 'INSERT INTO accounts (email, password_hash) VALUES ($1, $2) ON CONFLICT (email) DO NOTHING RETURNING id',
                 [email, await bcrypt.hash(password, BCRYPT_COST)]
             );
-            if (!account) throw new Refusal('emailTaken', 'This e-mail address already has an account.');
+            if (!account) throw new HttpError('emailTaken', 'This e-mail address already has an account.');
             return sessions.open(account.id);
         },
 
@@ -34,7 +34,7 @@ export function createAccountService(database: Database, sessions: SessionServic
                 [email]
             );
             const matches = await bcrypt.compare(password, account?.hash ?? DECOY_HASH);
-            if (!account || !matches) throw new Refusal('wrongCredentials', 'The e-mail address or the password is wrong.');
+            if (!account || !matches) throw new HttpError('wrongCredentials', 'The e-mail address or the password is wrong.');
             return sessions.open(account.id);
         },
 

@@ -1,6 +1,6 @@
 import { MAX_FAVOURITES, type Clock, type FavouriteChoice } from '@football-filter/shared';
 import type { Database, Queryable } from '../../db/database';
-import { Refusal } from '../../middleware/refusal';
+import { HttpError } from '../../middleware/errors';
 import type { Session } from './session.service';
 
 /**
@@ -15,7 +15,7 @@ export interface FavouriteService {
 /** An account's calls take turns, so that two at once cannot both take the last place, or each leave the bell to the other. */
 async function takeTurn(transaction: Queryable, { accountId }: Session): Promise<void> {
     const accounts = await transaction.query('SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [accountId]);
-    if (accounts.length === 0) throw new Refusal('unauthorized', 'The account has been deleted.');
+    if (accounts.length === 0) throw new HttpError('unauthorized', 'The account has been deleted.');
 }
 
 async function requireRoom(transaction: Queryable, { accountId }: Session, matchId: string): Promise<void> {
@@ -23,7 +23,7 @@ async function requireRoom(transaction: Queryable, { accountId }: Session, match
         'SELECT count(*) AS others FROM favourites WHERE account_id = $1 AND match_id <> $2',
         [accountId, matchId]
     );
-    if (others >= MAX_FAVOURITES) throw new Refusal('tooLarge', `An account holds ${MAX_FAVOURITES} favourites.`);
+    if (others >= MAX_FAVOURITES) throw new HttpError('tooLarge', `An account holds ${MAX_FAVOURITES} favourites.`);
 }
 
 async function ring(transaction: Queryable, { id }: Session, matchId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { DAY, HOUR, NEWS_LIFETIME, type Clock } from '@football-filter/shared';
+import { DAY, HOUR, EVENT_LIFETIME, type Clock } from '@football-filter/shared';
 import type { Database } from '../../db/database';
 
 /** The backend keeps a favourite in order to announce it. The phone keeps its own for good. */
@@ -13,7 +13,7 @@ export function createPruning(database: Database, clock: Clock): () => Promise<v
         nextTime = now + HOUR;
 
         await database.query('DELETE FROM sessions WHERE expires_at <= $1', [new Date(now)]);
-        await database.query('DELETE FROM match_events WHERE queued_at < $1', [new Date(now - NEWS_LIFETIME)]);
+        await database.query('DELETE FROM match_events WHERE queued_at < $1', [new Date(now - EVENT_LIFETIME)]);
         await database.query(
             `DELETE FROM favourites WHERE starred_at < $1 AND NOT EXISTS (
                  SELECT FROM matches WHERE id = current_match_id(match_id) AND (kickoff >= $1 OR status = 'postponed'))`,

@@ -1,4 +1,4 @@
-import { isInPlay, NEWS_LIFETIME, type MatchEventKind } from '@football-filter/shared';
+import { isInPlay, EVENT_LIFETIME, type MatchEventKind } from '@football-filter/shared';
 import type { Queryable } from '../../db/database';
 import type { MatchChange } from '../ingest/matches/match';
 
@@ -10,14 +10,14 @@ function kindOf({ before, after }: MatchChange): MatchEventKind | null {
 
 /** Queues an event for every device of every follower. It belongs in the transaction that makes the changes. */
 export async function queueEvents(transaction: Queryable, changes: MatchChange[], now: number): Promise<void> {
-    const news = changes.filter((change) => kindOf(change) !== null && now - change.after.kickoff <= NEWS_LIFETIME);
-    if (news.length === 0) return;
+    const events = changes.filter((change) => kindOf(change) !== null && now - change.after.kickoff <= EVENT_LIFETIME);
+    if (events.length === 0) return;
 
     // The locks keep someone who unstars or signs out at this moment from breaking a foreign key, and with it the import.
     await transaction.query(
         `INSERT INTO match_events (session_id, account_id, match_id, kind, queued_at)
          SELECT session_id, accounts.id, match_id, kind, $3
-         FROM unnest($1::text[], $2::text[]) AS news (match_id, kind)
+         FROM unnest($1::text[], $2::text[]) AS events (match_id, kind)
          JOIN favourites USING (match_id)
          JOIN accounts ON accounts.id = favourites.account_id
          JOIN sessions ON sessions.account_id = accounts.id
@@ -25,6 +25,6 @@ export async function queueEvents(transaction: Queryable, changes: MatchChange[]
          WHERE notify AND expires_at > $3
          FOR KEY SHARE OF accounts, favourites, devices
          ON CONFLICT DO NOTHING`,
-        [news.map(({ after }) => after.id), news.map(kindOf), new Date(now)]
+        [events.map(({ after }) => after.id), events.map(kindOf), new Date(now)]
     );
 }

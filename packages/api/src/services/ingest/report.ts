@@ -1,6 +1,6 @@
 import type { LineRemark } from './records';
 
-export interface Tally {
+export interface ChangeCounts {
     added: number;
     changed: number;
     unchanged: number;
@@ -8,7 +8,7 @@ export interface Tally {
 
 export interface IngestReport {
     leagueIds: string[];
-    matches: Tally;
+    matches: ChangeCounts;
     players: number;
     deductions: number;
     clubs: number;

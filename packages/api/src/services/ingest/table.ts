@@ -19,7 +19,7 @@ export function bulkTable<Row>(name: string, types: Record<keyof Row, ColumnType
     const list = (write: (field: string, type: ColumnType) => string): string => fields.map((entry) => write(...entry)).join(', ');
 
     const columns = list(columnOf);
-    const reading = list((field, type) => `${fromColumn(columnOf(field), type)} AS "${field}"`);
+    const builder = list((field, type) => `${fromColumn(columnOf(field), type)} AS "${field}"`);
     const keyColumns = key.map(columnOf).join(', ');
     const insertion = `
         INSERT INTO ${name} (${columns})
@@ -31,7 +31,7 @@ export function bulkTable<Row>(name: string, types: Record<keyof Row, ColumnType
     return {
         async select(database, condition, values) {
             const [{ rows }] = await database.query<{ rows: Row[] | null }>(
-                `SELECT json_agg(found) AS rows FROM (SELECT ${reading} FROM ${name} WHERE ${condition}) AS found`,
+                `SELECT json_agg(found) AS rows FROM (SELECT ${builder} FROM ${name} WHERE ${condition}) AS found`,
                 values
             );
             return rows ?? [];

@@ -27,13 +27,13 @@ export function inferRounds(matches: LeagueMatch[], format: SeasonFormat): Leagu
 }
 
 function membersOf(matches: LeagueMatch[]): Set<string> {
-    const outings = groupBy(
+    const teamMatches = groupBy(
         matches.flatMap(({ home, away }) => [home, away]),
         String
     );
-    const counts = [...outings.values()].map(({ length }) => length).sort((one, other) => one - other);
+    const counts = [...teamMatches.values()].map(({ length }) => length).sort((one, other) => one - other);
     const usual = counts[Math.floor(counts.length / 2)];
-    return new Set([...outings].filter(([, { length }]) => length >= usual * MEMBER_SHARE).map(([teamId]) => teamId));
+    return new Set([...teamMatches].filter(([, { length }]) => length >= usual * MEMBER_SHARE).map(([teamId]) => teamId));
 }
 
 /** The matches of a guest, or of a team that has played its regular season out. Only results count, since a fixture may be stale. */

@@ -3,15 +3,15 @@ import { CATALOGUE, findLeague } from '../../catalogue';
 import type { Database } from '../../db/database';
 import { coalesce } from '../../utils/coalesce';
 import { buildSnapshot } from './buildSnapshot';
-import { unzipEdition, type Edition } from './editions';
-import { createEditionShelf } from './editionShelf';
+import { unzipSnapshot, type CachedSnapshot } from './cachedSnapshot';
+import { createSnapshotCache } from './snapshotCache';
 import { readLeagueRecords } from './leagueRecords';
 import { rewind } from './rewind';
 
 export interface LeagueService {
     /** The leagues that have data, in catalogue order. */
     list(): Promise<LeagueList>;
-    edition(leagueId: string): Promise<Edition | undefined>;
+    cached(leagueId: string): Promise<CachedSnapshot | undefined>;
     /** Every league's snapshot, as a phone would download it. */
     snapshots(): Promise<Snapshot[]>;
     /** The same as things stood at a time, with the matches from then on not yet played. */
@@ -27,26 +27,26 @@ export function createLeagueService({
     clock: Clock;
     sample: boolean;
 }): LeagueService {
-    const editionsOf = createEditionShelf(database, () => ({ now: clock(), sample }));
+    const cachedSnapshotsOf = createSnapshotCache(database, () => ({ now: clock(), sample }));
 
     return {
         list: coalesce(async () => {
-            const editions = new Map((await editionsOf(CATALOGUE)).map((edition) => [edition.leagueId, edition]));
+            const cachedSnapshots = new Map((await cachedSnapshotsOf(CATALOGUE)).map((cached) => [cached.leagueId, cached]));
             const leagues = CATALOGUE.flatMap(({ id, name, countryCode }) => {
-                const edition = editions.get(id);
-                return edition ? { id, name, countryCode, season: edition.season, version: edition.version } : [];
+                const cached = cachedSnapshots.get(id);
+                return cached ? { id, name, countryCode, season: cached.season, version: cached.version } : [];
             });
             return { sample, leagues };
         }),
 
-        async edition(leagueId) {
+        async cached(leagueId) {
             const league = findLeague(leagueId);
-            return league && (await editionsOf([league]))[0];
+            return league && (await cachedSnapshotsOf([league]))[0];
         },
 
         async snapshots() {
-            const editions = await editionsOf(CATALOGUE);
-            return Promise.all(editions.map(async (edition) => JSON.parse((await unzipEdition(edition)).toString())));
+            const cachedSnapshots = await cachedSnapshotsOf(CATALOGUE);
+            return Promise.all(cachedSnapshots.map(async (cached) => JSON.parse((await unzipSnapshot(cached)).toString())));
         },
 
         async snapshotsAt(time) {

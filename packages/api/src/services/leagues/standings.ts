@@ -4,7 +4,7 @@ import type { LeagueMatch, LeagueRecords } from './leagueRecords';
 
 type Result = LeagueMatch & { homeGoals: number; awayGoals: number };
 
-interface Tally {
+interface TeamRecord {
     played: number;
     points: number;
     goalDiff: number;
@@ -13,31 +13,31 @@ interface Tally {
 }
 
 /** Given teams that are level so far, and their results against each other, says how to score them. Higher is better. */
-type Separator = (teamIds: string[], meetings: Result[]) => (teamId: string, overall: Tally) => number[];
+type TieBreaker = (teamIds: string[], meetings: Result[]) => (teamId: string, overall: TeamRecord) => number[];
 
 const overall =
-    (...figures: (keyof Tally)[]): Separator =>
+    (...figures: (keyof TeamRecord)[]): TieBreaker =>
     () =>
-    (_teamId, tally) =>
-        figures.map((figure) => tally[figure]);
+    (_teamId, record) =>
+        figures.map((figure) => record[figure]);
 
 const amongThemselves =
-    (...figures: (keyof Tally)[]): Separator =>
+    (...figures: (keyof TeamRecord)[]): TieBreaker =>
     (teamIds, meetings) => {
-        const tallies = tallyUp(teamIds, meetings);
+        const tallies = teamRecords(teamIds, meetings);
         return (teamId) => figures.map((figure) => tallies[teamId][figure]);
     };
 
 const onceAllMetTwice =
-    (separator: Separator): Separator =>
+    (tieBreaker: TieBreaker): TieBreaker =>
     (teamIds, meetings) => {
         const timesMet = (one: string, other: string): number =>
             meetings.filter(({ home, away }) => (home === one && away === other) || (home === other && away === one)).length;
         const allMetTwice = teamIds.every((one) => teamIds.every((other) => one === other || timesMet(one, other) >= 2));
-        return allMetTwice ? separator(teamIds, meetings) : () => [];
+        return allMetTwice ? tieBreaker(teamIds, meetings) : () => [];
     };
 
-const RANKINGS: Record<TieBreak, Separator[]> = {
+const RANKINGS: Record<TieBreak, TieBreaker[]> = {
     goalDifference: [overall('points', 'goalDiff', 'goals')],
     headToHead: [overall('points'), onceAllMetTwice(amongThemselves('points', 'goalDiff')), overall('goalDiff', 'goals')],
     goalDifferenceThenHeadToHead: [
@@ -60,7 +60,7 @@ export function computeStandings(
         .map(({ id }) => id);
 
     const results = matches.filter(hasResult);
-    const tallies = tallyUp(teamIds, results);
+    const tallies = teamRecords(teamIds, results);
     for (const { teamId, points } of deductions) if (playing.has(teamId)) tallies[teamId].points += points;
 
     return rank(teamIds, results, tallies, RANKINGS[league.tieBreak]).map((teamId, index) => {
@@ -69,12 +69,17 @@ export function computeStandings(
     });
 }
 
-function rank(teamIds: string[], results: Result[], tallies: Record<string, Tally>, [separator, ...rest]: Separator[]): string[] {
-    if (teamIds.length < 2 || !separator) return teamIds;
+function rank(
+    teamIds: string[],
+    results: Result[],
+    tallies: Record<string, TeamRecord>,
+    [tieBreaker, ...rest]: TieBreaker[]
+): string[] {
+    if (teamIds.length < 2 || !tieBreaker) return teamIds;
 
     const involved = new Set(teamIds);
     const meetings = results.filter(({ home, away }) => involved.has(home) && involved.has(away));
-    const scoreOf = separator(teamIds, meetings);
+    const scoreOf = tieBreaker(teamIds, meetings);
 
     const levels = new Map<string, { score: number[]; teamIds: string[] }>();
     for (const teamId of teamIds) {
@@ -92,7 +97,7 @@ function hasResult(match: LeagueMatch): match is Result {
     return match.status === 'finished' && match.homeGoals !== null && match.awayGoals !== null;
 }
 
-function tallyUp(teamIds: string[], results: Result[]): Record<string, Tally> {
+function teamRecords(teamIds: string[], results: Result[]): Record<string, TeamRecord> {
     const tallies = Object.fromEntries(teamIds.map((id) => [id, { played: 0, points: 0, goalDiff: 0, goals: 0, awayGoals: 0 }]));
     for (const { home, away, homeGoals, awayGoals } of results) {
         addResult(tallies[home], homeGoals, awayGoals);
@@ -102,9 +107,9 @@ function tallyUp(teamIds: string[], results: Result[]): Record<string, Tally> {
     return tallies;
 }
 
-function addResult(tally: Tally, scored: number, conceded: number): void {
-    tally.played += 1;
-    tally.points += scored > conceded ? 3 : Number(scored === conceded);
-    tally.goalDiff += scored - conceded;
-    tally.goals += scored;
+function addResult(record: TeamRecord, scored: number, conceded: number): void {
+    record.played += 1;
+    record.points += scored > conceded ? 3 : Number(scored === conceded);
+    record.goalDiff += scored - conceded;
+    record.goals += scored;
 }

@@ -23,16 +23,16 @@ export type SomeLeagueId = keyof typeof LEAGUES;
 
 export const SOME_LEAGUE_IDS = Object.keys(LEAGUES) as SomeLeagueId[];
 
-interface Edition {
+interface Variant {
     /** The hosts' goals in the league's one match, which tells its versions apart. */
     goals?: number;
     sample?: boolean;
 }
 
-export function someLeague(id: SomeLeagueId, { goals = 1, sample = false }: Edition = {}): Snapshot {
+export function someLeague(id: SomeLeagueId, { goals = 1, sample = false }: Variant = {}): Snapshot {
     const [name, countryCode] = LEAGUES[id];
     const match = { kickoff: TEST_NOW - DAY, home: `${id} hosts`, away: `${id} visitors`, score: [goals, 0] as const };
     return buildSnapshot({ id, name, countryCode, sample, matches: [match] });
 }
 
-export const someLeagues = (edition?: Edition, ids = SOME_LEAGUE_IDS) => ids.map((id) => someLeague(id, edition));
+export const someLeagues = (variant?: Variant, ids = SOME_LEAGUE_IDS) => ids.map((id) => someLeague(id, variant));

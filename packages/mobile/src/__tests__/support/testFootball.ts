@@ -1,7 +1,7 @@
 import type { Snapshot } from '@football-filter/shared';
 import { FootballLibrary } from '@/services/footballLibrary';
 import { writeStored } from '@/services/storage';
-import { LEDGER_KEY, type Ledger } from '@/state/sync/ledger';
+import { SYNC_STATE_KEY, type PersistedSyncState } from '@/state/sync/persistedSyncState';
 import { WELCOMED_KEY } from '@/state/welcome/welcomeSlice';
 import { FakeBackend, listOf, versionOf } from './fakeBackend';
 import { FakeNetwork } from './fakeNetwork';
@@ -33,7 +33,12 @@ class DownloadedLibrary extends FootballLibrary {
 export function createTestFootball({ snapshots = [], firstRun = false }: TestFootballOptions, now: number) {
     if (!firstRun) {
         void writeStored(WELCOMED_KEY, true);
-        void writeStored(LEDGER_KEY, { list: listOf(snapshots), listedAt: now, syncedAt: now, setbacks: {} } satisfies Ledger);
+        void writeStored(SYNC_STATE_KEY, {
+            list: listOf(snapshots),
+            listedAt: now,
+            syncedAt: now,
+            setbacks: {},
+        } satisfies PersistedSyncState);
     }
     return {
         backend: new FakeBackend(snapshots),

@@ -16,7 +16,7 @@ import { BuilderFooter } from './BuilderFooter';
 import { CriterionCard } from './CriterionCard';
 import { ProblemNote } from './ProblemNote';
 import { ScopePanel } from './ScopePanel';
-import { Tally } from './Tally';
+import { LiveCount } from './LiveCount';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useLiveCounts } from './useLiveCounts';
 import { useRevealOpenCard } from './useRevealOpenCard';
@@ -92,7 +92,7 @@ export function FilterBuilder({ origin, filter: original, id }: StartingPoint): 
                 />
             </FormPage>
             <BuilderFooter disabled={invalid} onSave={() => setStep('naming')} onRun={runDraft} onHeight={setFooterHeight}>
-                <Tally counts={counts} daysAhead={query.daysAhead} problem={problems[0]} />
+                <LiveCount counts={counts} daysAhead={query.daysAhead} problem={problems[0]} />
             </BuilderFooter>
 
             {step === 'naming' && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { selectSavedFilters, selectShelf, selectTakenNames, shelfChosen, SHELVES } from '@/state/filters/filtersSlice';
+import { selectSavedFilters, selectFilterTab, selectTakenNames, filterTabChosen, FILTER_TABS } from '@/state/filters/filtersSlice';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { CARD_WIDTH, centredColumn, LARGE_TEXT, space, useAppTheme } from '@/styles';
 import { openInBuilder } from '../builder/openInBuilder';
@@ -22,7 +22,7 @@ export function FiltersHome(): ReactElement {
     const { width, fontScale } = useWindowDimensions();
     const { left, right } = useSafeAreaInsets();
     const dispatch = useAppDispatch();
-    const shelf = useAppSelector(selectShelf);
+    const tab = useAppSelector(selectFilterTab);
     const saved = useAppSelector(selectSavedFilters);
     const takenNames = useAppSelector((state) => selectTakenNames(state));
     const templates = useTemplates();
@@ -30,7 +30,7 @@ export function FiltersHome(): ReactElement {
     const [shared, setShared] = useState<Filter>();
 
     const columns = Math.max(1, Math.floor((width - left - right - space.page) / (CARD_WIDTH * fontScale + space.m)));
-    const filters = shelf === 'mine' ? saved : templates;
+    const filters = tab === 'mine' ? saved : templates;
     const offerCopy = useCallback(
         (filter: Filter) => setCopy({ ...filter, name: nameForCopy(filter.name, takenNames) }),
         [takenNames]
@@ -41,9 +41,9 @@ export function FiltersHome(): ReactElement {
             <View style={styles.shelves}>
                 <Segments
                     label={t('common.tabs.filters')}
-                    options={SHELVES.map((value) => ({ value, label: t(`filters.shelves.${value}`) }))}
-                    value={shelf}
-                    onChange={(chosen) => dispatch(shelfChosen(chosen))}
+                    options={FILTER_TABS.map((value) => ({ value, label: t(`filters.shelves.${value}`) }))}
+                    value={tab}
+                    onChange={(chosen) => dispatch(filterTabChosen(chosen))}
                 />
             </View>
             {filters.length === 0 ? (
@@ -52,13 +52,13 @@ export function FiltersHome(): ReactElement {
                         icon="filter-outline"
                         title={t('filters.empty.title')}
                         message={t('filters.empty.message')}
-                        action={{ label: t('filters.empty.action'), onPress: () => dispatch(shelfChosen('templates')) }}
+                        action={{ label: t('filters.empty.action'), onPress: () => dispatch(filterTabChosen('templates')) }}
                     />
                 </ScrollView>
             ) : (
                 <LongList
                     // Starts again at the top when a filter is added, since that is where it goes.
-                    key={`${shelf} ${columns} ${saved[0]?.id}`}
+                    key={`${tab} ${columns} ${saved[0]?.id}`}
                     data={filters}
                     tallRows
                     numColumns={columns}

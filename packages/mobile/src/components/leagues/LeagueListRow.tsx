@@ -6,7 +6,7 @@ import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { useFormats } from '@/hooks/useFormats';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { resyncLeague, selectLeagueDownload, type LeagueDownload } from '@/state/sync';
-import { leagueRetryDelay, type Setback } from '@/state/sync/setbacks';
+import { leagueRetryDelay, type RetryState } from '@/state/sync/retryState';
 import { space, strong, tabular, useAppTheme } from '@/styles';
 import { IconAction, MutedText } from '../common';
 import { CardRow, type CardPlace } from './CardRow';
@@ -39,12 +39,12 @@ export const LeagueListRow = memo(function LeagueListRow({
     const { colors, tints } = useAppTheme();
     const { moment } = useFormats();
     const dispatch = useAppDispatch();
-    const { syncState, setback } = useAppSelector((state) => selectLeagueDownload(state, league.id));
+    const { syncState, retryState } = useAppSelector((state) => selectLeagueDownload(state, league.id));
 
-    const explain = (failure: Setback): string =>
+    const explain = (failure: RetryState): string =>
         t('leagues.nextTry', { problem: t(`sync.faults.${failure.fault}`), time: moment(failure.at + leagueRetryDelay(failure)) });
     const state = t(`leagues.states.${syncState}`);
-    const problem = syncState === 'failed' && setback ? explain(setback) : null;
+    const problem = syncState === 'failed' && retryState ? explain(retryState) : null;
     const label = [league.name, country, state, problem].filter(Boolean).join(', ');
 
     const content = (

@@ -10,7 +10,7 @@ import { CriterionBadge } from '../results/CriterionBadge';
 import { BarStrip } from './BarStrip';
 import { explain } from './explanations';
 import { MatchesRead } from './MatchesRead';
-import { Reckoning } from './Reckoning';
+import { ValueVsThreshold } from './ValueVsThreshold';
 import { TableRowsRead } from './TableRowsRead';
 
 export interface EvidenceProps {
@@ -55,7 +55,7 @@ export const CriterionEvidence = memo(function CriterionEvidence({
                 </Text>
             </View>
 
-            <Reckoning {...props} />
+            <ValueVsThreshold {...props} />
             {explanation !== '' && <InlineNote message={explanation} />}
             {unresolved > 0 && (
                 <InlineNote tone="warning" icon="timer-sand" message={t('proof.notes.unresolved', { team, count: unresolved })} />

@@ -34,7 +34,7 @@ export function FixtureVerdict({ proof, criteria, onShow }: FixtureVerdictProps)
 
     return (
         <Panel style={styles.panel}>
-            <View style={styles.occasion}>
+            <View style={styles.details}>
                 <MutedText variant="labelMedium">{`${match.leagueName} · ${formats.country(match.countryCode)}`}</MutedText>
                 <MutedText variant="labelMedium">{formats.day(match)}</MutedText>
             </View>
@@ -61,7 +61,7 @@ export function FixtureVerdict({ proof, criteria, onShow }: FixtureVerdictProps)
 
 const styles = StyleSheet.create({
     panel: { padding: 0, gap: 0 },
-    occasion: {
+    details: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'space-between',

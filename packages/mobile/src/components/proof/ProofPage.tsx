@@ -5,11 +5,11 @@ import { View, type ScrollView } from 'react-native';
 import { space } from '@/styles';
 import { Disclaimer, EmptyNotice, Page, ScreenTitle } from '../common';
 import { MissingLeaguesNote } from '../results/MissingLeaguesNote';
-import { useNewerData, type HeldRun } from '../results/useHeldRun';
+import { useNewerData, type FrozenRun } from '../results/useFrozenRun';
 import { CriterionEvidence } from './CriterionEvidence';
 import { FixtureVerdict } from './FixtureVerdict';
 
-export function ProofPage({ run, matchId }: { run: HeldRun; matchId: string }): ReactElement {
+export function ProofPage({ run, matchId }: { run: FrozenRun; matchId: string }): ReactElement {
     const { t } = useTranslation();
     const { index, at } = run;
     const { criteria } = run.filter;

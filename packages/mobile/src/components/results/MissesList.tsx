@@ -9,12 +9,12 @@ import { CriteriaKey } from './CriteriaKey';
 import { FixtureRow } from './FixtureRow';
 import { RowCaption } from './ListHeadings';
 import { MissingLeaguesNote } from './MissingLeaguesNote';
-import { RunUpkeep } from './RunUpkeep';
-import type { HeldRun } from './useHeldRun';
+import { ResultsRefresher } from './ResultsRefresher';
+import type { FrozenRun } from './useFrozenRun';
 import { useListPadding } from './useListPadding';
 import { useRowReader } from './useRowReader';
 
-export function MissesList({ run }: { run: HeldRun }): ReactElement {
+export function MissesList({ run }: { run: FrozenRun }): ReactElement {
     const { t } = useTranslation();
     const { country, day, number } = useFormats();
     const [search, setSearch] = useState('');
@@ -66,7 +66,7 @@ export function MissesList({ run }: { run: HeldRun }): ReactElement {
                     )
                 }
             />
-            <RunUpkeep run={run} matches={misses} />
+            <ResultsRefresher run={run} matches={misses} />
         </>
     );
 }

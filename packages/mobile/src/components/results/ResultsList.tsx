@@ -8,14 +8,14 @@ import { FixtureRow } from './FixtureRow';
 import { LeagueHeading, RowCaption } from './ListHeadings';
 import { resultItems, type ResultItem } from './resultItems';
 import { RunSummary } from './RunSummary';
-import { RunUpkeep } from './RunUpkeep';
+import { ResultsRefresher } from './ResultsRefresher';
 import { useEditAction } from './useEditAction';
-import type { HeldRun } from './useHeldRun';
+import type { FrozenRun } from './useFrozenRun';
 import { useListPadding } from './useListPadding';
 import { useRowReader } from './useRowReader';
 import { useValueColumn } from './useValueColumn';
 
-export const ResultsList = memo(function ResultsList({ run }: { run: HeldRun }): ReactElement {
+export const ResultsList = memo(function ResultsList({ run }: { run: FrozenRun }): ReactElement {
     const { t } = useTranslation();
     const { country: countryName, day } = useFormats();
     const region = useAppSelector(selectRegion);
@@ -66,7 +66,7 @@ export const ResultsList = memo(function ResultsList({ run }: { run: HeldRun }):
                     />
                 }
             />
-            <RunUpkeep run={run} matches={outcome.matches} />
+            <ResultsRefresher run={run} matches={outcome.matches} />
         </>
     );
 });

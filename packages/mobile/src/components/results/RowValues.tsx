@@ -5,10 +5,10 @@ import { Icon, Text } from 'react-native-paper';
 import { LARGE_TEXT, space, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { MutedText, ToneChip } from '../common';
 import { CLOCK_WIDTH } from '../matches/MatchClock';
-import type { RowReader, RowReading } from './useRowReader';
+import type { RowReader, RowVerdict } from './useRowReader';
 
 /** What a row lists under its teams: each team's values by name, and any warning. */
-export function RowValues({ passed, values, warnings, sides }: RowReading & Pick<RowReader, 'sides'>): ReactElement {
+export function RowValues({ passed, values, warnings, sides }: RowVerdict & Pick<RowReader, 'sides'>): ReactElement {
     const { text: amber } = useAppTheme().tints.warning;
     const { fontScale } = useWindowDimensions();
     const sideWidth = fontScale > LARGE_TEXT ? '100%' : CLOCK_WIDTH * fontScale;

@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '@/state/hooks';
 import { selectOpenedFilter } from '@/state/results';
 import { EmptyNotice, Page, ScreenTitle } from '../common';
-import { useHeldRun, type HeldRun } from './useHeldRun';
+import { useFrozenRun, type FrozenRun } from './useFrozenRun';
 
 interface RunGateProps {
     /** The screen's title until there is a run to show. */
     title: string;
-    children(run: HeldRun): ReactElement;
+    children(run: FrozenRun): ReactElement;
 }
 
 /** Shows a screen of the held run, or the way to start one. */
 export function RunGate({ title, children }: RunGateProps): ReactElement {
     const { t } = useTranslation();
     const filter = useAppSelector(selectOpenedFilter);
-    const run = useHeldRun();
+    const run = useFrozenRun();
     if (run) return children(run);
 
     return (

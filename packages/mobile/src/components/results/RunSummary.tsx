@@ -9,10 +9,10 @@ import { MODEST_SCALE, space, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { MutedText, Panel } from '../common';
 import { CriteriaKey } from './CriteriaKey';
 import { MissingLeaguesNote } from './MissingLeaguesNote';
-import type { HeldRun } from './useHeldRun';
+import type { FrozenRun } from './useFrozenRun';
 
 /** What was asked, of which fixtures, and the way to those that did not match. */
-export function RunSummary({ run, outcome }: { run: HeldRun; outcome: FilterRun }): ReactElement {
+export function RunSummary({ run, outcome }: { run: FrozenRun; outcome: FilterRun }): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const formats = useFormats();

@@ -2,7 +2,7 @@ import { SUBJECTS, type MatchSummary, type Subject } from '@football-filter/shar
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCriterionWording } from '@/i18n/describeCriterion';
-import type { HeldRun } from './useHeldRun';
+import type { FrozenRun } from './useFrozenRun';
 import { useValueWording } from './useValueWording';
 
 export interface RowValue {
@@ -13,7 +13,7 @@ export interface RowValue {
     shortfall?: string;
 }
 
-export interface RowReading {
+export interface RowVerdict {
     passed: boolean;
     /** All the values of a match, or those that a miss failed. */
     values: RowValue[];
@@ -27,11 +27,11 @@ export interface RowReader {
     /** "Home" and "Away". */
     sides: Record<Subject, string>;
     /** Works the verdict out, so it waits until the row comes on screen. */
-    read(match: MatchSummary): RowReading | null;
+    read(match: MatchSummary): RowVerdict | null;
 }
 
 /** Words the rows of a run. What they have in common is worded once for the whole list. */
-export function useRowReader({ filter: { criteria }, index, at }: HeldRun): RowReader {
+export function useRowReader({ filter: { criteria }, index, at }: FrozenRun): RowReader {
     const { t } = useTranslation();
     const wording = useCriterionWording();
     const valueWording = useValueWording();
@@ -45,7 +45,7 @@ export function useRowReader({ filter: { criteria }, index, at }: HeldRun): RowR
             return isUnique ? wording.quantity(criterion) : `${position + 1}. ${wording.quantity(criterion)}`;
         });
 
-        function read(match: MatchSummary): RowReading | null {
+        function read(match: MatchSummary): RowVerdict | null {
             const verdict = index.verdict(criteria, match.id, at);
             if (!verdict) return null;
             const { passed, unresolved } = verdict;

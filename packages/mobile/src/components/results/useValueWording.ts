@@ -16,7 +16,7 @@ export interface ValueWording {
 }
 
 /** Whether the value says in how many of the matches something happened. Adding up yeses is counting them. */
-export function isTally(criterion: Criterion): boolean {
+export function isCountOfMatches(criterion: Criterion): boolean {
     const mode = modeOf(criterion);
     return mode === 'count' || (mode === 'sum' && !!findMeasure(criterion.measureKey)?.yesNo);
 }
@@ -32,7 +32,7 @@ function createValueWording(t: TFunction, { number, average }: Formats): ValueWo
         value(criterion, { value, available, fillsWindow }) {
             const mode = modeOf(criterion);
             if (value === null) return mode === 'table' ? t('common.noData') : t('results.onlyAvailable', { count: available });
-            if (isTally(criterion)) return `${value}/${criterion.window}`;
+            if (isCountOfMatches(criterion)) return `${value}/${criterion.window}`;
             if (fillsWindow) return `${value}+`;
             return mode === 'avg' || !Number.isInteger(value) ? average(value) : number(value);
         },

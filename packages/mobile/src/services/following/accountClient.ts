@@ -4,7 +4,7 @@ import {
     type Credentials,
     type FavouriteChoice,
     type MatchEvent,
-    type RefusalCode,
+    type ErrorCode,
 } from '@football-filter/shared';
 import type { AxiosInstance, AxiosResponse } from 'axios';
 import { BackendFailure, readAnswer } from '../http';
@@ -24,7 +24,7 @@ export interface AccountClient {
     acknowledge(eventIds: number[]): Promise<void>;
 }
 
-export function isRefusal(error: unknown, ...codes: RefusalCode[]): boolean {
+export function isRefusal(error: unknown, ...codes: ErrorCode[]): boolean {
     return error instanceof BackendFailure && codes.some((code) => code === error.code);
 }
 

@@ -1,9 +1,9 @@
 import { DAY, isInPlay, isOverdue, MINUTE, type MatchState } from '@football-filter/shared';
 
 /** A late or stale update never turns a finished match back. A corrected final score does replace the old one. */
-export function withNews<Match extends MatchState>(known: Match, news?: MatchState): Match {
-    if (!news || (known.status === 'finished' && news.status !== 'finished')) return known;
-    return { ...known, ...news };
+export function withLiveUpdate<Match extends MatchState>(known: Match, liveUpdate?: MatchState): Match {
+    if (!liveUpdate || (known.status === 'finished' && liveUpdate.status !== 'finished')) return known;
+    return { ...known, ...liveUpdate };
 }
 
 export function isOver({ status }: MatchState): boolean {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { isRefusal, type AccountClient } from './accountClient';
-import { vault } from './vault';
+import { secureStorage } from './secureStorage';
 
 const sessionsSchema = z.object({
     current: z.object({ token: z.string(), email: z.string() }).nullable(),
@@ -23,7 +23,7 @@ export class SessionKeeper {
 
     /** Gives the address that is signed in. A keychain that cannot be read leaves the app usable without an account. */
     async restore(): Promise<string | null> {
-        this.sessions = await vault
+        this.sessions = await secureStorage
             .read()
             .then((text) => (text === null ? this.sessions : sessionsSchema.parse(JSON.parse(text))))
             .catch(() => this.sessions);
@@ -49,6 +49,6 @@ export class SessionKeeper {
 
     private change(change: Partial<Sessions>): Promise<void> {
         this.sessions = { ...this.sessions, ...change };
-        return vault.write(JSON.stringify(this.sessions));
+        return secureStorage.write(JSON.stringify(this.sessions));
     }
 }

@@ -1,5 +1,5 @@
 import type { MatchSummary } from '@football-filter/shared';
-import { NoticeLedger } from './noticeLedger';
+import { NoticeLog } from './noticeLog';
 import { noticeOf, type Notice } from './notices';
 import { osNotifications } from './osNotifications';
 
@@ -15,11 +15,11 @@ export async function announce(
     now: number,
     isKnown: (match: MatchSummary) => boolean
 ): Promise<MatchSummary[]> {
-    const ledger = await NoticeLedger.open(now);
+    const noticeLog = await NoticeLog.open(now);
     const pending = new Map((await osNotifications.pending()).map((request) => [request.id, request]));
     const untold = matches
         .flatMap((match) => noticeOf(match, now) ?? [])
-        .filter((notice) => pending.has(notice.id) || !ledger.hasTold(notice));
+        .filter((notice) => pending.has(notice.id) || !noticeLog.hasTold(notice));
 
     // Android may fire a little late, so one that is still pending for the right time is left to it.
     const upcoming = untold
@@ -31,13 +31,13 @@ export async function announce(
     for (const id of pending.keys()) {
         if (upcoming.some((notice) => notice.id === id)) continue;
         await osNotifications.cancel(id);
-        await ledger.strike(id);
+        await noticeLog.strike(id);
     }
 
     const due = untold.filter(({ at }) => at === null);
     for (const notice of [...due, ...upcoming.filter((notice) => notice.match.kickoff > now && !isInPlace(notice))]) {
         if (!isKnown(notice.match)) await osNotifications.post(notice);
-        await ledger.note(notice);
+        await noticeLog.note(notice);
     }
     return due.map(({ match }) => match).filter((match) => !isKnown(match));
 }

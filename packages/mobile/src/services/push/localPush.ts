@@ -1,7 +1,7 @@
 import { isInPlay, type Clock, type MatchState, type MatchSummary } from '@football-filter/shared';
 import { Mutex } from 'async-mutex';
 import { favouriteStorage } from '../following/favouriteStorage';
-import { withNews } from '../following/matchProgress';
+import { withLiveUpdate } from '../following/matchProgress';
 import type { SessionKeeper } from '../following/sessionKeeper';
 import { announce } from './announce';
 import { osNotifications } from './osNotifications';
@@ -12,26 +12,26 @@ export function createLocalPush(session: SessionKeeper, clock: Clock): PushServi
     const handlers = new Set<(match: MatchState) => void>();
     const turns = new Mutex();
 
-    async function followedMatches(news: MatchState[]): Promise<MatchSummary[]> {
+    async function followedMatches(liveUpdate: MatchState[]): Promise<MatchSummary[]> {
         if (!session.token || (await osNotifications.permission()) !== 'granted') return [];
         await osNotifications.prepare();
-        const newsById = new Map(news.map((state) => [state.id, state]));
+        const updatesById = new Map(liveUpdate.map((state) => [state.id, state]));
         const favourites = await favouriteStorage.readAll();
-        return favourites.filter(({ notify }) => notify).map(({ match }) => withNews(match, newsById.get(match.id)));
+        return favourites.filter(({ notify }) => notify).map(({ match }) => withLiveUpdate(match, updatesById.get(match.id)));
     }
 
-    const bringUpToDate = (news: MatchState[], justFollowedId?: string): Promise<void> =>
+    const bringUpToDate = (liveUpdate: MatchState[], justFollowedId?: string): Promise<void> =>
         turns.runExclusive(async () => {
             // Whoever rings the bell during a match knows that it has begun.
             const isKnown = ({ id, status }: MatchState): boolean => id === justFollowedId && isInPlay(status);
-            const announced = await announce(await followedMatches(news), clock(), isKnown);
+            const announced = await announce(await followedMatches(liveUpdate), clock(), isKnown);
             announced.forEach((match) => handlers.forEach((handler) => handler(match)));
         });
 
     return {
         registerDevice: () => osNotifications.prepare(),
         setNotify: (matchId, on) => bringUpToDate([], on ? matchId : undefined),
-        deliver: (news = []) => bringUpToDate(news),
+        deliver: (liveUpdate = []) => bringUpToDate(liveUpdate),
         collect: () => bringUpToDate([]),
         onReceive(handler) {
             handlers.add(handler);

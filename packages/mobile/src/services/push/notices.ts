@@ -1,4 +1,4 @@
-import { isInPlay, NEWS_LIFETIME, type MatchEventKind, type MatchSummary } from '@football-filter/shared';
+import { isInPlay, EVENT_LIFETIME, type MatchEventKind, type MatchSummary } from '@football-filter/shared';
 import { i18n } from '@/i18n';
 
 export interface Notice {
@@ -28,7 +28,7 @@ export function noticeOf(match: MatchSummary, now: number): Notice | null {
         at,
     });
 
-    if (now - kickoff > NEWS_LIFETIME) return null;
+    if (now - kickoff > EVENT_LIFETIME) return null;
     if (status === 'finished') return notice('fullTime', null);
     if (isInPlay(status)) return notice('kickoff', null);
     return status === 'scheduled' && timeKnown ? notice('kickoff', kickoff) : null;

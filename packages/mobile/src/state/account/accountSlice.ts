@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { NotificationPermission } from '@/services/push/osNotifications';
-import { selectAwaitsNews } from '../favourites/favouritesSlice';
+import { selectAwaitsUpdates } from '../favourites/favouritesSlice';
 import type { RootState } from '../store';
 
 /** The token is not here: it stays with the session keeper. */
@@ -29,6 +29,6 @@ export const selectIsSignedIn = (state: RootState): boolean => state.account.ema
 
 /** Signing out turns the bells off, so one that is on without a session tells of its loss, also after a restart. */
 export const selectHasExpired = (state: RootState): boolean =>
-    state.account.expired || (!selectIsSignedIn(state) && selectAwaitsNews(state));
+    state.account.expired || (!selectIsSignedIn(state) && selectAwaitsUpdates(state));
 
 export const selectPermission = (state: RootState): NotificationPermission => state.account.permission;

@@ -1,5 +1,5 @@
 import { isRefusal } from '@/services/following/accountClient';
-import { selectAwaitsNews } from '../favourites/favouritesSlice';
+import { selectAwaitsUpdates } from '../favourites/favouritesSlice';
 import type { AppThunk } from '../store';
 import { selectIsOffline } from '../sync/selectors';
 import { accountChanged } from './accountSlice';
@@ -23,7 +23,7 @@ export const exchangeWithBackend =
             if (!token) return;
             await push.registerDevice();
             await outbox.flush();
-            if (selectAwaitsNews(getState())) await push.collect();
+            if (selectAwaitsUpdates(getState())) await push.collect();
         } catch (error) {
             // The refusal may be about a session that the user has left meanwhile.
             if (isRefusal(error, 'unauthorized') && session.token === token) await dispatch(leaveSession({ expired: true }));

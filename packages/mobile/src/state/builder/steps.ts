@@ -29,10 +29,14 @@ function averageStep(typicalValue: number): number {
 }
 
 /** A count may step past its window: the error then says why that cannot be, which a dead button would not. */
-export function thresholdSteps(criterion: Criterion, { notable }: Measure): Steps {
+export function thresholdSteps(criterion: Criterion, { defaultThreshold }: Measure): Steps {
     const mode = modeOf(criterion);
-    const isAverage = mode === 'avg' || (mode === 'table' && !Number.isInteger(notable));
-    return { least: 0, most: countsMatches(criterion) ? MAX_WINDOW : MAX_THRESHOLD, size: isAverage ? averageStep(notable) : 1 };
+    const isAverage = mode === 'avg' || (mode === 'table' && !Number.isInteger(defaultThreshold));
+    return {
+        least: 0,
+        most: countsMatches(criterion) ? MAX_WINDOW : MAX_THRESHOLD,
+        size: isAverage ? averageStep(defaultThreshold) : 1,
+    };
 }
 
 /** The next multiple of the step, within the range: up from 2.5 by ones is 3. What is not a number steps to the start. */

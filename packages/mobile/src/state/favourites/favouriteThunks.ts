@@ -1,7 +1,7 @@
 import { MAX_FAVOURITES, type MatchSummary } from '@football-filter/shared';
 import { shallowEqual } from 'react-redux';
 import { favouriteStorage, type Favourite } from '@/services/following/favouriteStorage';
-import { withNews } from '@/services/following/matchProgress';
+import { withLiveUpdate } from '@/services/following/matchProgress';
 import { exchangeWithBackend } from '../account/exchange';
 import { selectFreshest } from '../live/liveSlice';
 import type { AppThunk } from '../store';
@@ -73,10 +73,10 @@ export const renewNotifications =
 export const renewCopies =
     (matches: MatchSummary[]): AppThunk =>
     async (dispatch, getState, { session }) => {
-        const writes = matches.flatMap((news) => {
-            const favourite = selectFavourite(getState(), news.id);
+        const writes = matches.flatMap((liveUpdate) => {
+            const favourite = selectFavourite(getState(), liveUpdate.id);
             if (!favourite) return [];
-            const match = copyOf(withNews(favourite.match, news));
+            const match = copyOf(withLiveUpdate(favourite.match, liveUpdate));
             return shallowEqual(match, favourite.match) ? [] : [dispatch(storeFavourite(match.id, { ...favourite, match }))];
         });
         await Promise.all(writes);

@@ -30,6 +30,6 @@ export const selectFavourites = createSelector([(state: RootState) => state.favo
 export const selectStarredMatches = createSelector([selectFavourites], (favourites) => favourites.map(({ match }) => match));
 
 /** Whether any bell is on for a match that is still to end. */
-export const selectAwaitsNews = createSelector([selectFavourites], (favourites) =>
+export const selectAwaitsUpdates = createSelector([selectFavourites], (favourites) =>
     favourites.some(({ match, notify }) => notify && !isOver(match))
 );

@@ -1,4 +1,4 @@
-import { MINUTE, NEWS_LIFETIME } from '@football-filter/shared';
+import { MINUTE, EVENT_LIFETIME } from '@football-filter/shared';
 import { AppState } from 'react-native';
 import { i18n } from '@/i18n';
 import { isOver } from '@/services/following/matchProgress';
@@ -18,7 +18,7 @@ export const refreshFavourites =
     (): AppThunk =>
     async (dispatch, getState, { clock }) => {
         if (selectIsOffline(getState())) return;
-        const open = selectStarredMatches(getState()).filter((match) => !isOver(match) || clock() - match.kickoff < NEWS_LIFETIME);
+        const open = selectStarredMatches(getState()).filter((match) => !isOver(match) || clock() - match.kickoff < EVENT_LIFETIME);
         await dispatch(refreshMatches(open));
     };
 

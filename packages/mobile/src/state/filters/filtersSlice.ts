@@ -4,8 +4,8 @@ import type { RootState } from '../store';
 import { selectIsSample } from '../sync/selectors';
 import type { LastCount } from './filterStorage';
 
-export const SHELVES = ['templates', 'mine'] as const;
-export type Shelf = (typeof SHELVES)[number];
+export const FILTER_TABS = ['templates', 'mine'] as const;
+export type FilterTab = (typeof FILTER_TABS)[number];
 
 const savedFilters = createEntityAdapter<Filter>({ sortComparer: (a, b) => b.createdAt - a.createdAt });
 
@@ -13,7 +13,7 @@ const initialState = {
     saved: savedFilters.getInitialState(),
     /** By a saved filter's id or a template's key. */
     lastCounts: {} as Partial<Record<string, LastCount>>,
-    shelf: 'templates' as Shelf,
+    tab: 'templates' as FilterTab,
 };
 
 export const filtersSlice = createSlice({
@@ -23,11 +23,11 @@ export const filtersSlice = createSlice({
         filtersRestored(state, { payload }: PayloadAction<{ filters: Filter[]; lastCounts: LastCount[] }>) {
             savedFilters.setAll(state.saved, payload.filters);
             state.lastCounts = Object.fromEntries(payload.lastCounts.map((lastCount) => [lastCount.filterId, lastCount]));
-            state.shelf = payload.filters.length > 0 ? 'mine' : 'templates';
+            state.tab = payload.filters.length > 0 ? 'mine' : 'templates';
         },
         filterSaved(state, { payload: filter }: PayloadAction<Filter>) {
             savedFilters.setOne(state.saved, filter);
-            state.shelf = 'mine';
+            state.tab = 'mine';
         },
         filterDeleted(state, { payload: id }: PayloadAction<string>) {
             savedFilters.removeOne(state.saved, id);
@@ -38,19 +38,19 @@ export const filtersSlice = createSlice({
         lastCountForgotten(state, { payload: filterId }: PayloadAction<string>) {
             delete state.lastCounts[filterId];
         },
-        shelfChosen(state, { payload: shelf }: PayloadAction<Shelf>) {
-            state.shelf = shelf;
+        filterTabChosen(state, { payload: tab }: PayloadAction<FilterTab>) {
+            state.tab = tab;
         },
     },
 });
 
-export const { shelfChosen } = filtersSlice.actions;
+export const { filterTabChosen } = filtersSlice.actions;
 
 export const { selectAll: selectSavedFilters, selectEntities: selectSavedFiltersById } = savedFilters.getSelectors(
     (state: RootState) => state.filters.saved
 );
 
-export const selectShelf = (state: RootState): Shelf => state.filters.shelf;
+export const selectFilterTab = (state: RootState): FilterTab => state.filters.tab;
 
 /** `null` before the first run. A count of the sample world's matches says nothing about real ones. */
 export function selectLastCount(state: RootState, filterId: string): number | null {

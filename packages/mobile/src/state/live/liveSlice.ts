@@ -1,11 +1,11 @@
 import type { MatchSummary } from '@football-filter/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { withNews } from '@/services/following/matchProgress';
+import { withLiveUpdate } from '@/services/following/matchProgress';
 import type { RootState } from '../store';
 import { sampleWorldLeft } from '../sync/syncSlice';
 
-/** The few matches that there has been news of since the app started, by id. */
+/** The few matches that have had a live update since the app started, by id. */
 type LiveState = Record<string, MatchSummary>;
 
 const initialState: LiveState = {};
@@ -16,7 +16,7 @@ export const liveSlice = createSlice({
     reducers: {
         matchesSeen(state, { payload }: PayloadAction<MatchSummary[]>) {
             for (const match of payload) {
-                const next = withNews(state[match.id] ?? match, match);
+                const next = withLiveUpdate(state[match.id] ?? match, match);
                 if (!shallowEqual(state[match.id], next)) state[match.id] = next;
             }
         },
@@ -29,7 +29,7 @@ export const liveSlice = createSlice({
     extraReducers: (builder) => builder.addCase(sampleWorldLeft, () => initialState),
 });
 
-export const selectMatchNews = (state: RootState, matchId: string): MatchSummary | undefined => state.live[matchId];
+export const selectLiveUpdate = (state: RootState, matchId: string): MatchSummary | undefined => state.live[matchId];
 
 export const selectFreshest = (state: RootState, match: MatchSummary): MatchSummary =>
-    withNews(match, selectMatchNews(state, match.id));
+    withLiveUpdate(match, selectLiveUpdate(state, match.id));

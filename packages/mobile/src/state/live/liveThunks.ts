@@ -1,5 +1,5 @@
 import { isInPlay, type MatchState, type MatchSummary } from '@football-filter/shared';
-import { isLiveOrDue, withNews } from '@/services/following/matchProgress';
+import { isLiveOrDue, withLiveUpdate } from '@/services/following/matchProgress';
 import { selectFavourite, selectStarredMatches } from '../favourites/favouritesSlice';
 import { renewCopies } from '../favourites/favouriteThunks';
 import type { AppThunk } from '../store';
@@ -8,8 +8,8 @@ import { liveSlice, selectFreshest } from './liveSlice';
 
 const { matchesSeen, contactLost } = liveSlice.actions;
 
-/** Every piece of news about a match comes in through here. */
-const takeNews =
+/** Every live update comes in through here. */
+const takeLiveUpdates =
     (matches: MatchSummary[]): AppThunk =>
     (dispatch) => {
         dispatch(matchesSeen(matches));
@@ -17,7 +17,7 @@ const takeNews =
     };
 
 /** A result changes its league's table and every record in it, so a league that lacks one is downloaded again. */
-const takeBackendNews =
+const takeBackendUpdates =
     (matches: MatchSummary[]): AppThunk =>
     (dispatch, _getState, { football }) => {
         const lacksResult = ({ id, leagueId, status }: MatchSummary): boolean =>
@@ -25,7 +25,7 @@ const takeBackendNews =
         for (const leagueId of new Set(matches.filter(lacksResult).map((match) => match.leagueId))) {
             void dispatch(resyncLeague(leagueId));
         }
-        return dispatch(takeNews(matches));
+        return dispatch(takeLiveUpdates(matches));
     };
 
 /** Asks the backend how these matches stand. Where it does not answer, they stay as last known. */
@@ -38,7 +38,7 @@ export const refreshMatches =
 
         const statesById = new Map(states.map((state) => [state.id, state]));
         const answered = matches.filter(({ id }) => statesById.has(id));
-        await dispatch(takeBackendNews(answered.map((match) => withNews(match, statesById.get(match.id)))));
+        await dispatch(takeBackendUpdates(answered.map((match) => withLiveUpdate(match, statesById.get(match.id)))));
     };
 
 export const pollLiveMatches =
@@ -53,7 +53,7 @@ export const takePushedMatch =
     (state: MatchState): AppThunk =>
     async (dispatch, getState) => {
         const favourite = selectFavourite(getState(), state.id);
-        if (favourite) await dispatch(takeBackendNews([withNews(selectFreshest(getState(), favourite.match), state)]));
+        if (favourite) await dispatch(takeBackendUpdates([withLiveUpdate(selectFreshest(getState(), favourite.match), state)]));
     };
 
 /** Passes on what each newly downloaded league says of the matches that the app is keeping track of. */
@@ -67,12 +67,12 @@ export const followSnapshots =
             seen = new Set(index.leagues);
 
             const tracked = [...Object.values(getState().live), ...selectStarredMatches(getState())];
-            const news = tracked.flatMap(({ id, leagueId, status }) => {
+            const liveUpdate = tracked.flatMap(({ id, leagueId, status }) => {
                 const match = renewed.has(leagueId) ? index.findMatch(id, leagueId) : null;
                 // A snapshot has no minute and may be seconds old, so of a match in play it can only tell that it has stopped.
                 const isBehind = match && isInPlay(status) && (match.status === 'scheduled' || isInPlay(match.status));
                 return match && !isBehind ? [match] : [];
             });
-            if (news.length > 0) void dispatch(takeNews(news));
+            if (liveUpdate.length > 0) void dispatch(takeLiveUpdates(liveUpdate));
         });
     };

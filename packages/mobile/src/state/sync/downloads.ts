@@ -1,9 +1,9 @@
 import type { ListedLeague } from '@football-filter/shared';
 import { selectRegion } from '../preferences/preferencesSlice';
 import type { AppThunk } from '../store';
-import { saveLedger } from './ledger';
+import { persistSyncState } from './persistedSyncState';
 import { canSync, pendingLeagues } from './schedule';
-import { failureOf, type Failure } from './setbacks';
+import { failureOf, type Failure } from './retryState';
 import { downloadFailed, downloadsQueued, downloadStarted, downloadStored, syncChanged } from './syncSlice';
 
 const AT_ONCE = 4;
@@ -47,7 +47,7 @@ const downloadLeague =
             dispatch(downloadStored({ id, version, at: clock() }));
         } else if (await dispatch(checkOnline())) {
             dispatch(downloadFailed({ id, failure, at: clock() }));
-            await dispatch(saveLedger());
+            await dispatch(persistSyncState());
             return failure;
         } else {
             dispatch(downloadsQueued({ ids: [id] }));

@@ -1,6 +1,6 @@
 import { DAY, type ListedLeague } from '@football-filter/shared';
 import { isOwnCountry } from '@/i18n/groupByCountry';
-import { hasElapsed, leagueRetryDelay, outageRetryDelay } from './setbacks';
+import { hasElapsed, leagueRetryDelay, outageRetryDelay } from './retryState';
 import type { SyncState } from './syncSlice';
 
 export const canSync = ({ online, stopped }: SyncState): boolean => online && !stopped;
@@ -14,14 +14,14 @@ export function isListDue({ listWanted, listedAt, outage }: SyncState, now: numb
 
 export function dueRetries({ downloads }: SyncState, now: number): string[] {
     return Object.keys(downloads).filter((id) => {
-        const { syncState, setback } = downloads[id];
-        return syncState === 'failed' && setback !== null && hasElapsed(leagueRetryDelay(setback), setback.at, now);
+        const { syncState, retryState } = downloads[id];
+        return syncState === 'failed' && retryState !== null && hasElapsed(leagueRetryDelay(retryState), retryState.at, now);
     });
 }
 
 /** Own country first, but a league that has failed goes behind those that have not, so that it can never hold them up. */
 export function pendingLeagues({ list, downloads }: SyncState, region: string | null): ListedLeague[] {
-    const failures = ({ id }: ListedLeague): number => downloads[id].setback?.count ?? 0;
+    const failures = ({ id }: ListedLeague): number => downloads[id].retryState?.count ?? 0;
     const isForeign = ({ countryCode }: ListedLeague): number => Number(!isOwnCountry(countryCode, region));
     return list.leagues
         .filter(({ id }) => downloads[id].syncState === 'pending')

@@ -2,7 +2,7 @@ import type { ListedLeague } from '@football-filter/shared';
 import { createSelector } from '@reduxjs/toolkit';
 import type { StorageProblem } from '@/db/sqlFile';
 import type { RootState } from '../store';
-import type { Setback } from './setbacks';
+import type { RetryState } from './retryState';
 import { NOT_DOWNLOADED, type LeagueDownload } from './syncSlice';
 
 export interface SyncProgress {
@@ -22,7 +22,7 @@ export const selectIsSample = (state: RootState): boolean => state.sync.list.sam
 
 export const selectIsSyncing = (state: RootState): boolean => state.sync.running;
 
-export const selectOutage = (state: RootState): Setback | null => state.sync.outage;
+export const selectOutage = (state: RootState): RetryState | null => state.sync.outage;
 
 export const selectStorageProblem = (state: RootState): StorageProblem | null => state.sync.storageProblem;
 

@@ -2,16 +2,16 @@ import { SECOND, type LeagueList } from '@football-filter/shared';
 import { onForeground } from '@/services/foreground';
 import type { AppThunk } from '../store';
 import { checkOnline, downloadPending } from './downloads';
-import { saveLedger } from './ledger';
+import { persistSyncState } from './persistedSyncState';
 import { canSync, dueRetries, isListDue } from './schedule';
 import { selectSyncProgress } from './selectors';
-import { addSetback, failureOf, type Failure } from './setbacks';
+import { addFailure, failureOf, type Failure } from './retryState';
 import { downloadsQueued, leaguesListed, sampleWorldLeft, syncChanged } from './syncSlice';
 
 /** Looking costs no request. Unlike one long timer, it survives sleep and changes of the clock. */
 const LOOK_EVERY = 5 * SECOND;
 
-/** The ledger is written last. After a kill part-way, the next start finds the old list and does all of this again. */
+/** The persisted state is written last. After a kill part-way, the next start finds the old list and does all of this again. */
 const adoptList =
     (list: LeagueList): AppThunk =>
     async (dispatch, getState, { football, clock }) => {
@@ -20,7 +20,7 @@ const adoptList =
         const dropped = football.drop(({ id, data }) => data.sample !== list.sample || !listed.has(id));
         dispatch(leaguesListed({ list, at: clock() }));
         await dropped;
-        await dispatch(saveLedger());
+        await dispatch(persistSyncState());
     };
 
 const fetchList =
@@ -47,9 +47,9 @@ const syncOnce =
             failure = await dispatch(downloadPending());
         }
         if (failure && (await dispatch(checkOnline())))
-            dispatch(syncChanged({ outage: addSetback(outageBefore, failure, clock()) }));
+            dispatch(syncChanged({ outage: addFailure(outageBefore, failure, clock()) }));
         if (selectSyncProgress(getState()).waiting === 0) dispatch(syncChanged({ syncedAt: getState().sync.listedAt }));
-        await dispatch(saveLedger());
+        await dispatch(persistSyncState());
     };
 
 /** Does whatever is due. Only one of these runs at a time, and it takes up any work that is added meanwhile. */

@@ -1,14 +1,14 @@
 import type { LeagueList } from '@football-filter/shared';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { StorageProblem } from '@/db/sqlFile';
-import { addSetback, type Failure, type Setback } from './setbacks';
+import { addFailure, type Failure, type RetryState } from './retryState';
 
 export interface LeagueDownload {
     syncState: 'pending' | 'downloading' | 'ready' | 'failed';
     /** The version on the phone, which stays in use while a newer one is pending or has failed. */
     heldVersion: string | null;
     lastSyncedAt: number | null;
-    setback: Setback | null;
+    retryState: RetryState | null;
 }
 
 export interface SyncState {
@@ -21,7 +21,7 @@ export interface SyncState {
     syncedAt: number | null;
     downloads: Record<string, LeagueDownload>;
     /** Set while the backend as a whole fails. Downloads wait for it to pass. */
-    outage: Setback | null;
+    outage: RetryState | null;
     online: boolean;
     running: boolean;
     /** Also set until what is stored has been read, as when the system wakes the app for a background task. */
@@ -42,7 +42,7 @@ const initialState: SyncState = {
     storageProblem: null,
 };
 
-export const NOT_DOWNLOADED: LeagueDownload = { syncState: 'pending', heldVersion: null, lastSyncedAt: null, setback: null };
+export const NOT_DOWNLOADED: LeagueDownload = { syncState: 'pending', heldVersion: null, lastSyncedAt: null, retryState: null };
 
 /** The backend has turned from sample to real data. Whoever keeps a copy of an invented match drops it. */
 export const sampleWorldLeft = createAction('sync/sampleWorldLeft');
@@ -50,7 +50,7 @@ export const sampleWorldLeft = createAction('sync/sampleWorldLeft');
 /** A failed league keeps its place in the retry schedule, unless there is a new version to try. */
 function afterListing(download: LeagueDownload, version: string, versionBefore?: string): LeagueDownload {
     if (version === versionBefore) return download;
-    return { ...download, syncState: version === download.heldVersion ? 'ready' : 'pending', setback: null };
+    return { ...download, syncState: version === download.heldVersion ? 'ready' : 'pending', retryState: null };
 }
 
 export const syncSlice = createSlice({
@@ -77,7 +77,7 @@ export const syncSlice = createSlice({
         downloadsQueued(state, { payload: { ids, afresh } }: PayloadAction<{ ids: string[]; afresh?: boolean }>) {
             for (const download of ids.flatMap((id) => state.downloads[id] ?? [])) {
                 download.syncState = 'pending';
-                if (afresh) download.setback = null;
+                if (afresh) download.retryState = null;
             }
         },
 
@@ -88,13 +88,13 @@ export const syncSlice = createSlice({
         downloadStored(state, { payload: { id, version, at } }: PayloadAction<{ id: string; version: string; at: number }>) {
             // Queued again while it was on its way, it may already be out of date.
             const syncState = state.downloads[id].syncState === 'pending' ? 'pending' : 'ready';
-            state.downloads[id] = { syncState, heldVersion: version, lastSyncedAt: at, setback: null };
+            state.downloads[id] = { syncState, heldVersion: version, lastSyncedAt: at, retryState: null };
         },
 
         downloadFailed(state, { payload: { id, failure, at } }: PayloadAction<{ id: string; failure: Failure; at: number }>) {
             const download = state.downloads[id];
             download.syncState = 'failed';
-            download.setback = addSetback(download.setback, failure, at);
+            download.retryState = addFailure(download.retryState, failure, at);
             if (failure.fault === 'moved') state.listWanted = true;
         },
     },

@@ -2,7 +2,7 @@ import { groupBy } from '../../../utils/collections';
 import { isSameDay } from '../matches/match';
 import { resemble } from './likeness';
 import { partsOf } from './names';
-import { haveSameScore, isUsedBy, playOnOneDay, type Campaign, type Suspect } from './overlap';
+import { haveSameScore, isUsedBy, playOnOneDay, type TeamSeason, type MergeCandidate } from './overlap';
 import type { Spelling } from './spelling';
 
 /** One match with the same opponent and score weighs this much, as do three that agree in only one of them. */
@@ -11,21 +11,21 @@ const PROOF = 3;
 type SameTeam = (given: Spelling, stored: Spelling) => boolean;
 
 /** The suspects that are one club: they played on the same days, at the same ground, against the same teams and to the same scores. */
-export function proveSuspects(suspects: Suspect[]): Suspect[] {
-    const proven = new Map<string, Suspect>();
+export function confirmMergeCandidates(mergeCandidates: MergeCandidate[]): MergeCandidate[] {
+    const proven = new Map<string, MergeCandidate>();
     const keyOf = (given: Spelling, stored: Spelling): string => given.teamId + stored.teamId;
     const sameTeam: SameTeam = (given, stored) => given.teamId === stored.teamId || proven.has(keyOf(given, stored));
 
     // Each name that is proven adds weight to its opponents'.
     for (let count = -1; count < proven.size;) {
         count = proven.size;
-        const weighed = suspects
-            .map((suspect) => ({ ...suspect, weight: weigh(suspect, sameTeam) }))
+        const weighed = mergeCandidates
+            .map((candidate) => ({ ...candidate, weight: weigh(candidate, sameTeam) }))
             .filter(({ weight }) => weight > 0);
-        const byCampaign = new Map([...groupBy(weighed, ({ given }) => given), ...groupBy(weighed, ({ stored }) => stored)]);
-        const isContested = (campaign: Campaign, partner: Campaign, weight: number): boolean =>
-            byCampaign.get(campaign)!.some((rival) => {
-                const other = rival.given === campaign ? rival.stored : rival.given;
+        const byTeamSeason = new Map([...groupBy(weighed, ({ given }) => given), ...groupBy(weighed, ({ stored }) => stored)]);
+        const isContested = (teamSeason: TeamSeason, partner: TeamSeason, weight: number): boolean =>
+            byTeamSeason.get(teamSeason)!.some((rival) => {
+                const other = rival.given === teamSeason ? rival.stored : rival.given;
                 return other !== partner && 2 * rival.weight > weight && playOnOneDay(other, partner);
             });
 
@@ -37,7 +37,7 @@ export function proveSuspects(suspects: Suspect[]): Suspect[] {
     return [...proven.values()];
 }
 
-function weigh({ given, stored }: Suspect, sameTeam: SameTeam): number {
+function weigh({ given, stored }: MergeCandidate, sameTeam: SameTeam): number {
     let [weight, agreeing, clashing] = [0, 0, 0];
     for (const { match, opponent, atHome } of given.unmatched) {
         const sameDay = stored.unmatched.filter((other) => isSameDay(match, other.match));

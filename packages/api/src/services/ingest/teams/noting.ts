@@ -2,7 +2,7 @@ import { findLeague } from '../../../catalogue';
 import { groupBy } from '../../../utils/collections';
 import type { Match } from '../matches/match';
 import { neighbouringPairs } from './neighbours';
-import { campaignsIn, playOnOneDay } from './overlap';
+import { teamSeasonsIn, playOnOneDay } from './overlap';
 import { seasonKey, type Appearance, type Spelling } from './spelling';
 
 /** A team named outside a match: by a player or a deduction. */
@@ -55,7 +55,7 @@ export function noteBatch(matches: Match[], mentions: Mention[], spellings: Map<
         const named = season.filter((match) =>
             [match.homeSpellingId, match.awaySpellingId].some((id) => !spellings.get(id)!.identSource)
         );
-        for (const [one, other] of neighbouringPairs(campaignsIn(named, spellings), ({ team }) => team)) {
+        for (const [one, other] of neighbouringPairs(teamSeasonsIn(named, spellings), ({ team }) => team)) {
             if (playOnOneDay(one, other)) noteApart(one.team, other.team);
         }
     }

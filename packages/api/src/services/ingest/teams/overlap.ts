@@ -3,7 +3,7 @@ import { dayOf, isSameDay, type Match } from '../matches/match';
 import { seasonKey, type Spelling } from './spelling';
 
 /** One team's side of a match. */
-export interface Outing {
+export interface TeamMatch {
     match: Match;
     team: Spelling;
     opponent: Spelling;
@@ -11,19 +11,19 @@ export interface Outing {
 }
 
 /** A team's matches in one season, as the batch has them or as they are stored. */
-export interface Campaign {
+export interface TeamSeason {
     team: Spelling;
     days: Set<number>;
     /** Those that the other side does not have. */
-    unmatched: Outing[];
+    unmatched: TeamMatch[];
     /** Whether the other side has the team at all. */
     onBothSides: boolean;
 }
 
 /** A team of the batch and a stored one that nothing in the season's matches keeps from being one club. */
-export interface Suspect {
-    given: Campaign;
-    stored: Campaign;
+export interface MergeCandidate {
+    given: TeamSeason;
+    stored: TeamSeason;
 }
 
 /** What a batch and the database each hold of one season of a competition. */
@@ -35,22 +35,22 @@ export interface Overlap {
 /** Files have the odd wrong date, so one clash of days does not outweigh this many matches that want explaining. */
 const MATCHES_PER_WRONG_DATE = 5;
 
-export function findSuspects(overlap: Overlap, spellings: Map<string, Spelling>): Suspect[] {
+export function findMergeCandidates(overlap: Overlap, spellings: Map<string, Spelling>): MergeCandidate[] {
     const [given, stored] = [overlap.given, overlap.stored].map((matches) =>
-        groupBy(outingsOf(matches, spellings), ({ team }) => team.teamId)
+        groupBy(teamMatchesOf(matches, spellings), ({ team }) => team.teamId)
     );
-    const [givenCampaigns, storedCampaigns] = [campaignsOf(given, stored), campaignsOf(stored, given)];
-    const open = (campaigns: Map<string, Campaign>): Campaign[] =>
-        [...campaigns.values()].filter(({ unmatched }) => unmatched.length > 0);
-    const openStored = open(storedCampaigns);
+    const [givenTeamSeasons, storedTeamSeasons] = [teamSeasonsOf(given, stored), teamSeasonsOf(stored, given)];
+    const open = (teamSeasons: Map<string, TeamSeason>): TeamSeason[] =>
+        [...teamSeasons.values()].filter(({ unmatched }) => unmatched.length > 0);
+    const openStored = open(storedTeamSeasons);
 
-    function areSeenApart(one: Campaign, other: Campaign): boolean {
+    function areSeenApart(one: TeamSeason, other: TeamSeason): boolean {
         const clashes =
-            sharedDays(one, givenCampaigns.get(other.team.teamId)) + sharedDays(other, storedCampaigns.get(one.team.teamId));
+            sharedDays(one, givenTeamSeasons.get(other.team.teamId)) + sharedDays(other, storedTeamSeasons.get(one.team.teamId));
         return clashes * MATCHES_PER_WRONG_DATE > Math.min(one.unmatched.length, other.unmatched.length);
     }
 
-    return open(givenCampaigns).flatMap((one) =>
+    return open(givenTeamSeasons).flatMap((one) =>
         openStored
             .filter(
                 ({ team }) =>
@@ -62,25 +62,25 @@ export function findSuspects(overlap: Overlap, spellings: Map<string, Spelling>)
 }
 
 /** A club does not play twice within a day, so two names that one side has playing then are two clubs. */
-export function playOnOneDay(one: Campaign, other: Campaign): boolean {
+export function playOnOneDay(one: TeamSeason, other: TeamSeason): boolean {
     return sharedDays(one, other) > 0;
 }
 
-function sharedDays(one: Campaign, other: Campaign | undefined): number {
+function sharedDays(one: TeamSeason, other: TeamSeason | undefined): number {
     return other ? [...one.days].filter((day) => [day - 1, day, day + 1].some((near) => other.days.has(near))).length : 0;
 }
 
 /** Each spelling's matches, with nothing to compare them to. */
-export function campaignsIn(matches: Match[], spellings: Map<string, Spelling>): Campaign[] {
+export function teamSeasonsIn(matches: Match[], spellings: Map<string, Spelling>): TeamSeason[] {
     return [
-        ...campaignsOf(
-            groupBy(outingsOf(matches, spellings), ({ team }) => team.id),
+        ...teamSeasonsOf(
+            groupBy(teamMatchesOf(matches, spellings), ({ team }) => team.id),
             new Map()
         ).values(),
     ];
 }
 
-export function isSameOccasion(one: Outing, other: Outing): boolean {
+export function isSameContext(one: TeamMatch, other: TeamMatch): boolean {
     return one.atHome === other.atHome && isSameDay(one.match, other.match);
 }
 
@@ -97,7 +97,7 @@ export function haveSameScore(one: Match, other: Match): boolean | undefined {
     return one.homeGoals === other.homeGoals && one.awayGoals === other.awayGoals;
 }
 
-function outingsOf(matches: Match[], spellings: Map<string, Spelling>): Outing[] {
+function teamMatchesOf(matches: Match[], spellings: Map<string, Spelling>): TeamMatch[] {
     return matches.flatMap((match) => {
         const [home, away] = [spellings.get(match.homeSpellingId)!, spellings.get(match.awaySpellingId)!];
         return [
@@ -107,19 +107,19 @@ function outingsOf(matches: Match[], spellings: Map<string, Spelling>): Outing[]
     });
 }
 
-function campaignsOf(side: Map<string, Outing[]>, otherSide: Map<string, Outing[]>): Map<string, Campaign> {
-    const campaigns = new Map<string, Campaign>();
-    for (const [id, outings] of side) {
+function teamSeasonsOf(side: Map<string, TeamMatch[]>, otherSide: Map<string, TeamMatch[]>): Map<string, TeamSeason> {
+    const teamSeasons = new Map<string, TeamSeason>();
+    for (const [id, teamMatches] of side) {
         const others = otherSide.get(id) ?? [];
-        campaigns.set(id, {
-            team: outings[0].team,
-            days: new Set(outings.map(({ match }) => dayOf(match))),
-            unmatched: outings.filter(
-                (outing) =>
-                    !others.some((other) => other.opponent.teamId === outing.opponent.teamId && isSameOccasion(outing, other))
+        teamSeasons.set(id, {
+            team: teamMatches[0].team,
+            days: new Set(teamMatches.map(({ match }) => dayOf(match))),
+            unmatched: teamMatches.filter(
+                (teamMatch) =>
+                    !others.some((other) => other.opponent.teamId === teamMatch.opponent.teamId && isSameContext(teamMatch, other))
             ),
             onBothSides: others.length > 0,
         });
     }
-    return campaigns;
+    return teamSeasons;
 }

@@ -5,10 +5,10 @@ import { loadMeetings, loadSeasons } from '../matches/matches.store';
 import { RefusedBatch } from '../report';
 import type { Club } from './club';
 import { describeDoubt } from './doubts';
-import { proveSuspects } from './evidence';
+import { confirmMergeCandidates } from './evidence';
 import { groupIntoClubs } from './grouping';
 import { noteBatch, noteTwins, type Mention } from './noting';
-import { findSuspects, type Overlap } from './overlap';
+import { findMergeCandidates, type Overlap } from './overlap';
 import { seasonKey, type Spelling } from './spelling';
 import { SpellingBook } from './SpellingBook';
 import { loadAliases } from './teams.store';
@@ -53,9 +53,9 @@ export async function registerTeams(database: Queryable, batch: NamesInBatch): P
     const countries = new Set([...batch.relistedCountries, ...noteBatch(batch.matches, batch.mentions, spellings)]);
 
     const suspicious = overlaps.filter((overlap) => {
-        const suspects = findSuspects(overlap, spellings);
-        proveSuspects(suspects).forEach(({ given, stored }) => given.team.sameAs.push(stored.team.id));
-        return suspects.length > 0;
+        const mergeCandidates = findMergeCandidates(overlap, spellings);
+        confirmMergeCandidates(mergeCandidates).forEach(({ given, stored }) => given.team.sameAs.push(stored.team.id));
+        return mergeCandidates.length > 0;
     });
     for (const { given, stored } of suspicious) {
         spellingIdsOf([...given, ...stored]).forEach((id) => countries.add(spellings.get(id)!.countryCode));

@@ -107,7 +107,7 @@ it('schedules again what the system has lost, in the language of the moment', as
     expect(phone.shown).toEqual(['Anpfiff: Alder – Birch']);
 });
 
-it('shows each notification once, whatever the order of news and however calls overlap', async () => {
+it('shows each notification once, whatever the order of updates and however calls overlap', async () => {
     const steps = fc.array(fc.constantFrom('wait', 'scheduled', 'live', 'finished', 'postponed'), { maxLength: 10 });
     const states = { scheduled: {}, live: IN_PLAY, finished: WON, postponed: { status: 'postponed' } } as const;
     let run = 0;

@@ -2,7 +2,7 @@ import { newCriterion } from '@football-filter/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createTestServices } from '@/__tests__/support/testServices';
 import { createAppStore } from '../../store';
-import { selectLastCount, selectSavedFilters, selectShelf } from '../filtersSlice';
+import { selectLastCount, selectSavedFilters, selectFilterTab } from '../filtersSlice';
 import { recordLastCount, restoreFilters, saveFilter } from '../filterThunks';
 
 const STORED =
@@ -28,7 +28,7 @@ it('opens the released format, whatever damaged records lie beside it', async ()
     const state = (await start()).getState();
     expect(selectSavedFilters(state)).toEqual([JSON.parse(STORED)]);
     expect(selectLastCount(state, 'a')).toBe(37);
-    expect(selectShelf(state)).toBe('mine');
+    expect(selectFilterTab(state)).toBe('mine');
 });
 
 it('writes the released format, and an edit clears the last count', async () => {

@@ -58,7 +58,7 @@ it.each<(typeof MISBEHAVIOURS)[number]>([
 ])('fails a league on %s, keeps its old data and recovers', async (_name, fault, misbehaviour) => {
     server.faults = { [SPAIN]: misbehaviour };
     await phone.wait(DAY);
-    expect(phone.sync.downloads['es.1']).toMatchObject({ syncState: 'failed', setback: { fault, count: 1 } });
+    expect(phone.sync.downloads['es.1']).toMatchObject({ syncState: 'failed', retryState: { fault, count: 1 } });
     expect(phone.goals).toEqual({ 'de.1': 2, 'es.1': 1 });
 
     await phone.launch();
@@ -67,7 +67,7 @@ it.each<(typeof MISBEHAVIOURS)[number]>([
 
     server.faults = {};
     await phone.wait(MINUTE);
-    expect(phone.sync.downloads['es.1']).toMatchObject({ syncState: 'ready', setback: null });
+    expect(phone.sync.downloads['es.1']).toMatchObject({ syncState: 'ready', retryState: null });
     expect(phone.goals).toEqual({ 'de.1': 2, 'es.1': 2 });
 });
 
@@ -128,7 +128,7 @@ it('keeps the old league on a full disk, and takes the new one once there is roo
     // SQLite raises the limit to the file's present size, and from there answers as it does on a full disk.
     phone.file.database.exec('PRAGMA max_page_count = 1');
     await phone.wait(DAY);
-    expect(phone.sync.downloads['es.1']).toMatchObject({ syncState: 'failed', setback: { fault: 'noRoom' } });
+    expect(phone.sync.downloads['es.1']).toMatchObject({ syncState: 'failed', retryState: { fault: 'noRoom' } });
     await phone.launch();
     expect(phone.goals).toEqual({ 'de.1': 2, 'es.1': 1 });
 

@@ -165,7 +165,7 @@ describe('retries', () => {
         await phone.setOnline(false);
         expect(await callsDuring(() => phone.wait(HOUR))).toEqual([]);
         await phone.setOnline(true);
-        expect(phone.sync.downloads['es.1'].setback?.count).toBe(2);
+        expect(phone.sync.downloads['es.1'].retryState?.count).toBe(2);
     });
 
     it('are not used up by a connection that breaks before the phone reports it', async () => {

@@ -4,7 +4,7 @@ import { FakeBackend } from '@/__tests__/support/fakeBackend';
 import { someLeague, someLeagues } from '@/__tests__/support/someLeagues';
 import type { TestSqlFile } from '@/__tests__/support/testSqlFile';
 import { resyncLeague, selectDataTime } from '..';
-import { LEDGER_KEY } from '../ledger';
+import { SYNC_STATE_KEY } from '../persistedSyncState';
 import { TestPhone } from './support/testPhone';
 
 const PAGE = 8192;
@@ -52,7 +52,7 @@ it('rebuilds from memory a file that is damaged while the app runs', async () =>
 });
 
 it('lists what it holds, offline, where its record of the list is damaged', async () => {
-    await AsyncStorage.setItem(LEDGER_KEY, '{"list":');
+    await AsyncStorage.setItem(SYNC_STATE_KEY, '{"list":');
     phone.network.online = false;
     await phone.launch();
     expect(phone.sync.list.leagues.map(({ name }) => name)).toEqual(['Bundesliga', 'La Liga']);
@@ -63,7 +63,7 @@ it('lists what it holds, offline, where its record of the list is damaged', asyn
 });
 
 it('runs from memory in a second tab, and leaves the first tab’s storage alone', async () => {
-    const ledger = await AsyncStorage.getItem(LEDGER_KEY);
+    const persisted = await AsyncStorage.getItem(SYNC_STATE_KEY);
     backend.snapshots = someLeagues({ goals: 2 }, ['de.1']);
     phone.file.problem = 'otherTab';
     phone.now += DAY;
@@ -74,7 +74,7 @@ it('runs from memory in a second tab, and leaves the first tab’s storage alone
     phone.file.problem = null;
     await phone.restore();
     expect(phone.goals).toEqual(BOTH);
-    expect(await AsyncStorage.getItem(LEDGER_KEY)).toBe(ledger);
+    expect(await AsyncStorage.getItem(SYNC_STATE_KEY)).toBe(persisted);
 });
 
 it('runs from memory where no file can be opened', async () => {

@@ -1,22 +1,23 @@
 import type { StoredLeague } from '../football';
 import { ODD_SCORELINE } from '../football/scorelines';
-import { NO_DATA, type Scorer } from './scoring';
+import { NO_DATA, type MatchValueReader } from './matchValueReader';
 
 /** Adds up the scores of `league.histories` from `from` up to `to`. */
-export type Tally = (league: StoredLeague, from: number, to: number) => number;
+export type RangeTotal = (league: StoredLeague, from: number, to: number) => number;
 
-/** Scores each match afresh, for a scorer that lists what it reads. */
-export function thoroughTally({ scoreOf }: Scorer): Tally {
-    return (league, from, to) => league.histories.subarray(from, to).reduce((total, side) => total + scoreOf(league, side), 0);
+/** Scores each match afresh, for a reader that lists what it reads. */
+export function listingRangeTotal({ contributionOf }: MatchValueReader): RangeTotal {
+    return (league, from, to) =>
+        league.histories.subarray(from, to).reduce((total, side) => total + contributionOf(league, side), 0);
 }
 
 const GOALS = 0;
 const UNSCORED = NO_DATA + 1;
 
-function overScorelines({ scoreOf }: Scorer): Tally {
+function overScorelines({ contributionOf }: MatchValueReader): RangeTotal {
     const known = new Int16Array(2 ** 8).fill(UNSCORED);
     function learn(league: StoredLeague, at: number): number {
-        const score = scoreOf(league, league.histories[at]);
+        const score = contributionOf(league, league.histories[at]);
         if (league.scorelines[at] !== ODD_SCORELINE) known[league.scorelines[at]] = score;
         return score;
     }
@@ -36,7 +37,7 @@ function overScorelines({ scoreOf }: Scorer): Tally {
 /** By a match's figures, and which side they are seen from. Only one criterion is evaluated at a time, so one table serves all. */
 const knownScores = new Int16Array(2 * 2 ** 16);
 
-function overOneColumn({ scoreOf }: Scorer, column: number): Tally {
+function overOneColumn({ contributionOf }: MatchValueReader, column: number): RangeTotal {
     return (league, from, to) => {
         const { histories } = league;
         const pairs = league.figurePairs[column];
@@ -47,7 +48,7 @@ function overOneColumn({ scoreOf }: Scorer, column: number): Tally {
             const side = histories[at];
             const key = 2 * pairs[side >> 1] + (side & 1);
             const score = scores[key];
-            total += score !== unscored ? score : (scores[key] = scoreOf(league, side));
+            total += score !== unscored ? score : (scores[key] = contributionOf(league, side));
         }
         return total;
     };
@@ -56,7 +57,7 @@ function overOneColumn({ scoreOf }: Scorer, column: number): Tally {
 /** Two pairs share a key of the same size as long as each figure fits four bits. A larger or missing one has these bits. */
 const OVERFLOW = 0xf0f0;
 
-function overTwoColumns({ scoreOf }: Scorer, one: number, other: number): Tally {
+function overTwoColumns({ contributionOf }: MatchValueReader, one: number, other: number): RangeTotal {
     return (league, from, to) => {
         const { histories, figurePairs } = league;
         const firsts = figurePairs[one];
@@ -71,8 +72,8 @@ function overTwoColumns({ scoreOf }: Scorer, one: number, other: number): Tally 
             const first = firsts[match];
             const second = seconds[match];
             const key = 2 * first + 32 * second + (side & 1);
-            const score = (first | second) & overflow ? scoreOf(league, side) : scores[key];
-            total += score !== unscored ? score : (scores[key] = scoreOf(league, side));
+            const score = (first | second) & overflow ? contributionOf(league, side) : scores[key];
+            total += score !== unscored ? score : (scores[key] = contributionOf(league, side));
         }
         return total;
     };
@@ -80,11 +81,11 @@ function overTwoColumns({ scoreOf }: Scorer, one: number, other: number): Tally 
 
 /**
  * Scores each combination of figures once: thousands of matches end 2–1, and a look-up is much quicker than a formula.
- * The tally made before must no longer be used. These loops copy what they need into locals, as an interpreter likes.
+ * The function made before must no longer be used. These loops copy what they need into locals, as an interpreter likes.
  */
-export function quickTally(scorer: Scorer): Tally {
-    const [one, other] = scorer.columns;
-    if (one === GOALS && other === undefined) return overScorelines(scorer);
+export function cachedRangeTotal(reader: MatchValueReader): RangeTotal {
+    const [one, other] = reader.columns;
+    if (one === GOALS && other === undefined) return overScorelines(reader);
     knownScores.fill(UNSCORED);
-    return other === undefined ? overOneColumn(scorer, one) : overTwoColumns(scorer, one, other);
+    return other === undefined ? overOneColumn(reader, one) : overTwoColumns(reader, one, other);
 }

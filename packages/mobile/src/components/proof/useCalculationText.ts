@@ -2,7 +2,7 @@ import { findMeasure, modeOf, type Criterion, type CriterionProof, type TablePro
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '@/hooks/useFormats';
 import { COMPARATOR_SIGNS, useCriterionWording } from '@/i18n/describeCriterion';
-import { isTally, useValueWording } from '../results/useValueWording';
+import { isCountOfMatches, useValueWording } from '../results/useValueWording';
 
 type Operation = [left: number, operator: string, right: number];
 
@@ -22,7 +22,7 @@ function tableOperation(measureKey: string, { row, comparedTo, teamCount }: Tabl
 }
 
 /** The arithmetic behind a value, in a line that can be checked against the rows below it. */
-export function useWorking(criterion: Criterion, evidence: CriterionProof): string | null {
+export function useCalculationText(criterion: Criterion, evidence: CriterionProof): string | null {
     const { t } = useTranslation();
     const wording = useCriterionWording();
     const { number } = useFormats();
@@ -43,7 +43,7 @@ export function useWorking(criterion: Criterion, evidence: CriterionProof): stri
         return `${number(left)} ${operator} ${operand} = ${result}`;
     }
     if (mode === 'streak') return t('proof.working.streak', { measure, count: value });
-    if (isTally(criterion)) {
+    if (isCountOfMatches(criterion)) {
         const condition = ` ${COMPARATOR_SIGNS[perMatchComparator]}\u00a0${number(perMatchValue)}`;
         const counted = findMeasure(measureKey)?.yesNo ? measure : measure + condition;
         return t('proof.working.count', { measure: counted, value, count: window });

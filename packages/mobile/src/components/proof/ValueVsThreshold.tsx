@@ -6,9 +6,9 @@ import { Text } from 'react-native-paper';
 import { useCriterionWording } from '@/i18n/describeCriterion';
 import { MODEST_SCALE, radius, space, tabular, useAppTheme } from '@/styles';
 import { MutedText } from '../common';
-import { isTally, useValueWording } from '../results/useValueWording';
+import { isCountOfMatches, useValueWording } from '../results/useValueWording';
 import type { EvidenceProps } from './CriterionEvidence';
-import { useWorking } from './useWorking';
+import { useCalculationText } from './useCalculationText';
 
 /** A cell for each match of the window, filled as far as the count, with a post at the threshold. */
 function CountGauge({
@@ -29,18 +29,18 @@ function CountGauge({
 }
 
 /** The value against the threshold, and the arithmetic that gave it. */
-export function Reckoning({ criterion, evidence }: EvidenceProps): ReactElement {
+export function ValueVsThreshold({ criterion, evidence }: EvidenceProps): ReactElement {
     const { t } = useTranslation();
     const { colors, tints } = useAppTheme();
     const wording = useCriterionWording();
     const values = useValueWording();
-    const working = useWorking(criterion, evidence);
+    const working = useCalculationText(criterion, evidence);
     const { value, passed } = evidence;
-    const mode = isTally(criterion) ? 'count' : modeOf(criterion);
+    const mode = isCountOfMatches(criterion) ? 'count' : modeOf(criterion);
     const { text, mark } = tints[passed ? 'pass' : 'fail'];
 
     return (
-        <View style={[styles.reckoning, { backgroundColor: colors.background }]}>
+        <View style={[styles.box, { backgroundColor: colors.background }]}>
             <View style={styles.figures}>
                 <View accessible style={styles.found}>
                     <MutedText>{mode === 'table' ? wording.measureName(criterion.measureKey) : t(`proof.found.${mode}`)}</MutedText>
@@ -66,7 +66,7 @@ export function Reckoning({ criterion, evidence }: EvidenceProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-    reckoning: { gap: space.s, padding: space.m, borderRadius: radius.control },
+    box: { gap: space.s, padding: space.m, borderRadius: radius.control },
     figures: { flexDirection: 'row', alignItems: 'flex-end', gap: space.m },
     found: { flex: 1 },
     needed: { alignItems: 'flex-end' },

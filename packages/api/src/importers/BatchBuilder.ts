@@ -15,7 +15,7 @@ export type Note = (reason: string) => void;
 const MAX_REMARKS = 100_000;
 
 /** One file on its way to becoming a batch. It sees to it that a line ends as a record or as a remark. */
-export class Reading {
+export class BatchBuilder {
     readonly batch = newBatch('csv');
 
     constructor(

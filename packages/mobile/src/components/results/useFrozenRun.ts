@@ -6,13 +6,13 @@ import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { indexAt, runFilter, selectOpenedFilter, selectRunStamp, type OpenedFilter, type RunStamp } from '@/state/results';
 
 /** A filter with the leagues and the time that it was run on. Nothing in it changes, so no row moves under a thumb. */
-export interface HeldRun extends RunStamp {
+export interface FrozenRun extends RunStamp {
     filter: OpenedFilter;
     index: FootballIndex;
 }
 
 /** `null` where no filter has been opened, and for the moment that it takes to run a restored one. */
-export function useHeldRun(): HeldRun | null {
+export function useFrozenRun(): FrozenRun | null {
     const dispatch = useAppDispatch();
     const filter = useAppSelector(selectOpenedFilter);
     const stamp = useAppSelector(selectRunStamp);
@@ -31,7 +31,7 @@ export function useHeldRun(): HeldRun | null {
  * Where newer leagues are on the phone, gives the way to run the filter on them.
  * A screen that has nothing to show has nothing to lose, and takes them in by itself.
  */
-export function useNewerData({ filter, index }: HeldRun, showsNothing: boolean): (() => void) | null {
+export function useNewerData({ filter, index }: FrozenRun, showsNothing: boolean): (() => void) | null {
     const dispatch = useAppDispatch();
     const isStale = useFootballIndex() !== index;
     const takesItIn = useIsFocused() && isStale && showsNothing;

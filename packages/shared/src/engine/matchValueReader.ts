@@ -8,16 +8,16 @@ export const NO_DATA = 30_000;
 export const GAPLESS = NO_DATA / 2;
 
 /** One match that a criterion looked at. */
-export interface Reading {
+export interface ExaminedMatch {
     league: StoredLeague;
     side: number;
     value: number | null;
     score: number;
 }
 
-export interface Scorer {
+export interface MatchValueReader {
     /** What one match adds to the criterion's total: its value; for a count, 1 or 0; or `NO_DATA`. */
-    scoreOf(league: StoredLeague, side: number): number;
+    contributionOf(league: StoredLeague, side: number): number;
     /** The figures that it reads, as `figureSetOf` writes them, and the one or two of a league's columns that hold them. */
     figures: number;
     columns: number[];
@@ -26,14 +26,18 @@ export interface Scorer {
 }
 
 /** Given `readings`, it adds each match that it scores to them. */
-export function scorerOf(criterion: Criterion, { needs, formula }: MatchMeasure, readings?: Reading[]): Scorer {
+export function valueReaderOf(
+    criterion: Criterion,
+    { needs, formula }: MatchMeasure,
+    examined?: ExaminedMatch[]
+): MatchValueReader {
     const counts = modeOf(criterion) === 'count';
     const [least, most] = rangeOf(criterion.perMatchComparator ?? 'eq', criterion.perMatchValue ?? 1);
     // Half of a figure's position is its column, and an odd one is the opponent's.
     const places = needs.map((figure) => TEAM_FIGURES.indexOf(figure));
     const [a, b = a, c = a, d = a] = places;
 
-    function scoreOf(league: StoredLeague, side: number): number {
+    function contributionOf(league: StoredLeague, side: number): number {
         const { figures } = league;
         const first = figures[a >> 1][side ^ (a & 1)];
         const second = figures[b >> 1][side ^ (b & 1)];
@@ -43,10 +47,10 @@ export function scorerOf(criterion: Criterion, { needs, formula }: MatchMeasure,
 
         const value = read === null ? null : +read;
         const score = value === null ? NO_DATA : counts ? +(value >= least && value <= most) : value;
-        readings?.push({ league, side, value, score });
+        examined?.push({ league, side, value, score });
         return score;
     }
 
     const columns = [...new Set(places.map((place) => place >> 1))];
-    return { scoreOf, figures: figureSetOf(needs), columns, listing: readings !== undefined };
+    return { contributionOf, figures: figureSetOf(needs), columns, listing: examined !== undefined };
 }

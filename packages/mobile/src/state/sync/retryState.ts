@@ -16,29 +16,29 @@ const FAULTS = [
     'onlySample',
 ] as const;
 
-export type Failure = Pick<Setback, 'fault' | 'retryAfter'>;
+export type Failure = Pick<RetryState, 'fault' | 'retryAfter'>;
 
 const RETRY_DELAYS = [MINUTE, 5 * MINUTE, 30 * MINUTE];
 
 /** A run of failures: the last one's cause and time, any wait that it asked for, and how many there have been. */
-export const setbackSchema = z.object({
+export const retryStateSchema = z.object({
     fault: z.enum(FAULTS),
     at: z.number(),
     retryAfter: z.number().optional(),
     count: z.int().min(1),
 });
-export type Setback = z.infer<typeof setbackSchema>;
+export type RetryState = z.infer<typeof retryStateSchema>;
 
-export function addSetback(before: Setback | null, failure: Failure, at: number): Setback {
+export function addFailure(before: RetryState | null, failure: Failure, at: number): RetryState {
     return { ...failure, at, count: (before?.count ?? 0) + 1 };
 }
 
 /** A league that has used up its three retries is left to the daily sync. */
-export const leagueRetryDelay = ({ count, retryAfter = 0 }: Setback): number =>
+export const leagueRetryDelay = ({ count, retryAfter = 0 }: RetryState): number =>
     Math.max(RETRY_DELAYS[count - 1] ?? DAY, retryAfter);
 
 /** The backend as a whole is never given up on. */
-export const outageRetryDelay = (outage: Setback): number =>
+export const outageRetryDelay = (outage: RetryState): number =>
     leagueRetryDelay({ ...outage, count: Math.min(outage.count, RETRY_DELAYS.length) });
 
 /** A clock that was set back must not put things off for good, so a start in the future counts as long ago. */

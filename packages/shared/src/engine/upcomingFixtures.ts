@@ -2,7 +2,7 @@ import { MAX_DAYS_AHEAD, type FilterQuery } from '../filters';
 import { DAY, historyCutoff, MINUTE, type MatchSummary, type StoredLeague } from '../football';
 import { Clubs } from './clubs';
 import { awaitsResult, fixtureAt, isOverdue, type Fixture } from './fixtures';
-import { lineUp, type Lineup, type Positions, type Stretch } from './lineup';
+import { toFixtureColumns, type FixtureColumns, type Positions, type LeagueRange } from './fixtureColumns';
 import { ValueCache } from './valueCache';
 
 export const dayOf = (time: number): number => Math.floor(time / DAY);
@@ -10,7 +10,7 @@ export const dayOf = (time: number): number => Math.floor(time / DAY);
 export const latestKickoff = ({ daysAhead }: FilterQuery, now: number): number => now + Math.min(daysAhead, MAX_DAYS_AHEAD) * DAY;
 
 interface Listing {
-    stretches: Stretch[];
+    ranges: LeagueRange[];
     matches: Uint16Array;
     summaries: MatchSummary[];
     kickoffs: Float64Array;
@@ -25,7 +25,7 @@ function listFixtures(leagues: readonly StoredLeague[], since: number, until: nu
     const summaries = new Array<MatchSummary>(room);
 
     let end = 0;
-    const stretches = periods.map(({ league, from, to }) => {
+    const ranges = periods.map(({ league, from, to }) => {
         const listed = league.summaries(from, to);
         for (let match = from; match < to; match++) {
             const summary = listed[match - from];
@@ -37,20 +37,20 @@ function listFixtures(leagues: readonly StoredLeague[], since: number, until: nu
         return { league, end };
     });
     summaries.length = end;
-    return { stretches, summaries, matches: matches.subarray(0, end), kickoffs: kickoffs.subarray(0, end) };
+    return { ranges, summaries, matches: matches.subarray(0, end), kickoffs: kickoffs.subarray(0, end) };
 }
 
 /**
  * Every fixture that can be a candidate at some time of one UTC day.
  * The history cut-off moves only at a UTC midnight, so their values hold for the whole day.
  */
-export class Matchday {
+export class UpcomingFixtures {
     readonly clubs: Clubs;
     readonly values: ValueCache;
-    /** By position in the lineup. */
+    /** By position in the fixture columns. */
     readonly summaries: MatchSummary[];
     private readonly kickoffs: Float64Array;
-    private readonly lineup: Lineup;
+    private readonly fixtureColumns: FixtureColumns;
     private ids?: string[];
     private lastCandidates?: { key: string; positions: Positions };
 
@@ -58,16 +58,12 @@ export class Matchday {
         private readonly leagues: readonly StoredLeague[],
         readonly day: number
     ) {
-        const { stretches, matches, summaries, kickoffs } = listFixtures(
-            leagues,
-            (day - 1) * DAY,
-            (day + 1 + MAX_DAYS_AHEAD) * DAY
-        );
+        const { ranges, matches, summaries, kickoffs } = listFixtures(leagues, (day - 1) * DAY, (day + 1 + MAX_DAYS_AHEAD) * DAY);
         this.summaries = summaries;
         this.kickoffs = kickoffs;
         this.clubs = new Clubs(leagues, historyCutoff(day * DAY) / MINUTE);
-        this.lineup = lineUp(this.clubs, stretches, matches);
-        this.values = new ValueCache(this.lineup);
+        this.fixtureColumns = toFixtureColumns(this.clubs, ranges, matches);
+        this.values = new ValueCache(this.fixtureColumns);
     }
 
     /** Kick-offs are whole minutes, so within a minute every edit of a filter's criteria gets the same answer. */
@@ -87,10 +83,14 @@ export class Matchday {
 
     /** Any match at all: those of the day quickly, and others by a longer search. */
     find(matchId: string): Fixture | null {
-        const { summaries, lineup } = this;
+        const { summaries, fixtureColumns } = this;
         const position = (this.ids ??= summaries.map(({ id }) => id)).indexOf(matchId);
         if (position >= 0)
-            return { summary: summaries[position], league: lineup.leagues[position], match: lineup.matches[position] };
+            return {
+                summary: summaries[position],
+                league: fixtureColumns.leagues[position],
+                match: fixtureColumns.matches[position],
+            };
 
         for (const league of this.leagues) {
             const match = league.findMatch(matchId);

@@ -9,15 +9,15 @@ type Bytes = Uint8Array<ArrayBuffer>;
 
 const digestOf = async (packed: Bytes): Promise<Bytes> => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, packed));
 
-export async function seal(packed: Bytes): Promise<Bytes> {
-    const sealed = new Uint8Array(packed.length + DIGEST_BYTES);
-    sealed.set(packed);
-    sealed.set(await digestOf(packed), packed.length);
-    return sealed;
+export async function withChecksum(packed: Bytes): Promise<Bytes> {
+    const stored = new Uint8Array(packed.length + DIGEST_BYTES);
+    stored.set(packed);
+    stored.set(await digestOf(packed), packed.length);
+    return stored;
 }
 
 /** The packed league, or `null` if it is damaged. */
-export async function unseal(stored: Bytes): Promise<Bytes | null> {
+export async function verifyChecksum(stored: Bytes): Promise<Bytes | null> {
     const packed = stored.subarray(0, -DIGEST_BYTES);
     if ((await digestOf(packed)).every((byte, at) => byte === stored[packed.length + at])) return packed;
     try {

@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLivePolling } from '@/hooks/useLivePolling';
 import { space, TOUCH_TARGET } from '@/styles';
 import { ActionButton } from '../common';
-import { useNewerData, type HeldRun } from './useHeldRun';
+import { useNewerData, type FrozenRun } from './useFrozenRun';
 
 /**
  * Keeps a list's live scores fresh, and floats an offer of newer data over it, so that no row moves.
  * It stands apart from the list, which then need not redraw when the focus or the downloads change.
  */
-export function RunUpkeep({ run, matches }: { run: HeldRun; matches: readonly MatchSummary[] }): ReactElement | null {
+export function ResultsRefresher({ run, matches }: { run: FrozenRun; matches: readonly MatchSummary[] }): ReactElement | null {
     const { t } = useTranslation();
     const { bottom } = useSafeAreaInsets();
     const update = useNewerData(run, matches.length === 0);

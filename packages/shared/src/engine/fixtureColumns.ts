@@ -2,13 +2,13 @@ import type { Subject } from '../filters';
 import type { StoredLeague } from '../football';
 import { LISTS_PER_TEAM } from '../football/layout';
 import type { Clubs } from './clubs';
-import type { Histories } from './spells';
+import type { Histories } from './historySegments';
 
-/** Places in a lineup, in rising order. */
+/** Rows of the fixture columns, in rising order. */
 export type Positions = Int32Array;
 
-/** One league's fixtures: those after the stretch before, up to the position `end`. */
-export interface Stretch {
+/** One league's fixtures: those after the range before, up to the position `end`. */
+export interface LeagueRange {
     league: StoredLeague;
     end: number;
 }
@@ -19,16 +19,20 @@ export interface Stretch {
  * Most teams' histories are plain, which is to say just as their league stores them. For those, `home` and `away` hold the
  * number of the team's first list in that league. For the others they hold `~n`, and the history is `gathered[n]`.
  */
-export interface Lineup extends Record<Subject, Int32Array> {
+export interface FixtureColumns extends Record<Subject, Int32Array> {
     clubs: Clubs;
-    stretches: Stretch[];
+    ranges: LeagueRange[];
     leagues: StoredLeague[];
     matches: Uint16Array;
     gathered: Histories[];
 }
 
-function fillStretch({ clubs, leagues, matches, gathered, home, away }: Lineup, { league, end }: Stretch, start: number): void {
-    const { shared, plainAfter } = clubs.rosterOf(league);
+function fillRange(
+    { clubs, leagues, matches, gathered, home, away }: FixtureColumns,
+    { league, end }: LeagueRange,
+    start: number
+): void {
+    const { shared, plainAfter } = clubs.crossLeagueTeamsOf(league);
     const gather = (team: number, kickoff: number): number => ~(gathered.push(clubs.historiesOf(league, team, kickoff)) - 1);
 
     for (let position = start; position < end; position++) {
@@ -43,10 +47,10 @@ function fillStretch({ clubs, leagues, matches, gathered, home, away }: Lineup, 
 }
 
 /** `matches` has each fixture's number in its league, and `stretches` say which league that is. */
-export function lineUp(clubs: Clubs, stretches: Stretch[], matches: Uint16Array): Lineup {
+export function toFixtureColumns(clubs: Clubs, ranges: LeagueRange[], matches: Uint16Array): FixtureColumns {
     const { length } = matches;
     const columns = { leagues: new Array<StoredLeague>(length), home: new Int32Array(length), away: new Int32Array(length) };
-    const lineup = { clubs, stretches, matches, gathered: [], ...columns };
-    stretches.forEach((stretch, number) => fillStretch(lineup, stretch, number > 0 ? stretches[number - 1].end : 0));
-    return lineup;
+    const fixtureColumns = { clubs, ranges, matches, gathered: [], ...columns };
+    ranges.forEach((range, number) => fillRange(fixtureColumns, range, number > 0 ? ranges[number - 1].end : 0));
+    return fixtureColumns;
 }

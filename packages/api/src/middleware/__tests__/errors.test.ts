@@ -4,7 +4,7 @@ import request from 'supertest';
 import { z } from 'zod';
 import { sharedTestDatabase } from '../../__tests__/support/database';
 import { createLogger } from '../../config/logger';
-import { answerRefusals, refuseUnknownPath } from '../refusal';
+import { sendErrors, rejectUnknownPath } from '../errors';
 import { logRequests } from '../requestLog';
 import { validBody } from '../validate';
 
@@ -20,7 +20,7 @@ const app = express()
     .post('/broken', validBody(z.object({ password: z.string() })), ({ body }) =>
         database.query('SELECT nonsense, $1', [body.password])
     )
-    .use(refuseUnknownPath, answerRefusals(logger));
+    .use(rejectUnknownPath, sendErrors(logger));
 
 const post = (path: string, body: string | object) => request(app).post(path).type('json').send(body);
 const refusal = (code: string, message: RegExp) => ({ error: { code, message: expect.stringMatching(message) } });

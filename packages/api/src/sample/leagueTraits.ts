@@ -1,12 +1,12 @@
 import { INTERNATIONAL, MINUTE } from '@football-filter/shared';
 import { IANAZone } from 'luxon';
 import { CATALOGUE, type CatalogueLeague } from '../catalogue';
-import { remembering } from '../utils/remembering';
-import { Dice } from './dice';
+import { memoize } from '../utils/memoize';
+import { SeededRandom } from './seededRandom';
 import { peopleNames } from './names';
 
 /** What sets one competition apart, the same in every season. */
-interface Character {
+interface LeagueTraits {
     teamCount: number;
     /** The first of its three match days, as days since 1970 modulo 7. */
     weekday: number;
@@ -28,26 +28,26 @@ const TEAM_COUNTS = [20, 20, 22, 22, 24, 24];
 const REFEREE_COUNT = 10;
 const MATCH_DAYS = 3;
 
-export const characterOf = remembering(({ id, countryCode, timeZone }: CatalogueLeague): Character => {
-    const dice = new Dice('character', id);
+export const traitsOf = memoize(({ id, countryCode, timeZone }: CatalogueLeague): LeagueTraits => {
+    const random = new SeededRandom('character', id);
     const major = countryCode !== INTERNATIONAL && CATALOGUE.some((other) => other.countryCode === countryCode && other.id !== id);
-    const hasCards = major || dice.chance(0.5);
+    const hasCards = major || random.chance(0.5);
     return {
-        teamCount: dice.pick(major ? TEAM_COUNTS.slice(0, 3) : TEAM_COUNTS),
-        weekday: dice.below(7),
-        openingDelay: new Dice('opening', countryCode).below(50),
+        teamCount: random.pick(major ? TEAM_COUNTS.slice(0, 3) : TEAM_COUNTS),
+        weekday: random.below(7),
+        openingDelay: new SeededRandom('opening', countryCode).below(50),
         utcOffset: IANAZone.create(timeZone).offset(Date.UTC(2025, 0)) * MINUTE,
-        goalsPerTeam: dice.between(1.1, 1.5),
-        cornersPerTeam: dice.between(4.4, 5.4),
-        yellowCardsPerTeam: dice.between(1.5, 2.6),
+        goalsPerTeam: random.between(1.1, 1.5),
+        cornersPerTeam: random.between(4.4, 5.4),
+        yellowCardsPerTeam: random.between(1.5, 2.6),
         major,
-        hasHalfTimes: hasCards || dice.chance(0.8),
-        hasCorners: major || (hasCards && dice.chance(0.7)),
+        hasHalfTimes: hasCards || random.chance(0.8),
+        hasCorners: major || (hasCards && random.chance(0.7)),
         hasCards,
-        referees: hasCards ? peopleNames(countryCode === INTERNATIONAL ? 'IT' : countryCode, REFEREE_COUNT, dice) : [],
+        referees: hasCards ? peopleNames(countryCode === INTERNATIONAL ? 'IT' : countryCode, REFEREE_COUNT, random) : [],
     };
 });
 
-export function matchDay(weekStart: number, dice: Dice): number {
-    return weekStart + dice.below(MATCH_DAYS);
+export function matchDay(weekStart: number, random: SeededRandom): number {
+    return weekStart + random.below(MATCH_DAYS);
 }

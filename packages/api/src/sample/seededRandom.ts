@@ -1,5 +1,5 @@
 /** Random numbers that depend on the seed alone, so that any part of the world can be worked out without the rest. */
-export class Dice {
+export class SeededRandom {
     private state = 0x811c9dc5;
 
     constructor(...seed: (string | number)[]) {

@@ -6,7 +6,7 @@ const KEY = 'session';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** The phone's keychain. */
-export const vault = {
+export const secureStorage = {
     read: (): Promise<string | null> => SecureStore.getItemAsync(KEY, OPTIONS),
     write: (text: string): Promise<void> => SecureStore.setItemAsync(KEY, text, OPTIONS),
 };

@@ -1,4 +1,4 @@
-import { HOUR, NEWS_LIFETIME } from '@football-filter/shared';
+import { HOUR, EVENT_LIFETIME } from '@football-filter/shared';
 import { z } from 'zod';
 import { readStored, writeStored } from '../storage';
 import type { Notice } from './notices';
@@ -12,15 +12,15 @@ const entriesSchema = z.record(z.string(), z.object({ kickoff: z.number(), at: z
 type Entries = z.infer<typeof entriesSchema>;
 
 /** What has been handed to the system, so that nothing shows twice, also after a restart. */
-export class NoticeLedger {
+export class NoticeLog {
     private constructor(
         private readonly entries: Entries,
         private readonly now: number
     ) {}
 
-    static async open(now: number): Promise<NoticeLedger> {
+    static async open(now: number): Promise<NoticeLog> {
         const stored = Object.entries((await readStored(STORAGE_KEY, entriesSchema)) ?? {});
-        return new NoticeLedger(Object.fromEntries(stored.filter(([, { kickoff }]) => now - kickoff < 2 * NEWS_LIFETIME)), now);
+        return new NoticeLog(Object.fromEntries(stored.filter(([, { kickoff }]) => now - kickoff < 2 * EVENT_LIFETIME)), now);
     }
 
     hasTold({ id, kind, match }: Notice): boolean {

@@ -1,5 +1,5 @@
 /** The parts that a region's invented names are made of, each list separated by spaces. The stems are made up. */
-export interface Tongue {
+export interface NameParts {
     countries: string;
     stems: string;
     placeEndings: string;
@@ -10,7 +10,7 @@ export interface Tongue {
 }
 
 // prettier-ignore
-export const TONGUES = {
+export const NAME_PARTS = {
     english: {
         countries: 'GB-ENG GB-SCT GB-WLS GB-NIR IE GI MT US CA AU NZ AG BS BB BZ BM VG KY DM GD GY JM KN TT TC',
         stems: 'Arlen Brindle Corvan Dunmar Elver Farrow Gildan Harrel Ister Jarrin Kestle Larkin Mossel Norrel Orrin Pellam Quarren Rendle Sarrow Tarvel Ulmer Varley Wexel Yarrin',
@@ -139,4 +139,4 @@ export const TONGUES = {
         givenNames: 'Abdou Amadou Baraka Chidi Daouda Emeka Femi Ibrahima Juma Kofi Kwame Moussa Sekou Sipho Tendai Thabo',
         clubs: '* Stars,* United,AS *,* Lions,* Rangers,* Heroes,* FC',
     },
-} satisfies Record<string, Tongue>;
+} satisfies Record<string, NameParts>;

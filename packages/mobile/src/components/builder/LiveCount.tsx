@@ -12,18 +12,18 @@ import type { LiveCounts } from './useLiveCounts';
 
 const LEAST_WIDTH = 140;
 
-interface TallyProps {
+interface LiveCountProps {
     counts: LiveCounts;
     daysAhead: number;
     /** The first thing that stops the filter from running. */
     problem?: FilterProblem;
 }
 
-function useTallyLines({
+function useLiveCountLines({
     counts: { matches, candidates, emptiedBy },
     daysAhead,
     problem,
-}: TallyProps): [headline: string, detail: string] {
+}: LiveCountProps): [headline: string, detail: string] {
     const { t } = useTranslation();
     const { number } = useFormats();
     const { total, missing } = useAppSelector(selectSyncProgress);
@@ -46,12 +46,12 @@ function useTallyLines({
 }
 
 /** "37 of 912 fixtures", or what is in the way of a count. */
-export function Tally(props: TallyProps): ReactElement {
+export function LiveCount(props: LiveCountProps): ReactElement {
     const { colors } = useAppTheme();
     const { fontScale } = useWindowDimensions();
-    const [headline, detail] = useTallyLines(props);
+    const [headline, detail] = useLiveCountLines(props);
     return (
-        <View role="status" aria-live="polite" style={[styles.tally, { flexBasis: LEAST_WIDTH * fontScale }]}>
+        <View role="status" aria-live="polite" style={[styles.count, { flexBasis: LEAST_WIDTH * fontScale }]}>
             <Text variant="titleMedium" {...MODEST_SCALE} style={[styles.headline, props.problem && { color: colors.error }]}>
                 {headline}
             </Text>
@@ -62,6 +62,6 @@ export function Tally(props: TallyProps): ReactElement {
 
 const styles = StyleSheet.create({
     // The buttons beside it grow only once they have a line of their own.
-    tally: { flexGrow: 100 },
+    count: { flexGrow: 100 },
     headline: { ...tabular, lineHeight: 20 },
 });

@@ -1,7 +1,7 @@
-import type { vault as keychain } from './vault';
+import type { secureStorage as keychain } from './secureStorage';
 
 /** A browser has no keychain, so a session lasts as long as its page. */
-export const vault: typeof keychain = {
+export const secureStorage: typeof keychain = {
     read: async () => null,
     write: async () => undefined,
 };
