@@ -3,9 +3,9 @@ import { after, before } from 'node:test';
 import type { Database } from '../packages/api/src/db/database';
 import { openDatabase } from '../packages/api/src/db/open';
 import type { ReadOptions } from '../packages/api/src/importers';
-import { describeOutcome } from '../packages/api/src/services/files/describeImport';
-import { createImportService, type FileOutcome } from '../packages/api/src/services/files/import.service';
-import { createIngestService } from '../packages/api/src/services/ingest';
+import { describeOutcome } from '../packages/api/src/importers/files/describeImport';
+import { createImportService, type FileOutcome } from '../packages/api/src/importers/files/importFiles';
+import { createIngestService } from '../packages/api/src/ingest';
 import { dataFile, scratchFolder } from './support';
 
 interface Importing {

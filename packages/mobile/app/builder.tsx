@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FilterBuilder } from '@/components/builder/FilterBuilder';
-import type { BuilderParams } from '@/components/builder/openInBuilder';
-import { useStartingPoint } from '@/components/builder/useStartingPoint';
+import type { BuilderParams } from '@/components/filters/openInBuilder';
 import { RefusedLink } from '@/components/sharing/RefusedLink';
+import { FilterBuilder } from '@/screens/builder/FilterBuilder';
+import { useStartingPoint } from '@/screens/builder/useStartingPoint';
 
 export default function BuilderRoute(): ReactElement {
     const params = useLocalSearchParams<BuilderParams>();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MissesList } from '@/components/results/MissesList';
-import { RunGate } from '@/components/results/RunGate';
+import { RunGate } from '@/components/runs/RunGate';
+import { MissesList } from '@/screens/results/MissesList';
 
 export default function MissesRoute(): ReactElement {
     const { t } = useTranslation();

@@ -1,1 +1,1 @@
-export { AccountPage as default } from '@/components/account/AccountPage';
+export { AccountPage as default } from '@/screens/account/AccountPage';

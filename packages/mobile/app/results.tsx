@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ResultsList } from '@/components/results/ResultsList';
-import { RunGate } from '@/components/results/RunGate';
+import { RunGate } from '@/components/runs/RunGate';
+import { ResultsList } from '@/screens/results/ResultsList';
 
 export default function ResultsRoute(): ReactElement {
     const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Welcome } from '@/components/welcome/Welcome';
+import { Welcome } from '@/screens/welcome/Welcome';
 import { useAppSelector } from '@/state/hooks';
 import { selectIsFirstRun } from '@/state/welcome/welcomeSlice';
 

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import request from 'supertest';
 import { MIGRATIONS_FOLDER } from '../config/locations';
-import { aliasList } from '../services/ingest/__tests__/support';
+import { aliasList } from '../ingest/__tests__/support';
 import { createTestApp } from './support/app';
 import { sharedTestDatabase } from './support/database';
 import { enter, FEED_TOKEN, feedMatch, FINISHED, LIVE } from './support/followers';

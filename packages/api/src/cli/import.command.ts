@@ -1,7 +1,7 @@
 import { DatabaseInUseError } from '../db/database';
 import { checkReadOptions, type ReadOptions } from '../importers';
-import { describeOutcome, summariseImport } from '../services/files/describeImport';
-import type { ImportProgress } from '../services/files/import.service';
+import { describeOutcome, summariseImport } from '../importers/files/describeImport';
+import type { ImportProgress } from '../importers/files/importFiles';
 import { withServices, type DatabaseOption } from './context';
 
 /** Without a terminal to redraw a line in, progress is a line for every so many files. */

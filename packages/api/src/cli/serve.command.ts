@@ -2,10 +2,10 @@ import { createApp } from '../app';
 import { createLogger } from '../config/logger';
 import { readSettings } from '../config/settings';
 import { checkReadOptions, type ReadOptions } from '../importers';
+import { watchFolder } from '../importers/files/watchFolder';
 import { startSampleWorld } from '../sample';
 import { listen } from '../server';
 import { createServices } from '../services';
-import { watchFolder } from '../services/files/watchFolder';
 import { chooseDatabase } from './chooseDatabase';
 import type { DatabaseOption } from './context';
 

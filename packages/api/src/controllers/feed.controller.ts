@@ -1,7 +1,7 @@
 import type { RequestHandler } from 'express';
+import type { FeedMatch } from '../importers/feed/feedSchema';
 import { bearerToken } from '../middleware/bearerToken';
-import type { FeedService } from '../services/feed/feed.service';
-import type { FeedMatch } from '../services/feed/feedSchema';
+import type { FeedService } from '../services/feed.service';
 
 export function admitOperator(feed: FeedService): RequestHandler {
     return (request, _response, next) => {

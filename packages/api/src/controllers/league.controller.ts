@@ -1,7 +1,7 @@
 import type { RequestHandler } from 'express';
 import { HttpError } from '../middleware/errors';
-import { unzipSnapshot } from '../services/leagues/cachedSnapshot';
-import type { LeagueService } from '../services/leagues/league.service';
+import type { LeagueService } from '../services/league.service';
+import { unzipSnapshot } from '../snapshots/cachedSnapshot';
 
 export function listLeagues(leagues: LeagueService): RequestHandler {
     return async (_request, response) => {

@@ -1,4 +1,4 @@
-import { newBatch, type Batch } from '../services/ingest/records';
+import { newBatch, type Batch } from '../ingest/records';
 import { UnreadableFile, UnreadableLine } from './errors';
 
 export interface ReadOptions {

@@ -1,5 +1,5 @@
 import type { CatalogueLeague } from '../catalogue';
-import type { MatchRecord } from '../services/ingest/records';
+import type { MatchRecord } from '../ingest/records';
 import { groupBy } from '../utils/collections';
 import { type Season, seasonLabel, seasonsByDate } from './fields/seasons';
 import { checkLimit } from './limits';

@@ -1,7 +1,8 @@
 import { basename } from 'node:path';
 import { Info } from 'luxon';
 import { findLeague } from '../catalogue';
-import type { Batch } from '../services/ingest/records';
+import type { Batch } from '../ingest/records';
+import { BatchBuilder, type ReadOptions } from './BatchBuilder';
 import { readCsv } from './csv/readCsv';
 import { findHeader } from './csv/table';
 import { quoted, UnreadableFile } from './errors';
@@ -10,7 +11,6 @@ import { isClubList, readClubList } from './openfootball/clubs';
 import { readFootballJson } from './openfootball/footballJson';
 import { isFootballTxt, readFootballTxt } from './openfootball/footballTxt';
 import { REFERENCE_LIST } from './passedOver';
-import { BatchBuilder, type ReadOptions } from './BatchBuilder';
 
 /** The format is told from this many characters, so that a large file of something else is refused at once. */
 const OPENING_LENGTH = 64 * 1024;

@@ -1,9 +1,9 @@
 import { CATALOGUE, findLeague, type CatalogueLeague } from '../catalogue';
-import type { TeamName } from '../services/ingest/records';
+import type { TeamName } from '../ingest/records';
 import { memoize } from '../utils/memoize';
 import { traitsOf } from './leagueTraits';
-import { SeededRandom } from './seededRandom';
 import { clubName } from './names';
+import { SeededRandom } from './seededRandom';
 
 export interface Club {
     team: Required<TeamName>;

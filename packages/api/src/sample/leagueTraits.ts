@@ -2,8 +2,8 @@ import { INTERNATIONAL, MINUTE } from '@football-filter/shared';
 import { IANAZone } from 'luxon';
 import { CATALOGUE, type CatalogueLeague } from '../catalogue';
 import { memoize } from '../utils/memoize';
-import { SeededRandom } from './seededRandom';
 import { peopleNames } from './names';
+import { SeededRandom } from './seededRandom';
 
 /** What sets one competition apart, the same in every season. */
 interface LeagueTraits {

@@ -1,6 +1,6 @@
 import { memoize } from '../utils/memoize';
-import { SeededRandom } from './seededRandom';
 import { NAME_PARTS, type NameParts } from './nameParts';
+import { SeededRandom } from './seededRandom';
 
 const words = (list: string): string[] => list.split(' ');
 

@@ -1,6 +1,6 @@
 import { traitsOf } from './leagueTraits';
-import { SeededRandom } from './seededRandom';
 import type { Fixture } from './seasons';
+import { SeededRandom } from './seededRandom';
 
 type Pair = [home: number, away: number];
 

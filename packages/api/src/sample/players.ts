@@ -1,14 +1,14 @@
 import { DAY } from '@football-filter/shared';
 import type { CatalogueLeague } from '../catalogue';
-import type { PlayerRecord } from '../services/ingest/records';
-import { traitsOf } from './leagueTraits';
+import type { PlayerRecord } from '../ingest/records';
 import { clubsOf } from './clubs';
-import { SeededRandom } from './seededRandom';
+import { traitsOf } from './leagueTraits';
 import { peopleNames } from './names';
 import { play } from './play';
 import { progressAt } from './progress';
 import { leagueFixtures } from './roundRobin';
 import { seasonAt } from './seasons';
+import { SeededRandom } from './seededRandom';
 
 /** The most that a club's striker, playmaker and stopper each take of its goals, assists and yellow cards. */
 const ROLES = [

@@ -1,5 +1,5 @@
 import { DAY, isInPlay, MINUTE, type MatchStatus } from '@football-filter/shared';
-import type { MatchRecord } from '../services/ingest/records';
+import type { MatchRecord } from '../ingest/records';
 import { traitsOf } from './leagueTraits';
 import type { Story } from './play';
 import type { Fixture } from './seasons';

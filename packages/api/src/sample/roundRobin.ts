@@ -1,8 +1,8 @@
 import { DAY } from '@football-filter/shared';
-import { matchDay } from './leagueTraits';
 import { clubsOf, type Club } from './clubs';
-import { SeededRandom } from './seededRandom';
+import { matchDay } from './leagueTraits';
 import { kickoffOn, SEASON_WEEKS, type Fixture, type Period, type Season } from './seasons';
+import { SeededRandom } from './seededRandom';
 
 /** The circle method: one club stays put while the others turn. Grounds alternate, and swap in the return half. */
 function pairings(clubs: Club[], round: number): Club[][] {

@@ -3,7 +3,7 @@ import { MINUTE, SECOND, type Clock } from '@football-filter/shared';
 import type { Logger } from 'pino';
 import { CATALOGUE, type CatalogueLeague } from '../catalogue';
 import type { Database } from '../db/database';
-import type { IngestService } from '../services/ingest';
+import type { IngestService } from '../ingest';
 import { groupBy } from '../utils/collections';
 import { sampleMatches, samplePlayers, startOfDay } from './world';
 

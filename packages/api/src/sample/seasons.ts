@@ -1,8 +1,8 @@
 import { DAY, HOUR, MINUTE } from '@football-filter/shared';
 import type { CatalogueLeague } from '../catalogue';
 import { seasonLabel } from '../importers/fields/seasons';
-import { traitsOf } from './leagueTraits';
 import type { Club } from './clubs';
+import { traitsOf } from './leagueTraits';
 import type { SeededRandom } from './seededRandom';
 
 export interface Season {

@@ -1,8 +1,8 @@
 import { DAY, historyCutoff, MAX_DAYS_AHEAD } from '@football-filter/shared';
 import type { CatalogueLeague } from '../catalogue';
-import { newBatch, type Batch, type MatchRecord } from '../services/ingest/records';
-import { traitsOf } from './leagueTraits';
+import { newBatch, type Batch, type MatchRecord } from '../ingest/records';
 import { cupFixtures } from './knockout';
+import { traitsOf } from './leagueTraits';
 import { play } from './play';
 import { playersOf } from './players';
 import { UPDATE_DELAY, progressAt, recordOf } from './progress';

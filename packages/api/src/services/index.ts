@@ -1,13 +1,13 @@
 import type { Clock } from '@football-filter/shared';
 import type { Logger } from 'pino';
 import type { Database } from '../db/database';
-import { createFeedService, type FeedService } from './feed/feed.service';
-import { createImportService, type ImportService } from './files/import.service';
+import { createImportService, type ImportService } from '../importers/files/importFiles';
+import { createIngestService, type IngestService } from '../ingest';
+import { createFeedService, type FeedService } from './feed.service';
 import { createFollowingServices, type FollowingServices } from './following';
 import { queueEvents } from './following/queueEvents';
 import { createHealthService, type HealthService } from './health.service';
-import { createIngestService, type IngestService } from './ingest';
-import { createLeagueService, type LeagueService } from './leagues/league.service';
+import { createLeagueService, type LeagueService } from './league.service';
 import { createLiveService, type LiveService } from './live.service';
 
 /** All that the services take from outside. */

@@ -1,1 +1,1 @@
-export { LeagueBrowser as default } from '@/components/leagues/LeagueBrowser';
+export { LeagueBrowser as default } from '@/screens/leagues/LeagueBrowser';

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { FiltersHome } from '@/components/filters/FiltersHome';
 import { PasteLinkButton } from '@/components/sharing/PasteLinkButton';
+import { FiltersHome } from '@/screens/filters/FiltersHome';
 
 const OPTIONS = { headerRight: () => <PasteLinkButton /> };
 

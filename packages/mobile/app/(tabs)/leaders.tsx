@@ -1,1 +1,1 @@
-export { LeaderBoards as default } from '@/components/leaders/LeaderBoards';
+export { LeaderBoards as default } from '@/screens/leaders/LeaderBoards';

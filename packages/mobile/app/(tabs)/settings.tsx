@@ -1,1 +1,1 @@
-export { SettingsPage as default } from '@/components/settings/SettingsPage';
+export { SettingsPage as default } from '@/screens/settings/SettingsPage';

@@ -1,1 +1,1 @@
-export { FavouriteList as default } from '@/components/favourites/FavouriteList';
+export { FavouriteList as default } from '@/screens/favourites/FavouriteList';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProofPage } from '@/components/proof/ProofPage';
-import { RunGate } from '@/components/results/RunGate';
+import { RunGate } from '@/components/runs/RunGate';
+import { ProofPage } from '@/screens/proof/ProofPage';
 
 export default function ProofRoute(): ReactElement {
     const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { isValidCriterion, type Criterion } from '../filters';
 import { findMeasure } from '../measures';
 import type { Clubs } from './clubs';
+import { toFixtureColumns, type FixtureColumns, type Positions } from './fixtureColumns';
 import type { Fixture } from './fixtures';
 import { readHistories } from './history';
-import { toFixtureColumns, type FixtureColumns, type Positions } from './fixtureColumns';
 import { valueReaderOf, type ExaminedMatch } from './matchValueReader';
 import { readTables } from './table';
 

@@ -1,10 +1,10 @@
 import { isValidCriterion, type Criterion, type FilterQuery } from '../filters';
 import { figureSetOf, type MatchSummary, type StoredLeague } from '../football';
 import { MEASURES, type Measure, type MeasureKey } from '../measures';
-import { dayOf, latestKickoff, UpcomingFixtures } from './upcomingFixtures';
 import { rankMisses } from './misses';
 import { proofOf, verdictOn } from './proof';
 import type { FilterRun, Miss, Proof, Verdict } from './types';
+import { dayOf, latestKickoff, UpcomingFixtures } from './upcomingFixtures';
 
 const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
 

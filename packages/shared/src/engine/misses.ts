@@ -1,7 +1,7 @@
 import { countsMatches, MAX_CRITERIA, rangeOf, type Criterion } from '../filters';
 import type { Positions } from './fixtureColumns';
-import type { UpcomingFixtures } from './upcomingFixtures';
 import type { Miss } from './types';
+import type { UpcomingFixtures } from './upcomingFixtures';
 
 /** Further than any value can be from a threshold. */
 const NO_VALUE_DISTANCE = 1;

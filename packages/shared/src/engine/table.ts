@@ -2,8 +2,8 @@ import type { Subject } from '../filters';
 import type { StoredLeague, TableFigures } from '../football';
 import { readTableMeasure, type TableMeasure, type TablePlace } from '../measures';
 import type { Clubs } from './clubs';
-import type { Fixture } from './fixtures';
 import type { FixtureColumns, Positions } from './fixtureColumns';
+import type { Fixture } from './fixtures';
 import type { Membership } from './historySegments';
 import type { TableProof, TableRow } from './types';
 

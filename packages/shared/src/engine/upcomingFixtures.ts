@@ -1,8 +1,8 @@
 import { MAX_DAYS_AHEAD, type FilterQuery } from '../filters';
 import { DAY, historyCutoff, MINUTE, type MatchSummary, type StoredLeague } from '../football';
 import { Clubs } from './clubs';
-import { awaitsResult, fixtureAt, isOverdue, type Fixture } from './fixtures';
 import { toFixtureColumns, type FixtureColumns, type Positions, type LeagueRange } from './fixtureColumns';
+import { awaitsResult, fixtureAt, isOverdue, type Fixture } from './fixtures';
 import { ValueCache } from './valueCache';
 
 export const dayOf = (time: number): number => Math.floor(time / DAY);

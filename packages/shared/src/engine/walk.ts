@@ -2,8 +2,8 @@ import { modeOf, type Criterion } from '../filters';
 import type { StoredLeague } from '../football';
 import { HISTORY_LISTS } from '../football/layout';
 import type { FixtureColumns } from './fixtureColumns';
-import { GAPLESS, NO_DATA } from './matchValueReader';
 import type { HistorySegment } from './historySegments';
+import { GAPLESS, NO_DATA } from './matchValueReader';
 import type { RangeTotal } from './rangeTotal';
 
 /** Takes a history's first segment in pieces, since making an object of it costs as much as reading it. */

@@ -1,5 +1,5 @@
 import { MATCH_FIGURES, type MatchFigures } from '@football-filter/shared';
-import { newBatch, type Batch, type MatchRecord } from '../../services/ingest/records';
+import { newBatch, type Batch, type MatchRecord } from '../../ingest/records';
 
 const NO_FIGURES = Object.fromEntries(MATCH_FIGURES.map((figure) => [figure, null])) as MatchFigures;
 

@@ -1,5 +1,5 @@
 import { readBatch, type ReadOptions } from '..';
-import type { Batch, MatchRecord } from '../../services/ingest/records';
+import type { Batch, MatchRecord } from '../../ingest/records';
 
 export function read(lines: string | string[], options: ReadOptions & { path?: string } = {}): Batch {
     const text = Array.isArray(lines) ? `${lines.join('\n')}\n` : lines;

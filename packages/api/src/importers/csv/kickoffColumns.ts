@@ -3,11 +3,11 @@ import type { Kickoff } from '@football-filter/shared';
 import { Info } from 'luxon';
 import type { CatalogueLeague } from '../../catalogue';
 import { memoize } from '../../utils/memoize';
+import type { Note, BatchBuilder } from '../BatchBuilder';
 import { quoted, UnreadableLine } from '../errors';
 import { dateOrderOf, readDay } from '../fields/dates';
 import { isBlank, orMissing } from '../fields/figures';
 import { kickoffOf, readTime } from '../fields/kickoff';
-import type { Note, BatchBuilder } from '../BatchBuilder';
 import type { Header, Row } from './table';
 
 const DATE_THEN_TIME = /^(.{5,40}?)(?:T|,?\s(?:- |at )?)(\d\d?(?:[:h]\d\d|\.\d\d$| ?[ap]m).{0,40})$/i;

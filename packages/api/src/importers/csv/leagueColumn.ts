@@ -1,9 +1,9 @@
 import { INTERNATIONAL } from '@football-filter/shared';
 import { type CatalogueLeague, countryNamed } from '../../catalogue';
 import { memoize } from '../../utils/memoize';
+import type { BatchBuilder } from '../BatchBuilder';
 import { quoted, UnreadableLine } from '../errors';
 import { ambiguousLeague, leagueOfFile, leaguesTitled, unknownLeague } from '../fields/leagues';
-import type { BatchBuilder } from '../BatchBuilder';
 import type { Row } from './table';
 
 /** `Brazil Serie A`, from two columns. The country is left off where the league's name is enough and does not contradict it. */

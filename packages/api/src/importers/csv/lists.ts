@@ -1,10 +1,10 @@
 import { basename } from 'node:path';
 import { type CatalogueLeague, countryNamed } from '../../catalogue';
+import type { BatchBuilder } from '../BatchBuilder';
 import { quoted, UnreadableLine } from '../errors';
 import { isBlank, orMissing, readFigure, wholeNumber } from '../fields/figures';
 import { readName, readTeamName } from '../fields/names';
 import { readSeason, seasonLabel, seasonOfPath, seasonWithin } from '../fields/seasons';
-import type { BatchBuilder } from '../BatchBuilder';
 import { leagueFinder } from './leagueColumn';
 import type { Row } from './table';
 

@@ -1,7 +1,8 @@
 import type { MatchFigure } from '@football-filter/shared';
 import { type CatalogueLeague, countryNamed } from '../../catalogue';
-import type { TeamName } from '../../services/ingest/records';
+import type { TeamName } from '../../ingest/records';
 import { memoize } from '../../utils/memoize';
+import type { Note, BatchBuilder } from '../BatchBuilder';
 import { UnreadableFile } from '../errors';
 import { isBlank, orMissing, readFigure } from '../fields/figures';
 import { readName, readTeamName } from '../fields/names';
@@ -9,7 +10,6 @@ import { isCalledOff, type Outcome, readOutcome, readScore, type Score } from '.
 import { readRound } from '../fields/rounds';
 import { readSeason, type Season } from '../fields/seasons';
 import { MatchList } from '../MatchList';
-import type { Note, BatchBuilder } from '../BatchBuilder';
 import { kickoffReader } from './kickoffColumns';
 import { leagueFinder } from './leagueColumn';
 import type { Header, Row } from './table';

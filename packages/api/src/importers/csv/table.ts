@@ -1,8 +1,8 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { nameKey } from '../../catalogue';
+import type { BatchBuilder } from '../BatchBuilder';
 import { UnreadableFile } from '../errors';
 import { checkLimit } from '../limits';
-import type { BatchBuilder } from '../BatchBuilder';
 import { type Column, type Columns, columnsOf, type Layout, layoutOf } from './columns';
 
 const DELIMITERS = [',', ';', '\t', '|'];

@@ -1,6 +1,6 @@
 import { MAX_FIGURE } from '@football-filter/shared';
-import { quoted, UnreadableLine } from '../errors';
 import type { Note } from '../BatchBuilder';
+import { quoted, UnreadableLine } from '../errors';
 
 const BLANK = /^([-–—?.]*|#?n\/?a|nan|null|none|\\N|tb[acd])$/i;
 

@@ -1,7 +1,7 @@
 import { basename, dirname, parse } from 'node:path';
 import { type CatalogueLeague, findLeague, leaguesNamed } from '../../catalogue';
-import { quoted, UnreadableFile } from '../errors';
 import type { BatchBuilder } from '../BatchBuilder';
+import { quoted, UnreadableFile } from '../errors';
 import { SEASON_IN_TEXT } from './seasons';
 
 const LONGEST_NAME = 200;

@@ -1,8 +1,8 @@
 import { MATCH_FIGURES, type MatchFigures, type MatchStatus } from '@football-filter/shared';
 import { nameKey } from '../../catalogue';
 import { memoize } from '../../utils/memoize';
-import { quoted, UnreadableLine } from '../errors';
 import type { Note } from '../BatchBuilder';
+import { quoted, UnreadableLine } from '../errors';
 import { isBlank, readFigure } from './figures';
 
 /** What a line says of a match that was played. */

@@ -1,5 +1,5 @@
 import type { CatalogueLeague } from '../../catalogue';
-import type { MatchRecord } from '../../services/ingest/records';
+import type { MatchRecord } from '../../ingest/records';
 import { memoize } from '../../utils/memoize';
 
 export type Round = Pick<MatchRecord, 'stage' | 'playOff'>;

@@ -1,8 +1,8 @@
 import { countryNamed } from '../../catalogue';
-import type { AliasRecord } from '../../services/ingest/records';
+import type { AliasRecord } from '../../ingest/records';
+import type { BatchBuilder } from '../BatchBuilder';
 import { quoted, UnreadableLine } from '../errors';
 import { readName } from '../fields/names';
-import type { BatchBuilder } from '../BatchBuilder';
 import { eachLine, headingOf, shortLines } from './lines';
 
 const ADDRESS = /\/\/|~|\+\+|^@/;

@@ -1,5 +1,6 @@
 import { MAX_FIGURE } from '@football-filter/shared';
 import { z } from 'zod';
+import type { BatchBuilder } from '../BatchBuilder';
 import { UnreadableFile, UnreadableLine } from '../errors';
 import { dateOrderOf, readDay } from '../fields/dates';
 import { orMissing } from '../fields/figures';
@@ -9,7 +10,6 @@ import { readOutcome, type Score } from '../fields/outcome';
 import { readRound } from '../fields/rounds';
 import { seasonOfPath, seasonWithin } from '../fields/seasons';
 import { MatchList } from '../MatchList';
-import type { BatchBuilder } from '../BatchBuilder';
 import { readTaggedTeam } from './teams';
 
 const optionalText = z

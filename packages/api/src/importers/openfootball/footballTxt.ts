@@ -1,4 +1,5 @@
 import type { CatalogueLeague } from '../../catalogue';
+import type { Note, BatchBuilder } from '../BatchBuilder';
 import { quoted, UnreadableFile, UnreadableLine } from '../errors';
 import { dateWritten, type WrittenDate } from '../fields/dates';
 import { orMissing } from '../fields/figures';
@@ -8,7 +9,6 @@ import { readOutcome, readScore } from '../fields/outcome';
 import { isRoundName, readRound } from '../fields/rounds';
 import { type Season, seasonOfPath, seasonWithin } from '../fields/seasons';
 import { MatchList } from '../MatchList';
-import type { Note, BatchBuilder } from '../BatchBuilder';
 import { eachLine, headingOf, shortLines } from './lines';
 import { looksLikeMatch, type MatchParts, splitMatchLine } from './matchLine';
 import { readTaggedTeam } from './teams';

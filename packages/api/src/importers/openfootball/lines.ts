@@ -1,5 +1,5 @@
-import { UnreadableLine } from '../errors';
 import type { Note, BatchBuilder } from '../BatchBuilder';
+import { UnreadableLine } from '../errors';
 
 /** Far above any real line, and low enough that no pattern can take long over one. */
 const LONGEST_LINE = 400;

@@ -1,5 +1,5 @@
 import { countryNamed } from '../../catalogue';
-import type { TeamName } from '../../services/ingest/records';
+import type { TeamName } from '../../ingest/records';
 import { readTeamName } from '../fields/names';
 
 /** In a competition between countries, a team is written `Club Nacional (PAR)`. */

@@ -5,7 +5,7 @@ import { emptyTables, sharedTestDatabase } from '../../__tests__/support/databas
 import { batchOf, matchOn } from '../../__tests__/support/football';
 import { CATALOGUE } from '../../catalogue';
 import type { Database } from '../../db/database';
-import type { Batch, MatchRecord } from '../../services/ingest/records';
+import type { Batch, MatchRecord } from '../../ingest/records';
 
 const database = sharedTestDatabase();
 

@@ -1,10 +1,10 @@
 import { DAY, FootballIndex, historyCutoff, isInPlay, MINUTE, packLeague, StoredLeague, TEMPLATES } from '@football-filter/shared';
 import fc from 'fast-check';
 import { CATALOGUE, findLeague, type CatalogueLeague } from '../../catalogue';
-import { checkBatch } from '../../services/ingest/checks';
-import { contentId } from '../../services/ingest/ids';
-import type { MatchRecord } from '../../services/ingest/records';
-import { buildSnapshot } from '../../services/leagues/buildSnapshot';
+import { checkBatch } from '../../ingest/checks';
+import { contentId } from '../../ingest/ids';
+import type { MatchRecord } from '../../ingest/records';
+import { buildSnapshot } from '../../snapshots/buildSnapshot';
 import { groupBy } from '../../utils/collections';
 import { sampleMatches, samplePlayers } from '../world';
 

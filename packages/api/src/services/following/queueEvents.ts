@@ -1,6 +1,6 @@
 import { isInPlay, EVENT_LIFETIME, type MatchEventKind } from '@football-filter/shared';
 import type { Queryable } from '../../db/database';
-import type { MatchChange } from '../ingest/matches/match';
+import type { MatchChange } from '../../ingest/matches/match';
 
 function kindOf({ before, after }: MatchChange): MatchEventKind | null {
     if (!before || before.status === 'finished') return null;

@@ -3,8 +3,8 @@ import { getStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
-import { openInBuilder } from '../builder/openInBuilder';
 import { ActionButton, AppDialog, DialogInput, InlineNote } from '../common';
+import { openInBuilder } from '../filters/openInBuilder';
 import { useLinkRefusal, type LinkRefusal } from './useLinkRefusal';
 
 function RefusalNote({ refusal }: { refusal: LinkRefusal }): ReactElement {

@@ -2,8 +2,8 @@ import type { ListedLeague } from '@football-filter/shared';
 import { selectRegion } from '../preferences/preferencesSlice';
 import type { AppThunk } from '../store';
 import { persistSyncState } from './persistedSyncState';
-import { canSync, pendingLeagues } from './schedule';
 import { failureOf, type Failure } from './retryState';
+import { canSync, pendingLeagues } from './schedule';
 import { downloadFailed, downloadsQueued, downloadStarted, downloadStored, syncChanged } from './syncSlice';
 
 const AT_ONCE = 4;

@@ -3,9 +3,9 @@ import { onForeground } from '@/services/foreground';
 import type { AppThunk } from '../store';
 import { checkOnline, downloadPending } from './downloads';
 import { persistSyncState } from './persistedSyncState';
+import { addFailure, failureOf, type Failure } from './retryState';
 import { canSync, dueRetries, isListDue } from './schedule';
 import { selectSyncProgress } from './selectors';
-import { addFailure, failureOf, type Failure } from './retryState';
 import { downloadsQueued, leaguesListed, sampleWorldLeft, syncChanged } from './syncSlice';
 
 /** Looking costs no request. Unlike one long timer, it survives sleep and changes of the clock. */

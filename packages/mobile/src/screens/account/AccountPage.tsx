@@ -1,0 +1,32 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormPage, ScreenTitle } from '@/components/common';
+import { useFavouriteChanges } from '@/components/favourites/useFavouriteChanges';
+import { selectAccountEmail } from '@/state/account/accountSlice';
+import { useAppSelector } from '@/state/hooks';
+import { CredentialsCard } from './CredentialsCard';
+import { PermissionCard } from './PermissionCard';
+import { SignedInCard } from './SignedInCard';
+
+/** `bell` is the match whose bell led here. Signing in then finishes what that tap began. */
+export function AccountPage(): ReactElement {
+    const { t } = useTranslation();
+    const { bell } = useLocalSearchParams<{ bell?: string }>();
+    const { turnBellOn } = useFavouriteChanges();
+    const email = useAppSelector(selectAccountEmail);
+
+    function returnToBell(): void {
+        if (!bell) return;
+        router.dismissTo('/starred');
+        void turnBellOn(bell);
+    }
+
+    return (
+        <FormPage>
+            <ScreenTitle title={t('account.title')} />
+            {email === null ? <CredentialsCard onSignedIn={returnToBell} /> : <SignedInCard email={email} />}
+            <PermissionCard />
+        </FormPage>
+    );
+}

@@ -1,0 +1,47 @@
+import { isValidCriterion } from '@football-filter/shared';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Panel } from '@/components/common';
+import { draftActions } from '@/state/builder/draft';
+import { useAppTheme } from '@/styles';
+import { CriterionEditor, type CriterionEditorProps } from './CriterionEditor';
+import { CriterionHeading, type AloneCount } from './CriterionHeading';
+
+interface CriterionCardProps extends CriterionEditorProps, AloneCount {
+    open: boolean;
+    /** Where the card starts on the page, told whenever it is laid out while open. */
+    onShownAt(id: string, top: number): void;
+}
+
+/** Memoised on plain values, so that a keystroke redraws one card and not ten. */
+export const CriterionCard = memo(function CriterionCard(props: CriterionCardProps): ReactElement {
+    const { open, passing, candidates, onShownAt, ...editor } = props;
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const { id, criterion } = editor.card;
+    const number = editor.position + 1;
+
+    return (
+        <Panel
+            role="group"
+            aria-label={t('builder.criterion', { number })}
+            onLayout={({ nativeEvent }) => open && onShownAt(id, nativeEvent.layout.y)}
+            style={[
+                styles.card,
+                open && { borderColor: colors.primaryContainer },
+                !open && !isValidCriterion(criterion) && { borderColor: colors.error },
+            ]}
+        >
+            <CriterionHeading
+                {...{ criterion, number, open, passing, candidates }}
+                onPress={() => editor.edit(draftActions.cardToggled(id))}
+            />
+            {open && <CriterionEditor {...editor} />}
+        </Panel>
+    );
+});
+
+const styles = StyleSheet.create({
+    card: { padding: 0, gap: 0 },
+});

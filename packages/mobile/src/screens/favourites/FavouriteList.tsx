@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyNotice, Page, SectionHeading } from '@/components/common';
+import { useLivePolling } from '@/hooks/useLivePolling';
+import { useNow } from '@/hooks/useNow';
+import { selectFavourites, selectStarredMatches } from '@/state/favourites/favouritesSlice';
+import { refreshFavourites } from '@/state/favourites/following';
+import { inSections, type FavouriteListItem } from '@/state/favourites/sections';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { centredColumn, space } from '@/styles';
+import { FavouriteRow } from './FavouriteRow';
+import { SilencedNote } from './SilencedNote';
+
+const keyOf = (item: FavouriteListItem): string => (typeof item === 'string' ? item : `match ${item.match.id}`);
+const typeOf = (item: FavouriteListItem): string => typeof item;
+
+// A match moves to another section as it starts and ends, and the view must not follow it there.
+const NO_ANCHORING = { disabled: true };
+
+export function FavouriteList(): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const now = useNow();
+    const favourites = useAppSelector(selectFavourites);
+    const items = useMemo(() => inSections(favourites), [favourites]);
+    const [refreshing, setRefreshing] = useState(false);
+
+    useLivePolling(useAppSelector(selectStarredMatches));
+    useFocusEffect(useCallback(() => void dispatch(refreshFavourites()), [dispatch]));
+
+    async function refresh(): Promise<void> {
+        setRefreshing(true);
+        await dispatch(refreshFavourites());
+        setRefreshing(false);
+    }
+
+    if (items.length === 0) {
+        return (
+            <Page>
+                <EmptyNotice
+                    icon="star-outline"
+                    title={t('favourites.empty.title')}
+                    message={t('favourites.empty.message')}
+                    action={{ label: t('favourites.empty.action'), onPress: () => router.navigate('/') }}
+                />
+            </Page>
+        );
+    }
+    return (
+        <FlashList
+            data={items}
+            extraData={now}
+            keyExtractor={keyOf}
+            getItemType={typeOf}
+            renderItem={({ item }) => (
+                <View style={[centredColumn, typeof item === 'string' && styles.heading]}>
+                    {typeof item === 'string' ? (
+                        <SectionHeading title={t(`favourites.sections.${item}`)} />
+                    ) : (
+                        <FavouriteRow favourite={item} now={now} />
+                    )}
+                </View>
+            )}
+            ListHeaderComponent={SilencedNote}
+            refreshing={refreshing}
+            onRefresh={refresh}
+            tabIndex={0}
+            maintainVisibleContentPosition={NO_ANCHORING}
+            contentContainerStyle={styles.list}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { paddingBottom: space.section },
+    heading: { paddingHorizontal: space.page, paddingTop: space.xs, paddingBottom: space.s },
+});

@@ -1,0 +1,66 @@
+import { awaitsResult, isOverdue } from '@football-filter/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MutedText, ToneChip } from '@/components/common';
+import { StarToggle } from '@/components/favourites/StarToggle';
+import { useFavouriteChanges } from '@/components/favourites/useFavouriteChanges';
+import { MatchRow } from '@/components/matches/MatchRow';
+import { useFormats } from '@/hooks/useFormats';
+import { useLiveMatch } from '@/hooks/useLiveMatch';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import type { Favourite } from '@/services/following/favouriteStorage';
+import { isOver } from '@/services/following/matchProgress';
+import { space } from '@/styles';
+import { BellToggle } from './BellToggle';
+import { SwipeToUnstar } from './SwipeToUnstar';
+
+export function FavouriteRow({ favourite, now }: { favourite: Favourite; now: number }): ReactElement {
+    const { t } = useTranslation();
+    const formats = useFormats();
+    const tell = useSnackbar();
+    const { unstar, putBack } = useFavouriteChanges();
+    const match = useLiveMatch(favourite.match);
+    const { status } = match;
+
+    const league = `${formats.country(match.countryCode)} · ${match.leagueName}`;
+    const awaited = awaitsResult(status) && isOverdue(match, now) ? t('favourites.awaitingResult') : null;
+    const remark = status === 'postponed' || status === 'cancelled' ? t(`common.status.${status}`) : awaited;
+
+    // A finished match cannot be found and starred again, so a slip can be undone.
+    const offerUndo = (): void =>
+        tell(t('favourites.unstarred'), { label: t('favourites.undo'), onPress: () => putBack(favourite) });
+
+    return (
+        <SwipeToUnstar
+            key={match.id}
+            onSwiped={async () => {
+                if (await unstar(match.id)) offerUndo();
+            }}
+        >
+            <MatchRow
+                match={match}
+                withDate
+                values={
+                    <View style={styles.details}>
+                        {remark && <ToneChip tone="warning" label={remark} />}
+                        <MutedText style={styles.league}>{league}</MutedText>
+                    </View>
+                }
+                valuesLabel={awaited ? `${awaited}, ${league}` : league}
+                trailing={
+                    // One above the other, which leaves the teams their width.
+                    <View>
+                        <StarToggle match={match} onUnstarred={offerUndo} />
+                        {!isOver(match) && <BellToggle favourite={favourite} />}
+                    </View>
+                }
+            />
+        </SwipeToUnstar>
+    );
+}
+
+const styles = StyleSheet.create({
+    details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+    league: { flexShrink: 1 },
+});
