@@ -1,7 +1,6 @@
 import { createContext, useCallback, useContext, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
-import { ActionButton, AppDialog } from '@/components/common';
+import { ActionButton, AppDialog, Text } from '@/components/common';
 
 interface Question {
     title: string;

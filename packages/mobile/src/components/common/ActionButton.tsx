@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator, Icon, Text, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, Icon, TouchableRipple } from 'react-native-paper';
 import { MODEST_SCALE, radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { Text } from './Text';
 
 interface ActionButtonProps {
     label: string;

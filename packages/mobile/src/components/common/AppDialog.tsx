@@ -2,9 +2,9 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MODEST_SCALE, space, useAppTheme } from '@/styles';
+import { Text } from './Text';
 
 interface AppDialogProps {
     title: string;

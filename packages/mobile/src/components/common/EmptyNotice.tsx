@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { space, useAppTheme } from '@/styles';
 import { ActionButton } from './ActionButton';
 import { MutedText } from './MutedText';
+import { Text } from './Text';
 
 interface EmptyNoticeProps {
     icon: string;

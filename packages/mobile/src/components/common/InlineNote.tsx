@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { radius, space, useAppTheme, type Tone } from '@/styles';
+import { Text } from './Text';
 
 interface InlineNoteProps {
     message: string;

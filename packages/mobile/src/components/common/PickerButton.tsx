@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, TouchableRipple } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { MutedText } from './MutedText';
+import { Text } from './Text';
 
 interface PickerButtonProps {
     label: string;

@@ -2,10 +2,10 @@ import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } 
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centredColumn, MODEST_SCALE, space, useAppTheme } from '@/styles';
 import { IconAction } from './IconAction';
+import { Text } from './Text';
 
 /** The sheet comes in as a screen does, which on the web is at once. */
 const ENTRANCE = Platform.OS === 'web' ? 'none' : 'slide';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
 import { space } from '@/styles';
+import { Text } from './Text';
 
 export function SectionHeading({ title }: { title: string }): ReactElement {
     return (

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { Text } from './Text';
 
 export interface Segment<Value> {
     value: Value;

@@ -2,11 +2,11 @@ import type { TableRow } from '@football-filter/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useFormats } from '@/hooks/useFormats';
 import { LARGE_TEXT, strong, tabular } from '@/styles';
 import { GridCell, GridRow, MAX_CELL_SCALE, type Column } from './Grid';
 import { MutedText } from './MutedText';
+import { Text } from './Text';
 
 const FIGURE: Column = { width: 32, align: 'flex-end' };
 const LAYOUT = { position: { width: 28 }, team: {}, played: FIGURE, goalDiff: FIGURE, points: FIGURE };

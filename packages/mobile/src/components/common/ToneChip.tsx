@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { radius, regular, space, tabular, useAppTheme, type Tone } from '@/styles';
+import { Text } from './Text';
 
 interface ToneChipProps {
     label: string;

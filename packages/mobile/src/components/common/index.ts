@@ -21,5 +21,6 @@ export * from './SearchField';
 export * from './SectionHeading';
 export * from './Segments';
 export * from './StandingsTable';
+export * from './Text';
 export * from './ToneChip';
 export * from './useIsCramped';

@@ -3,10 +3,9 @@ import type { FlashListProps } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { CountryGroup } from '@/i18n/groupByCountry';
 import { centredColumn, space } from '@/styles';
-import { FoundList, ToneChip } from '../common';
+import { FoundList, Text, ToneChip } from '../common';
 import { LeagueListRow } from './LeagueListRow';
 
 type Country = CountryGroup<ListedLeague>;

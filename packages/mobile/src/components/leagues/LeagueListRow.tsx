@@ -2,13 +2,13 @@ import type { ListedLeague } from '@football-filter/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, TouchableRipple } from 'react-native-paper';
 import { useFormats } from '@/hooks/useFormats';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { resyncLeague, selectLeagueDownload, type LeagueDownload } from '@/state/sync';
 import { leagueRetryDelay, type RetryState } from '@/state/sync/retryState';
 import { space, strong, tabular, useAppTheme } from '@/styles';
-import { IconAction, MutedText } from '../common';
+import { IconAction, MutedText, Text } from '../common';
 import { CardRow, type CardPlace } from './CardRow';
 
 interface LeagueListRowProps extends CardPlace {

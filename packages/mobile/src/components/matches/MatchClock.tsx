@@ -2,10 +2,9 @@ import { isInPlay, type MatchState } from '@football-filter/shared';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { Formats } from '@/i18n/formats';
 import { radius, space, tabular, useAppTheme } from '@/styles';
-import { MutedText } from '../common';
+import { MutedText, Text } from '../common';
 
 /** Room for "10:45 AM". */
 export const CLOCK_WIDTH = 62;

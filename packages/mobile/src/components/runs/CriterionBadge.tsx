@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text } from '@/components/common';
 import { tabular, useAppTheme } from '@/styles';
 
 /** A criterion's number. It is the same in the builder, over the results and in the proof. */

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, TouchableRipple } from 'react-native-paper';
+import { Text } from '@/components/common';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { PasteLinkDialog } from './PasteLinkDialog';
 

@@ -2,8 +2,7 @@ import { decodeFilterPayload, payloadOfLink } from '@football-filter/shared';
 import { getStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
-import { ActionButton, AppDialog, DialogInput, InlineNote } from '../common';
+import { ActionButton, AppDialog, DialogInput, InlineNote, Text } from '../common';
 import { openInBuilder } from '../filters/openInBuilder';
 import { useLinkRefusal, type LinkRefusal } from './useLinkRefusal';
 

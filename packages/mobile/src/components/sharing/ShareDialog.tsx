@@ -3,11 +3,10 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Share, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useFormats } from '@/hooks/useFormats';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { radius, space, useAppTheme } from '@/styles';
-import { ActionButton, AppDialog, InlineNote, MutedText } from '../common';
+import { ActionButton, AppDialog, InlineNote, MutedText, Text } from '../common';
 
 const HAS_SHARE_SHEET = Platform.OS !== 'web';
 

@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useAppTheme } from '@/styles';
-import { IconAction } from '../common';
+import { IconAction, Text } from '../common';
 import { SyncNotices } from '../sync';
 
 interface AppHeaderProps {

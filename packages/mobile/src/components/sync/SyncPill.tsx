@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text } from '@/components/common';
 import { useAppSelector } from '@/state/hooks';
 import { selectSyncProgress, selectSyncStatus, type SyncProgress, type SyncStatus } from '@/state/sync';
 import { space, tabular, useAppTheme, type Tone } from '@/styles';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { ActionButton, MutedText, Panel, ToneChip } from '@/components/common';
+import { ActionButton, MutedText, Panel, Text, ToneChip } from '@/components/common';
 import { osNotifications } from '@/services/push/osNotifications';
 import { selectIsSignedIn, selectPermission } from '@/state/account/accountSlice';
 import { askPermission } from '@/state/account/accountThunks';

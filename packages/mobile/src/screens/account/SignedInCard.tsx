@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { ActionButton, InlineNote, MutedText, Panel } from '@/components/common';
+import { ActionButton, InlineNote, MutedText, Panel, Text } from '@/components/common';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { eraseAccount, signOut } from '@/state/account/accountThunks';

@@ -2,7 +2,8 @@ import { MEASURE_CATEGORIES, type MeasureCategory } from '@football-filter/share
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
+import { Text } from '@/components/common';
 import { useCriterionWording } from '@/i18n/describeCriterion';
 import { COLUMN_WIDTH, radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
 

@@ -2,7 +2,7 @@ import type { MeasureCategory, MeasureKey } from '@football-filter/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import {
     CATEGORY_ICONS,
     ChoiceRow,
@@ -11,6 +11,7 @@ import {
     MutedText,
     PickerSheet,
     SearchField,
+    Text,
     ToneChip,
 } from '@/components/common';
 import { useFootballIndex } from '@/hooks/useFootball';

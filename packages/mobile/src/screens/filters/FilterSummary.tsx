@@ -2,8 +2,8 @@ import { findMeasure, validateFilter, type Filter } from '@football-filter/share
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
-import { CATEGORY_ICONS, MutedText, ToneChip } from '@/components/common';
+import { Icon } from 'react-native-paper';
+import { CATEGORY_ICONS, MutedText, Text, ToneChip } from '@/components/common';
 import { useFormats } from '@/hooks/useFormats';
 import { useLeagueChoiceLabel } from '@/hooks/useLeagueChoiceLabel';
 import { useCriterionWording } from '@/i18n/describeCriterion';

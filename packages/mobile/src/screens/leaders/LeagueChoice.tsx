@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
-import { ChoiceRow, EmptyNotice, FoundList, MutedText, PickerButton, PickerSheet, SearchField } from '@/components/common';
+import { ChoiceRow, EmptyNotice, FoundList, MutedText, PickerButton, PickerSheet, SearchField, Text } from '@/components/common';
 import { useCountryGroups } from '@/hooks/useCountryGroups';
 import { useLeagueChoiceLabel } from '@/hooks/useLeagueChoiceLabel';
 

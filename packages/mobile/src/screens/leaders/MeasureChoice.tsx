@@ -2,8 +2,7 @@ import { isMeasureKey, type BoardMeasure } from '@football-filter/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Text } from 'react-native-paper';
-import { ChoiceRow, MutedText, PickerButton, PickerSheet } from '@/components/common';
+import { ChoiceRow, MutedText, PickerButton, PickerSheet, Text } from '@/components/common';
 import { useCriterionWording } from '@/i18n/describeCriterion';
 
 interface MeasureChoiceProps {

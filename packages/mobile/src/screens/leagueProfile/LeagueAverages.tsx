@@ -2,8 +2,7 @@ import { seasonAverage, type StoredLeague } from '@football-filter/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { MutedText, Panel } from '@/components/common';
+import { MutedText, Panel, Text } from '@/components/common';
 import { useFormats } from '@/hooks/useFormats';
 import { space, tabular } from '@/styles';
 

@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { MutedText } from '@/components/common';
+import { MutedText, Text } from '@/components/common';
 import { space } from '@/styles';
 
 /** A table under its title and a line on how to read it. */

@@ -2,8 +2,7 @@ import type { Criterion, CriterionProof, FootballIndex } from '@football-filter/
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { InlineNote, MutedText, Panel, ToneChip } from '@/components/common';
+import { InlineNote, MutedText, Panel, Text, ToneChip } from '@/components/common';
 import { CriterionBadge } from '@/components/runs/CriterionBadge';
 import { useCriterionWording } from '@/i18n/describeCriterion';
 import { MODEST_SCALE, space } from '@/styles';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, TouchableRipple } from 'react-native-paper';
+import { Text } from '@/components/common';
 import { CriterionBadge } from '@/components/runs/CriterionBadge';
 import { useValueWording } from '@/components/runs/useValueWording';
 import { useCriterionWording } from '@/i18n/describeCriterion';

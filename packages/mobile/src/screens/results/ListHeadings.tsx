@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { MutedText } from '@/components/common';
+import { MutedText, Text } from '@/components/common';
 import { space, tabular, TOUCH_TARGET, useAppTheme } from '@/styles';
 
 export function LeagueHeading({ name, country, count }: { name: string; country: string; count: number }): ReactElement {

@@ -1,8 +1,8 @@
 import { SUBJECTS } from '@football-filter/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
-import { MutedText, ToneChip } from '@/components/common';
+import { Icon } from 'react-native-paper';
+import { MutedText, Text, ToneChip } from '@/components/common';
 import { CLOCK_WIDTH } from '@/components/matches/MatchClock';
 import { LARGE_TEXT, space, TOUCH_TARGET, useAppTheme } from '@/styles';
 import type { RowReader, RowVerdict } from './useRowReader';

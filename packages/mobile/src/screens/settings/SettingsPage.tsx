@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
-import { ActionButton, ChoiceRow, Disclaimer, Page, Panel, SectionHeading, Segments } from '@/components/common';
+import { ActionButton, ChoiceRow, Disclaimer, Page, Panel, SectionHeading, Segments, Text } from '@/components/common';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/languages';
 import { selectAccountEmail } from '@/state/account/accountSlice';
