@@ -1,4 +1,39 @@
-import type { Kickoff, MatchFigures, MatchStatus } from '@football-filter/shared';
+import type { Kickoff, MatchFigures, MatchStatus, TableFigures } from '@football-filter/shared';
+
+/** Where sources disagree, the one whose kind stands first here wins. */
+export const SOURCE_KINDS = [
+    'feed',
+    'api-football',
+    'football-data.org',
+    'football-data.co.uk',
+    'csv',
+    'openfootball',
+    'sample',
+] as const;
+export type SourceKind = (typeof SOURCE_KINDS)[number];
+
+/** A provider's own number for a competition, a team, a match or a player: `api-football:39`. It outranks any name. */
+export type ProviderId = `${string}:${number}`;
+
+/** A competition as one source names it. It may be outside the catalogue. */
+export interface CompetitionName {
+    /** Without the season, but with any sponsor or group: `Serie C Group A`. */
+    name: string;
+    /** `INT` for a competition between countries. */
+    countryCode: string;
+    providerId?: ProviderId;
+    /** The rest is there only where the source says it. A tier counts from 1: `ENGLAND 2`. */
+    tier?: number;
+    women?: boolean;
+    kind?: 'league' | 'cup';
+    seasonKind?: 'calendar' | 'split';
+}
+
+export interface CompetitionRecord extends CompetitionName {
+    line: number;
+    /** What the batch's other records call it: the catalogue's id, or else the one made from its country and name. */
+    leagueId: string;
+}
 
 /** A team as one source spells it. */
 export interface TeamName {
@@ -7,19 +42,23 @@ export interface TeamName {
     ident?: string;
     /** Where the source says it, as it does in competitions between countries. */
     countryCode?: string;
+    providerId?: ProviderId;
 }
 
 interface SeasonRecord {
     /** Where the record stands in its file or batch, from 1. */
     line: number;
+    /** A catalogue id, or that of one of the batch's `competitions`. */
     leagueId: string;
     /** `2025` or `2025/26`. */
     season: string;
 }
 
 export interface MatchRecord extends SeasonRecord, Kickoff, MatchFigures {
-    /** `Apertura`, `Championship group`; `null` in a season of one stage. */
+    /** One of the parts that follow each other in a season: `Apertura`, `Championship group`. `null` for the regular season. */
     stage: string | null;
+    /** One of the parts that are played side by side: `Group A`, `Eastern Conference`. */
+    group?: string;
     /** A play-off or knockout round, which never counts for a table. */
     playOff: boolean;
     home: TeamName;
@@ -27,6 +66,33 @@ export interface MatchRecord extends SeasonRecord, Kickoff, MatchFigures {
     status: MatchStatus;
     minute: number | null;
     referee: string | null;
+    providerId?: ProviderId;
+    /** When the source wrote this, in milliseconds since 1970. */
+    updatedAt?: number;
+}
+
+/** A match's figures that came apart from its fixture, and perhaps before it. They cover extra time, if there was any. */
+export interface StatisticsRecord {
+    line: number;
+    /** That of the match. */
+    providerId: ProviderId;
+    /** The team that `figures` calls home. The reply does not say that it was: if it was the away team, swap the sides. */
+    homeProviderId: ProviderId;
+    figures: Partial<MatchFigures>;
+}
+
+export interface StandingRow extends TableFigures {
+    team: TeamName;
+    won: number;
+    goalsFor: number;
+}
+
+/** One table, as its source published it. */
+export interface StandingsRecord extends SeasonRecord {
+    stage: string | null;
+    group?: string;
+    rows: StandingRow[];
+    updatedAt?: number;
 }
 
 export interface PlayerRecord extends Omit<SeasonRecord, 'season'> {
@@ -37,6 +103,7 @@ export interface PlayerRecord extends Omit<SeasonRecord, 'season'> {
     goals: number | null;
     assists: number | null;
     yellowCards: number | null;
+    providerId?: ProviderId;
 }
 
 export interface DeductionRecord extends SeasonRecord {
@@ -60,17 +127,39 @@ export interface LineRemark {
     skipped: boolean;
 }
 
-/** What a file, a feed call or the sample world hands to the ingest service. It is stored whole or not at all. */
+/** What a file, a feed call or the sample world says, as plain JSON. It is stored whole or not at all. */
 export interface Batch {
-    /** Who publishes it: `football-data`, `openfootball`, `feed`. A source may correct itself; another only fills gaps. */
+    kind: SourceKind;
     source: string;
+    /** Those that the source names. One that it calls by a catalogue id needs no record. */
+    competitions: CompetitionRecord[];
     matches: MatchRecord[];
+    statistics: StatisticsRecord[];
+    standings: StandingsRecord[];
     players: PlayerRecord[];
     deductions: DeductionRecord[];
     aliases: AliasRecord[];
     remarks: LineRemark[];
+    /** For the report: `goals`, `corners`, `expected goals`. */
+    figuresRead: string[];
+    /** For the report: the headings that no figure is read from, as the file writes them. */
+    columnsPassedOver: string[];
 }
 
-export function newBatch(source: string, content: Partial<Batch> = {}): Batch {
-    return { source, matches: [], players: [], deductions: [], aliases: [], remarks: [], ...content };
+export function newBatch(kind: SourceKind, content: Partial<Batch> = {}): Batch {
+    return {
+        kind,
+        source: kind,
+        competitions: [],
+        matches: [],
+        statistics: [],
+        standings: [],
+        players: [],
+        deductions: [],
+        aliases: [],
+        remarks: [],
+        figuresRead: [],
+        columnsPassedOver: [],
+        ...content,
+    };
 }
