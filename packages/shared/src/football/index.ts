@@ -1,3 +1,4 @@
+export * from './figures';
 export * from './packLeague';
 export * from './parseSnapshot';
 export { DamagedLeagueError } from './sections';

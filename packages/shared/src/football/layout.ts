@@ -1,3 +1,4 @@
+import { FIGURES } from './figures';
 import type { SnapshotLeague } from './snapshot';
 import { MATCH_STATUSES } from './types';
 
@@ -5,7 +6,7 @@ import { MATCH_STATUSES } from './types';
 // and extend `upgradeLeague`.
 
 export const LAYOUT_VERSION = 3;
-export const SECTION_COUNT = 18;
+export const SECTION_COUNT = 13 + FIGURES.length;
 
 /** Stands for a missing figure. */
 export const MISSING = -1;

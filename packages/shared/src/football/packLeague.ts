@@ -13,7 +13,7 @@ import {
 import { scorelinesOf } from './scorelines';
 import { joinSections } from './sections';
 import type { MatchColumns, Snapshot } from './snapshot';
-import { MATCH_FIGURES } from './types';
+import { MATCH_FIGURES } from './figures';
 
 /** Newest first, ties by id. */
 function finishedMatches({ id, kickoff, status }: MatchColumns): number[] {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { SNAPSHOT_FORMAT, type MatchColumns, type PlayerColumns, type Snapshot } from './snapshot';
-import { MATCH_FIGURES, MATCH_STATUSES, MAX_FIGURE } from './types';
+import { MATCH_FIGURES, MAX_FIGURE } from './figures';
+import { MATCH_STATUSES } from './types';
 
 /** Per league, and far above real use. Sixteen bits then number both sides of every match. */
 const MAX_ROWS = 32_000;

@@ -1,4 +1,5 @@
-import type { League, MatchFigure, Referee, Standing, Team } from './types';
+import type { MatchFigure } from './figures';
+import type { League, Referee, Standing, Team } from './types';
 
 export const SNAPSHOT_FORMAT = 1;
 

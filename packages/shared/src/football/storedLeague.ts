@@ -1,4 +1,4 @@
-import { TEAM_FIGURES, type TeamFigure, type TeamFigures } from '../measures/types';
+import { MATCH_FIGURES, TEAM_FIGURES, type TeamFigure, type TeamFigures } from './figures';
 import { asciiText, jsonValue } from './ascii';
 import {
     FINISHED,
@@ -14,15 +14,7 @@ import {
 import { DamagedLeagueError, readSections } from './sections';
 import type { PlayerColumns, SnapshotLeague } from './snapshot';
 import { MINUTE } from './time';
-import {
-    MATCH_FIGURES,
-    MATCH_STATUSES,
-    type MatchStatus,
-    type MatchSummary,
-    type Referee,
-    type Standing,
-    type TableFigures,
-} from './types';
+import { MATCH_STATUSES, type MatchStatus, type MatchSummary, type Referee, type Standing, type TableFigures } from './types';
 
 interface People {
     referees: Referee[];

@@ -1,24 +1,7 @@
+import type { MatchFigures } from './figures';
+
 export const MATCH_STATUSES = ['scheduled', 'live', 'halftime', 'finished', 'postponed', 'cancelled'] as const;
 export type MatchStatus = (typeof MATCH_STATUSES)[number];
-
-/** The figures a match may have. Scores are those after 90 minutes. Missing is `null`, never 0. */
-export const MATCH_FIGURES = [
-    'homeGoals',
-    'awayGoals',
-    'homeGoalsHT',
-    'awayGoalsHT',
-    'homeCorners',
-    'awayCorners',
-    'homeYellowCards',
-    'awayYellowCards',
-    'homeRedCards',
-    'awayRedCards',
-] as const;
-export type MatchFigure = (typeof MATCH_FIGURES)[number];
-export type MatchFigures = Record<MatchFigure, number | null>;
-
-/** A figure is a whole number from 0 to this, so that a signed byte holds it. */
-export const MAX_FIGURE = 127;
 
 export interface League {
     /** Short and stable: `eng.1`, `de.cup`. */
@@ -66,13 +49,36 @@ export interface Kickoff {
     timeKnown: boolean;
 }
 
+/** The home side's number, then the away side's. */
+export type Score = [home: number, away: number];
+
+/** How a match that went past 90 minutes ended. At least one of the two is known. */
+export interface MatchEnding {
+    /** The whole score after extra time. */
+    extraTime: Score | null;
+    shootOut: Score | null;
+}
+
+export type EndingFigures = Pick<MatchFigures, 'homeGoalsAET' | 'awayGoalsAET' | 'homeShootOut' | 'awayShootOut'>;
+
+const scoreOf = (home: number | null, away: number | null): Score | null => (home === null || away === null ? null : [home, away]);
+
+export function endingOf(figures: EndingFigures): MatchEnding | undefined {
+    const extraTime = scoreOf(figures.homeGoalsAET, figures.awayGoalsAET);
+    const shootOut = scoreOf(figures.homeShootOut, figures.awayShootOut);
+    return extraTime || shootOut ? { extraTime, shootOut } : undefined;
+}
+
 /** What changes about a match while people watch it. */
 export interface MatchState extends Kickoff {
     id: string;
     status: MatchStatus;
     minute: number | null;
+    /** The score of the 90 minutes. A finished match lacks it where only its ending is known. */
     homeGoals: number | null;
     awayGoals: number | null;
+    /** Only where the match went past 90 minutes. */
+    ending?: MatchEnding;
 }
 
 /** All that a row needs to show a match. Plain data, so a favourite can keep its own copy. */
@@ -82,6 +88,9 @@ export interface MatchSummary extends MatchState {
     countryCode: string;
     home: string;
     away: string;
+    /** The teams' ids. A favourite that version 1.1 stored lacks them. */
+    homeId?: string;
+    awayId?: string;
 }
 
 export function isInPlay(status: MatchStatus): boolean {

@@ -24,12 +24,15 @@ const isoTime = z.codec(z.iso.datetime(), z.number(), {
     encode: (time) => new Date(time).toISOString(),
 });
 
+const scoreSchema = z.tuple([z.int(), z.int()]).nullable();
+
 export const matchStateSchema = z.object({
     id: z.string(),
     status: z.enum(MATCH_STATUSES),
     minute: z.int().nullable(),
     homeGoals: z.int().nullable(),
     awayGoals: z.int().nullable(),
+    ending: z.object({ extraTime: scoreSchema, shootOut: scoreSchema }).optional(),
     kickoff: isoTime,
     timeKnown: z.boolean(),
 }) satisfies z.ZodType<MatchState>;

@@ -31,6 +31,16 @@ export interface MatchSketch {
     corners?: Pair;
     yellowCards?: Pair;
     redCards?: Pair;
+    cornersHT?: Pair;
+    shots?: Pair;
+    shotsOnTarget?: Pair;
+    fouls?: Pair;
+    xg?: Pair;
+    earlyGoals?: Pair;
+    lateGoals?: Pair;
+    scoredFirst?: Pair;
+    extraTime?: Pair;
+    shootOut?: Pair;
 }
 
 export interface LeagueSketch extends Partial<SnapshotLeague> {
@@ -42,7 +52,23 @@ export interface LeagueSketch extends Partial<SnapshotLeague> {
     referees?: Referee[];
 }
 
-const PAIRS = ['score', 'halfTime', 'corners', 'yellowCards', 'redCards'] as const;
+const PAIRS = [
+    'score',
+    'halfTime',
+    'corners',
+    'yellowCards',
+    'redCards',
+    'cornersHT',
+    'shots',
+    'shotsOnTarget',
+    'fouls',
+    'xg',
+    'earlyGoals',
+    'lateGoals',
+    'scoredFirst',
+    'extraTime',
+    'shootOut',
+] as const;
 
 /** A valid snapshot from a readable list of matches, in any order. */
 export function buildSnapshot(sketch: LeagueSketch = {}): Snapshot {
