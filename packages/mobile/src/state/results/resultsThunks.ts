@@ -43,6 +43,12 @@ export const openResults =
         writeStored(STORAGE_KEY, filter).catch(() => undefined);
     };
 
+export const openFilter =
+    (filter: OpenedFilter): AppThunk<void> =>
+    (dispatch) => {
+        dispatch(resultsChanged({ filter, stamp: null }));
+    };
+
 export const restoreResults = (): AppThunk => async (dispatch) => {
     dispatch(resultsChanged({ filter: await readStored(STORAGE_KEY, openedFilterSchema), stamp: null }));
 };
