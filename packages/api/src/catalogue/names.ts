@@ -1,6 +1,6 @@
-import { foldText } from '@football-filter/shared';
+import { foldText, INTERNATIONAL } from '@football-filter/shared';
 import { addTo } from '../utils/collections';
-import { COUNTRY_SPELLINGS } from './countries';
+import { COUNTRY_SPELLINGS, WORLD_REGIONS } from './countries';
 import { CATALOGUE, findLeague } from './leagues';
 import type { CatalogueLeague } from './types';
 
@@ -13,14 +13,18 @@ export function nameKey(name: string): string {
 
 const ENGLISH_NAMES = new Intl.DisplayNames('en', { type: 'region' });
 
-function spellingsOf(countryCode: string): string[] {
+/** A country's code, its usual English name, FIFA's code, and then its other names and adjectives. */
+export function spellingsOf(countryCode: string): string[] {
     const usualName = countryCode.length === 2 ? ENGLISH_NAMES.of(countryCode) : undefined;
     return [countryCode, usualName ?? [], COUNTRY_SPELLINGS[countryCode]?.split('|') ?? []].flat();
 }
 
-const COUNTRIES = new Map(Object.keys(COUNTRY_SPELLINGS).flatMap((code) => spellingsOf(code).map((name) => [nameKey(name), code])));
+const COUNTRIES = new Map([
+    ...WORLD_REGIONS.map((name) => [nameKey(name), INTERNATIONAL] as const),
+    ...Object.keys(COUNTRY_SPELLINGS).flatMap((code) => spellingsOf(code).map((name) => [nameKey(name), code] as const)),
+]);
 
-/** The code of `Spain`, `España`, `ESP` or `es`. */
+/** The code of `Spain`, `España`, `ESP` or `es`. `World` and the continents give `INT`. */
 export function countryNamed(name: string): string | undefined {
     return COUNTRIES.get(nameKey(name));
 }
@@ -43,7 +47,7 @@ for (const league of CATALOGUE) {
     if (!LEAGUES.has(nameKey(league.id))) LEAGUES.set(nameKey(league.id), [league]);
 }
 
-/** The leagues that go by a name: one for `E0`, `eng.1` or `English Premier League`, and dozens for `Premier League`. */
+/** The catalogue's leagues that go by a name: one for `E0`, `eng.1` or `English Premier League`, and dozens for `Premier League`. */
 export function leaguesNamed(name: string): readonly CatalogueLeague[] {
     const byId = findLeague(name);
     return byId ? [byId] : (LEAGUES.get(nameKey(name)) ?? []);

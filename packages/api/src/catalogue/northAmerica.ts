@@ -1,4 +1,4 @@
-import { cup, GD, league } from './entry';
+import { cup, GD, league, WINS } from './entry';
 
 export const NORTH_AMERICA = [
     league('ag.1', 'Premier Division', 'America/Antigua', 'split', GD),
@@ -9,7 +9,7 @@ export const NORTH_AMERICA = [
     league('bm.1', 'Premier Division', 'Atlantic/Bermuda', 'split', GD),
     league('bq.1', 'Kampionato', 'America/Kralendijk', 'calendar', GD),
     league('vg.1', 'National League', 'America/Tortola', 'split', GD),
-    league('ca.1', 'Premier League', 'America/Toronto', 'calendar', GD),
+    league('ca.1', 'Premier League', 'America/Toronto', 'calendar', GD, 'CPL'),
     league('ky.1', 'Premier League', 'America/Cayman', 'split', GD),
     league('cr.1', 'Primera División', 'America/Costa_Rica', 'split', GD),
     league('cu.1', 'Campeonato Nacional', 'America/Havana', 'calendar', GD),
@@ -20,7 +20,7 @@ export const NORTH_AMERICA = [
     league('gd.1', 'Premier League', 'America/Grenada', 'calendar', GD),
     league('gt.1', 'Liga Nacional', 'America/Guatemala', 'split', GD),
     league('hn.1', 'Liga Nacional', 'America/Tegucigalpa', 'split', GD),
-    league('jm.1', 'Premier League', 'America/Jamaica', 'split', GD),
+    league('jm.1', 'Premier League', 'America/Jamaica', 'split', GD, 'National Premier League'),
     league('mx.1', 'Liga MX', 'America/Mexico_City', 'split', GD),
     league('mx.2', 'Liga de Expansión MX', 'America/Mexico_City', 'split', GD, 'mx2expansion'),
     league('ni.1', 'Liga Primera', 'America/Managua', 'split', GD),
@@ -29,7 +29,7 @@ export const NORTH_AMERICA = [
     league('kn.1', 'Premier League', 'America/St_Kitts', 'split', GD),
     league('tt.1', 'Premier League', 'America/Port_of_Spain', 'split', GD),
     league('tc.1', 'Provo Premier League', 'America/Grand_Turk', 'calendar', GD),
-    league('us.1', 'Major League Soccer', 'America/New_York', 'calendar', GD, 'MLS'),
+    league('us.1', 'Major League Soccer', 'America/New_York', 'calendar', WINS, 'MLS'),
     league('us.2', 'USL Championship', 'America/New_York', 'calendar', GD),
     cup('concacaf.cl', 'CONCACAF Champions Cup', 'America/New_York', 'calendar', 'CONCACAF Champions League'),
 ];

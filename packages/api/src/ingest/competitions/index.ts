@@ -1,0 +1,2 @@
+export { resolveCompetitions } from './resolveCompetitions';
+export type { Competition, Competitions, SourceRecords } from './types';
