@@ -1,4 +1,4 @@
-import type { Venue } from '../filters';
+type Venue = 'home' | 'away' | 'all';
 import type { StoredLeague } from '../football';
 import { before, merge, segmentIn, type Histories, type Membership, type HistorySegment } from './historySegments';
 

@@ -16,10 +16,10 @@ export function evaluate(
     examined?: ExaminedMatch[]
 ): void {
     const measure = findMeasure(criterion.measureKey);
-    if (!measure || !isValidCriterion(criterion)) {
+    if (!measure || !isValidCriterion(criterion) || !['home', 'away'].includes(criterion.subject)) {
         values.fill(NaN);
     } else if (measure.kind === 'table') {
-        readTables(criterion.subject, measure, fixtureColumns, positions, values);
+        readTables(criterion.subject as 'home', measure, fixtureColumns, positions, values);
     } else {
         readHistories(criterion, valueReaderOf(criterion, measure, examined), fixtureColumns, positions, values);
     }

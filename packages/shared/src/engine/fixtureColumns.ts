@@ -1,4 +1,4 @@
-import type { Subject } from '../filters';
+import type { TeamSide as Subject } from '../filters';
 import type { StoredLeague } from '../football';
 import { LISTS_PER_TEAM } from '../football/layout';
 import type { Clubs } from './clubs';

@@ -1,9 +1,20 @@
 import { isValidCriterion, type Criterion, type FilterQuery } from '../filters';
 import { figureSetOf, type MatchSummary, type StoredLeague } from '../football';
-import { MEASURES, type Measure, type MeasureKey } from '../measures';
+import { MEASURES, type MatchMeasureKey, type Measure, type MeasureKey } from '../measures';
 import { rankMisses } from './misses';
 import { proofOf, verdictOn } from './proof';
-import type { FilterRun, Miss, Proof, Verdict } from './types';
+import type {
+    Average,
+    CriterionValues,
+    FilterRun,
+    LookBackSteps,
+    Miss,
+    Proof,
+    SeasonMatches,
+    TeamInfo,
+    TeamMatches,
+    Verdict,
+} from './types';
 import { dayOf, latestKickoff, UpcomingFixtures } from './upcomingFixtures';
 
 const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
@@ -76,6 +87,48 @@ export class FootballIndex {
             if (match >= 0) return stored.summary(match);
         }
         return null;
+    }
+
+    /** Each criterion's values, in step with the `matches` of the same run. */
+    values(query: FilterQuery, now: number): CriterionValues[] {
+        const { matches } = this.run(query, now);
+        return query.criteria.map((criterion) => ({
+            values: Float64Array.from(matches, ({ id }) => this.verdict([criterion], id, now)?.criteria[0].value ?? NaN),
+            teams: null,
+        }));
+    }
+
+    /** Whether the match is among those that a run of this filter looks at. */
+    isCandidate(query: FilterQuery, matchId: string, now: number): boolean {
+        return this.run({ ...query, criteria: [] }, now).matches.some(({ id }) => id === matchId);
+    }
+
+    /** Runs the filter over the matches of the last `days` days. `daysAhead` plays no part. */
+    lookBack(_query: FilterQuery, _days: number, _now: number): LookBackSteps {
+        throw new Error('Not built yet.');
+    }
+
+    findTeam(_teamId: string): TeamInfo | null {
+        throw new Error('Not built yet.');
+    }
+
+    teamMatches(_teamId: string, _now: number): TeamMatches {
+        throw new Error('Not built yet.');
+    }
+
+    /** Both teams' results and their meetings before a match, newest first. `null` if no league has it. */
+    matchHistory(_matchId: string, _now: number): Record<'home' | 'away' | 'meetings', MatchSummary[]> | null {
+        throw new Error('Not built yet.');
+    }
+
+    /** In step with the league's `teamIds`: each team's average this season, over its matches that have the figure. */
+    teamAverages(_league: StoredLeague, _measureKey: MatchMeasureKey, _matches: SeasonMatches = {}): (Average | null)[] {
+        throw new Error('Not built yet.');
+    }
+
+    /** The average of this season's matches, read from the home side unless the venue says otherwise. */
+    leagueAverage(_league: StoredLeague, _measureKey: MatchMeasureKey, _matches: SeasonMatches = {}): Average | null {
+        throw new Error('Not built yet.');
     }
 
     findLeague(leagueId: string): StoredLeague | null {

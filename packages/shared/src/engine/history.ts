@@ -25,7 +25,7 @@ interface Job {
 function readRange(job: Job, { league, end }: LeagueRange, next: number): number {
     const { criterion, needed, sources, rangeTotal, walkAt, positions, totals } = job;
     const { historyStarts } = league;
-    const venueList = HISTORY_LISTS[criterion.venue];
+    const venueList = HISTORY_LISTS[criterion.venue as 'all'];
     const window = (league.figuresHeld & needed) === needed ? criterion.window : Infinity;
     const doubtful = GAPLESS;
 
@@ -71,7 +71,7 @@ export function readHistories(
         const job = {
             criterion,
             needed,
-            sources: fixtureColumns[criterion.subject],
+            sources: fixtureColumns[criterion.subject as 'home'],
             rangeTotal,
             walkAt,
             positions,

@@ -1,4 +1,4 @@
-import type { Venue } from '../filters';
+type Venue = 'home' | 'away' | 'all';
 import type { StoredLeague } from '../football';
 import { HISTORY_LISTS, LISTS_PER_TEAM } from '../football/layout';
 

@@ -1,6 +1,6 @@
 import { modeOf, rangeOf, type Criterion } from '../filters';
-import { figureSetOf, type StoredLeague } from '../football';
-import { TEAM_FIGURES, type MatchMeasure } from '../measures';
+import { figureSetOf, TEAM_FIGURES, type StoredLeague } from '../football';
+import { type MatchMeasure } from '../measures';
 
 /** Over twice any real total, so that a total also tells how many of its matches had no data. */
 export const NO_DATA = 30_000;

@@ -5,21 +5,18 @@ import { evaluateOne } from './evaluator';
 import type { Fixture } from './fixtures';
 import type { ExaminedMatch } from './matchValueReader';
 import { proveTable } from './table';
-import type { CriterionProof, CriterionVerdict, Proof, ProofRow, Verdict } from './types';
+import type { CriterionProof, CriterionVerdict, PartProof, PartVerdict, Proof, ProofRow, Verdict } from './types';
 import { countUnresolved } from './unresolved';
 
-function judge(
-    clubs: Clubs,
-    fixture: Fixture,
-    criterion: Criterion,
-    now: number,
-    examined: ExaminedMatch[] = []
-): CriterionVerdict {
+function judge(clubs: Clubs, fixture: Fixture, criterion: Criterion, now: number, examined: ExaminedMatch[] = []): PartVerdict {
     const mode = modeOf(criterion);
     const value = evaluateOne(criterion, clubs, fixture, examined);
     const skipped = examined.filter((examinedMatch) => examinedMatch.value === null).length;
     return {
         passed: value !== null && satisfies(value, criterion.comparator, criterion.threshold),
+        subject: criterion.subject as 'home',
+        missing: value === null ? 'tooFewMatches' : null,
+        unresolvedInStreak: 0,
         value,
         available: mode === 'table' ? Number(value !== null) : examined.length - skipped,
         skipped,
@@ -43,6 +40,8 @@ function rowsOf(examined: ExaminedMatch[], criterion: Criterion): ProofRow[] {
         );
         const atHome = examinedMatch.side % 2 === 0;
         return {
+            match: examinedMatch.league.summary(examinedMatch.side >> 1),
+            figures: [],
             matchId: id,
             kickoff,
             timeKnown,
@@ -59,15 +58,17 @@ function rowsOf(examined: ExaminedMatch[], criterion: Criterion): ProofRow[] {
     });
 }
 
-function prove(clubs: Clubs, fixture: Fixture, criterion: Criterion, now: number): CriterionProof {
+function prove(clubs: Clubs, fixture: Fixture, criterion: Criterion, now: number): PartProof {
     const examined: ExaminedMatch[] = [];
     const verdict = judge(clubs, fixture, criterion, now, examined);
     const measure = findMeasure(criterion.measureKey);
     return {
         ...verdict,
-        team: fixture.summary[criterion.subject],
+        name: fixture.summary[criterion.subject as 'home'],
+        calculation: null,
+        unresolvedMatches: [],
         rows: rowsOf(examined, criterion),
-        table: measure?.kind === 'table' ? proveTable(clubs, fixture, criterion.subject, measure) : null,
+        table: measure?.kind === 'table' ? proveTable(clubs, fixture, criterion.subject as 'home', measure) : null,
     };
 }
 
@@ -77,20 +78,27 @@ function conclude<Detail extends CriterionVerdict>(
     detail: (criterion: Criterion) => Detail
 ): Verdict<Detail> {
     const details = criteria.map(detail);
-    const unresolvedOf = (subject: Subject): number =>
-        Math.max(0, ...details.filter((_, position) => criteria[position].subject === subject).map(({ unresolved }) => unresolved));
     return {
         match: fixture.summary,
         passed: details.every(({ passed }) => passed),
         criteria: details,
-        unresolved: { home: unresolvedOf('home'), away: unresolvedOf('away') },
+        unresolved: Math.max(0, ...details.map(({ parts }) => parts[0].unresolved)),
     };
 }
 
 export function verdictOn(clubs: Clubs, fixture: Fixture, criteria: readonly Criterion[], now: number): Verdict {
-    return conclude(fixture, criteria, (criterion) => judge(clubs, fixture, criterion, now));
+    return conclude(fixture, criteria, (criterion) => whole(judge(clubs, fixture, criterion, now)));
 }
 
 export function proofOf(clubs: Clubs, fixture: Fixture, criteria: readonly Criterion[], now: number): Proof {
-    return conclude(fixture, criteria, (criterion) => prove(clubs, fixture, criterion, now));
+    return conclude(fixture, criteria, (criterion): CriterionProof => ({
+        ...whole(prove(clubs, fixture, criterion, now)),
+        calculation: null,
+    }));
 }
+
+const whole = <Part extends PartVerdict>(part: Part): CriterionVerdict<Part> => ({
+    ...part,
+    passed: part.passed === true,
+    parts: [part],
+});

@@ -1,6 +1,6 @@
-import type { Subject } from '../filters';
-import type { StoredLeague, TableFigures } from '../football';
-import { readTableMeasure, type TableMeasure, type TablePlace } from '../measures';
+import type { TeamSide as Subject } from '../filters';
+import type { StoredLeague } from '../football';
+import { applyTableFormula, type TableMeasure } from '../measures';
 import type { Clubs } from './clubs';
 import type { FixtureColumns, Positions } from './fixtureColumns';
 import type { Fixture } from './fixtures';
@@ -37,7 +37,7 @@ function tableEntryOf(clubs: Clubs, league: StoredLeague, match: number, subject
     return own ? { ...own, opponent: rival?.league === own.league ? rival.team : NOBODY } : null;
 }
 
-function comparedTeam({ ranking }: StoredLeague, role: NonNullable<TableMeasure['comparedTo']>, opponent: number): number {
+function comparedTeam({ ranking }: StoredLeague, role: 'leader' | 'last' | 'opponent', opponent: number): number {
     return role === 'opponent' ? opponent : (ranking[role === 'leader' ? 0 : ranking.length - 1] ?? NOBODY);
 }
 
@@ -50,17 +50,25 @@ export function readTables(
     values: Float64Array
 ): void {
     const { clubs, leagues, matches } = fixtureColumns;
-    const { comparedTo } = measure;
     const atHome = subject === 'home';
-    // The same objects are filled for every team: making new ones would take most of the time.
-    const [own, other] = [{}, {}] as TableFigures[];
-    const place: TablePlace = { own, other: null, teamCount: 0 };
 
     function read(league: StoredLeague, team: number, opponent: number): number {
-        const compared = comparedTo ? comparedTeam(league, comparedTo, opponent) : NOBODY;
-        place.other = compared === NOBODY ? null : league.copyStanding(compared, other);
-        place.teamCount = league.ranking.length;
-        return (league.copyStanding(team, own) && readTableMeasure(measure, place)) ?? NaN;
+        const own = league.standingOf(team);
+        if (!own || (own.played === 0 && !measure.fromSeasonStart)) return NaN;
+        const [rival, leader, last] = [opponent, league.ranking[0], league.ranking[league.ranking.length - 1]].map((each) =>
+            each === NOBODY ? null : league.standingOf(each)
+        );
+        const operands = {
+            ...own,
+            teamCount: league.ranking.length,
+            teamsAbove: own.position - 1,
+            leaderPoints: leader?.points,
+            lastPoints: last?.points,
+            opponentPosition: rival?.position,
+            opponentPoints: rival?.points,
+        };
+        const { operator, left, right = left } = measure.formula;
+        return applyTableFormula(operator, operands[left] ?? NaN, operands[right] ?? NaN);
     }
 
     function readCupTie(cup: StoredLeague, match: number): number {
@@ -88,11 +96,14 @@ export function proveTable(clubs: Clubs, fixture: Fixture, subject: Subject, mea
         const standing = team === NOBODY ? null : league.standingOf(team);
         return standing && { ...standing, team: league.teamNames[team] };
     };
-    const role = measure.comparedTo;
+    const role = measure.formula.left.startsWith('opponent') ? ('opponent' as const) : null;
     const row = rowOf(entry.team);
     const comparedRow = role && rowOf(comparedTeam(league, role, entry.opponent));
     return (
         row && {
+            leagueId: league.league.id,
+            group: null,
+            latestResult: league.latestResult() * 60000,
             leagueName: league.league.name,
             stage: league.league.stage,
             teamCount: league.ranking.length,

@@ -14,7 +14,7 @@ export function countUnresolved(
 ): number {
     const since = newest ? (newest.league.kickoffs[newest.side >> 1] + 1) * MINUTE : historyCutoff(now);
     let count = 0;
-    for (const { league, team } of clubs.membershipsOf(fixture.league, fixture.league[subject][fixture.match])) {
+    for (const { league, team } of clubs.membershipsOf(fixture.league, fixture.league[subject as 'home'][fixture.match])) {
         const end = league.firstMatchFrom(fixture.summary.kickoff);
         for (let match = league.firstMatchFrom(since); match < end; match++) {
             const inScope = (venue !== 'away' && league.home[match] === team) || (venue !== 'home' && league.away[match] === team);

@@ -43,7 +43,7 @@ function walkOf(criterion: Criterion, rangeTotal: RangeTotal): Walk {
 export type TotalAt = (position: number) => number;
 
 export function byWalking(criterion: Criterion, fixtureColumns: FixtureColumns, rangeTotal: RangeTotal, needed: number): TotalAt {
-    const { subject, venue } = criterion;
+    const { subject, venue } = criterion as { subject: 'home'; venue: 'all' };
     const { leagues, gathered, [subject]: sources } = fixtureColumns;
     const venueList = HISTORY_LISTS[venue];
     const walk = walkOf(criterion, rangeTotal);

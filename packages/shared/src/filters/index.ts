@@ -1,9 +1,12 @@
+export * from './choices';
 export * from './criteria';
+export * from './editing';
 export * from './limits';
 export * from './link';
 export * from './names';
 export { parseTypedNumber } from './numbers';
 export * from './schema';
 export * from './templates';
+export * from './thresholds';
 export * from './types';
 export * from './validation';

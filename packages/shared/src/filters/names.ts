@@ -3,9 +3,12 @@ import { MAX_NAME_LENGTH } from './limits';
 
 export type NameProblem = 'nameEmpty' | 'nameTooLong' | 'nameTaken';
 
+/** Spaces, controls, joiners, fillers and variation marks: a name of only these shows as nothing. */
+const INVISIBLE = /[\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/gu;
+
 /** The name as it is saved. */
 export function tidyName(name: string): string {
-    return name.normalize('NFC').replace(/\s+/g, ' ').trim();
+    return name.replace(INVISIBLE, '') === '' ? '' : name.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** `taken` holds the names of the other saved filters. */

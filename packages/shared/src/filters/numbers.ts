@@ -10,3 +10,9 @@ export function parseTypedNumber(text: string): number {
 export function isWholeBetween(value: number, least: number, most: number): boolean {
     return Number.isInteger(value) && value >= least && value <= most;
 }
+
+/** For steps that divide 1, such as 0.5 and 0.01. */
+export function roundToStep(value: number, step: number): number {
+    const stepsInOne = Math.round(1 / step);
+    return Math.round(value * stepsInOne) / stepsInOne;
+}

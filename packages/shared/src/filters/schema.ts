@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DEFAULT_DAYS_AHEAD } from './limits';
-import { AGGREGATIONS, COMPARATORS, SUBJECTS, VENUES, type Criterion, type Filter, type NamedFilter } from './types';
+import { AGGREGATIONS, COMPARATORS, SCOPES, SUBJECTS, VENUES, type Criterion, type Filter, type NamedFilter } from './types';
 
 // These check shape alone, so that a filter which breaks a rule can still be kept, opened and mended. See `validateFilter`.
 
@@ -14,6 +14,7 @@ function absentOrNull<Value>(schema: z.ZodType<Value>): z.ZodOptional<z.ZodType<
 export const criterionSchema = z.object({
     subject: z.enum(SUBJECTS),
     venue: z.enum(VENUES),
+    scope: absentOrNull(z.enum(SCOPES)),
     window: z.number(),
     measureKey: z.string(),
     perMatchComparator: absentOrNull(z.enum(COMPARATORS)),

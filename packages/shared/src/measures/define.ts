@@ -1,7 +1,9 @@
-import type { Formula, MatchMeasure, MeasureCategory, TeamFigure } from './types';
+import type { TeamFigure } from '../football';
+import type { Formula, MatchMeasure, MeasureCategory } from './types';
 
 type Needs = readonly TeamFigure[];
-type Define<Value> = (needs: Needs, defaultThreshold: number, formula: Formula<Value>) => MatchMeasure;
+type Traits = Partial<Pick<MatchMeasure, 'most' | 'whole' | 'scale' | 'percent'>>;
+type Define<Value> = (needs: Needs, defaultThreshold: number, formula: Formula<Value>, traits?: Traits) => MatchMeasure;
 
 export const SCORE: Needs = ['goalsFor', 'goalsAgainst'];
 export const HALF_TIME: Needs = ['goalsForHT', 'goalsAgainstHT'];
@@ -12,16 +14,36 @@ export function pointsFor(scored: number, conceded: number): number {
     return scored > conceded ? 3 : 0;
 }
 
+function definer<Value extends number | boolean | null>(
+    shape: Pick<MatchMeasure, 'category'> & Partial<MatchMeasure>
+): Define<Value> {
+    const usual = {
+        kind: 'perMatch',
+        yesNo: false,
+        least: 0,
+        most: Infinity,
+        whole: true,
+        scale: 1,
+        percent: false,
+        ofWholeMatch: false,
+    } as const;
+    return (needs, defaultThreshold, formula, traits) => ({ ...usual, ...shape, needs, defaultThreshold, formula, ...traits });
+}
+
 /** The three shapes that a per-match measure of this category can take. */
 export function measuresOf(category: MeasureCategory): {
     yesNo: Define<boolean>;
     amount: Define<number | null>;
     signed: Define<number>;
 } {
-    const plain = { category, kind: 'perMatch', yesNo: false, signed: false } as const;
     return {
-        yesNo: (needs, defaultThreshold, formula) => ({ ...plain, needs, defaultThreshold, formula, yesNo: true }),
-        amount: (needs, defaultThreshold, formula) => ({ ...plain, needs, defaultThreshold, formula }),
-        signed: (needs, defaultThreshold, formula) => ({ ...plain, needs, defaultThreshold, formula, signed: true }),
+        yesNo: definer({ category, yesNo: true, most: 1 }),
+        amount: definer({ category }),
+        signed: definer({ category, least: -Infinity }),
     };
 }
+
+export const wholeMatch = (measure: MatchMeasure): MatchMeasure => ({ ...measure, ofWholeMatch: true });
+
+/** Its formula says whether a match continues the run. */
+export const streak = definer<boolean>({ category: 'streak', kind: 'streak', most: 1 });

@@ -2,14 +2,16 @@ import { CARD_MEASURES } from './cards';
 import { CORNER_MEASURES } from './corners';
 import { FIRST_HALF_MEASURES } from './firstHalf';
 import { GOAL_MEASURES } from './goals';
+import { SHOT_MEASURES } from './shots';
 import { STREAK_MEASURES } from './streaks';
 import { TABLE_MEASURES } from './table';
-import type { Measure, TableMeasure, TablePlace } from './types';
+import type { MatchMeasure, Measure } from './types';
 
 export const MEASURES = {
     ...GOAL_MEASURES,
     ...CORNER_MEASURES,
     ...CARD_MEASURES,
+    ...SHOT_MEASURES,
     ...FIRST_HALF_MEASURES,
     ...STREAK_MEASURES,
     ...TABLE_MEASURES,
@@ -28,6 +30,8 @@ export function findMeasure(key: string): Measure | undefined {
     return isMeasureKey(key) ? MEASURES[key] : undefined;
 }
 
-export function readTableMeasure(measure: TableMeasure, place: TablePlace): number | null {
-    return place.own.played > 0 || measure.fromSeasonStart ? measure.formula(place) : null;
-}
+/** A measure that is not read from the table. */
+export type MatchMeasureKey = { [Key in MeasureKey]: (typeof MEASURES)[Key] extends MatchMeasure ? Key : never }[MeasureKey];
+
+/** Those that can be averaged: neither streaks nor table measures. */
+export const PER_MATCH_MEASURE_KEYS = MEASURE_KEYS.filter((key): key is MatchMeasureKey => MEASURES[key].kind === 'perMatch');

@@ -1,35 +1,40 @@
 import { roundedQuotient } from './rounding';
-import type { TableMeasure } from './types';
+import type { TableFormula, TableMeasure, TableOperand } from './types';
 
-type Traits = Partial<Pick<TableMeasure, 'signed' | 'comparedTo' | 'defaultsToAtMost' | 'fromSeasonStart'>>;
+type Traits = Partial<Pick<TableMeasure, 'least' | 'most' | 'whole' | 'defaultsToAtMost' | 'fromSeasonStart'>>;
 
-function table(defaultThreshold: number, formula: TableMeasure['formula'], traits: Traits = {}): TableMeasure {
-    const usual = { yesNo: false, signed: false, comparedTo: null, defaultsToAtMost: false, fromSeasonStart: false };
+function table(defaultThreshold: number, formula: TableFormula, traits: Traits = {}): TableMeasure {
+    const usual = { yesNo: false, least: 0, most: Infinity, whole: true, defaultsToAtMost: false, fromSeasonStart: false };
     return { category: 'table', kind: 'table', defaultThreshold, formula, ...usual, ...traits };
 }
 
+const itself = (left: TableOperand): TableFormula => ({ operator: 'itself', left });
+const minus = (left: TableOperand, right: TableOperand): TableFormula => ({ operator: 'minus', left, right });
+const perMatch = (left: TableOperand): TableFormula => ({ operator: 'over', left, right: 'played' });
+
+const PLACE = { least: 1, defaultsToAtMost: true };
+const SIGNED = { least: -Infinity };
+
+// The formulas are data, so that a proof can name their operands.
 export const TABLE_MEASURES = {
-    tablePosition: table(6, ({ own }) => own.position, { defaultsToAtMost: true }),
-    tablePositionFromBottom: table(6, ({ own, teamCount }) => teamCount + 1 - own.position, { defaultsToAtMost: true }),
-    tablePlayed: table(5, ({ own }) => own.played, { fromSeasonStart: true }),
-    tablePoints: table(20, ({ own }) => own.points),
-    tablePointsPerMatch: table(1.8, ({ own }) => roundedQuotient(own.points, own.played)),
-    tableGoalDifference: table(10, ({ own }) => own.goalDiff, { signed: true }),
-    tableGoalDeficit: table(10, ({ own }) => Math.max(0, -own.goalDiff)),
-    tableGoalDifferencePerMatch: table(0.5, ({ own }) => roundedQuotient(own.goalDiff, own.played), { signed: true }),
-    tablePointsBehindLeader: table(6, ({ own, other }) => other && other.points - own.points, {
-        comparedTo: 'leader',
-        defaultsToAtMost: true,
-    }),
-    tablePointsAboveLast: table(6, ({ own, other }) => other && own.points - other.points, {
-        comparedTo: 'last',
-        defaultsToAtMost: true,
-    }),
-    tablePlacesAboveOpponent: table(5, ({ own, other }) => other && other.position - own.position, {
-        comparedTo: 'opponent',
-        signed: true,
-    }),
-    tablePointsGapToOpponent: table(10, ({ own, other }) => other && Math.abs(own.points - other.points), {
-        comparedTo: 'opponent',
-    }),
+    tablePosition: table(6, itself('position'), PLACE),
+    tablePositionFromBottom: table(6, minus('teamCount', 'teamsAbove'), PLACE),
+    tablePlayed: table(5, itself('played'), { fromSeasonStart: true }),
+    tablePoints: table(20, itself('points')),
+    tablePointsPerMatch: table(1.8, perMatch('points'), { most: 3, whole: false }),
+    tableGoalDifference: table(10, itself('goalDiff'), SIGNED),
+    tableGoalDeficit: table(10, { operator: 'deficit', left: 'goalDiff' }),
+    tableGoalDifferencePerMatch: table(0.5, perMatch('goalDiff'), { ...SIGNED, whole: false }),
+    tablePointsBehindLeader: table(6, minus('leaderPoints', 'points'), { defaultsToAtMost: true }),
+    tablePointsAboveLast: table(6, minus('points', 'lastPoints'), { defaultsToAtMost: true }),
+    tablePlacesAboveOpponent: table(5, minus('opponentPosition', 'position'), SIGNED),
+    tablePointsGapToOpponent: table(10, { operator: 'gap', left: 'points', right: 'opponentPoints' }),
 };
+
+/** A missing operand is `NaN`, and so is the result. */
+export function applyTableFormula(operator: TableFormula['operator'], left: number, right: number): number {
+    if (operator === 'itself') return left;
+    if (operator === 'minus') return left - right;
+    if (operator === 'over') return roundedQuotient(left, right);
+    return operator === 'gap' ? Math.abs(left - right) : Math.max(0, -left);
+}

@@ -1,23 +1,7 @@
-import type { TableFigures } from '../football';
+import type { TeamFigure } from '../football';
 
-export const MEASURE_CATEGORIES = ['goals', 'corners', 'cards', 'firstHalf', 'streak', 'table'] as const;
+export const MEASURE_CATEGORIES = ['goals', 'corners', 'cards', 'shots', 'firstHalf', 'streak', 'table'] as const;
 export type MeasureCategory = (typeof MEASURE_CATEGORIES)[number];
-
-/** A match's figures as one team sees them. In the order of `MATCH_FIGURES`, which is the home team's view. */
-export const TEAM_FIGURES = [
-    'goalsFor',
-    'goalsAgainst',
-    'goalsForHT',
-    'goalsAgainstHT',
-    'cornersFor',
-    'cornersAgainst',
-    'yellowCardsFor',
-    'yellowCardsAgainst',
-    'redCardsFor',
-    'redCardsAgainst',
-] as const;
-export type TeamFigure = (typeof TEAM_FIGURES)[number];
-export type TeamFigures = Record<TeamFigure, number | null>;
 
 /** Takes the figures that the measure needs, in that order. It is never called with a missing one. */
 export type Formula<Value> = (first: number, second: number, third: number, fourth: number) => Value;
@@ -26,8 +10,11 @@ interface MeasureTraits {
     category: MeasureCategory;
     /** Each match gives 1 or 0. */
     yesNo: boolean;
-    /** The value can be below zero. */
-    signed: boolean;
+    /** The least and the greatest value that one match, or one table row, can give. Either may be infinite. */
+    least: number;
+    most: number;
+    /** Whether that value is always a whole number. */
+    whole: boolean;
     /** Where a new criterion starts: an average per match, a share of matches (yes/no), a run's length or a table figure. */
     defaultThreshold: number;
 }
@@ -35,24 +22,41 @@ interface MeasureTraits {
 export interface MatchMeasure extends MeasureTraits {
     kind: 'perMatch' | 'streak';
     needs: readonly TeamFigure[];
+    /** Gives a whole number: the value times `scale`. */
     formula: Formula<number | boolean | null>;
+    /** 100 for expected goals, which are added up in exact hundredths; else 1. */
+    scale: number;
+    /** The value is a percentage. */
+    percent: boolean;
+    /** Both teams always have the same value, as with total goals. */
+    ofWholeMatch: boolean;
 }
 
-export interface TablePlace {
-    own: TableFigures;
-    /** The row that the measure is `comparedTo`. `null` without one, or where the opponent is in another table. */
-    other: TableFigures | null;
-    teamCount: number;
-}
+/** The numbers that table measures are worked out from. */
+export type TableOperand =
+    | 'position'
+    | 'played'
+    | 'points'
+    | 'goalDiff'
+    | 'teamCount'
+    | 'teamsAbove'
+    | 'leaderPoints'
+    | 'lastPoints'
+    | 'opponentPosition'
+    | 'opponentPoints';
+
+/** `gap` is the greater less the smaller. `deficit` is how far one operand is below zero. */
+export type TableFormula =
+    | { operator: 'itself' | 'deficit'; left: TableOperand; right?: undefined }
+    | { operator: 'minus' | 'over' | 'gap'; left: TableOperand; right: TableOperand };
 
 export interface TableMeasure extends MeasureTraits {
     kind: 'table';
-    comparedTo: 'leader' | 'last' | 'opponent' | null;
+    formula: TableFormula;
     /** A new criterion starts with "at most", as it does for a position. */
     defaultsToAtMost: boolean;
     /** Has a value before the team's first match. */
     fromSeasonStart: boolean;
-    formula: (place: TablePlace) => number | null;
 }
 
 export type Measure = MatchMeasure | TableMeasure;
