@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, AppDialog, Text } from '@/components/common';
+import { ActionButton, AppDialog, OverlayHost, Text } from '@/components/common';
 
 interface Question {
     title: string;
@@ -30,8 +30,8 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
     };
 
     return (
-        <ConfirmationContext value={ask}>
-            {children}
+        <OverlayHost>
+            <ConfirmationContext value={ask}>{children}</ConfirmationContext>
             {open && (
                 <AppDialog
                     title={open.title}
@@ -50,6 +50,6 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
                     <Text variant="bodyMedium">{open.message}</Text>
                 </AppDialog>
             )}
-        </ConfirmationContext>
+        </OverlayHost>
     );
 }

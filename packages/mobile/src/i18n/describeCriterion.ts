@@ -33,6 +33,8 @@ export interface CriterionWording {
     quantity(criterion: Criterion): string;
     /** "Home · Total goals ≥ 3": whose value it is, too. */
     label(criterion: Criterion): string;
+    /** "Home", "Both", "Referee": whose value it is, in a word or two. */
+    subject(criterion: Criterion): string;
     measureName(measureKey: string): string;
     measureDefinition(measureKey: MeasureKey): string;
     categoryName(category: MeasureCategory): string;
@@ -149,6 +151,7 @@ export function createCriterionWording(t: TFunction, formats: Formats): Criterio
     return {
         sentence: (criterion) => describe(criterion).replace(/^./, (letter) => letter.toUpperCase()),
         quantity,
+        subject: ({ subject }) => t(`criteria.sides.${subject}`),
         label: (criterion) => `${t(`criteria.sides.${criterion.subject}`)} · ${quantity(criterion)}`,
         measureName,
         measureDefinition: (measureKey) => t(`measures.${measureKey}.definition`),

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator, Icon, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { MODEST_SCALE, radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { fillColor, lineColor } from './colorStyles';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface ActionButtonProps {
@@ -34,8 +36,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
     const color = disabled ? colors.onSurfaceDisabled : ink;
 
     return (
-        <TouchableRipple
-            borderless
+        <Tappable
             role="button"
             aria-label={accessibilityLabel}
             aria-busy={busy}
@@ -43,22 +44,21 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
             onPress={onPress}
             style={[
                 styles.button,
-                { backgroundColor: disabled && fill ? colors.surfaceDisabled : fill },
-                mode === 'outlined' && { borderWidth: 1, borderColor: disabled ? colors.surfaceDisabled : colors.outline },
+                mode === 'text' && styles.snug,
+                fill !== undefined && fillColor(disabled ? colors.surfaceDisabled : fill),
+                mode === 'outlined' && [styles.outlined, lineColor(disabled ? colors.surfaceDisabled : colors.outline)],
                 style,
             ]}
         >
-            <View style={[styles.content, mode === 'text' && styles.snug]}>
-                {busy ? (
-                    <ActivityIndicator aria-hidden size={16} color={color} />
-                ) : (
-                    icon && <Icon source={icon} size={18} color={color} />
-                )}
-                <Text variant="labelLarge" {...(pinned && MODEST_SCALE)} style={[styles.label, { color }]}>
-                    {label}
-                </Text>
-            </View>
-        </TouchableRipple>
+            {busy ? (
+                <ActivityIndicator aria-hidden size={16} color={color} />
+            ) : (
+                icon && <Icon source={icon} size={18} color={color} />
+            )}
+            <Text variant="labelLarge" {...(pinned && MODEST_SCALE)} color={color} style={styles.label}>
+                {label}
+            </Text>
+        </Tappable>
     );
 }
 
@@ -67,10 +67,7 @@ const styles = StyleSheet.create({
         minHeight: TOUCH_TARGET,
         minWidth: TOUCH_TARGET,
         maxWidth: '100%',
-        justifyContent: 'center',
         borderRadius: radius.control,
-    },
-    content: {
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
@@ -78,6 +75,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.page,
         paddingVertical: space.s,
     },
+    outlined: { borderWidth: 1 },
     snug: { paddingHorizontal: space.m },
     label: { flexShrink: 1, textAlign: 'center' },
 });

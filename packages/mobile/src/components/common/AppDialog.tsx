@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MODEST_SCALE, space, useAppTheme } from '@/styles';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface AppDialogProps {
@@ -12,20 +13,13 @@ interface AppDialogProps {
     onDismiss(): void;
 }
 
-/** Open for as long as it is rendered. The platform's modal holds the focus and takes the back button. */
+/** Open for as long as it is rendered. */
 export function AppDialog({ title, actions, onDismiss, children }: PropsWithChildren<AppDialogProps>): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { top, bottom } = useSafeAreaInsets();
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            animationType="fade"
-            aria-label={title}
-            onRequestClose={onDismiss}
-        >
+        <Overlay transparent animationType="fade" aria-label={title} onRequestClose={onDismiss}>
             <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
                 <View
                     style={[
@@ -44,7 +38,7 @@ export function AppDialog({ title, actions, onDismiss, children }: PropsWithChil
                 </View>
                 <Pressable role="button" aria-label={t('common.close')} onPress={onDismiss} style={StyleSheet.absoluteFill} />
             </KeyboardAvoidingView>
-        </Modal>
+        </Overlay>
     );
 }
 

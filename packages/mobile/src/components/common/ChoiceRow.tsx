@@ -1,7 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon, TouchableRipple } from 'react-native-paper';
 import { space, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { lineColor } from './colorStyles';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 
 const MARKS = {
     radio: { true: 'check', false: null, mixed: null },
@@ -20,27 +22,27 @@ export function ChoiceRow({ role, checked, onPress, style, children }: PropsWith
     const { colors } = useAppTheme();
     const mark = MARKS[role][`${checked}`];
     return (
-        <TouchableRipple
+        <Tappable
             role={role}
             aria-checked={checked}
             onPress={onPress}
-            style={[styles.row, { borderColor: colors.outlineVariant }, style]}
+            style={[styles.row, lineColor(colors.outlineVariant), style]}
         >
-            <View style={styles.content}>
-                <View style={styles.words}>{children}</View>
-                {mark && <Icon source={mark} size={24} color={checked ? colors.primary : colors.outline} />}
-            </View>
-        </TouchableRipple>
+            <View style={styles.words}>{children}</View>
+            {mark && <Icon source={mark} size={24} color={checked ? colors.primary : colors.outline} />}
+        </Tappable>
     );
 }
 
 const styles = StyleSheet.create({
     row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.m,
         minHeight: TOUCH_TARGET,
         paddingHorizontal: space.page,
         paddingVertical: space.m,
         borderBottomWidth: StyleSheet.hairlineWidth,
     },
-    content: { flexDirection: 'row', alignItems: 'center', gap: space.m },
     words: { flex: 1, gap: 2 },
 });

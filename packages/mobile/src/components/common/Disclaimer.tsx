@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/styles';
-import { MutedText } from './MutedText';
+import { MutedText } from './Text';
 
 export function Disclaimer(): ReactElement {
     const { t } = useTranslation();

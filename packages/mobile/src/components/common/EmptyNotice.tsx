@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { space, useAppTheme } from '@/styles';
 import { ActionButton } from './ActionButton';
-import { MutedText } from './MutedText';
-import { Text } from './Text';
+import { Icon } from './Icon';
+import { MutedText, Text } from './Text';
 
 interface EmptyNoticeProps {
     icon: string;

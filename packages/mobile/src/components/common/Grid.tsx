@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { LARGE_TEXT, space, useAppTheme } from '@/styles';
-import { MutedText } from './MutedText';
+import { lineColor } from './colorStyles';
+import { MutedText } from './Text';
 
 /** Narrow columns grow with the text this far, at which four still share a line on a small phone. */
 export const MAX_CELL_SCALE = 1.8;
@@ -15,7 +16,7 @@ export interface Column {
 export function GridRow({ children }: PropsWithChildren): ReactElement {
     const { colors } = useAppTheme();
     return (
-        <View role="row" style={[styles.row, { borderColor: colors.outlineVariant }]}>
+        <View role="row" style={[styles.row, lineColor(colors.outlineVariant)]}>
             {children}
         </View>
     );

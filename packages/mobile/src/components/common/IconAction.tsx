@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, TouchableRipple } from 'react-native-paper';
 import { TOUCH_TARGET, useAppTheme } from '@/styles';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 
 interface IconActionProps {
     icon: string;
@@ -15,8 +16,7 @@ interface IconActionProps {
 export function IconAction({ icon, label, onPress, color, disabled }: IconActionProps): ReactElement {
     const { colors } = useAppTheme();
     return (
-        <TouchableRipple
-            borderless
+        <Tappable
             role="button"
             aria-label={label}
             disabled={disabled}
@@ -24,7 +24,7 @@ export function IconAction({ icon, label, onPress, color, disabled }: IconAction
             style={[styles.button, disabled && styles.faded]}
         >
             <Icon source={icon} size={22} color={color ?? colors.onSurfaceVariant} />
-        </TouchableRipple>
+        </Tappable>
     );
 }
 

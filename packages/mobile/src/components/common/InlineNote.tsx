@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { radius, space, useAppTheme, type Tone } from '@/styles';
+import { fillColor } from './colorStyles';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface InlineNoteProps {
@@ -20,9 +21,9 @@ export function InlineNote({ message, tone = 'neutral', icon }: InlineNoteProps)
     }, [isError, message]);
 
     return (
-        <View role={isError ? 'alert' : undefined} style={[styles.note, { backgroundColor: fill }]}>
+        <View role={isError ? 'alert' : undefined} style={[styles.note, fillColor(fill)]}>
             <Icon source={icon ?? (isError ? 'alert-circle-outline' : 'information-outline')} size={16} color={text} />
-            <Text variant="bodySmall" style={[styles.message, { color: text }]}>
+            <Text variant="bodySmall" color={text} style={styles.message}>
                 {message}
             </Text>
         </View>

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, TouchableRipple } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
-import { MutedText } from './MutedText';
-import { Text } from './Text';
+import { lineColor } from './colorStyles';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { MutedText, Text } from './Text';
 
 interface PickerButtonProps {
     label: string;
@@ -17,26 +18,32 @@ interface PickerButtonProps {
 export function PickerButton({ label, value, detail, invalid, onPress }: PickerButtonProps): ReactElement {
     const { colors } = useAppTheme();
     return (
-        <TouchableRipple
-            borderless
+        <Tappable
             role="button"
             aria-label={`${label}: ${value}`}
             onPress={onPress}
-            style={[styles.button, { borderColor: invalid ? colors.error : colors.outline }]}
+            style={[styles.button, lineColor(invalid ? colors.error : colors.outline)]}
         >
-            <View style={styles.content}>
-                <View style={styles.words}>
-                    <Text variant="titleMedium">{value}</Text>
-                    {detail && <MutedText>{detail}</MutedText>}
-                </View>
-                <Icon source="chevron-right" size={22} color={colors.onSurfaceVariant} />
+            <View style={styles.words}>
+                <Text variant="titleMedium">{value}</Text>
+                {detail && <MutedText>{detail}</MutedText>}
             </View>
-        </TouchableRipple>
+            <Icon source="chevron-right" size={22} color={colors.onSurfaceVariant} />
+        </Tappable>
     );
 }
 
 const styles = StyleSheet.create({
-    button: { flexGrow: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', borderWidth: 1, borderRadius: radius.control },
-    content: { flexDirection: 'row', alignItems: 'center', gap: space.s, padding: space.s, paddingLeft: space.m },
+    button: {
+        flexGrow: 1,
+        minHeight: TOUCH_TARGET,
+        borderWidth: 1,
+        borderRadius: radius.control,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.s,
+        padding: space.s,
+        paddingLeft: space.m,
+    },
     words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,10 +1,11 @@
 import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centredColumn, MODEST_SCALE, space, useAppTheme } from '@/styles';
 import { IconAction } from './IconAction';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 /** The sheet comes in as a screen does, which on the web is at once. */
@@ -26,11 +27,11 @@ export function PickerSheet({ title, controls, onClose, children }: PropsWithChi
     // A field of the screen underneath may still have it open.
     useEffect(() => Keyboard.dismiss(), []);
     return (
-        <Modal statusBarTranslucent navigationBarTranslucent animationType={ENTRANCE} aria-label={title} onRequestClose={onClose}>
+        <Overlay animationType={ENTRANCE} aria-label={title} onRequestClose={onClose}>
             <View style={[sides, { backgroundColor: colors.header, paddingTop: top }]}>
                 <View style={styles.bar}>
                     <IconAction icon="close" label={t('common.close')} color={colors.onHeader} onPress={onClose} />
-                    <Text role="heading" variant="titleLarge" {...MODEST_SCALE} style={[styles.title, { color: colors.onHeader }]}>
+                    <Text role="heading" variant="titleLarge" {...MODEST_SCALE} color={colors.onHeader} style={styles.title}>
                         {title}
                     </Text>
                 </View>
@@ -41,7 +42,7 @@ export function PickerSheet({ title, controls, onClose, children }: PropsWithChi
                     {children}
                 </KeyboardAvoidingView>
             </View>
-        </Modal>
+        </Overlay>
     );
 }
 

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconAction } from './IconAction';
 
 export interface HeaderAction {
@@ -10,15 +11,33 @@ export interface HeaderAction {
 
 interface ScreenTitleProps {
     title: string;
-    /** A button at the end of the header. Memoise it. */
+    /** Buttons at the end of the header. Memoise them. */
+    actions?: readonly HeaderAction[];
     action?: HeaderAction;
 }
 
 /** Fills the header of a stack screen. Memoised, since new options redraw the whole navigator. */
-export const ScreenTitle = memo(function ScreenTitle({ title, action }: ScreenTitleProps): ReactElement {
+export const ScreenTitle = memo(function ScreenTitle({
+    title,
+    action,
+    actions = action ? [action] : [],
+}: ScreenTitleProps): ReactElement {
     return (
         <Stack.Screen
-            options={{ title, headerRight: ({ tintColor }) => action && <IconAction {...action} color={String(tintColor)} /> }}
+            options={{
+                title,
+                headerRight: ({ tintColor }) => (
+                    <View style={styles.actions}>
+                        {actions.map((each) => (
+                            <IconAction key={each.label} {...each} color={String(tintColor)} />
+                        ))}
+                    </View>
+                ),
+            }}
         />
     );
+});
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: 'row' },
 });

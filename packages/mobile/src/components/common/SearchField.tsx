@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { MODEST_SCALE, noFocusBox, radius, regular, space, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { Icon } from './Icon';
 import { IconAction } from './IconAction';
 import { InputFrame } from './InputFrame';
 

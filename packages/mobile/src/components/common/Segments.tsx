@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { fillColor, lineColor } from './colorStyles';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface Segment<Value> {
@@ -25,16 +26,15 @@ interface SegmentsProps<Value> {
 export function Segments<Value extends string>({ label, options, value, onChange, quiet }: SegmentsProps<Value>): ReactElement {
     const { colors } = useAppTheme();
     const { face, ink } = quiet
-        ? { face: { backgroundColor: colors.surface, borderColor: colors.primary }, ink: colors.onSurface }
-        : { face: { backgroundColor: colors.primary }, ink: colors.onPrimary };
+        ? { face: [fillColor(colors.surface), lineColor(colors.primary)], ink: colors.onSurface }
+        : { face: fillColor(colors.primary), ink: colors.onPrimary };
     return (
-        <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
+        <View role="radiogroup" aria-label={label} style={[styles.track, fillColor(colors.surfaceVariant)]}>
             {options.map((option) => {
                 const chosen = option.value === value;
                 return (
-                    <TouchableRipple
+                    <Tappable
                         key={option.value}
-                        borderless
                         role="radio"
                         aria-checked={chosen}
                         aria-label={option.accessibilityLabel ?? option.label}
@@ -43,15 +43,12 @@ export function Segments<Value extends string>({ label, options, value, onChange
                     >
                         <Text
                             variant="labelLarge"
-                            style={[
-                                styles.label,
-                                !!option.accessibilityLabel && styles.symbol,
-                                { color: chosen ? ink : colors.onSurfaceVariant },
-                            ]}
+                            color={chosen ? ink : colors.onSurfaceVariant}
+                            style={[styles.label, !!option.accessibilityLabel && styles.symbol]}
                         >
                             {option.label}
                         </Text>
-                    </TouchableRipple>
+                    </Tappable>
                 );
             })}
         </View>

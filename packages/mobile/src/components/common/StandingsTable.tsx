@@ -5,8 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useFormats } from '@/hooks/useFormats';
 import { LARGE_TEXT, strong, tabular } from '@/styles';
 import { GridCell, GridRow, MAX_CELL_SCALE, type Column } from './Grid';
-import { MutedText } from './MutedText';
-import { Text } from './Text';
+import { MutedText, Text } from './Text';
 
 const FIGURE: Column = { width: 32, align: 'flex-end' };
 const LAYOUT = { position: { width: 28 }, team: {}, played: FIGURE, goalDiff: FIGURE, points: FIGURE };

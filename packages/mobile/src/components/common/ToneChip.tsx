@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { radius, regular, space, tabular, useAppTheme, type Tone } from '@/styles';
+import { fillColor } from './colorStyles';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface ToneChipProps {
@@ -17,15 +18,15 @@ interface ToneChipProps {
 export function ToneChip({ label, before, after, tone = 'neutral', icon, style }: ToneChipProps): ReactElement {
     const { fill, text: color } = useAppTheme().tints[tone];
     const value = (
-        <Text variant="labelMedium" style={[styles.value, { color }]}>
+        <Text variant="labelMedium" color={color} style={styles.value}>
             {label}
         </Text>
     );
     return (
-        <View style={[styles.chip, { backgroundColor: fill }, style]}>
+        <View style={[styles.chip, fillColor(fill), style]}>
             {icon && <Icon source={icon} size={14} color={color} />}
             {before ? (
-                <Text variant="labelMedium" style={[styles.words, { color }]}>
+                <Text variant="labelMedium" color={color} style={styles.words}>
                     {`${before}\u00a0\u00a0`}
                     {value}
                     {after && `  ${after}`}

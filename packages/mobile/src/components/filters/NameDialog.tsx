@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, MAX_SAVED_FILTERS, tidyName, validateName, type NamedFilter } from '@football-filter/shared';
+import { MAX_NAME_LENGTH, MAX_SAVED_FILTERS, tidyName, validateName, type Filter, type NamedFilter } from '@football-filter/shared';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,49 +11,51 @@ import { ActionButton, AppDialog, DialogInput, InlineNote, MutedText } from '../
 
 interface NameDialogProps {
     title: string;
+    /** Its name is the one offered. */
     filter: NamedFilter;
     /** The saved filter that this one replaces. */
     replacesId?: string;
-    onRename(name: string): void;
-    onSaved(): void;
-    onDismiss(): void;
+    onSaved(saved: Filter): void;
+    onDismiss(typedName: string): void;
 }
 
 /** Asks for a filter's name and saves it. Whatever goes wrong, it stays open and says why. */
-export function NameDialog({ title, filter, replacesId, onRename, onSaved, onDismiss }: NameDialogProps): ReactElement {
+export function NameDialog({ title, filter, replacesId, onSaved, onDismiss }: NameDialogProps): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const tell = useSnackbar();
     const takenNames = useAppSelector((state) => selectTakenNames(state, replacesId));
     const [refusal, setRefusal] = useState<SaveRefusal | null>(null);
+    const [typedName, setTypedName] = useState(filter.name);
     const saving = useRef(false);
 
-    const name = tidyName(filter.name);
+    const name = tidyName(typedName);
     // An empty field is no mistake until Save is pressed.
     const problem = refusal ?? (name === '' ? null : validateName(name, takenNames));
 
     const save = async (): Promise<void> => {
         if (saving.current) return;
         saving.current = true;
-        const refused = await dispatch(saveFilter(filter, replacesId));
+        const saved = await dispatch(saveFilter({ ...filter, name }, replacesId));
         saving.current = false;
-        if (refused) return setRefusal(refused);
+        if (typeof saved === 'string') return setRefusal(saved);
         tell(t('filters.saved', { name }));
-        onSaved();
+        onSaved(saved);
     };
 
+    const dismiss = (): void => onDismiss(typedName);
     const rename = (text: string): void => {
         setRefusal(null);
-        onRename(text);
+        setTypedName(text);
     };
 
     return (
         <AppDialog
             title={title}
-            onDismiss={onDismiss}
+            onDismiss={dismiss}
             actions={
                 <>
-                    <ActionButton mode="text" label={t('common.cancel')} onPress={onDismiss} />
+                    <ActionButton mode="text" label={t('common.cancel')} onPress={dismiss} />
                     <ActionButton label={t('builder.save')} onPress={save} />
                 </>
             }
@@ -61,7 +63,7 @@ export function NameDialog({ title, filter, replacesId, onRename, onSaved, onDis
             <View style={styles.field}>
                 <DialogInput
                     label={t('filters.name')}
-                    value={filter.name}
+                    value={typedName}
                     error={problem?.startsWith('name')}
                     onChangeText={rename}
                     onSubmitEditing={save}

@@ -29,7 +29,7 @@ export function FilterBuilder({ origin, filter: original, id }: StartingPoint): 
     const takenNames = useAppSelector((state) => selectTakenNames(state, replacesId));
 
     const [draft, edit] = useReducer(draftReducer, original, startDraft);
-    const [name, setName] = useState(() => (origin === 'template' ? nameForCopy : freeName)(original.name, takenNames));
+    const [name] = useState(() => (origin === 'template' ? nameForCopy : freeName)(original.name, takenNames));
     const [step, setStep] = useState<'editing' | 'naming' | 'sharing' | 'saved'>('editing');
     const [footerHeight, setFooterHeight] = useState(0);
     const [page, onShownAt] = useRevealOpenCard(draft.cards[0]?.id);
@@ -100,7 +100,6 @@ export function FilterBuilder({ origin, filter: original, id }: StartingPoint): 
                     title={t('builder.saveTitle')}
                     filter={{ ...query, name }}
                     replacesId={replacesId}
-                    onRename={setName}
                     onSaved={() => setStep('saved')}
                     onDismiss={() => setStep('editing')}
                 />

@@ -80,7 +80,6 @@ export function FiltersHome(): ReactElement {
                 <NameDialog
                     title={t('filters.duplicateTitle')}
                     filter={copy}
-                    onRename={(name) => setCopy({ ...copy, name })}
                     onSaved={() => setCopy(undefined)}
                     onDismiss={() => setCopy(undefined)}
                 />

@@ -4,17 +4,17 @@ import {
     validateFilter,
     validateName,
     type Filter,
+    type FilterQuery,
     type NamedFilter,
     type NameProblem,
 } from '@football-filter/shared';
 import { randomUUID } from 'expo-crypto';
 import type { AppThunk } from '../store';
 import { selectIsSample } from '../sync/selectors';
-import { filtersSlice, selectSavedFiltersById, selectTakenNames } from './filtersSlice';
-import { filterStorage } from './filterStorage';
-import { sameQuery } from './sameQuery';
+import { filtersSlice, selectCardsAsking, selectLastCountOfQuery, selectSavedFiltersById, selectTakenNames } from './filtersSlice';
+import { filterStorage, type LastCount } from './filterStorage';
 
-const { filtersRestored, filterSaved, filterDeleted, lastCountRecorded, lastCountForgotten } = filtersSlice.actions;
+const { filtersRestored, filterSaved, filterDeleted, runCounted, lastCountRecorded, lastCountForgotten } = filtersSlice.actions;
 
 export type SaveRefusal = NameProblem | 'invalidFilter' | 'tooManyFilters' | 'storageFailed';
 
@@ -26,12 +26,28 @@ export const restoreFilters = (): AppThunk => async (dispatch) => {
     dispatch(filtersRestored({ filters, lastCounts }));
 };
 
-export const recordLastCount =
-    (filterId: string, count: number): AppThunk =>
-    (dispatch, getState) => {
-        const lastCount = { filterId, count, sample: selectIsSample(getState()) };
+const keepLastCount =
+    (lastCount: LastCount): AppThunk =>
+    (dispatch) => {
         dispatch(lastCountRecorded(lastCount));
         return filterStorage.writeLastCount(lastCount).catch(ignore);
+    };
+
+export const recordLastCount =
+    (filterId: string, count: number): AppThunk =>
+    (dispatch, getState) =>
+        dispatch(keepLastCount({ filterId, count, sample: selectIsSample(getState()) }));
+
+/** Puts a complete run's count on every card that asks the same, and on any that is saved later. */
+export const recordRun =
+    ({ criteria, daysAhead, leagueIds }: FilterQuery, count: number): AppThunk =>
+    async (dispatch, getState) => {
+        const query = { criteria, daysAhead, leagueIds };
+        const sample = selectIsSample(getState());
+        dispatch(runCounted({ query, count, sample }));
+        await Promise.all(
+            selectCardsAsking(getState(), query).map((filterId) => dispatch(keepLastCount({ filterId, count, sample })))
+        );
     };
 
 const forgetLastCount =
@@ -43,7 +59,7 @@ const forgetLastCount =
 
 /** Adds a filter, or replaces the one with this id. The list changes only once the filter is stored. */
 export const saveFilter =
-    ({ name, criteria, daysAhead, leagueIds }: NamedFilter, id?: string): AppThunk<Promise<SaveRefusal | null>> =>
+    ({ name, criteria, daysAhead, leagueIds }: NamedFilter, id?: string): AppThunk<Promise<Filter | SaveRefusal>> =>
     async (dispatch, getState, { clock }) => {
         const query = { criteria, daysAhead, leagueIds };
         const otherNames = selectTakenNames(getState(), id);
@@ -67,9 +83,14 @@ export const saveFilter =
         } catch {
             return 'storageFailed';
         }
+        const lastRun = selectLastCountOfQuery(getState(), query);
         dispatch(filterSaved(filter));
-        if (replaced && !sameQuery(replaced, filter)) await dispatch(forgetLastCount(filter.id));
-        return null;
+        await dispatch(
+            lastRun
+                ? keepLastCount({ filterId: filter.id, count: lastRun.count, sample: lastRun.sample })
+                : forgetLastCount(filter.id)
+        );
+        return filter;
     };
 
 /** Rejects, and keeps the filter, if storage fails. */
