@@ -15,3 +15,22 @@ export function countryName(countryCode: string, language: Language): string {
     const regions: Partial<Record<string, string>> = translations[language].common.regions;
     return regions[countryCode] ?? getName(countryCode, language, { select: 'alias' }) ?? countryCode;
 }
+
+const GLOBE = '🌍';
+const BLACK_FLAG = 0x1f3f4;
+const CANCEL_TAG = 0xe007f;
+/** What turns a plain letter into a regional indicator, and into a tag. */
+const INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
+const TAG_OFFSET = 0xe0000;
+/** Unicode has a flag for no other part of a country. */
+const FLAGGED_REGIONS = ['GB-ENG', 'GB-SCT', 'GB-WLS'];
+
+const shifted = (letters: string, offset: number): number[] => [...letters].map((letter) => letter.charCodeAt(0) + offset);
+
+/** An emoji. A region without a flag has its country's, and a competition between countries has a globe. */
+export function flagOf(countryCode: string): string {
+    if (FLAGGED_REGIONS.includes(countryCode))
+        return String.fromCodePoint(BLACK_FLAG, ...shifted(countryCode.replace('-', '').toLowerCase(), TAG_OFFSET), CANCEL_TAG);
+    const [country] = countryCode.split('-');
+    return /^[A-Z]{2}$/.test(country) ? String.fromCodePoint(...shifted(country, INDICATOR_OFFSET)) : GLOBE;
+}

@@ -1,4 +1,4 @@
-import { foldText, searchAmong, type League } from '@football-filter/shared';
+import { foldText, type League } from '@football-filter/shared';
 
 export interface CountryGroup<Entry extends League> {
     countryCode: string;
@@ -13,7 +13,6 @@ interface Grouping {
     region: string | null;
     /** `formats.country`. */
     countryName(countryCode: string): string;
-    query?: string;
 }
 
 /** In football's own order, which no language's alphabet changes. */
@@ -24,14 +23,13 @@ export function isOwnCountry(countryCode: string, region: string | null): boolea
     return countryCode.split('-')[0] === region;
 }
 
-/** Own country first, then by name. A country's leagues keep their order, and a search looks at both names. */
-export function groupByCountry<Entry extends League>(
+/** Each country stands where its first league did, and its leagues keep their order. */
+export function groupInOrder<Entry extends League>(
     leagues: readonly Entry[],
-    { region, countryName, query = '' }: Grouping
+    { region, countryName }: Grouping
 ): CountryGroup<Entry>[] {
-    const find = searchAmong(leagues, ({ name, countryCode }) => `${name} ${countryName(countryCode)}`);
     const groups = new Map<string, CountryGroup<Entry>>();
-    for (const league of find(query)) {
+    for (const league of leagues) {
         const { countryCode } = league;
         const group = groups.get(countryCode) ?? {
             countryCode,
@@ -42,8 +40,13 @@ export function groupByCountry<Entry extends League>(
         groups.set(countryCode, group);
         group.leagues.push(league);
     }
+    return [...groups.values()];
+}
+
+/** Own country first, then by name. A country's leagues keep their order, which the backend gives by rank. */
+export function groupByCountry<Entry extends League>(leagues: readonly Entry[], grouping: Grouping): CountryGroup<Entry>[] {
     // Sorting folded names spares a phone its slow collator.
-    return [...groups.values()]
+    return groupInOrder(leagues, grouping)
         .map((group) => ({ group, key: group.own ? String(HOME_NATIONS.indexOf(group.countryCode)) : foldText(group.name) }))
         .sort((a, b) => Number(b.group.own) - Number(a.group.own) || (a.key < b.key ? -1 : 1))
         .map(({ group }) => group);

@@ -1,2 +1,3 @@
 export * from './fold';
-export * from './search';
+export { rankAmong, searchAmong, type Search } from './search';
+export * from './searchFixtures';

@@ -30,7 +30,7 @@ export function StandingsTable({ label, rows }: { label: string; rows: readonly 
         <View role="table" aria-label={label}>
             <GridRow>
                 {columns.map((column) => (
-                    <GridCell key={column} {...LAYOUT[column]} heading={t(`proof.standings.${column}`)} />
+                    <GridCell key={column} {...LAYOUT[column]} heading={t(`leagueProfile.columns.${column}`)} />
                 ))}
             </GridRow>
             {rows.map((row) => (

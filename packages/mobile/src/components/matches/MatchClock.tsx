@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Formats } from '@/i18n/formats';
 import { radius, space, tabular, useAppTheme } from '@/styles';
 import { MutedText, Text } from '../common';
+import { clockText } from './matchText';
 
 /** Room for "10:45 AM". */
 export const CLOCK_WIDTH = 62;
@@ -19,32 +20,23 @@ interface MatchClockProps {
     formats: Formats;
 }
 
-function clockText({ match: { status, minute, timeKnown, kickoff }, t, formats }: MatchClockProps): string | null {
-    if (status === 'scheduled') return timeKnown ? formats.time(kickoff) : null;
-    return status === 'live' && minute !== null ? `${minute}′` : t(`results.match.short.${status}`);
-}
-
 /** The kick-off time, then the minute, then how the match ended, all in the same room. */
-export function MatchClock(props: MatchClockProps): ReactElement {
-    const { match, withDate, stacked, fontScale, formats } = props;
+export function MatchClock({ match, withDate, stacked, fontScale, t, formats }: MatchClockProps): ReactElement {
     const { colors, tints } = useAppTheme();
-    const text = clockText(props);
     const look = isInPlay(match.status)
         ? [styles.pill, { backgroundColor: tints.live.fill, color: tints.live.text }]
         : { color: colors.onSurfaceVariant };
 
     return (
         <View style={stacked ? styles.line : [styles.column, { width: CLOCK_WIDTH * fontScale }]}>
-            {(withDate || !match.timeKnown) && (
+            {withDate && (
                 <MutedText numberOfLines={1} style={styles.date}>
                     {formats.shortDate(match)}
                 </MutedText>
             )}
-            {text !== null && (
-                <Text numberOfLines={1} variant="labelMedium" style={[styles.time, look]}>
-                    {text}
-                </Text>
-            )}
+            <Text numberOfLines={1} variant="labelMedium" style={[styles.time, look]}>
+                {clockText(t, formats, match)}
+            </Text>
         </View>
     );
 }

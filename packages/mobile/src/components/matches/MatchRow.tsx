@@ -1,14 +1,15 @@
-import { isInPlay, SUBJECTS, type MatchSummary, type Subject } from '@football-filter/shared';
-import type { TFunction } from 'i18next';
+import type { MatchSummary } from '@football-filter/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { Text } from '@/components/common';
+import { Tappable, Text } from '@/components/common';
 import { useFormats } from '@/hooks/useFormats';
 import { LARGE_TEXT, space, strong, tabular, useAppTheme } from '@/styles';
 import { MatchClock } from './MatchClock';
+import { shownScore, spokenMatch } from './matchText';
+import { openMatch } from './openPages';
 
+const TEAMS = ['home', 'away'] as const;
 const SCORE_WIDTH = 20;
 
 interface MatchRowProps {
@@ -18,25 +19,15 @@ interface MatchRowProps {
     /** Where the teams need the whole width, so that the clock goes above them. */
     narrow?: boolean;
     /** Shown at the end of each team's line. */
-    beside?(team: Subject): ReactNode;
+    beside?(team: (typeof TEAMS)[number]): ReactNode;
     /** Shown under the teams. */
     values?: ReactNode;
     /** What those two show, for screen readers, which hear a row as one label. */
     valuesLabel?: string;
     /** Controls beside the teams. They stay outside the row's own button. */
     trailing?: ReactNode;
+    /** In place of opening the match's page. */
     onPress?(): void;
-}
-
-function scoreOf({ status, homeGoals, awayGoals }: MatchSummary): Record<Subject, number> | null {
-    const hasBegun = isInPlay(status) || status === 'finished';
-    return hasBegun && homeGoals !== null && awayGoals !== null ? { home: homeGoals, away: awayGoals } : null;
-}
-
-/** "Live, minute 67" or "Postponed"; nothing for a match that is still to come. */
-function spokenStatus(t: TFunction, { status, minute }: MatchSummary): string | null {
-    if (status === 'scheduled') return null;
-    return status === 'live' && minute !== null ? t('results.match.liveMinute', { minute }) : t(`common.status.${status}`);
 }
 
 /** The clock and the score have their room from the start, so a row keeps its height from kick-off to full time. */
@@ -48,26 +39,22 @@ export function MatchRow({ match, withDate, narrow, beside, values, valuesLabel,
     const large = fontScale > LARGE_TEXT;
     const stacked = narrow || large;
     const scoreWidth = SCORE_WIDTH * fontScale;
-    const { home, away } = match;
-    const score = scoreOf(match);
-    const teams = score
-        ? t('results.match.score', { home, away, homeGoals: score.home, awayGoals: score.away })
-        : t('results.match.teams', { home, away });
-    const label = [teams, formats.kickoff(match), spokenStatus(t, match), valuesLabel].filter(Boolean).join(', ');
+    const score = shownScore(match);
+    const label = [spokenMatch(t, formats, match), valuesLabel].filter(Boolean).join(', ');
 
     const content = (
         <View style={[styles.content, !trailing && styles.inset]}>
             <View style={!stacked && styles.line}>
                 <MatchClock {...{ match, withDate, stacked, fontScale, t, formats }} />
                 <View style={[large ? styles.largeTeams : styles.teams, !stacked && styles.rest]}>
-                    {SUBJECTS.map((team) => (
+                    {TEAMS.map((team, side) => (
                         <View key={team} style={[styles.line, styles.team]}>
                             <Text variant="bodyMedium" style={[styles.name, !score && { marginRight: scoreWidth + space.xs }]}>
                                 {match[team]}
                             </Text>
                             {score && (
                                 <Text variant="bodyMedium" numberOfLines={1} style={[styles.goals, { width: scoreWidth }]}>
-                                    {score[team]}
+                                    {score[side]}
                                 </Text>
                             )}
                             {beside?.(team)}
@@ -80,15 +67,9 @@ export function MatchRow({ match, withDate, narrow, beside, values, valuesLabel,
     );
     return (
         <View style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
-            {onPress ? (
-                <TouchableRipple role="button" aria-label={label} onPress={onPress} style={styles.rest}>
-                    {content}
-                </TouchableRipple>
-            ) : (
-                <View accessible role="group" aria-label={label} style={styles.rest}>
-                    {content}
-                </View>
-            )}
+            <Tappable role="button" aria-label={label} onPress={onPress ?? (() => openMatch(match))} style={styles.rest}>
+                {content}
+            </Tappable>
             {trailing && <View style={styles.trailing}>{trailing}</View>}
         </View>
     );

@@ -12,12 +12,15 @@ export interface Translation {
     leaders: typeof import('./en/leaders.json');
     leagueProfile: typeof import('./en/leagueProfile.json');
     leagues: typeof import('./en/leagues.json');
+    lookBack: typeof import('./en/lookBack.json');
+    match: typeof import('./en/match.json');
     measures: typeof import('./en/measures.json');
     proof: typeof import('./en/proof.json');
     results: typeof import('./en/results.json');
     settings: typeof import('./en/settings.json');
     sharing: typeof import('./en/sharing.json');
     sync: typeof import('./en/sync.json');
+    team: typeof import('./en/team.json');
 }
 
 /** `de/builder.json` is `translations.de.builder`. */

@@ -3,11 +3,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MutedText, Panel, SectionHeading } from '@/components/common';
 import { StarToggle } from '@/components/favourites/StarToggle';
+import { latestResults, nextFixtures } from '@/components/leagues/leagueMatches';
 import { MatchRow } from '@/components/matches/MatchRow';
 import { useLiveMatch } from '@/hooks/useLiveMatch';
 import { useLivePolling } from '@/hooks/useLivePolling';
 import { useNow } from '@/hooks/useNow';
-import { matchesAround } from './matchesAround';
 
 const FLUSH = { padding: 0, gap: 0 };
 
@@ -37,7 +37,10 @@ function MatchSection({ title, matches }: { title: string; matches: MatchSummary
 export function LeagueMatches({ league }: { league: StoredLeague }): ReactElement {
     const { t } = useTranslation();
     const now = useNow();
-    const { upcoming, recent } = useMemo(() => matchesAround(league, now), [league, now]);
+    const { upcoming, recent } = useMemo(
+        () => ({ upcoming: nextFixtures(league, now, 20), recent: latestResults(league, 20) }),
+        [league, now]
+    );
     useLivePolling(upcoming);
     return (
         <>

@@ -1,0 +1,2 @@
+export { selectIsPinned, togglePin } from './pinsSlice';
+export * from './selectors';
