@@ -13,7 +13,12 @@ export default function TabLayout(): ReactElement {
     if (useAppSelector(selectIsFirstRun)) return <Redirect href="/welcome" />;
     return (
         <Tabs
-            tabBar={({ state, navigation }) => <TabBar current={state.routes[state.index].name} navigation={navigation} />}
+            tabBar={({ state: { routes, index }, navigateToTab }) => (
+                <TabBar
+                    current={routes[index].name}
+                    onChoose={(route) => navigateToTab(routes.find(({ name }) => name === route)!.key)}
+                />
+            )}
             screenOptions={{
                 header: ({ options }) => <AppHeader title={options.title} headerRight={options.headerRight} canGoBack={false} />,
             }}

@@ -7,12 +7,16 @@ export interface Formats {
     number(value: number): string;
     /** `2.50`; always two decimals. */
     average(value: number): string;
+    /** `60%`, or `%60`, of 60; at most two decimals. */
+    percent(value: number): string;
     /** `15:00`. */
     time(time: number): string;
     /** `6 Jan, 15:00`. */
     moment(time: number): string;
     /** `Wed 6 Jan`. */
     day(kickoff: Kickoff): string;
+    /** `Wed 6`. */
+    shortDay(kickoff: Kickoff): string;
     /** `06/01/27`, for tables. */
     shortDate(kickoff: Kickoff): string;
     /** `Wed 6 Jan, 15:00`, or the day alone where the time is unknown. */
@@ -45,19 +49,23 @@ function kickoffFormat(locale: string, date: Intl.DateTimeFormatOptions, withTim
     return ({ kickoff, timeKnown }) => (timeKnown ? timed(kickoff) : untimed(kickoff));
 }
 
-function numberFormat(locale: string, minimumFractionDigits: number): (value: number) => string {
-    const { format } = new Intl.NumberFormat(locale, { minimumFractionDigits, maximumFractionDigits: 2 });
+function numberFormat(locale: string, options?: Intl.NumberFormatOptions): (value: number) => string {
+    const { format } = new Intl.NumberFormat(locale, { ...options, maximumFractionDigits: 2 });
     return (value) => format(value).replace('-', '−');
 }
 
 export function createFormats(language: Language, locale: string): Formats {
     const clock = clockOf(locale);
+    const percent = numberFormat(locale, { style: 'percent' });
+    const weekday = kickoffFormat(locale, { weekday: 'short' });
     return {
-        number: numberFormat(locale, 0),
-        average: numberFormat(locale, 2),
+        number: numberFormat(locale),
+        average: numberFormat(locale, { minimumFractionDigits: 2 }),
+        percent: (value) => percent(value / 100),
         time: dateFormat(locale, clock),
         moment: dateFormat(locale, { day: 'numeric', month: 'short', ...clock }),
         day: kickoffFormat(locale, DAY),
+        shortDay: (kickoff) => `${weekday(kickoff)} ${new Date(kickoff.kickoff)[kickoff.timeKnown ? 'getDate' : 'getUTCDate']()}`,
         shortDate: kickoffFormat(locale, { day: '2-digit', month: '2-digit', year: '2-digit' }),
         kickoff: kickoffFormat(locale, DAY, { ...DAY, ...clock }),
         country: (countryCode) => countryName(countryCode, language),

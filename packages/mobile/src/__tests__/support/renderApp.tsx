@@ -8,7 +8,7 @@ import { createTestServices } from './testServices';
 export async function renderApp(url = '/', services = createTestServices()) {
     const store = createAppStore(services);
     const layout = { default: () => <AppRoot services={services} store={store} />, unstable_settings: { anchor: '(tabs)' } };
-    renderRouter({ appDir: path.join(__dirname, '../../../app'), overrides: { _layout: layout } }, { initialUrl: url });
+    await renderRouter({ appDir: path.join(__dirname, '../../../app'), overrides: { _layout: layout } }, { initialUrl: url });
     await waitFor(() => expect(screen.getAllByRole('heading')).not.toHaveLength(0));
     return { store, services };
 }

@@ -1,6 +1,5 @@
 import FontAwesome from '@expo/vector-icons/FontAwesome';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,13 +17,14 @@ export const TABS = [
 /** VoiceOver knows no tab role. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-interface TabBarProps extends Pick<BottomTabBarProps, 'navigation'> {
+interface TabBarProps {
     /** The route in front. */
     current: string;
+    onChoose(route: string): void;
 }
 
 /** The navigator's own bar draws some 200 components, twice for each change of tab and again for each new header. */
-export const TabBar = memo(function TabBar({ current, navigation }: TabBarProps): ReactElement {
+export function TabBar({ current, onChoose }: TabBarProps): ReactElement {
     const { t } = useTranslation();
     const { colors, tints } = useAppTheme();
     const { bottom, left, right } = useSafeAreaInsets();
@@ -44,7 +44,7 @@ export const TabBar = memo(function TabBar({ current, navigation }: TabBarProps)
                         aria-selected={selected}
                         accessibilityShowsLargeContentViewer
                         accessibilityLargeContentTitle={label}
-                        onPress={() => navigation.navigate(route, undefined, { merge: true })}
+                        onPress={() => onChoose(route)}
                         style={({ pressed }) => [styles.tab, pressed && { backgroundColor: tints.neutral.fill }]}
                     >
                         <View style={[styles.pill, selected && { backgroundColor: colors.outlineVariant }]}>
@@ -58,7 +58,7 @@ export const TabBar = memo(function TabBar({ current, navigation }: TabBarProps)
             })}
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: 1 },

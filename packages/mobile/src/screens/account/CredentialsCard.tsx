@@ -1,7 +1,7 @@
 import { findCredentialProblems, MAX_PASSWORD_BYTES, MIN_PASSWORD_LENGTH, type Credentials } from '@football-filter/shared';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput as NativeInput } from 'react-native';
+import { StyleSheet, type TextInputInstance } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { ActionButton, InlineNote, MutedText, Panel, Segments } from '@/components/common';
 import { selectHasExpired } from '@/state/account/accountSlice';
@@ -22,7 +22,7 @@ export function CredentialsCard({ onSignedIn }: { onSignedIn(): void }): ReactEl
     const [typed, setTyped] = useState<Credentials>({ email: '', password: '' });
     const [submitted, setSubmitted] = useState(false);
     const [passwordHidden, setPasswordHidden] = useState(true);
-    const passwordField = useRef<NativeInput>(null);
+    const passwordField = useRef<TextInputInstance>(null);
 
     const problems = findCredentialProblems(typed);
     const shown = submitted ? problems : {};

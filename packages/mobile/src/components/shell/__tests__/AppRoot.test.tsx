@@ -4,7 +4,7 @@ import { createTestServices } from '@/__tests__/support/testServices';
 
 it('leads from an unknown page to Filters', async () => {
     await renderApp('/nowhere');
-    fireEvent.press(screen.getByRole('button', { name: 'Go to Filters' }));
+    await fireEvent.press(screen.getByRole('button', { name: 'Go to Filters' }));
     expect(await screen.findByRole('heading', { name: 'Filters' })).toBeOnTheScreen();
 });
 
@@ -15,9 +15,9 @@ it('speaks the device’s language', async () => {
 
 it('marks the tab in front, and comes back to a tab as it was left', async () => {
     await renderApp('/leaders?league=eng.1');
-    fireEvent.press(screen.getByLabelText('Settings'));
+    await fireEvent.press(screen.getByLabelText('Settings'));
     expect(await screen.findByText(/^Storage used/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Settings')).toBeSelected();
-    fireEvent.press(screen.getByLabelText('Leaders'));
+    await fireEvent.press(screen.getByLabelText('Leaders'));
     expect(screen).toHavePathnameWithParams('/leaders?league=eng.1');
 });

@@ -16,10 +16,10 @@ it('welcomes once, with the downloads and the disclaimer, and leads to Filters',
     expect(await screen.findByText('4 of 4 leagues downloaded')).toBeOnTheScreen();
     expect(screen.getByText(/It predicts nothing/)).toBeOnTheScreen();
     expect(screen.getByText(/^Sample data/)).toBeOnTheScreen();
-    fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+    await fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
     expect(await screen.findByRole('heading', { name: 'Filters' })).toBeOnTheScreen();
 
-    screen.unmount();
+    await screen.unmount();
     await renderApp('/welcome', services);
     expect(await screen.findByRole('heading', { name: 'Filters' })).toBeOnTheScreen();
 });
@@ -47,9 +47,9 @@ it('lists the own country first, and searches without case or accents', async ()
         'Segunda División, Spain, Downloaded',
         'Bundesliga, Germany, Downloaded',
     ]);
-    fireEvent.changeText(screen.getByLabelText('Search leagues or countries'), 'SUPER');
+    await fireEvent.changeText(screen.getByLabelText('Search leagues or countries'), 'SUPER');
     expect(leagueRows()).toEqual([expect.stringMatching(/^Süper Lig/)]);
-    fireEvent.changeText(screen.getByLabelText('Search leagues or countries'), 'atlantis');
+    await fireEvent.changeText(screen.getByLabelText('Search leagues or countries'), 'atlantis');
     expect(screen.getByText('No league found')).toBeOnTheScreen();
 });
 
@@ -62,7 +62,7 @@ it('shows why a league failed, and retries it by hand', async () => {
     expect(screen.getByText(/^The server took too long\. Next try/)).toBeOnTheScreen();
 
     services.backend.failure = null;
-    fireEvent.press(screen.getByRole('button', { name: 'Retry La Liga, Spain' }));
+    await fireEvent.press(screen.getByRole('button', { name: 'Retry La Liga, Spain' }));
     expect(await screen.findByText('Up to date')).toBeOnTheScreen();
 });
 
@@ -70,7 +70,7 @@ it('says how old its data is when the backend is down, and when offline', async 
     const services = createTestServices({ snapshots });
     await renderApp('/competitions', services);
     services.backend.failure = new BackendFailure('unreachable');
-    fireEvent.press(screen.getByRole('button', { name: 'Refresh now' }));
+    await fireEvent.press(screen.getByRole('button', { name: 'Refresh now' }));
     expect(await screen.findByText(/^The server cannot be reached – data from \d Jan/)).toBeOnTheScreen();
     await act(async () => services.network.setOnline(false));
     expect(screen.getByText(/^Offline – data from \d Jan/)).toBeOnTheScreen();

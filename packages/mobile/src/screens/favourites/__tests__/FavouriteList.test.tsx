@@ -27,8 +27,8 @@ async function openWith(matches: MatchSummary[], url = '/starred') {
 }
 
 async function signInAs(email: string, password = 'long enough') {
-    fireEvent.changeText(screen.getByLabelText('E-mail'), email);
-    fireEvent.changeText(screen.getByLabelText('Password'), password);
+    await fireEvent.changeText(screen.getByLabelText('E-mail'), email);
+    await fireEvent.changeText(screen.getByLabelText('Password'), password);
     await press('Sign in');
 }
 
@@ -62,7 +62,7 @@ it('polls each minute for live matches alone, and only while it is in front and 
         return { remove: () => listeners.delete(listener) };
     });
     const moveApp = (state: AppStateStatus) =>
-        act(async () => {
+        await act(async () => {
             AppState.currentState = state;
             [...listeners].forEach((listener) => listener(state));
         });
@@ -114,7 +114,7 @@ describe('the bell', () => {
         await tapBellAndSignIn();
         expect(screen.getByText('Notifications are blocked for this app.')).toBeTruthy();
         const [note, bell] = screen.getAllByRole('button', { name: 'Enable in system settings' });
-        fireEvent.press(note);
+        await fireEvent.press(note);
         await act(async () => void fireEvent.press(bell));
         await press('Open settings');
         expect(Linking.openSettings).toHaveBeenCalledTimes(2);

@@ -7,11 +7,11 @@ import { createTestServices } from '@/__tests__/support/testServices';
 it('applies a theme and a language at once, and keeps them over a restart', async () => {
     const { services } = await renderApp('/settings');
     expect(await screen.findByText(/^Storage used: [\d.]+ MB$/)).toBeOnTheScreen();
-    fireEvent.press(screen.getByRole('radio', { name: 'Night' }));
-    fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
+    await fireEvent.press(screen.getByRole('radio', { name: 'Night' }));
+    await fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
     expect(await screen.findByRole('heading', { name: 'Sprache' })).toBeOnTheScreen();
 
-    screen.unmount();
+    await screen.unmount();
     await renderApp('/settings', services);
     expect(await screen.findByRole('radio', { name: 'Nacht' })).toBeChecked();
 });
@@ -20,7 +20,7 @@ it('says that a choice could not be stored, and applies it all the same', async 
     await renderApp('/settings');
     await screen.findByText(/^Storage used/);
     jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full'));
-    fireEvent.press(screen.getByRole('radio', { name: 'Night' }));
+    await fireEvent.press(screen.getByRole('radio', { name: 'Night' }));
     expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Night' })).toBeChecked();
     expect(await AsyncStorage.getItem('preferences')).toBeNull();
@@ -32,7 +32,7 @@ it('downloads what is new on "Refresh now", which is off while offline', async (
     expect(await screen.findByText('1 of 1 league downloaded')).toBeOnTheScreen();
 
     services.backend.snapshots = someLeagues({}, ['de.1', 'es.1']);
-    fireEvent.press(screen.getByRole('button', { name: 'Refresh now' }));
+    await fireEvent.press(screen.getByRole('button', { name: 'Refresh now' }));
     expect(await screen.findByText('2 of 2 leagues downloaded')).toBeOnTheScreen();
     expect(services.backend.calls).toEqual(['leagues', 'snapshot es.1']);
     expect(await screen.findByRole('button', { name: 'Refresh now', disabled: false })).toBeOnTheScreen();
