@@ -2,6 +2,7 @@ import { restoreAccount } from './account/accountThunks';
 import { restoreFavourites } from './favourites/favouriteThunks';
 import { startFollowing } from './favourites/following';
 import { restoreFilters } from './filters/filterThunks';
+import { restorePins } from './leagues/pinsSlice';
 import { restorePreferences } from './preferences/preferencesSlice';
 import { keepIndexReady, restoreResults } from './results';
 import type { AppThunk } from './store';
@@ -18,6 +19,7 @@ const RESTORERS: (() => AppThunk)[] = [
     restoreLeagues,
     restoreFilters,
     restoreResults,
+    restorePins,
     restoreAccount,
     restoreFavourites,
 ];

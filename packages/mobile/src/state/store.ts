@@ -11,6 +11,7 @@ import type { Services } from '@/services';
 import { accountSlice } from './account/accountSlice';
 import { favouritesSlice } from './favourites/favouritesSlice';
 import { filtersSlice } from './filters/filtersSlice';
+import { pinsSlice } from './leagues/pinsSlice';
 import { liveSlice } from './live/liveSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { resultsSlice } from './results/resultsSlice';
@@ -20,6 +21,7 @@ import { welcomeSlice } from './welcome/welcomeSlice';
 const rootReducer = combineSlices(
     accountSlice,
     favouritesSlice,
+    pinsSlice,
     liveSlice,
     syncSlice,
     welcomeSlice,
