@@ -4,4 +4,5 @@ export * from './football';
 export * from './http';
 export * from './leaders';
 export * from './measures';
+export * from './tables';
 export * from './text';

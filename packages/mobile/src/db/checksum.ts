@@ -22,7 +22,7 @@ export async function verifyChecksum(stored: Bytes): Promise<Bytes | null> {
     if ((await digestOf(packed)).every((byte, at) => byte === stored[packed.length + at])) return packed;
     try {
         // Version 1.0 stored no digest, but a checksum of its own.
-        return upgradeLeague(stored);
+        return upgradeLeague(stored, 2);
     } catch {
         return null;
     }

@@ -5,10 +5,10 @@ import { MATCH_STATUSES } from './types';
 // What `packLeague` and `unpackLeague` agree on. When the sections or their meaning change, raise the version
 // and extend `upgradeLeague`.
 
-export const LAYOUT_VERSION = 3;
-export const SECTION_COUNT = 13 + FIGURES.length;
+export const LAYOUT_VERSION = 4;
+export const SECTION_COUNT = 18 + FIGURES.length;
 
-/** Stands for a missing figure. */
+/** Stands for a missing figure, stage or referee. */
 export const MISSING = -1;
 
 /** One byte a match holds its position in `MATCH_STATUSES`, and these two flags above it. */
@@ -28,8 +28,10 @@ export interface LeagueHead {
     league: SnapshotLeague;
     /** Match ids are padded with spaces to this width. */
     idWidth: number;
-    /** The teams of the table, from first to last. */
-    ranking: number[];
+    seasons: string[];
+    standingsStage: number | null;
+    /** The teams of each table that `standings` holds, from first to last. */
+    rankings: number[][];
     /** Each combination of figures that some team had in a finished match, with one bit for each of `TEAM_FIGURES`. */
     figureSets: number[];
 }

@@ -13,7 +13,7 @@ import {
 import { scorelinesOf } from './scorelines';
 import { joinSections } from './sections';
 import type { MatchColumns, Snapshot } from './snapshot';
-import { MATCH_FIGURES } from './figures';
+import { FIGURES, MATCH_FIGURES, MAX_FIGURE } from './figures';
 
 /** Newest first, ties by id. */
 function finishedMatches({ id, kickoff, status }: MatchColumns): number[] {
@@ -38,12 +38,14 @@ function historySections({ matches, teams }: Snapshot, finished: number[]): [sid
     return [new Uint16Array(lists.flat()), starts];
 }
 
-function figureSections(matches: MatchColumns): Int8Array[] {
-    return Array.from({ length: MATCH_FIGURES.length / 2 }, (_, pair) => {
-        const home = matches[MATCH_FIGURES[2 * pair]];
-        const away = matches[MATCH_FIGURES[2 * pair + 1]];
-        const sides = new Int8Array(2 * home.length);
-        for (let match = 0; match < home.length; match++) {
+/** A figure that no match has gets an empty section. */
+function figureSections(matches: MatchColumns): (Int8Array | Int16Array)[] {
+    const isEmpty = (cells: (number | null)[]): boolean => cells.every((cell) => cell === null);
+    return FIGURES.map((figure) => {
+        const [home = [], away = []] = [matches[figure.home], matches[figure.away]];
+        const length = isEmpty(home) && isEmpty(away) ? 0 : home.length;
+        const sides = new (figure.most > MAX_FIGURE ? Int16Array : Int8Array)(2 * length);
+        for (let match = 0; match < length; match++) {
             sides[2 * match] = home[match] ?? MISSING;
             sides[2 * match + 1] = away[match] ?? MISSING;
         }
@@ -54,25 +56,23 @@ function figureSections(matches: MatchColumns): Int8Array[] {
 function figureSets(matches: MatchColumns, finished: number[]): number[] {
     const columns = MATCH_FIGURES.map((figure) => matches[figure]);
     const setOf = (match: number): number =>
-        columns.reduce((set, cells, bit) => (cells[match] === null ? set : set | (1 << bit)), 0);
+        columns.reduce((set, cells, bit) => ((cells?.[match] ?? null) === null ? set : set | (1 << bit)), 0);
     const forVisitors = (set: number): number =>
         columns.reduce((swapped, _, bit) => swapped | (((set >> bit) & 1) << (bit ^ 1)), 0);
     const forHosts = [...new Set(finished.map(setOf))];
     return [...new Set([...forHosts, ...forHosts.map(forVisitors)])];
 }
 
-function packTable({ standings, teams }: Snapshot): { ranking: number[]; figures: Int32Array } {
-    const positions = new Map(teams.map((team, position) => [team.id, position]));
-    const rows = [...standings].sort((a, b) => a.position - b.position);
-    const ranking = rows.map(({ teamId }) => positions.get(teamId)!);
+function packTable({ stages, standingsStage, teams }: Snapshot): { rankings: number[][]; figures: Int32Array } {
+    const tables = standingsStage === null ? [] : stages[standingsStage].tables;
     const figures = new Int32Array(teams.length * TABLE_FIGURES.length);
-    rows.forEach((row, rank) =>
+    for (const row of tables.flatMap(({ rows }) => rows)) {
         figures.set(
             TABLE_FIGURES.map((figure) => row[figure]),
-            ranking[rank] * TABLE_FIGURES.length
-        )
-    );
-    return { ranking, figures };
+            row.team * TABLE_FIGURES.length
+        );
+    }
+    return { rankings: tables.map(({ rows }) => rows.map(({ team }) => team)), figures };
 }
 
 /** The one row that a phone stores for a league. The snapshot must be one that `parseSnapshot` accepts. */
@@ -88,7 +88,9 @@ export function packLeague(snapshot: Snapshot): Uint8Array<ArrayBuffer> {
         sample,
         league,
         idWidth,
-        ranking: table.ranking,
+        seasons: snapshot.seasons,
+        standingsStage: snapshot.standingsStage,
+        rankings: table.rankings,
         figureSets: figureSets(matches, finished),
     };
     const states = matches.status.map(
@@ -101,6 +103,9 @@ export function packLeague(snapshot: Snapshot): Uint8Array<ArrayBuffer> {
         new Uint16Array(matches.home),
         new Uint16Array(matches.away),
         new Uint8Array(states),
+        new Int8Array(matches.season),
+        new Int8Array(matches.stage.map((stage) => stage ?? MISSING)),
+        new Int16Array(matches.referee.map((referee) => referee ?? MISSING)),
         ...figures,
         histories,
         historyStarts,
@@ -109,6 +114,8 @@ export function packLeague(snapshot: Snapshot): Uint8Array<ArrayBuffer> {
         jsonBytes(teams.map((team) => team.id)),
         jsonBytes(teams.map((team) => team.name)),
         jsonBytes({ referees: snapshot.referees, players: snapshot.players }),
-        scorelinesOf(histories, figures[0]),
+        jsonBytes(snapshot.stages),
+        jsonBytes(teams.map((team) => team.spellings)),
+        scorelinesOf(histories, figures[0].length > 0 ? figures[0] : new Int8Array(2 * matches.id.length).fill(MISSING)),
     ]);
 }

@@ -1,4 +1,4 @@
-import { MATCH_FIGURES, TEAM_FIGURES, type TeamFigure, type TeamFigures } from './figures';
+import { FIGURES, MAX_FIGURE, TEAM_FIGURES, type TeamFigure, type TeamFigures } from './figures';
 import { asciiText, jsonValue } from './ascii';
 import {
     FINISHED,
@@ -12,16 +12,29 @@ import {
     type LeagueHead,
 } from './layout';
 import { DamagedLeagueError, readSections } from './sections';
-import type { PlayerColumns, SnapshotLeague } from './snapshot';
+import { standingsOf, type PlayerColumns, type SnapshotLeague } from './snapshot';
+import type { Stage } from './stages';
 import { MINUTE } from './time';
-import { MATCH_STATUSES, type MatchStatus, type MatchSummary, type Referee, type Standing, type TableFigures } from './types';
+import {
+    endingOf,
+    MATCH_STATUSES,
+    type MatchEnding,
+    type MatchStatus,
+    type MatchSummary,
+    type Referee,
+    type Standing,
+    type TableFigures,
+} from './types';
 
 interface People {
     referees: Referee[];
     players: PlayerColumns;
 }
 
-const FIGURE_PAIRS = MATCH_FIGURES.filter((_, position) => position % 2 === 0);
+const [AFTER_EXTRA_TIME, SHOOT_OUT] = ['GoalsAET', 'ShootOut'].map((name) => FIGURES.findIndex((figure) => figure.name === name));
+
+/** Every league reads the figures that it lacks from this. */
+const NO_SIDES = new Int8Array(2 ** 16).fill(MISSING);
 
 const figureOrNull = (figure: number): number | null => (figure === MISSING ? null : figure);
 
@@ -34,7 +47,13 @@ const figureOrNull = (figure: number): number | null => (figure === MISSING ? nu
 export class StoredLeague {
     readonly league: SnapshotLeague;
     readonly sample: boolean;
-    /** The teams of the table, from first to last. Empty where there is none. */
+    /** Oldest first. */
+    readonly seasons: readonly string[];
+    /** The position in `stages` of the one that `standings` is of. */
+    readonly standingsStage: number | null;
+    /** The teams of each of that stage's tables, from first to last. */
+    readonly rankings: readonly (readonly number[])[];
+    /** The same, one table after another. */
     readonly ranking: readonly number[];
     readonly matchCount: number;
     /** By match, in minutes since 1970. */
@@ -42,9 +61,9 @@ export class StoredLeague {
     /** By match, a team. */
     readonly home: Uint16Array;
     readonly away: Uint16Array;
-    /** Goals, half-time goals, corners, yellow cards and red cards, each by side. Below zero is missing. */
-    readonly figures: Int8Array[];
-    /** The same bytes by match: both sides' figures as one number. */
+    /** For each of `FIGURES`, by side. Below zero is missing. */
+    readonly figures: (Int8Array | Int16Array)[];
+    /** The same bytes by match, for a figure of one byte: both sides' figures as one number. */
     readonly figurePairs: Uint16Array[];
     /** Every figure that some finished match has, as `figureSetOf` writes them. */
     readonly figuresHeld: number;
@@ -56,9 +75,18 @@ export class StoredLeague {
 
     private readonly head: LeagueHead;
     private readonly states: Uint8Array;
+    private readonly matchSeasons: Int8Array;
+    private readonly matchStages: Int8Array;
+    private readonly matchReferees: Int16Array;
     private readonly table: Int32Array;
-    private readonly text: Record<'matchIds' | 'teamIds' | 'teamNames' | 'people', Uint8Array>;
-    private readonly decoded: { teamIds?: string[]; teamNames?: string[]; people?: People } = {};
+    private readonly text: Record<'matchIds' | 'teamIds' | 'teamNames' | 'people' | 'stages' | 'teamSpellings', Uint8Array>;
+    private readonly decoded: {
+        teamIds?: string[];
+        teamNames?: string[];
+        people?: People;
+        stages?: Stage[];
+        teamSpellings?: string[][];
+    } = {};
 
     constructor(bytes: Uint8Array) {
         const next = readSections(bytes, SECTION_COUNT);
@@ -67,14 +95,23 @@ export class StoredLeague {
 
         this.league = this.head.league;
         this.sample = this.head.sample;
-        this.ranking = this.head.ranking;
+        this.seasons = this.head.seasons;
+        this.standingsStage = this.head.standingsStage;
+        this.rankings = this.head.rankings;
+        this.ranking = this.rankings.flat();
         this.kickoffs = next(Int32Array);
         this.matchCount = this.kickoffs.length;
         this.home = next(Uint16Array);
         this.away = next(Uint16Array);
         this.states = next(Uint8Array);
-        this.figurePairs = FIGURE_PAIRS.map(() => next(Uint16Array));
-        this.figures = this.figurePairs.map(({ buffer, byteOffset, byteLength }) => new Int8Array(buffer, byteOffset, byteLength));
+        this.matchSeasons = next(Int8Array);
+        this.matchStages = next(Int8Array);
+        this.matchReferees = next(Int16Array);
+        this.figures = FIGURES.map(({ most }) => {
+            const sides = most > MAX_FIGURE ? next(Int16Array) : next(Int8Array);
+            return sides.length > 0 ? sides : NO_SIDES;
+        });
+        this.figurePairs = this.figures.map(({ buffer, byteOffset }) => new Uint16Array(buffer, byteOffset, this.matchCount));
         this.figuresHeld = this.head.figureSets.reduce((held, set) => held | set, 0);
         this.histories = next(Uint16Array);
         this.historyStarts = next(Uint32Array);
@@ -84,6 +121,8 @@ export class StoredLeague {
             teamIds: next(Uint8Array),
             teamNames: next(Uint8Array),
             people: next(Uint8Array),
+            stages: next(Uint8Array),
+            teamSpellings: next(Uint8Array),
         };
         this.scorelines = next(Uint8Array);
     }
@@ -96,9 +135,21 @@ export class StoredLeague {
         return (this.decoded.teamNames ??= jsonValue<string[]>(this.text.teamNames));
     }
 
-    /** From first to last. */
+    /** By team, what else it is called. */
+    get teamSpellings(): readonly string[][] {
+        return (this.decoded.teamSpellings ??= jsonValue<string[][]>(this.text.teamSpellings));
+    }
+
+    /** Oldest first, each with its tables. */
+    get stages(): readonly Stage[] {
+        return (this.decoded.stages ??= jsonValue<Stage[]>(this.text.stages));
+    }
+
+    /** One table after another, each from first to last. */
     get standings(): readonly Standing[] {
-        return this.ranking.map((team) => this.standingOf(team)!);
+        return this.standingsStage === null
+            ? []
+            : standingsOf(this.stages[this.standingsStage].tables, this.league.id, this.teamIds);
     }
 
     get hasTable(): boolean {
@@ -118,8 +169,7 @@ export class StoredLeague {
     }
 
     standingOf(team: number): Standing | null {
-        const standing = { leagueId: this.league.id, teamId: this.teamIds[team], position: 0, played: 0, points: 0, goalDiff: 0 };
-        return this.copyStanding(team, standing);
+        return this.standings.find(({ teamId }) => teamId === this.teamIds[team]) ?? null;
     }
 
     /** Fills an object that the caller has, which is far quicker than making one. `null` where the team is not in the table. */
@@ -140,6 +190,31 @@ export class StoredLeague {
     /** Whether the match belongs to `league.season`. */
     inSeason(match: number): boolean {
         return (this.states[match] & IN_SEASON) !== 0;
+    }
+
+    /** A position in `seasons`. */
+    seasonOf(match: number): number {
+        return this.matchSeasons[match];
+    }
+
+    /** A position in `stages`, or -1 where no table counts the match. */
+    stageOf(match: number): number {
+        return this.matchStages[match];
+    }
+
+    /** A position in `referees`, or -1. */
+    refereeOf(match: number): number {
+        return this.matchReferees[match];
+    }
+
+    private endingOf(match: number): MatchEnding | undefined {
+        const [extraTime, shootOut] = [this.figures[AFTER_EXTRA_TIME], this.figures[SHOOT_OUT]];
+        return endingOf({
+            homeGoalsAET: figureOrNull(extraTime[2 * match]),
+            awayGoalsAET: figureOrNull(extraTime[2 * match + 1]),
+            homeShootOut: figureOrNull(shootOut[2 * match]),
+            awayShootOut: figureOrNull(shootOut[2 * match + 1]),
+        });
     }
 
     matchId(match: number): string {
@@ -189,9 +264,9 @@ export class StoredLeague {
 
     /** Of the matches from `from` up to `to`. Decoding their ids in one go is most of the gain over `summary`. */
     summaries(from: number, to: number): MatchSummary[] {
-        const { league, teamNames, kickoffs, home, away, states } = this;
+        const { league, teamIds, teamNames, kickoffs, home, away, states } = this;
         const { idWidth } = this.head;
-        const goals = this.figures[0];
+        const { 0: goals, [AFTER_EXTRA_TIME]: extraTime, [SHOOT_OUT]: shootOut } = this.figures;
         const ids = asciiText(this.text.matchIds, from * idWidth, to * idWidth);
         const summaries = new Array<MatchSummary>(to - from);
         for (let match = from, at = 0; match < to; match++) {
@@ -205,11 +280,14 @@ export class StoredLeague {
                 timeKnown: (state & TIME_KNOWN) !== 0,
                 home: teamNames[home[match]],
                 away: teamNames[away[match]],
+                homeId: teamIds[home[match]],
+                awayId: teamIds[away[match]],
                 status: MATCH_STATUSES[state & STATUS_BITS],
                 minute: null,
                 homeGoals: figureOrNull(goals[2 * match]),
                 awayGoals: figureOrNull(goals[2 * match + 1]),
             };
+            if (extraTime[2 * match] >= 0 || shootOut[2 * match] >= 0) summaries[match - from].ending = this.endingOf(match);
         }
         return summaries;
     }

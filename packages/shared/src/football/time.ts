@@ -12,3 +12,9 @@ export function historyCutoff(now: number): number {
     const halfYearStart = date.getUTCMonth() < 6 ? 0 : 6;
     return Date.UTC(date.getUTCFullYear(), halfYearStart - 18, 1);
 }
+
+/** The same for meetings between two teams: three years earlier. */
+export function meetingsCutoff(now: number): number {
+    const date = new Date(historyCutoff(now));
+    return date.setUTCFullYear(date.getUTCFullYear() - 3);
+}

@@ -20,6 +20,8 @@ export interface Team {
     id: string;
     name: string;
     leagueId: string;
+    /** What else it is called, for search. */
+    spellings: string[];
 }
 
 export interface TableFigures {
@@ -32,6 +34,8 @@ export interface TableFigures {
 export interface Standing extends TableFigures {
     leagueId: string;
     teamId: string;
+    /** Where several tables stand side by side, each from position 1: the name of the team's own. */
+    group: string | null;
 }
 
 export interface Referee {

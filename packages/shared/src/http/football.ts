@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { MATCH_STATUSES, type MatchState } from '../football';
+import { FIGURES, MATCH_STATUSES, type FigureName, type MatchState } from '../football';
+
+const isFigureName = (name: string): name is FigureName => FIGURES.some((figure) => figure.name === name);
 
 export const leagueListSchema = z.object({
     sample: z.boolean(),
@@ -10,6 +12,20 @@ export const leagueListSchema = z.object({
             countryCode: z.string(),
             season: z.string(),
             version: z.string().min(1),
+            // A list that version 1.1 sent or stored lacks the rest.
+            kind: z.enum(['league', 'cup']).optional(),
+            /** Lower comes first within a country. */
+            rank: z.number().optional(),
+            /** What else people call the league or its country. */
+            searchNames: z.array(z.string()).optional(),
+            /** Kick-offs, in milliseconds since 1970. */
+            latestResult: z.number().nullable().optional(),
+            nextFixture: z.number().nullable().optional(),
+            /** Those that some result of its history has. A later backend may name some that this app does not know. */
+            figures: z
+                .array(z.string())
+                .transform((names) => names.filter(isFigureName))
+                .optional(),
         })
     ),
 });

@@ -1,0 +1,51 @@
+import { currentStage, MINUTE, type StageTable, type StoredLeague } from '../football';
+import { StageTally } from './StageTally';
+
+export interface PastTables {
+    /** A position in the league's `stages`. */
+    stage: number;
+    tables: readonly StageTable[];
+}
+
+/** Whether a stage's tables count this match's result. */
+export function countsForTable(league: StoredLeague, stage: number, match: number): boolean {
+    const ofMatch = league.stageOf(match);
+    const [goals] = league.figures;
+    const isOfStage = ofMatch === stage || ofMatch === league.stages[stage].carries?.stage;
+    return isOfStage && league.status(match) === 'finished' && (goals[2 * match] | goals[2 * match + 1]) >= 0;
+}
+
+/** A league's tables as they stood on past days. Asked in order of time, it reads each result once. */
+export class TableHistory {
+    private readonly progress = new Map<number, { tally: StageTally; nextMatch: number }>();
+
+    constructor(private readonly league: StoredLeague) {}
+
+    /** The tables that a season's table measures read at a time, from the results that kicked off before it. */
+    at(season: number, time: number): PastTables | null {
+        const { league } = this;
+        const stage = currentStage(league.stages, season, time / MINUTE);
+        if (stage < 0) return null;
+
+        const end = league.firstMatchFrom(time);
+        let progress = this.progress.get(stage);
+        if (!progress || progress.nextMatch > end) {
+            progress = { tally: new StageTally(league.stages, stage, league.teamNames), nextMatch: 0 };
+            this.progress.set(stage, progress);
+        }
+
+        const [goals] = league.figures;
+        for (let match = progress.nextMatch; match < end; match++) {
+            if (!countsForTable(league, stage, match)) continue;
+            progress.tally.add(
+                league.stageOf(match),
+                league.home[match],
+                league.away[match],
+                goals[2 * match],
+                goals[2 * match + 1]
+            );
+        }
+        progress.nextMatch = end;
+        return { stage, tables: progress.tally.tables() };
+    }
+}

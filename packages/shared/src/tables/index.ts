@@ -1,0 +1,2 @@
+export * from './StageTally';
+export * from './TableHistory';
