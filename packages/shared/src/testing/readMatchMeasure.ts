@@ -1,4 +1,5 @@
-import type { MatchMeasure, TeamFigures } from '../measures';
+import type { TeamFigures } from '../football';
+import type { MatchMeasure } from '../measures';
 
 /** The value of one match for one team; `null` where a figure is missing. For a streak, 1 if the match continues it. */
 export function readMatchMeasure({ needs, formula }: MatchMeasure, figures: TeamFigures): number | null {
