@@ -1,5 +1,5 @@
-import { INTERNATIONAL } from '@football-filter/shared';
-import type { CatalogueLeague, TieBreak } from './types';
+import { INTERNATIONAL, type TieBreak } from '@football-filter/shared';
+import type { CatalogueLeague } from './types';
 
 type SeasonKind = CatalogueLeague['seasonKind'];
 

@@ -1,4 +1,4 @@
-export type TieBreak = 'goalDifference' | 'headToHead' | 'goalDifferenceThenHeadToHead' | 'wins';
+import type { TieBreak } from '@football-filter/shared';
 
 export type Category = 'men' | 'women' | 'reserve' | 'youth';
 

@@ -1,12 +1,12 @@
 import { foldText } from '@football-filter/shared';
 
-/** `FC Bayern München II 1900` is the form `fc`, the words `bayern munchen`, the squad `b` and the number `1900`. */
+/** `FC Bayern München II 1900` is the form `fc`, the words `bayern munchen`, the squad `reserve` and the number `1900`. */
 export interface NameParts {
     words: string[];
     /** The initials of the club's legal form, run together. */
     form: string;
     numbers: string[];
-    /** Empty for a first team. */
+    /** Empty for a men's first team. */
     squad: string;
     /** The `SP` of `Mirassol SP`, with which Brazil tells namesakes apart. Empty where the name has none. */
     state: string;
@@ -25,13 +25,14 @@ const CLUB_WORDS = wordSet(
         'racing rangers real rovers south spartak sport sporting stade town union united wanderers wednesday'
 );
 
-const SQUADS = new Map([
-    ...['2', 'academy', 'am', 'amateure', 'b', 'castilla', 'futuro', 'gen', 'ii', 'j', 'jong', 'promesas', 'reserves', 'youth'].map(
-        (word) => [word, 'b'] as const
-    ),
-    ...['3', 'c', 'iii'].map((word) => [word, 'c'] as const),
-    ...['femenino', 'feminino', 'frauen', 'ladies', 'w', 'women'].map((word) => [word, 'w'] as const),
-]);
+const SQUADS = new Map(
+    Object.entries({
+        reserve: '2 academy am amateure b castilla futuro gen ii j jong promesas res reserve reserves',
+        third: '3 c iii',
+        women: 'damer dames femenil femenino feminin feminines feminino femminile frauen kvinner ladies vrouwen w wfc women womens',
+        youth: 'primavera youth',
+    }).flatMap(([squad, words]) => words.split(' ').map((word) => [word, squad] as const))
+);
 const AGE_GROUP = /^u\d\d$/;
 
 /** Without Acre and Santa Catarina, whose `AC` and `SC` are also legal forms. */
@@ -52,12 +53,14 @@ type NamedClub = { name: string; countryCode: string };
 const knownParts = new WeakMap<NamedClub, NameParts>();
 
 export function partsOf(team: NamedClub): NameParts {
-    if (!knownParts.has(team)) knownParts.set(team, takeApart(team));
+    if (!knownParts.has(team)) knownParts.set(team, readNameParts(team.name, team.countryCode, ''));
     return knownParts.get(team)!;
 }
 
-function takeApart(team: NamedClub): NameParts {
-    const [name, state = ''] = team.countryCode === 'BR' ? team.name.split(BRAZILIAN_STATE) : [team.name];
+/** `category` is that of the team's competition, which says what the name need not: `Chelsea` in a women's league is `Chelsea W`. */
+export function readNameParts(fullName: string, region: string, category: string): NameParts {
+    const [name, state = ''] = region === 'BR' ? fullName.split(BRAZILIAN_STATE) : [fullName];
+    const marks = new Set(category.split(' ').filter(Boolean));
     const parts: NameParts = { words: [], form: '', numbers: [], squad: '', state };
     const initials: string[] = [];
     // In a name that is all capitals, capitals mark nothing.
@@ -67,7 +70,7 @@ function takeApart(team: NamedClub): NameParts {
         const folded = foldText(written);
         const token = VARIANTS.get(folded) ?? folded;
         const squad = position > 0 || token === 'jong' ? SQUADS.get(token) : undefined;
-        if (squad || AGE_GROUP.test(token)) parts.squad = squad ?? token;
+        if (squad || AGE_GROUP.test(token)) marks.add(squad ?? token);
         else if (/^\d+$/.test(token)) parts.numbers.push(token);
         else if (FORMS.has(token) || (mixedCase && /^\p{Lu}{2,5}$/u.test(written))) initials.push(token);
         else if (!FILLERS.has(token)) parts.words.push(token);
@@ -76,7 +79,17 @@ function takeApart(team: NamedClub): NameParts {
     // `PSV` and `AIK FC` have nothing but initials to go by.
     if (parts.words.length === 0) parts.words = initials.filter((token) => !FORMS.has(token));
     parts.form = initials.filter((token) => !parts.words.includes(token)).join('');
+    parts.squad = squadOf(marks);
     return parts;
+}
+
+/** An age group says more than that a side is a youth or a reserve one. */
+function squadOf(marks: Set<string>): string {
+    const hasAge = [...marks].some((mark) => AGE_GROUP.test(mark));
+    return [...marks]
+        .filter((mark) => !hasAge || !['youth', 'reserve'].includes(mark))
+        .sort()
+        .join(' ');
 }
 
 function tokensOf(name: string): string[] {

@@ -6,6 +6,8 @@ export interface Appearance {
     leagueId: string;
     season: string;
     kind: SourceKind;
+    /** Two names on one roster are two teams. A source that has shown the whole season is its own roster; others go by their kind. */
+    roster: string;
     /** The division's tier, where it is known. */
     tier: number | null;
     /** In a league's own rounds. A club plays those in one division at a time. */
@@ -18,10 +20,10 @@ export interface Spelling {
     id: string;
     /** The highest source's first. */
     names: string[];
-    /** The club's own region; `INT` where a competition between countries does not say it. */
+    /** The club's own region. Where a competition between countries does not say it: the confederation, or `INT`. */
     region: string;
-    /** Empty for a men's first team; else such as `w`, `b` or `u19`. */
-    squad: string;
+    /** Who plays in its competition: empty for men's clubs, else such as `women`, `u19` or `national women`. */
+    category: string;
     providerId?: string;
     /** Who vouches, by an id or an ident, that this is none of its other teams. */
     vouchedBy?: string;
@@ -41,10 +43,16 @@ export interface ResolvedTeam {
 /** Names of one source that might be teams of a higher one, so that using both could split a club or count a match twice. */
 export interface Doubt {
     leagueId: string;
-    path: string;
-    higherPath: string;
+    season: string;
     /** Lists the names. */
     message: string;
+    /** The higher source, and then the lower one. */
+    sides: [DoubtedTeams, DoubtedTeams];
+}
+
+export interface DoubtedTeams {
+    path: string;
+    teams: ResolvedTeam[];
 }
 
 export interface TeamResolution {

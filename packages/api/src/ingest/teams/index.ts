@@ -1,0 +1,2 @@
+export { resolveTeams } from './resolveTeams';
+export type { Doubt, ResolvedTeam, Spelling, TeamResolution } from './types';

@@ -1,0 +1,110 @@
+import { addTo, anyPair } from '../../utils/collections';
+import { areKnownApart, areOnOneRoster, isSameSeason } from './apart';
+import { likelyPairs } from './likelyPairs';
+import { isCountry, type Club, type ClubPair, type Clubs } from './clubs';
+import {
+    differByPlace,
+    endsFullName,
+    haveClashingMarks,
+    haveSameCore,
+    haveSameWords,
+    isShortened,
+    resemble,
+    spellsOutInitials,
+} from './likeness';
+import type { NameParts } from './names';
+
+type ClubTest = (one: Club, other: Club) => boolean;
+
+interface NameRule {
+    reason: string;
+    applies: ClubTest;
+}
+
+/** A club that goes on under a new spelling is seen under both within this many years. */
+const MOST_YEARS_BETWEEN = 2;
+
+const haveSameName: ClubTest = (one, other) =>
+    one.keys.some((key) => other.keys.includes(key)) && anyPair(one.names, other.names, (a, b) => a.squad === b.squad);
+const shareSeason: ClubTest = (one, other) => anyPair(one.appearances, other.appearances, isSameSeason);
+const shareKind: ClubTest = (one, other) => anyPair(one.appearances, other.appearances, (a, b) => a.kind === b.kind);
+const areContemporaries: ClubTest = (one, other) =>
+    anyPair(one.appearances, other.appearances, (a, b) => Math.abs(parseInt(a.season) - parseInt(b.season)) <= MOST_YEARS_BETWEEN);
+
+/** A club in a competition between countries has most likely come from its country's top division. */
+const isFromTopDivision: ClubTest = (one, other) =>
+    [one, other].some(({ domestic, appearances }) => domestic && appearances.some(({ tier, regular }) => regular && tier === 1));
+
+/** Names count as alike only between clubs of the same years, and where no other name of theirs says otherwise. */
+function alikeBy(likeness: (one: NameParts, other: NameParts) => boolean, circumstance: ClubTest): ClubTest {
+    return (one, other) =>
+        anyPair(one.names, other.names, likeness) &&
+        !anyPair(one.names, other.names, haveClashingMarks) &&
+        areContemporaries(one, other) &&
+        circumstance(one, other) &&
+        !areOnOneRoster(one, other);
+}
+
+const inOneCountry: ClubTest = (one, other) => one.region === other.region && isCountry(one.region);
+
+/** From the surest to the loosest. The looser the names, the more the circumstances must agree. */
+const RULES: NameRule[] = [
+    { reason: 'the same name in one season', applies: (one, other) => haveSameName(one, other) && shareSeason(one, other) },
+    {
+        reason: 'the same name in the top division',
+        applies: (one, other) => haveSameName(one, other) && isFromTopDivision(one, other) && shareKind(one, other),
+    },
+    { reason: 'the same name', applies: haveSameName },
+    {
+        reason: 'the same name but for the legal form',
+        applies: alikeBy(haveSameCore, (one, other) => inOneCountry(one, other) || isFromTopDivision(one, other)),
+    },
+    { reason: 'the same name but for a number', applies: alikeBy(haveSameWords, inOneCountry) },
+    { reason: 'like names in one season', applies: alikeBy(resemble, shareSeason) },
+    { reason: 'the same name but for the town', applies: alikeBy(differByPlace, inOneCountry) },
+    { reason: 'initials spelt out', applies: alikeBy(spellsOutInitials, inOneCountry) },
+    {
+        reason: 'a shortened name',
+        applies: alikeBy(isShortened, (one, other) => inOneCountry(one, other) && !shareKind(one, other)),
+    },
+    {
+        reason: 'the full name of a club of the top division',
+        applies: alikeBy(endsFullName, (one, other) => inOneCountry(one, other) && isFromTopDivision(one, other)),
+    },
+];
+
+/** Joins the clubs whose names are alike, where nothing tells them apart and no third club is as like one of them. */
+export function joinByName(clubs: Clubs): void {
+    const pairs = likelyPairs(clubs.all());
+    for (const { reason, applies } of RULES) {
+        const fits: ClubTest = (one, other) => applies(one, other) && !areKnownApart(one, other);
+        // Each join can settle a choice that was open before it.
+        for (let joining = true; joining;) {
+            const candidates = candidatesAmong(clubs, pairs, fits);
+            const clear = new Set([...candidates].filter(([, others]) => !isAmbiguous(others, fits)).map(([club]) => club));
+            const joins = [...clear].flatMap((club) =>
+                candidates
+                    .get(club)!
+                    .filter((other) => clear.has(other))
+                    .map((other): ClubPair => [club, other])
+            );
+            joining = joins.filter((pair) => clubs.join(pair, reason, (one, other) => !fits(one, other))).length > 0;
+        }
+    }
+}
+
+function candidatesAmong(clubs: Clubs, pairs: ClubPair[], fits: ClubTest): Map<Club, Club[]> {
+    const candidates = new Map<Club, Club[]>();
+    for (const pair of pairs) {
+        const [one, other] = [clubs.current(pair[0]), clubs.current(pair[1])];
+        if (one === other || candidates.get(one)?.includes(other) || !fits(one, other)) continue;
+        addTo(candidates, one, other);
+        addTo(candidates, other, one);
+    }
+    return candidates;
+}
+
+/** `Ibiza` is like both `UD Ibiza` and `CD Ibiza`, which are not like each other, and so it joins neither. */
+function isAmbiguous(candidates: Club[], fits: ClubTest): boolean {
+    return anyPair(candidates, candidates, (one, other) => one !== other && !fits(one, other));
+}

@@ -1,0 +1,36 @@
+import { addTo, distinct } from '../../utils/collections';
+import type { Club, ClubPair } from './clubs';
+
+/** What this many names share, such as `Real`, singles out none of them. */
+const MAX_BUCKET = 100;
+
+/** The pairs whose names share the start or end of a word. Only those can be alike, which spares comparing all with all. */
+export function likelyPairs(clubs: Club[]): ClubPair[] {
+    const buckets = new Map<string, number[]>();
+    clubs.forEach((club, position) => bucketsOf(club).forEach((bucket) => addTo(buckets, bucket, position)));
+
+    const pairs = new Map<number, ClubPair>();
+    for (const positions of buckets.values()) {
+        if (positions.length > MAX_BUCKET) continue;
+        positions.forEach((one, index) => {
+            for (const other of positions.slice(index + 1)) {
+                if (clubs[one].domestic && clubs[other].domestic) continue;
+                pairs.set(one * clubs.length + other, [clubs[one], clubs[other]]);
+            }
+        });
+    }
+    return [...pairs.values()];
+}
+
+/** Whole names meet whatever their countries; parts of names only within a country, or within the region's own competitions. */
+function bucketsOf({ keys, names, region, domestic }: Club): string[] {
+    const wholeNames = [...keys, ...names.map(({ words }) => words.join(''))];
+    const parts = names.flatMap(({ words, form }) => [
+        ...[...words, words.join('')].flatMap((word) => [word, word.slice(0, 3), word.slice(-5)]),
+        form.length > 2 ? form : '',
+    ]);
+    const scopes = domestic ? [region] : [region, 'own'];
+    return distinct([...wholeNames, ...scopes.flatMap((scope) => parts.filter(Boolean).map((part) => `${scope}:${part}`))]).filter(
+        Boolean
+    );
+}
