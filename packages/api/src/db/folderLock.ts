@@ -28,8 +28,11 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
     const release = await lockfile.lock(folder, { lockfilePath, stale: MINUTE, update: 2 * SECOND }).catch((error) => {
         throw error.code === 'ELOCKED' ? new DatabaseInUseError(folder) : error;
     });
+    await writeFile(ownerFile, `${process.pid}@${hostname()}`).catch(async (error) => {
+        await release();
+        throw error;
+    });
     heldHere.add(folder);
-    await writeFile(ownerFile, `${process.pid}@${hostname()}`);
 
     return async () => {
         await rm(ownerFile, { force: true });

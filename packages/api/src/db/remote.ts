@@ -2,8 +2,8 @@ import { MINUTE, SECOND } from '@football-filter/shared';
 import pg, { type PoolClient } from 'pg';
 import { DatabaseUnavailableError, type Database, type Transaction } from './database';
 
-/** SQLSTATE classes for a broken connection and for a server that is shutting down or starting up. */
-const CONNECTION_STATES = /^(08|57P)/;
+/** SQLSTATE classes for a broken connection, a full disk or memory, and a server that is shutting down or starting up. */
+const UNAVAILABLE_STATES = /^(08|53|57P)/;
 
 // A server that vanishes without closing its connections is noticed only by its silence. An import may wait for another.
 const QUERY_PATIENCE = 10 * SECOND;
@@ -63,7 +63,7 @@ export function openRemote(url: string): Database {
 function connectionOf(client: PoolClient, patience: number): Transaction {
     const send = (sql: string, values?: unknown[]): Promise<pg.QueryResult> =>
         client.query({ text: sql, values, query_timeout: patience } as pg.QueryConfig).catch((error) => {
-            const refusedByServer = error instanceof pg.DatabaseError && !CONNECTION_STATES.test(error.code ?? '');
+            const refusedByServer = error instanceof pg.DatabaseError && !UNAVAILABLE_STATES.test(error.code ?? '');
             throw refusedByServer ? error : new DatabaseUnavailableError(error);
         });
     return {
