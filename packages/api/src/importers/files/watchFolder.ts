@@ -1,39 +1,37 @@
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { SECOND } from '@football-filter/shared';
-import { watch } from 'chokidar';
 import type { Logger } from 'pino';
-import { isPassedOver } from '..';
+import { repeat } from '../../utils/repeat';
 import { describeOutcome, summariseImport } from './describeImport';
+import { folderScanner } from './folderScanner';
 import type { FileOutcome } from './importFiles';
 
-/** A file counts as fully written once its size has stood still for this long. */
-const SETTLING_TIME = 2 * SECOND;
+/** A file counts as fully written once it has stood still from one scan to the next. */
+const SCAN_INTERVAL = 2 * SECOND;
 const RETRY_DELAY = 30 * SECOND;
 
 /** Imports the folder, and from then on each file that changes, one import at a time. Resolves to the function that stops it. */
 export async function watchFolder(
     name: string,
     importPaths: (paths: string[]) => Promise<FileOutcome[]>,
-    logger: Logger
+    logger: Logger,
+    scanInterval = SCAN_INTERVAL
 ): Promise<() => Promise<void>> {
     const folder = path.resolve(name);
     if (!(await stat(folder).catch(() => undefined))?.isDirectory())
         throw new Error(`--watch needs a folder, and ${name} is none.`);
 
-    const changed = new Set<string>();
+    const waiting = new Set([folder]);
     /** These go along with the next change, which may be the alias list that they lacked. */
     const refused = new Set<string>();
-    let running = Promise.resolve();
-    let retry: NodeJS.Timeout | undefined;
+    let retryAt = 0;
 
-    async function importChanged(): Promise<void> {
-        if (changed.size === 0) return;
-        const paths = [...changed, ...refused];
-        changed.clear();
-        refused.clear();
+    async function importWaiting(): Promise<void> {
         try {
-            const outcomes = await importPaths(paths);
+            const outcomes = await importPaths([...waiting, ...refused]);
+            waiting.clear();
+            refused.clear();
             for (const outcome of outcomes) {
                 if (outcome.state === 'refused') refused.add(outcome.path);
                 if (outcome.state !== 'unchanged')
@@ -42,33 +40,21 @@ export async function watchFolder(
             logger.info(summariseImport(outcomes));
         } catch (error) {
             logger.error({ err: error }, 'The import failed, and will be tried again');
-            paths.forEach((each) => changed.add(each));
-            clearTimeout(retry);
-            retry = setTimeout(enqueue, RETRY_DELAY).unref();
+            retryAt = performance.now() + RETRY_DELAY;
         }
     }
 
-    function enqueue(file?: string): void {
-        if (file) changed.add(file);
-        running = running.then(importChanged);
-    }
+    const scan = await folderScanner(folder);
+    await importWaiting();
 
-    const watcher = watch(folder, {
-        ignoreInitial: true,
-        ignored: (entry) => entry !== folder && isPassedOver(entry),
-        awaitWriteFinish: { stabilityThreshold: SETTLING_TIME },
-    })
-        .on('add', (file) => enqueue(file))
-        .on('change', (file) => enqueue(file))
-        .on('unlink', (file) => refused.delete(file))
-        .on('error', (error) => logger.error({ err: error }, 'Part of the folder cannot be watched'));
-    await new Promise<void>((resolve) => watcher.once('ready', resolve));
-    enqueue(folder);
-    await running;
-
-    return async () => {
-        await watcher.close();
-        await running;
-        clearTimeout(retry);
-    };
+    return repeat(scanInterval, async () => {
+        const { written, deleted } = await scan();
+        for (const file of written) waiting.add(file);
+        for (const file of deleted) {
+            waiting.delete(file);
+            refused.delete(file);
+            logger.warn(`${file} is gone. Its data stays; to withdraw it, run "football-filter forget" with that path.`);
+        }
+        if (waiting.size > 0 && (written.length > 0 || performance.now() >= retryAt)) await importWaiting();
+    });
 }
