@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
-const KEEP_LAYOUT = `[aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }`;
+const COVERED_SCREEN = `[inert][style*='display: none']`;
+const COVERED_TAB = `[style*='z-index: -1'] > [inert]`;
+const KEEP_LAYOUT = `${COVERED_SCREEN}, ${COVERED_TAB} { display: flex !important; visibility: hidden; }`;
 
 /**
  * The router takes a covered screen out of the layout. Its list would then measure nothing and lose its position,
- * so the screen is made invisible instead.
+ * so the screen is made invisible instead. So is a covered tab, which the browser would otherwise go on painting.
  */
 export function KeptScreens(): ReactElement {
     return <style>{KEEP_LAYOUT}</style>;
