@@ -1,6 +1,6 @@
 export { confederationOfCountry, confederationOfCup } from './confederations';
 export { regionOf } from './countries';
-export { formatOf, type SeasonFormat } from './formats';
+export { formatOf, type SeasonFormat, type SectionFormat } from './formats';
 export { leagueFor } from './leagueFor';
 export { CATALOGUE, CONTINENTS, findLeague } from './leagues';
 export { countrySearchNamesOf, likelyLeagues, rankOf, searchNamesOf } from './listing';

@@ -1,25 +1,33 @@
-import type { RequestHandler } from 'express';
+import type { Request, RequestHandler, Response } from 'express';
 import { HttpError } from '../middleware/errors';
 import type { LeagueService } from '../services/league.service';
-import { unzipSnapshot } from '../snapshots/cachedSnapshot';
+import { gunzip, type EncodedJson } from '../snapshots/encodedJson';
+
+const VERSION = /^[0-9a-f]{16}$/;
+
+async function send(request: Request, response: Response, { version, gzipped }: EncodedJson): Promise<void> {
+    response.vary('Accept-Encoding').setHeader('ETag', `"${version}"`);
+    if (request.fresh) return void response.status(304).end();
+
+    const zipped = request.acceptsEncodings('gzip');
+    const body = zipped ? gzipped : await gunzip(gzipped);
+    if (zipped) response.setHeader('Content-Encoding', 'gzip');
+    response.writeHead(200, { 'Content-Type': 'application/json; charset=utf-8', 'Content-Length': body.length }).end(body);
+}
 
 export function listLeagues(leagues: LeagueService): RequestHandler {
-    return async (_request, response) => {
-        response.json(await leagues.list());
-    };
+    return async (request, response) => send(request, response, await leagues.encodedList());
 }
 
 export function sendSnapshot(leagues: LeagueService): RequestHandler<{ id: string }> {
     return async (request, response) => {
-        const cached = await leagues.cached(request.params.id);
-        if (!cached) throw new HttpError('notFound', 'There is no data for this league.');
-
-        response.vary('Accept-Encoding').setHeader('ETag', `"${cached.version}"`);
-        if (request.fresh) return void response.status(304).end();
-
-        const zipped = request.acceptsEncodings('gzip');
-        const body = zipped ? cached.gzipped : await unzipSnapshot(cached);
-        if (zipped) response.setHeader('Content-Encoding', 'gzip');
-        response.writeHead(200, { 'Content-Type': 'application/json; charset=utf-8', 'Content-Length': body.length }).end(body);
+        // Whatever is not a version is one that the backend does not have.
+        const { since } = request.query;
+        const answer = await leagues.download(
+            request.params.id,
+            typeof since === 'string' && VERSION.test(since) ? since : undefined
+        );
+        if (!answer) throw new HttpError('notFound', 'There is no data for this league.');
+        await send(request, response, answer);
     };
 }

@@ -1,4 +1,3 @@
-import compression from 'compression';
 import { Router } from 'express';
 import { listLeagues, sendSnapshot } from '../controllers/league.controller';
 import { revalidate } from '../middleware/revalidate';
@@ -7,5 +6,5 @@ import type { Services } from '../services';
 export function leagueRoutes({ leagues }: Services): Router {
     return Router()
         .get('/leagues/:id/snapshot', revalidate, sendSnapshot(leagues))
-        .get('/leagues', revalidate, compression(), listLeagues(leagues));
+        .get('/leagues', revalidate, listLeagues(leagues));
 }

@@ -1,61 +1,93 @@
-import type { Clock, LeagueList, Snapshot } from '@football-filter/shared';
-import { CATALOGUE, findLeague } from '../catalogue';
-import type { Database } from '../db/database';
-import { buildSnapshot } from '../snapshots/buildSnapshot';
-import { unzipSnapshot, type CachedSnapshot } from '../snapshots/cachedSnapshot';
-import { readLeagueRecords } from '../snapshots/leagueRecords';
-import { rewind } from '../snapshots/rewind';
+import { historyCutoff, meetingsCutoff, type Clock, type LeagueList, type Snapshot } from '@football-filter/shared';
+import { buildSnapshot, type BuildContext } from '../snapshots/buildSnapshot';
+import { encodeJson, type EncodedJson } from '../snapshots/encodedJson';
+import type { LeagueSource, RevisedLeague } from '../snapshots/leagueSource';
+import { listedLeague } from '../snapshots/listing';
+import { createPartialDownloads } from '../snapshots/partialDownloads';
 import { createSnapshotCache } from '../snapshots/snapshotCache';
+import { memorySnapshotStore, type SnapshotStore } from '../snapshots/snapshotStore';
 import { coalesce } from '../utils/coalesce';
 
 export interface LeagueService {
-    /** The leagues that have data, in catalogue order. */
+    /** The leagues that have data: by country, and then by rank. */
     list(): Promise<LeagueList>;
-    cached(leagueId: string): Promise<CachedSnapshot | undefined>;
+    encodedList(): Promise<EncodedJson>;
+    /** A league's snapshot, or only its changes if the version `since` is still known. */
+    download(leagueId: string, since?: string): Promise<EncodedJson | undefined>;
     /** Every league's snapshot, as a phone would download it. */
     snapshots(): Promise<Snapshot[]>;
     /** The same as things stood at a time, with the matches from then on not yet played. */
     snapshotsAt(time: number): Promise<Snapshot[]>;
 }
 
-export function createLeagueService({
-    database,
-    clock,
-    sample,
-}: {
-    database: Database;
+interface LeagueDependencies {
+    source: LeagueSource;
+    store?: SnapshotStore;
     clock: Clock;
-    sample: boolean;
-}): LeagueService {
-    const cachedSnapshotsOf = createSnapshotCache(database, () => ({ now: clock(), sample }));
+}
+
+/** The list, with what it was made from and the time for which it holds. */
+interface MadeList {
+    list: LeagueList;
+    encoded: EncodedJson;
+    leagues: ReadonlyMap<string, RevisedLeague>;
+    from: number;
+    until: number;
+}
+
+export function createLeagueService({ source, store = memorySnapshotStore(), clock }: LeagueDependencies): LeagueService {
+    const { sample } = source;
+    const cachedSnapshotsOf = createSnapshotCache(source, store);
+    const partialDownload = createPartialDownloads(store);
+    let made: MadeList | undefined;
+
+    function holds(list: MadeList | undefined, leagues: MadeList['leagues']): list is MadeList {
+        const now = clock();
+        return list?.leagues === leagues && list.from <= now && now < list.until && historyCutoff(now) === historyCutoff(list.from);
+    }
+
+    const makeList = coalesce(async (): Promise<MadeList> => {
+        const leagues = await source.leagues();
+        if (holds(made, leagues)) return made;
+
+        const now = clock();
+        const snapshots = await cachedSnapshotsOf([...leagues.values()], { now, sample });
+        const listed = snapshots.map(({ leagueId, version, listing }) =>
+            listedLeague(leagues.get(leagueId)!.league, version, listing, now)
+        );
+        const list = { sample, leagues: listed };
+        const until = Math.min(
+            ...snapshots.map(({ freshUntil }) => freshUntil),
+            ...listed.map(({ nextFixture }) => nextFixture ?? Infinity)
+        );
+        return (made = { list, encoded: await encodeJson(JSON.stringify(list)), leagues, from: now, until });
+    });
+
+    async function currentList(): Promise<MadeList> {
+        const leagues = await source.leagues();
+        return holds(made, leagues) ? made : makeList();
+    }
+
+    async function buildAll(context: BuildContext): Promise<Snapshot[]> {
+        const snapshots: Snapshot[] = [];
+        for (const { league } of (await source.leagues()).values()) {
+            const records = await source.records(league.id, meetingsCutoff(context.now));
+            if (records?.matches.length) snapshots.push(buildSnapshot(league, records, context).snapshot);
+        }
+        return snapshots;
+    }
 
     return {
-        list: coalesce(async () => {
-            const cachedSnapshots = new Map((await cachedSnapshotsOf(CATALOGUE)).map((cached) => [cached.leagueId, cached]));
-            const leagues = CATALOGUE.flatMap(({ id, name, countryCode }) => {
-                const cached = cachedSnapshots.get(id);
-                return cached ? { id, name, countryCode, season: cached.season, version: cached.version } : [];
-            });
-            return { sample, leagues };
-        }),
+        list: async () => (await currentList()).list,
+        encodedList: async () => (await currentList()).encoded,
 
-        async cached(leagueId) {
-            const league = findLeague(leagueId);
-            return league && (await cachedSnapshotsOf([league]))[0];
+        async download(leagueId, since) {
+            const revised = (await source.leagues()).get(leagueId);
+            const [current] = revised ? await cachedSnapshotsOf([revised], { now: clock(), sample }) : [];
+            return current && since !== undefined ? partialDownload(current, since) : current;
         },
 
-        async snapshots() {
-            const cachedSnapshots = await cachedSnapshotsOf(CATALOGUE);
-            return Promise.all(cachedSnapshots.map(async (cached) => JSON.parse((await unzipSnapshot(cached)).toString())));
-        },
-
-        async snapshotsAt(time) {
-            const snapshots: Snapshot[] = [];
-            for (const league of CATALOGUE) {
-                const records = await readLeagueRecords(database, league.id, time);
-                if (records) snapshots.push(buildSnapshot(league, rewind(records, time), time, sample).snapshot);
-            }
-            return snapshots;
-        },
+        snapshots: () => buildAll({ now: clock(), sample }),
+        snapshotsAt: (time) => buildAll({ now: time, sample, rewound: true }),
     };
 }

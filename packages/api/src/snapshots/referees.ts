@@ -1,5 +1,5 @@
 import { foldText, roundedQuotient, type MatchFigure, type Referee } from '@football-filter/shared';
-import type { LeagueMatch, LeagueRecords } from './leagueRecords';
+import type { LeagueMatch } from './leagueSource';
 
 interface RefereeList {
     referees: Referee[];
@@ -8,7 +8,7 @@ interface RefereeList {
 }
 
 /** Everyone who has charge of one of the matches, with their cards per match this season. */
-export function listReferees(countryCode: string, { matches, season }: Pick<LeagueRecords, 'matches' | 'season'>): RefereeList {
+export function listReferees(countryCode: string, matches: LeagueMatch[], season: string): RefereeList {
     const positionsById = new Map<string, number>();
     const people: { id: string; name: string; finished: LeagueMatch[] }[] = [];
     const positions: RefereeList['positions'] = new Map();

@@ -1,56 +1,59 @@
-import type { CatalogueLeague } from '../catalogue';
-import type { Database } from '../db/database';
-import { buildAndStoreSnapshot, readStoredSnapshots, isFresh, type CachedSnapshot, type BuildContext } from './cachedSnapshot';
-import { revisionReader } from './revisions';
+import type { BuildContext } from './buildSnapshot';
+import { buildCachedSnapshot, isFresh, type CachedSnapshot } from './cachedSnapshot';
+import type { LeagueSource, RevisedLeague } from './leagueSource';
+import type { SnapshotStore } from './snapshotStore';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 /** Few enough to give other requests their turn in between, and enough that a crowd of those cannot hold up the list. */
-const BUILDS_AT_ONCE = 8;
+const BUILDS_AT_ONCE = 4;
 
-/** The current snapshot of each of these leagues that has data, in their order. */
-type SnapshotCache = (leagues: readonly CatalogueLeague[]) => Promise<CachedSnapshot[]>;
+/** The current snapshot of each of these leagues, in their order. One that has lost its matches meanwhile is left out. */
+type SnapshotCache = (leagues: RevisedLeague[], context: BuildContext) => Promise<CachedSnapshot[]>;
 
-/**
- * Keeps snapshots in memory. Every call first asks the database which leagues have changed, so that no instance
- * serves what another has replaced. A stale snapshot is read from the database, or failing that built.
- */
-export function createSnapshotCache(database: Database, contextNow: () => BuildContext): SnapshotCache {
+/** Keeps snapshots in memory. One that is stale is read from the store, or failing that built. */
+export function createSnapshotCache(source: LeagueSource, store: SnapshotStore): SnapshotCache {
     const cache = new Map<string, CachedSnapshot>();
     const builds = new Map<string, Promise<CachedSnapshot | undefined>>();
-    const readRevisions = revisionReader(database);
 
-    function build(league: CatalogueLeague): Promise<CachedSnapshot | undefined> {
-        const underWay =
-            builds.get(league.id) ?? buildAndStoreSnapshot(database, league, contextNow()).finally(() => builds.delete(league.id));
-        builds.set(league.id, underWay);
+    async function buildAndSave({ league }: RevisedLeague, context: BuildContext): Promise<CachedSnapshot | undefined> {
+        // A source in memory answers at once, and would leave other requests no turn.
+        await nextTurn();
+        const built = await buildCachedSnapshot(source, league, context);
+        if (built) await store.save(built);
+        return built;
+    }
+
+    function build(revised: RevisedLeague, context: BuildContext): Promise<CachedSnapshot | undefined> {
+        const { id } = revised.league;
+        const underWay = builds.get(id) ?? buildAndSave(revised, context).finally(() => builds.delete(id));
+        builds.set(id, underWay);
         return underWay;
     }
 
-    return async (leagues) => {
-        const revisions = await readRevisions();
-        const context = contextNow();
-        const ifCurrent = (league: CatalogueLeague, cached?: CachedSnapshot): CachedSnapshot | undefined =>
-            cached && isFresh(cached, league, revisions[league.id], context) ? cached : undefined;
+    return async (leagues, context) => {
+        const ifFresh = (revised: RevisedLeague, cached?: CachedSnapshot): CachedSnapshot | undefined =>
+            cached && isFresh(cached, revised, context) ? cached : undefined;
 
-        const withData = leagues.filter(({ id }) => id in revisions);
-        const staleIds = withData.filter((league) => !ifCurrent(league, cache.get(league.id))).map(({ id }) => id);
-        const stored = staleIds.length > 0 ? await readStoredSnapshots(database, staleIds) : undefined;
+        const found = new Map(leagues.map((revised) => [revised, ifFresh(revised, cache.get(revised.league.id))]));
+        const stale = leagues.filter((revised) => !found.get(revised));
+        const latest = stale.length > 0 ? await store.latest(stale.map(({ league }) => league.id)) : [];
+        const stored = new Map(latest.map((cached) => [cached.leagueId, cached]));
 
-        async function shelve(league: CatalogueLeague): Promise<CachedSnapshot | undefined> {
+        async function refresh(revised: RevisedLeague): Promise<void> {
+            const { id } = revised.league;
             const cached =
-                ifCurrent(league, cache.get(league.id)) ??
-                ifCurrent(league, stored?.get(league.id)) ??
+                ifFresh(revised, cache.get(id)) ??
+                ifFresh(revised, stored.get(id)) ??
                 // A build that is already under way may have read its records too early. Any later one is new enough.
-                ifCurrent(league, await builds.get(league.id)) ??
-                (await build(league));
-            if (cached) cache.set(league.id, cached);
-            return cached;
+                ifFresh(revised, await builds.get(id)) ??
+                (await build(revised, context));
+            if (cached) cache.set(id, cached);
+            found.set(revised, cached);
         }
 
-        const cachedSnapshots: CachedSnapshot[] = [];
-        for (let first = 0; first < withData.length; first += BUILDS_AT_ONCE) {
-            const batch = await Promise.all(withData.slice(first, first + BUILDS_AT_ONCE).map(shelve));
-            cachedSnapshots.push(...batch.filter((cached) => cached !== undefined));
+        for (let first = 0; first < stale.length; first += BUILDS_AT_ONCE) {
+            await Promise.all(stale.slice(first, first + BUILDS_AT_ONCE).map(refresh));
         }
-        return cachedSnapshots;
+        return [...found.values()].filter((cached) => cached !== undefined);
     };
 }

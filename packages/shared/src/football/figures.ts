@@ -8,6 +8,8 @@ interface FigureRule {
     label: string;
     /** A value is a whole number from 0 to this. */
     most: number;
+    /** What a side has in an average match. The sample world plays around it, where it has no rule of its own for the figure. */
+    typical?: number;
     /** The whole number counts hundredths, so that sums are exact. */
     hundredths?: true;
     /** Part of how a match ended after its 90 minutes. It is shown, and no measure reads it. */
@@ -29,9 +31,9 @@ const RULES = [
     { name: 'YellowCards', own: 'yellowCardsFor', against: 'yellowCardsAgainst', label: 'yellow cards', most },
     { name: 'RedCards', own: 'redCardsFor', against: 'redCardsAgainst', label: 'red cards', most },
     { name: 'CornersHT', own: 'cornersForHT', against: 'cornersAgainstHT', label: 'first-half corners', most },
-    { name: 'Shots', own: 'shotsFor', against: 'shotsAgainst', label: 'shots', most },
+    { name: 'Shots', own: 'shotsFor', against: 'shotsAgainst', label: 'shots', most, typical: 12.5 },
     { name: 'ShotsOnTarget', own: 'shotsOnTargetFor', against: 'shotsOnTargetAgainst', label: 'shots on target', most },
-    { name: 'Fouls', own: 'foulsFor', against: 'foulsAgainst', label: 'fouls', most },
+    { name: 'Fouls', own: 'foulsFor', against: 'foulsAgainst', label: 'fouls', most, typical: 12 },
     { name: 'Xg', own: 'xgFor', against: 'xgAgainst', label: 'expected goals', most: 3000, hundredths: true },
     { name: 'EarlyGoals', own: 'earlyGoalsFor', against: 'earlyGoalsAgainst', label: 'goals in minutes 1–15', most },
     { name: 'LateGoals', own: 'lateGoalsFor', against: 'lateGoalsAgainst', label: 'goals from minute 76', most },

@@ -1,8 +1,10 @@
 export * from './figures';
 export * from './packLeague';
-export * from './parseSnapshot';
+export { parseSnapshot, type ParsedSnapshot } from './parseSnapshot';
 export { DamagedLeagueError } from './sections';
 export * from './snapshot';
+export * from './snapshotChanges';
+export * from './snapshotText';
 export * from './stages';
 export * from './storedLeague';
 export * from './time';

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { FIGURES, MATCH_FIGURES } from './figures';
 import { SNAPSHOT_FORMAT, standingsOf, type MatchColumns, type PlayerColumns, type Snapshot } from './snapshot';
-import { CARRIED_POINTS, TIE_BREAKS, type Stage } from './stages';
+import { TIE_BREAKS, type Stage } from './stages';
 import { MATCH_STATUSES } from './types';
 import { upgradeSnapshot, type OldSnapshot } from './upgradeSnapshot';
 
 /** Per league, and far above real use. Sixteen bits then number both sides of every match. */
-const MAX_ROWS = 32_000;
+export const MAX_ROWS = 32_000;
 /** A signed byte numbers them. */
 const MAX_STAGES = 127;
 const MAX_KICKOFF = 2 ** 31 - 1;
@@ -55,7 +55,7 @@ const oldSnapshotSchema = z.object({
 const tableSchema = z.object({
     group: name,
     published: z.boolean(),
-    sections: z.array(z.object({ name, size: count })),
+    sections: z.array(z.object({ name, size: count, halved: z.enum(['up', 'down']).optional() })),
     rows: z.array(
         z.object({ team: count, ...tableFigures, ...each(count.nullable(), ['won', 'drawn', 'lost', 'goalsFor', 'goalsAgainst']) })
     ),
@@ -66,7 +66,7 @@ const stageSchema = z.object({
     name,
     currentFrom: count.nullable(),
     tieBreak: z.enum(TIE_BREAKS),
-    carries: z.object({ stage: count, points: z.enum(CARRIED_POINTS) }).nullable(),
+    carries: count.nullable(),
     adjustments: z.array(z.object({ team: count, points: z.int() })),
     tables: z.array(tableSchema),
 });
@@ -133,9 +133,7 @@ function damagedPlayerColumn({ players, teams }: Snapshot): keyof PlayerColumns 
 function isSoundStage({ season, carries, adjustments, tables }: Stage, position: number, { seasons, teams }: Snapshot): boolean {
     const ranked = tables.flatMap(({ rows }) => rows.map((row) => row.team));
     const named = [...ranked, ...adjustments.map((adjustment) => adjustment.team)];
-    return (
-        season < seasons.length && (carries?.stage ?? -1) < position && isDistinct(ranked) && isWholeUpTo(named, teams.length - 1)
-    );
+    return season < seasons.length && (carries ?? -1) < position && isDistinct(ranked) && isWholeUpTo(named, teams.length - 1);
 }
 
 function hasStandingsOfItsStage({ league, teams, stages, standingsStage, standings }: Snapshot): boolean {

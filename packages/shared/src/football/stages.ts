@@ -3,10 +3,6 @@ import type { TableFigures } from './types';
 export const TIE_BREAKS = ['goalDifference', 'wins', 'headToHead', 'goalDifferenceThenHeadToHead'] as const;
 export type TieBreak = (typeof TIE_BREAKS)[number];
 
-/** What becomes of a team's points when its league splits. An odd number is halved upwards or downwards. */
-export const CARRIED_POINTS = ['kept', 'halvedUp', 'halvedDown'] as const;
-export type CarriedPoints = (typeof CARRIED_POINTS)[number];
-
 /** The stage and section names that the backend words itself, so that the app can translate them. Any other is a source's own. */
 export const STAGE_NAMES = {
     regularSeason: 'Regular season',
@@ -39,6 +35,8 @@ export interface StageTableRow extends TableFigures {
 export interface TableSection {
     name: string | null;
     size: number;
+    /** Where its teams carry only half of their points on: which way an odd number is rounded. */
+    halved?: 'up' | 'down';
 }
 
 export interface StageTable {
@@ -62,7 +60,7 @@ export interface Stage {
     currentFrom: number | null;
     tieBreak: TieBreak;
     /** After a split: the position of the earlier stage whose results count here too. */
-    carries: { stage: number; points: CarriedPoints } | null;
+    carries: number | null;
     /** Points awarded, or taken if negative. */
     adjustments: { team: number; points: number }[];
     /** One for each of the groups that play side by side. */

@@ -1,12 +1,11 @@
-import type { CarriedPoints, Stage, StageTable, StageTableRow } from '../football';
+import type { Stage, StageTable, StageTableRow, TableSection } from '../football';
 import { foldText } from '../text';
 import { pointsFor, rankRecords, type TeamRecord } from './ranking';
 
-const CARRY: Record<CarriedPoints, (points: number) => number> = {
-    kept: (points) => points,
-    halvedUp: (points) => Math.ceil(points / 2),
-    halvedDown: (points) => Math.floor(points / 2),
-};
+/** What is left of a team's points when its league splits. */
+export function carriedPoints(points: number, halved: TableSection['halved']): number {
+    return halved ? Math[halved === 'up' ? 'ceil' : 'floor'](points / 2) : points;
+}
 
 /** What a stage's tables are computed from. Only the teams of its rows are read, in the order that puts them in their sections. */
 export interface StageRules extends Pick<Stage, 'tieBreak' | 'carries' | 'adjustments'> {
@@ -37,18 +36,15 @@ export class StageTally {
 
         this.sections = tables.map(({ rows, sections }) => {
             const records = rows.map(({ team }) => this.records[team]!);
-            return sections.length > 0 ? sections.map(({ size }) => records.splice(0, size)) : [records];
+            return sections.length > 0
+                ? sections.map(({ size, halved }) => records.splice(0, size).map((record) => Object.assign(record, { halved })))
+                : [records];
         });
         for (const { team, points } of adjustments) this.addPoints(team, points, false);
-        for (const { team, points } of carries ? stages[carries.stage].adjustments : []) this.addPoints(team, points, true);
+        for (const { team, points } of carries === null ? [] : stages[carries].adjustments) this.addPoints(team, points, true);
     }
 
-    /** Whether the tables count the matches of this stage. */
-    counts(stage: number): boolean {
-        return stage === this.stage || stage === this.rules.carries?.stage;
-    }
-
-    /** Takes a result of a stage that it `counts`. */
+    /** Takes a result of this stage, or of the one that it carries on. */
     add(stage: number, home: number, away: number, homeGoals: number, awayGoals: number): void {
         this.addSide(home, { opponent: away, scored: homeGoals, conceded: awayGoals, away: false }, stage !== this.stage);
         this.addSide(away, { opponent: home, scored: awayGoals, conceded: homeGoals, away: true }, stage !== this.stage);
@@ -85,7 +81,7 @@ export class StageTally {
         if (!record) return;
         if (isEarlier) record.earlierPoints += points;
         else record.laterPoints += points;
-        record.points = CARRY[this.rules.carries?.points ?? 'kept'](record.earlierPoints) + record.laterPoints;
+        record.points = carriedPoints(record.earlierPoints, record.halved) + record.laterPoints;
     }
 }
 

@@ -11,7 +11,7 @@ export interface PastTables {
 export function countsForTable(league: StoredLeague, stage: number, match: number): boolean {
     const ofMatch = league.stageOf(match);
     const [goals] = league.figures;
-    const isOfStage = ofMatch === stage || ofMatch === league.stages[stage].carries?.stage;
+    const isOfStage = ofMatch === stage || ofMatch === league.stages[stage].carries;
     return isOfStage && league.status(match) === 'finished' && (goals[2 * match] | goals[2 * match + 1]) >= 0;
 }
 

@@ -1,4 +1,4 @@
-import type { TieBreak } from '../football';
+import type { TableSection, TieBreak } from '../football';
 
 /** A team's results so far in one stage. */
 export interface TeamRecord {
@@ -13,6 +13,7 @@ export interface TeamRecord {
     points: number;
     /** Of a stage before a split, whose points may be halved. */
     earlierPoints: number;
+    halved?: TableSection['halved'];
     laterPoints: number;
     results: { opponent: number; scored: number; conceded: number; away: boolean }[];
 }
