@@ -1,98 +1,104 @@
+import type { FootballIndex, SeasonMatches } from '../engine';
 import { figureSetOf, type SnapshotLeague, type StoredLeague } from '../football';
 import { MEASURES, roundedQuotient } from '../measures';
-import { LEAST_MATCHES, leastOnBoard, type Board, type BoardMeasure } from './boards';
-import { seasonAverage, teamAverages, type SeasonAverage } from './season';
+import { countsTableOnly, leastOnBoard, type Board, type BoardQuery } from './boards';
+import { shownStage } from './shownStage';
 
 /** A team, player, referee or league, with its figure in one competition. */
 export interface Contender {
+    /** The same in every competition. A player has none, and is listed once for each. */
+    id: string | null;
     name: string;
     league: SnapshotLeague;
+    /** The name of the stage that was counted, where the board counts one only. */
+    stage?: string | null;
     value: number;
-    /** `null` for a player, whose value is a total. */
-    matches: number | null;
+    /** How many matches the value is an average of; 0 for a player's total. */
+    matches: number;
+    /** The team itself, or a player's. */
+    teamId?: string;
     /** A player's. */
     team?: string;
 }
 
-/** Its id is the same in every competition. */
-type Averaged = Contender & SeasonAverage & { id: string };
+type FindContenders<Of extends Board> = (
+    leagues: readonly StoredLeague[],
+    query: BoardQuery<Of>,
+    index: FootballIndex
+) => Contender[];
 
-function isMoreTelling(one: Averaged, other: Averaged): boolean {
-    if (one.league.kind !== other.league.kind) return one.league.kind === 'league';
-    if (one.league.season !== other.league.season) return one.league.season > other.league.season;
-    return one.matches > other.matches;
+/** The matches of a league that a board counts; `null` for none. A cup has no points to rank, even where it starts with groups. */
+function countedMatches(stored: StoredLeague, { measure, venue }: BoardQuery): SeasonMatches | null {
+    if (!countsTableOnly(measure)) return { venue };
+    const stage = stored.league.kind === 'league' ? shownStage(stored) : null;
+    return stage === null ? null : { venue, stage };
 }
 
-/** Each with enough matches, and only once: in a league before a cup, then in the later season, then by the larger sample. */
-function onceEach(records: Averaged[], leastMatches: number): Contender[] {
-    const kept = new Map<string, Averaged>();
-    for (const record of records) {
-        const rival = kept.get(record.id);
-        if (record.matches >= leastMatches && (!rival || isMoreTelling(record, rival))) kept.set(record.id, record);
-    }
-    return [...kept.values()];
-}
+const stageNameOf = (stored: StoredLeague, { stage }: SeasonMatches): string | null =>
+    stage === undefined ? null : stored.stages[stage].name;
 
-function teams(leagues: readonly StoredLeague[], key: BoardMeasure<'teams'>): Contender[] {
-    const records: Averaged[] = [];
+const teams: FindContenders<'teams'> = (leagues, query, index) => {
+    const found: Contender[] = [];
     for (const stored of leagues) {
+        const counted = countedMatches(stored, query);
+        if (!counted) continue;
         const { league, teamIds, teamNames } = stored;
-        teamAverages(stored, key).forEach((average, team) => {
-            if (average)
-                records.push({ id: teamIds[team], name: teamNames[team], league, value: average.value, matches: average.matches });
+        const stage = stageNameOf(stored, counted);
+        index.teamAverages(stored, query.measure, counted).forEach((average, team) => {
+            if (!average) return;
+            const id = teamIds[team];
+            found.push({ id, teamId: id, name: teamNames[team], league, stage, value: average.value, matches: average.matches });
         });
     }
-    return onceEach(records, LEAST_MATCHES.teams);
-}
+    return found;
+};
 
-function players(leagues: readonly StoredLeague[], key: BoardMeasure<'players'>): Contender[] {
+const players: FindContenders<'players'> = (leagues, { measure }) => {
     // Each league's best would fill a board by themselves, which spares making tens of thousands of contenders.
     const bests = leagues.map((stored) =>
-        stored.players[key].reduce<number>((best, value) => (value && value > best ? value : best), 0)
+        stored.players[measure].reduce<number>((best, value) => (value && value > best ? value : best), 0)
     );
     const floor = leastOnBoard(bests);
 
     const found: Contender[] = [];
-    for (const {
-        league,
-        players: { name, team, [key]: values },
-        teamNames,
-    } of leagues) {
+    for (const stored of leagues) {
+        const { name, team, [measure]: values } = stored.players;
         values.forEach((value, at) => {
-            if (value && value >= floor) found.push({ name: name[at], team: teamNames[team[at]], league, value, matches: null });
+            if (!value || value < floor) return;
+            const club = { teamId: stored.teamIds[team[at]], team: stored.teamNames[team[at]] };
+            found.push({ id: null, name: name[at], league: stored.league, value, matches: 0, ...club });
         });
     }
     return found;
-}
-
-function referees(leagues: readonly StoredLeague[], key: BoardMeasure<'referees'>): Contender[] {
-    const average = key === 'totalRedCards' ? 'avgRed' : 'avgYellow';
-    const records = leagues
-        // A referee's average reads 0 where the league has no such figure.
-        .filter((stored) => stored.hasFigures(figureSetOf(MEASURES[key].needs)))
-        .flatMap(({ league, referees: people }) =>
-            people.map(({ id, name, matches, [average]: value }) => ({
-                id,
-                name,
-                league,
-                matches,
-                value: roundedQuotient(value, 1),
-            }))
-        );
-    return onceEach(records, LEAST_MATCHES.referees);
-}
-
-function competitions(leagues: readonly StoredLeague[], key: BoardMeasure<'leagues'>): Contender[] {
-    return leagues.flatMap((stored) => {
-        const { league } = stored;
-        const average = seasonAverage(stored, key);
-        return average && average.matches >= LEAST_MATCHES.leagues ? { name: league.name, league, ...average } : [];
-    });
-}
-
-export const CONTENDERS: { [Of in Board]: (leagues: readonly StoredLeague[], key: BoardMeasure<Of>) => Contender[] } = {
-    teams,
-    players,
-    referees,
-    leagues: competitions,
 };
+
+const referees: FindContenders<'referees'> = (leagues, { measure }) => {
+    const average = measure === 'totalRedCards' ? 'avgRed' : 'avgYellow';
+    return (
+        leagues
+            // A referee's average reads 0 where the league has no such figure.
+            .filter((stored) => stored.hasFigures(figureSetOf(MEASURES[measure].needs)))
+            .flatMap(({ league, referees: people }) =>
+                people
+                    .filter(({ matches }) => matches > 0)
+                    .map(({ id, name, matches, [average]: value }) => ({
+                        id,
+                        name,
+                        league,
+                        matches,
+                        value: roundedQuotient(value, 1),
+                    }))
+            )
+    );
+};
+
+const competitions: FindContenders<'leagues'> = (leagues, query, index) =>
+    leagues.flatMap((stored) => {
+        const { league } = stored;
+        // From both sides, each match would count twice.
+        const counted = countedMatches(stored, query.venue === 'all' ? { ...query, venue: 'home' } : query);
+        const average = counted && index.leagueAverage(stored, query.measure, counted);
+        return average ? { id: league.id, name: league.name, league, stage: stageNameOf(stored, counted), ...average } : [];
+    });
+
+export const CONTENDERS: { [Of in Board]: FindContenders<Of> } = { teams, players, referees, leagues: competitions };

@@ -1,3 +1,3 @@
 export * from './boards';
 export * from './ranking';
-export { seasonAverage } from './season';
+export * from './shownStage';
