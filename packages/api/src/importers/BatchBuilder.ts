@@ -1,12 +1,21 @@
-import { newBatch, type Batch } from '../ingest/records';
+import { FIGURES, type MatchFigures } from '@football-filter/shared';
+import { type CatalogueLeague, findLeague, leagueFor } from '../catalogue';
+import { type Batch, type CompetitionName, newBatch, type SourceKind } from '../ingest/records';
 import { UnreadableFile, UnreadableLine } from './errors';
 
 export interface ReadOptions {
-    /** The id of the league, for a file that does not name one. */
+    /** For a file that does not name its league: an id, or a country and a name. */
     league?: string;
     /** The zone of a CSV file's times, where it does not write one. */
     timezone?: string;
     encoding?: string;
+}
+
+export interface ReadContext {
+    path: string;
+    options: ReadOptions;
+    now: number;
+    storedLeagues: readonly CatalogueLeague[];
 }
 
 /** Reports a part of the current line that is left out. */
@@ -16,16 +25,21 @@ const MAX_REMARKS = 100_000;
 
 /** One file on its way to becoming a batch. It sees to it that a line ends as a record or as a remark. */
 export class BatchBuilder {
-    readonly batch = newBatch('csv');
+    readonly batch: Batch;
+    private readonly leagues = new Map<string, CatalogueLeague>();
+    private currentLine = 1;
 
     constructor(
-        readonly path: string,
-        readonly options: ReadOptions
-    ) {}
+        kind: SourceKind,
+        readonly context: ReadContext
+    ) {
+        this.batch = newBatch(kind);
+    }
 
     line(line: number, read: (note: Note) => void): void {
         const { remarks } = this.batch;
         const before = remarks.length;
+        this.currentLine = line;
         try {
             read((reason) => remarks.push({ line, reason, skipped: false }));
         } catch (error) {
@@ -43,13 +57,51 @@ export class BatchBuilder {
         }
     }
 
+    /** The league that a source means, in the catalogue or outside it. The batch keeps what the source called it. */
+    leagueNamed(competition: CompetitionName, describe = leagueFor): CatalogueLeague {
+        const key = JSON.stringify(competition);
+        let league = this.leagues.get(key);
+        if (!league) {
+            this.leagues.set(key, (league = describe(competition)));
+            this.batch.competitions.push({ ...competition, line: this.currentLine, leagueId: league.id });
+        }
+        return league;
+    }
+
+    /** A league of the catalogue, or one that an earlier import has made. */
+    leagueWithId(id: string): CatalogueLeague | undefined {
+        const listed = findLeague(id);
+        const stored = listed ? undefined : this.context.storedLeagues.find((league) => league.id === id);
+        if (!stored) return listed;
+        const { name, countryCode, kind, seasonKind, tier, category } = stored;
+        return this.leagueNamed(
+            { name, countryCode, kind, seasonKind, tier: tier ?? undefined, women: category === 'women' },
+            () => stored
+        );
+    }
+
     /** A few bad lines do not cost a file its good ones, but a file with only bad ones is refused. */
     finish(): Batch {
-        const { matches, players, deductions, aliases, remarks } = this.batch;
+        const { matches, statistics, remarks } = this.batch;
         remarks.sort((a, b) => a.line - b.line);
-        if (remarks.length > 0 && [matches, players, deductions, aliases].every((records) => records.length === 0)) {
+        if (remarks.some(({ skipped }) => skipped) && !this.hasRecords()) {
             throw new UnreadableFile(`${remarks[0].reason}; and no other line can be read`, remarks[0].line);
         }
+        this.batch.figuresRead = labelsOfFiguresIn([...matches, ...statistics.map(({ figures }) => figures)]);
         return this.batch;
     }
+
+    private hasRecords(): boolean {
+        const { competitions, matches, statistics, standings, players, deductions, aliases, remarks } = this.batch;
+        const skipped = new Set(remarks.map(({ line }) => line));
+        const isListOfCompetitions = competitions.some(({ line }) => !skipped.has(line));
+        return (
+            isListOfCompetitions || [matches, statistics, standings, players, deductions, aliases].some(({ length }) => length > 0)
+        );
+    }
+}
+
+function labelsOfFiguresIn(matches: Partial<MatchFigures>[]): string[] {
+    const read = FIGURES.filter(({ home, away }) => matches.some((match) => (match[home] ?? match[away] ?? null) !== null));
+    return read.map(({ label }) => label);
 }

@@ -16,7 +16,7 @@ export class UnreadableLine extends Error {}
 const LONGEST_QUOTE = 60;
 
 /** A file's own words, made short and safe to print in a terminal. */
-export function quoted(text: string): string {
-    const shown = text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
+export function quoted(text: string, longest = LONGEST_QUOTE): string {
+    const shown = text.length > longest ? `${text.slice(0, longest)}…` : text;
     return `"${shown.replace(/[\s\p{C}]+/gu, ' ')}"`;
 }

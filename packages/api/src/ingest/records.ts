@@ -1,15 +1,7 @@
 import type { Kickoff, MatchFigures, MatchStatus, TableFigures } from '@football-filter/shared';
 
 /** Where sources disagree, the one whose kind stands first here wins. */
-export const SOURCE_KINDS = [
-    'feed',
-    'api-football',
-    'football-data.org',
-    'football-data.co.uk',
-    'csv',
-    'openfootball',
-    'sample',
-] as const;
+export const SOURCE_KINDS = ['feed', 'api-football', 'football-data.org', 'football-data.co.uk', 'csv', 'openfootball'] as const;
 export type SourceKind = (typeof SOURCE_KINDS)[number];
 
 /** A provider's own number for a competition, a team, a match or a player: `api-football:39`. It outranks any name. */
@@ -84,6 +76,8 @@ export interface StatisticsRecord {
 export interface StandingRow extends TableFigures {
     team: TeamName;
     won: number;
+    drawn: number;
+    lost: number;
     goalsFor: number;
 }
 

@@ -3,7 +3,7 @@ import type { Kickoff } from '@football-filter/shared';
 import { Info } from 'luxon';
 import type { CatalogueLeague } from '../../catalogue';
 import { memoize } from '../../utils/memoize';
-import type { Note, BatchBuilder } from '../BatchBuilder';
+import type { BatchBuilder, Note, ReadContext } from '../BatchBuilder';
 import { quoted, UnreadableLine } from '../errors';
 import { dateOrderOf, readDay } from '../fields/dates';
 import { isBlank, orMissing } from '../fields/figures';
@@ -27,8 +27,7 @@ function isPadding(times: string[]): boolean {
 }
 
 /** The zone of all the file's times, where that is not each league's own. */
-function zoneOfFile({ keys, columns }: Header, { batch, options, path }: BatchBuilder): string | undefined {
-    if (batch.source === 'football-data') return 'Europe/London';
+function zoneOfFile({ keys, columns }: Header, { options, path }: ReadContext): string | undefined {
     if ([columns.date, columns.time].some((position) => /utc|gmt/.test(keys[position ?? -1] ?? ''))) return 'UTC';
     return options.timezone ?? (/[-_ ]UTC\b/i.test(parse(path).name) ? 'UTC' : undefined);
 }
@@ -40,25 +39,30 @@ function zoneOfRow(row: Row): string | undefined {
     return zone;
 }
 
+interface KickoffReader {
+    kickoffOf(row: Row, league: CatalogueLeague, note: Note): Kickoff;
+    /** The row's day if the month came first, where no date in the file rules that out. */
+    monthFirstDayOf(row: Row): number | undefined;
+}
+
 /** Reads each row's kick-off, in the order of day and month and the zone that hold for the whole file. */
-export function kickoffReader(
-    rows: Row[],
-    header: Header,
-    builder: BatchBuilder
-): (row: Row, league: CatalogueLeague, note: Note) => Kickoff {
+export function kickoffReader(rows: Row[], header: Header, { context }: BatchBuilder, fixedZone?: string): KickoffReader {
     const cells = [...new Set(rows.map((row) => row.get('date')))];
     const order = dateOrderOf(cells);
     const padded = isPadding(cells.map((cell) => dateAndTime(cell)[1]).filter(Boolean));
-    const fileZone = zoneOfFile(header, builder);
+    const fileZone = fixedZone ?? zoneOfFile(header, context);
     const readDateCell = memoize((cell) => {
         const [date, timeInDate] = dateAndTime(cell);
         return { day: readDay(date, order), timeInDate };
     });
+    const readTimeCell = memoize((cell) => readTime(dateAndTime(cell)[1] || cell));
 
-    return (row, league, note) => {
-        const { day, timeInDate } = readDateCell(row.get('date'));
-        const timeText = dateAndTime(row.get('time'))[1] || row.get('time') || (padded ? '' : timeInDate);
-        const time = orMissing(() => readTime(timeText), note);
-        return kickoffOf(day, time, league.timeZone, zoneOfRow(row) ?? fileZone);
+    return {
+        kickoffOf(row, league, note) {
+            const { day, timeInDate } = readDateCell(row.get('date'));
+            const time = orMissing(() => readTimeCell(row.get('time') || (padded ? '' : timeInDate)), note);
+            return kickoffOf(day, time, league.timeZone, zoneOfRow(row) ?? fileZone);
+        },
+        monthFirstDayOf: (row) => (order ? undefined : readDay(dateAndTime(row.get('date'))[0], 'monthFirst')),
     };
 }

@@ -3,7 +3,8 @@ import { type CatalogueLeague, countryNamed } from '../../catalogue';
 import { memoize } from '../../utils/memoize';
 import type { BatchBuilder } from '../BatchBuilder';
 import { quoted, UnreadableLine } from '../errors';
-import { ambiguousLeague, leagueOfFile, leaguesTitled, unknownLeague } from '../fields/leagues';
+import { ambiguousLeague, chosenLeague, competitionTitled, leagueOfFile, leaguesTitled, unknownLeague } from '../fields/leagues';
+import { readName } from '../fields/names';
 import type { Row } from './table';
 
 /** `Brazil Serie A`, from two columns. The country is left off where the league's name is enough and does not contradict it. */
@@ -13,25 +14,37 @@ function fullTitle(country: string, league: string): string {
     return league === '' || isEnough ? league : `${country} ${league}`.trim();
 }
 
-/** Tells each row's league. In a file of several leagues, one that the catalogue lacks costs only its own rows. */
+/** Tells each row's league. In a file of several leagues, one that cannot be placed costs only its own rows. */
 export function leagueFinder(
     rows: Row[],
     builder: BatchBuilder,
     countryOf = (row: Row) => row.get('country')
 ): (row: Row) => CatalogueLeague {
     const titlesIn = memoize((country) => memoize((league) => fullTitle(country, league)));
-    const titleOf = (row: Row): string => titlesIn(countryOf(row))(row.get('league'));
-    const named = new Set(rows.map(titleOf).filter(Boolean));
+    const titles = new Set(rows.map((row) => titlesIn(countryOf(row))(row.get('league'))).filter(Boolean));
 
-    const leagueTitled = memoize((title) => {
-        if (title === '' && named.size > 0) throw new UnreadableLine('the league is missing');
+    function outsideCatalogue(country: string, name: string, title: string): CatalogueLeague {
+        const countryCode = countryNamed(country);
+        const competition = countryCode ? { name: readName(name, 'league'), countryCode } : competitionTitled(title);
+        const chosen = titles.size === 1 ? chosenLeague(builder) : undefined;
+        const league = chosen ?? builder.leagueWithId(name) ?? (competition && builder.leagueNamed(competition));
+        if (league) return league;
+        if (titles.size === 1) throw unknownLeague(title, builder.context.path);
+        throw new UnreadableLine(`the league ${quoted(title)} is unknown; a column "country" would let it be added`);
+    }
+
+    function find(country: string, name: string): CatalogueLeague {
+        const title = titlesIn(country)(name);
+        if (title === '' && titles.size > 0) throw new UnreadableLine('the league is missing');
         const candidates = leaguesTitled(title);
-        if (named.size === 1 && candidates.length === 0 && !builder.options.league) throw unknownLeague(title);
-        if (named.size <= 1) return leagueOfFile(title, builder);
-        if (candidates.length === 0) throw new UnreadableLine(`the league ${quoted(title)} is not in the catalogue`);
-        const league = candidates.find(({ id }) => candidates.length === 1 || id === builder.options.league);
+        if (title !== '' && candidates.length === 0) return outsideCatalogue(country, name, title);
+        if (titles.size <= 1) return leagueOfFile(title, builder);
+
+        const league = candidates.length === 1 ? candidates[0] : candidates.find(({ id }) => id === chosenLeague(builder)?.id);
         if (!league) throw ambiguousLeague(title, candidates);
         return league;
-    });
-    return (row) => leagueTitled(titleOf(row));
+    }
+
+    const leaguesIn = memoize((country) => memoize((name) => find(country, name)));
+    return (row) => leaguesIn(countryOf(row))(row.get('league'));
 }

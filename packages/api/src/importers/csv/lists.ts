@@ -2,13 +2,19 @@ import { basename } from 'node:path';
 import { type CatalogueLeague, countryNamed } from '../../catalogue';
 import type { BatchBuilder } from '../BatchBuilder';
 import { quoted, UnreadableLine } from '../errors';
-import { isBlank, orMissing, readFigure, wholeNumber } from '../fields/figures';
+import { isBlank, readOptionalFigure, wholeNumber } from '../fields/figures';
 import { readName, readTeamName } from '../fields/names';
 import { readSeason, seasonLabel, seasonOfPath, seasonWithin } from '../fields/seasons';
+import { csvReader } from './csvReader';
 import { leagueFinder } from './leagueColumn';
 import type { Row } from './table';
 
 const MOST_POINTS_DEDUCTED = 200;
+const ALIAS_SEPARATOR = /[|,;\n]/;
+
+export const playerCsv = csvReader({ layout: 'players', read: readPlayers });
+export const deductionCsv = csvReader({ layout: 'deductions', read: readDeductions });
+export const aliasCsv = csvReader({ layout: 'aliases', read: readAliases });
 
 /** With no dates to go by, a lone year could be either half of a split season. */
 function seasonOf(row: Row, league: CatalogueLeague): string | undefined {
@@ -25,7 +31,7 @@ function seasonOf(row: Row, league: CatalogueLeague): string | undefined {
 export function readPlayers(rows: Row[], builder: BatchBuilder): void {
     // A country column here is the player's own.
     const leagueOf = leagueFinder(rows, builder, () => '');
-    const fileSeason = seasonWithin(basename(builder.path));
+    const fileSeason = seasonWithin(basename(builder.context.path));
     for (const row of rows) {
         builder.line(row.line, (note) => {
             const [name, team] = [readName(row.get('player'), 'player'), { name: readTeamName(row.get('team')) }];
@@ -36,17 +42,17 @@ export function readPlayers(rows: Row[], builder: BatchBuilder): void {
                 season: seasonOf(row, league) ?? (fileSeason?.kind === league.seasonKind ? seasonLabel(fileSeason) : null),
                 name,
                 team,
-                goals: orMissing(() => readFigure(row.get('goals'), 'goals'), note),
-                assists: orMissing(() => readFigure(row.get('assists'), 'assists'), note),
-                yellowCards: orMissing(() => readFigure(row.get('yellowCards'), 'yellow cards'), note),
+                goals: readOptionalFigure(row.get('goals'), 'goals', note),
+                assists: readOptionalFigure(row.get('assists'), 'assists', note),
+                yellowCards: readOptionalFigure(row.get('yellowCards'), 'yellow cards', note),
             });
         });
     }
 }
 
-export function readDeductions(rows: Row[], builder: BatchBuilder): void {
+function readDeductions(rows: Row[], builder: BatchBuilder): void {
     const leagueOf = leagueFinder(rows, builder);
-    const fileSeason = seasonOfPath(builder.path);
+    const fileSeason = seasonOfPath(builder.context.path);
     for (const row of rows) {
         builder.line(row.line, () => {
             const team = { name: readTeamName(row.get('team')) };
@@ -67,15 +73,16 @@ function pointsOf(row: Row): number {
     return 0 - Math.abs(points);
 }
 
-export function readAliases(rows: Row[], builder: BatchBuilder): void {
+function readAliases(rows: Row[], builder: BatchBuilder): void {
     const leagueOf = leagueFinder(rows, builder);
     for (const row of rows) {
         builder.line(row.line, () => {
             const name = readTeamName(row.get('team') || row.get('player'));
-            const aliases = row
-                .get('alias')
-                .split('|')
-                .map((alias) => readName(alias, 'alias'));
+            const written = [row.get('alias'), ...row.extraCells]
+                .flatMap((cell) => cell.split(ALIAS_SEPARATOR))
+                .filter((alias) => alias.trim() !== '');
+            if (written.length === 0) throw new UnreadableLine('the alias is missing');
+            const aliases = written.map((alias) => readName(alias.trim(), 'alias'));
             const countryCode = row.get('country') === '' ? leagueOf(row).countryCode : countryNamed(row.get('country'));
             if (!countryCode) throw new UnreadableLine(`the country ${quoted(row.get('country'))} is unknown`);
             builder.batch.aliases.push({ line: row.line, countryCode, name, aliases });

@@ -1,115 +1,77 @@
-import type { MatchFigure } from '@football-filter/shared';
 import { type CatalogueLeague, countryNamed } from '../../catalogue';
 import type { TeamName } from '../../ingest/records';
 import { memoize } from '../../utils/memoize';
-import type { Note, BatchBuilder } from '../BatchBuilder';
-import { UnreadableFile } from '../errors';
-import { isBlank, orMissing, readFigure } from '../fields/figures';
-import { readName, readTeamName } from '../fields/names';
-import { isCalledOff, type Outcome, readOutcome, readScore, type Score } from '../fields/outcome';
-import { readRound } from '../fields/rounds';
+import type { BatchBuilder, Note } from '../BatchBuilder';
+import { isBlank, orMissing } from '../fields/figures';
+import { readName, readTaggedTeam } from '../fields/names';
+import { PLAY_OFF, readRound } from '../fields/rounds';
 import { readSeason, type Season } from '../fields/seasons';
+import { dropColumnsOfZeros } from '../fields/uncollected';
 import { MatchList } from '../MatchList';
+import { csvReader } from './csvReader';
 import { kickoffReader } from './kickoffColumns';
 import { leagueFinder } from './leagueColumn';
+import { checkScoreColumns, outcomeReader } from './outcomeColumns';
 import type { Header, Row } from './table';
 
-const OPTIONAL_FIGURES = Object.entries({
-    homeGoalsHT: 'home half-time goals',
-    awayGoalsHT: 'away half-time goals',
-    homeCorners: 'home corners',
-    awayCorners: 'away corners',
-    homeYellowCards: 'home yellow cards',
-    awayYellowCards: 'away yellow cards',
-    homeRedCards: 'home red cards',
-    awayRedCards: 'away red cards',
-}) as [MatchFigure, string][];
+/** How one publisher's files differ from any other CSV of matches. */
+interface Dialect {
+    /** The zone of all its times, whatever `--timezone` says. */
+    timeZone?: string;
+    /** A lone year is a calendar season. In other files it may be either half of a split one. */
+    namesSeasonsInFull?: boolean;
+    leagueOf?: (row: Row) => CatalogueLeague;
+}
+
+/** Any CSV of matches, read by the names of its columns. */
+export const matchCsv = csvReader({ layout: 'matches', read: readMatches });
 
 const countryOf = memoize(countryNamed);
 
-/** Who publishes a file, by the headings that only their files have. */
-function sourceOf({ keys }: Header): string {
-    const has = (...headings: string[]): boolean => headings.every((heading) => keys.includes(heading));
-    if (has('div', 'hometeam') || has('div', 'ht', 'at') || has('country', 'league', 'home', 'hg', 'res')) return 'football-data';
-    if (has('country', 'league', 'home', 'psh')) return 'football-data';
-    if (has('homeident')) return 'schochastics';
-    return has('matchnumber', 'roundnumber') ? 'fixturedownload' : 'csv';
-}
-
-/** Results under headings that are not known would pass for fixtures. */
-function checkScoreColumns({ columns, keys, line }: Header): void {
-    const [hasHome, hasAway] = ['homeGoals' in columns, 'awayGoals' in columns];
-    const hasScore = hasHome || 'score' in columns || 'ending' in columns;
-    if (hasHome !== hasAway || (!hasScore && keys.some((key) => /goal|score|gol|tore|buts/.test(key)))) {
-        throw new UnreadableFile('the goals of both teams need known headings; name them home_goals and away_goals', line);
-    }
-}
-
-export function readMatches(rows: Row[], builder: BatchBuilder, header: Header): void {
+export function readMatches(rows: Row[], builder: BatchBuilder, header: Header, dialect: Dialect = {}): void {
     checkScoreColumns(header);
-    builder.batch.source = sourceOf(header);
-    const leagueOf = leagueFinder(rows, builder);
-    const kickoffOf = kickoffReader(rows, header, builder);
-    const matches = new MatchList();
+    const leagueOf = dialect.leagueOf ?? leagueFinder(rows, builder);
+    const { kickoffOf, monthFirstDayOf } = kickoffReader(rows, header, builder, dialect.timeZone);
+    const outcomeOf = outcomeReader(rows);
+    const matches = new MatchList(builder);
 
     for (const row of rows) {
         builder.line(row.line, (note) => {
-            const [home, away] = [teamOf(row, 'home'), teamOf(row, 'away')];
             const league = leagueOf(row);
-            matches.add(league, seasonOf(row, league, builder, note), {
-                line: row.line,
-                home,
-                away,
-                referee: isBlank(row.get('referee')) ? null : orMissing(() => readName(row.get('referee'), 'referee'), note),
-                ...kickoffOf(row, league, note),
-                ...readRound(`${row.get('stage')}, ${row.get('round')}`, league),
-                ...outcomeOf(row, note),
-            });
+            const [home, away] = [teamOf(row, 'home', league), teamOf(row, 'away', league)];
+            const kickoff = kickoffOf(row, league, note);
+            const outcome = outcomeOf(row, note);
+            // Only a knockout tie has extra time, though many files call a play-off by the name of its stage or group.
+            const round =
+                outcome.homeGoalsAET !== null && outcome.homeShootOut === null ? PLAY_OFF : readRound(roundText(row), league);
+            const referee = isBlank(row.get('referee')) ? null : orMissing(() => readName(row.get('referee'), 'referee'), note);
+            const match = { line: row.line, home, away, referee, ...kickoff, ...round, ...outcome };
+            matches.add(league, seasonOf(row, league, dialect, note), match, () => monthFirstDayOf(row));
         });
     }
-    builder.batch.matches = matches.records();
+    matches.finish();
+    dropColumnsOfZeros(builder.batch, (figure) => figure in header.columns);
 }
 
-function teamOf(row: Row, side: 'home' | 'away'): TeamName {
-    const team: TeamName = { name: readTeamName(row.get(side), `${side} team`) };
+function teamOf(row: Row, side: 'home' | 'away', league: CatalogueLeague): TeamName {
+    const team = readTaggedTeam(row.get(side), `${side} team`, league);
     const [ident, country] = [row.get(`${side}Ident`), row.get(`${side}Country`)];
     if (!isBlank(ident)) team.ident = readName(ident, `${side} team`);
     if (country !== '') team.countryCode = countryOf(country);
     return team;
 }
 
-/** `undefined` leaves the season to the dates. So does a lone year in a league of split seasons, as it may be either of the two. */
-function seasonOf(row: Row, league: CatalogueLeague, { batch }: BatchBuilder, note: Note): Season | undefined {
+function roundText(row: Row): string {
+    const group = row
+        .get('group')
+        .replace(/^(\w{1,2}|north|south|east|west)$/i, 'Group $1')
+        .replace(/^\w+ern$/i, '$& Conference');
+    return [row.get('stage'), group, row.get('round')].filter((part) => !isBlank(part)).join(', ');
+}
+
+/** `undefined` leaves the season to the dates. */
+function seasonOf(row: Row, league: CatalogueLeague, { namesSeasonsInFull }: Dialect, note: Note): Season | undefined {
     const season = isBlank(row.get('season')) ? null : orMissing(() => readSeason(row.get('season')), note);
-    const isHalfNamed = season?.kind === 'calendar' && league.seasonKind === 'split' && batch.source !== 'football-data';
+    const isHalfNamed = season?.kind === 'calendar' && league.seasonKind === 'split' && !namesSeasonsInFull;
     return season && !isHalfNamed ? season : undefined;
-}
-
-function outcomeOf(row: Row, note: Note): Outcome {
-    // `Postponed` or `P-P` often stands in the place of the score.
-    const wordForScore = [row.get('score'), row.get('homeGoals')].find(isCalledOff);
-    if (wordForScore) return readOutcome({ figures: {} }, wordForScore, note);
-
-    const score = scoreOf(row);
-    if (!isBlank(row.get('halfTimeScore'))) {
-        const halfTime = orMissing(() => readScore(row.get('halfTimeScore').replace(/^\(|\)$/g, '')).figures, note);
-        Object.assign(score.figures, { homeGoalsHT: halfTime?.homeGoals ?? null, awayGoalsHT: halfTime?.awayGoals ?? null });
-    }
-    for (const [figure, label] of OPTIONAL_FIGURES) {
-        if (row.get(figure) !== '') score.figures[figure] = orMissing(() => readFigure(row.get(figure), label), note);
-    }
-    return readOutcome(score, row.get('status') || (/\d/.test(row.get('ending')) ? '' : row.get('ending')), note);
-}
-
-function scoreOf(row: Row): Score {
-    if (!isBlank(row.get('homeGoals')) || !isBlank(row.get('awayGoals'))) {
-        return {
-            figures: {
-                homeGoals: readFigure(row.get('homeGoals'), 'home goals'),
-                awayGoals: readFigure(row.get('awayGoals'), 'away goals'),
-            },
-        };
-    }
-    const written = row.get('score') || (/\d/.test(row.get('ending')) ? row.get('ending') : '');
-    return readScore(/^vs?\.?$/i.test(written) ? '' : written);
 }

@@ -3,7 +3,7 @@ import { nameKey } from '../../catalogue';
 import type { BatchBuilder } from '../BatchBuilder';
 import { UnreadableFile } from '../errors';
 import { checkLimit } from '../limits';
-import { type Column, type Columns, columnsOf, type Layout, layoutOf } from './columns';
+import { type Column, type Columns, type Layout, layoutOf } from './columns';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MOST_TITLE_LINES = 30;
@@ -11,6 +11,7 @@ const LONGEST_ROW = 64 * 1024;
 const NUMBER_OR_DATE = /^-?\d+([-./]|$)/;
 
 interface Headings {
+    headings: string[];
     /** Without case, spaces or punctuation. */
     keys: string[];
     columns: Columns;
@@ -32,13 +33,16 @@ function tidied(cell: string): string {
 
 /** The cells of one line that stand in known columns. The rest, odds among them, are let go at once. */
 export class Row {
+    /** Those past the last heading, as when a list in the last column was typed with commas and no quotes. */
+    readonly extraCells: string[];
     private readonly cells: Partial<Record<Column, string>> = {};
 
     constructor(
         readonly line: number,
         cells: string[],
-        columns: Columns
+        { columns, keys }: Headings
     ) {
+        this.extraCells = cells.slice(keys.length);
         for (const column of Object.keys(columns) as Column[]) this.cells[column] = tidied(cells[columns[column] ?? -1] ?? '');
     }
 
@@ -46,13 +50,16 @@ export class Row {
     get(column: Column): string {
         return this.cells[column] ?? '';
     }
+
+    set(column: Column, text: string): void {
+        this.cells[column] = text;
+    }
 }
 
 function headingsOf(cells: string[]): Headings | undefined {
     const keys = cells.map(nameKey);
-    const columns = columnsOf(keys);
-    const layout = layoutOf(columns);
-    return layout && { keys, columns, layout };
+    const found = layoutOf(keys);
+    return found && { ...found, headings: cells.map(tidied), keys };
 }
 
 /** The first line that names known columns, under any titles, and the separator with which it does. */
@@ -102,17 +109,17 @@ function eachRecord(text: string, header: Header, visit: (cells: string[], first
 export function readRows(text: string, header: Header, builder: BatchBuilder): Row[] {
     const rows: Row[] = [];
     const widths: number[] = [];
-    let { columns } = header;
+    let current: Headings = header;
 
     eachRecord(text, header, (cells, firstLine, lastLine) => {
         if (cells.every((cell) => cell.trim() === '')) return;
         const headings = firstLine > header.line && cells.some((cell) => NUMBER_OR_DATE.test(cell)) ? undefined : headingsOf(cells);
         if (headings?.layout === header.layout) {
-            columns = headings.columns;
+            current = headings;
             return;
         }
         if (lastLine > firstLine) builder.line(firstLine, (note) => note(`a quoted cell runs on to line ${lastLine}`));
-        rows.push(new Row(firstLine, cells, columns));
+        rows.push(new Row(firstLine, cells, current));
         widths.push(cells.length);
     });
 

@@ -1,15 +1,29 @@
-import { MATCH_FIGURES, MATCH_STATUSES, MAX_FIGURE, type MatchFigure } from '@football-filter/shared';
+import { type Figure, FIGURES, MATCH_STATUSES, type MatchFigure } from '@football-filter/shared';
 import { z } from 'zod';
-import { countryNamed, findLeague } from '../../catalogue';
-import { MAX_NAME_LENGTH } from '../../ingest/checks';
+import { countryNamed } from '../../catalogue';
 
-export const MAX_FEED_BYTES = 5 * 1024 * 1024;
+const MAX_NAME_LENGTH = 120;
 const MAX_MINUTE = 150;
 
 const name = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 const orNull = <Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNullable<Schema>> =>
     schema.nullable().default(null as never);
-const figure = orNull(z.int().min(0).max(MAX_FIGURE));
+
+/** Expected goals are sent as people write them, `1.35`, and kept in hundredths. */
+function figureSchema({ most, hundredths }: Figure): z.ZodType<number | null> {
+    if (!hundredths) return orNull(z.int().min(0).max(most));
+    return orNull(
+        z
+            .number()
+            .min(0)
+            .max(most / 100)
+            .transform((value) => Math.round(value * 100))
+    );
+}
+
+const figures = Object.fromEntries(
+    FIGURES.flatMap((figure) => [figure.home, figure.away].map((key) => [key, figureSchema(figure)]))
+) as Record<MatchFigure, z.ZodType<number | null>>;
 
 const countryCode = z.string().max(MAX_NAME_LENGTH).transform(countryNamed).pipe(z.string('expected a country, such as ES'));
 const team = z.union([name.transform((text) => ({ name: text })), z.strictObject({ name, countryCode })]);
@@ -27,17 +41,24 @@ const kickoff = z.union(
 // Strict, so that a misspelt figure is refused rather than lost.
 const feedMatch = z
     .strictObject({
-        leagueId: z.string().refine(findLeague, 'expected a league id, such as eng.1'),
+        leagueId: name.optional(),
+        league: z.strictObject({ name, countryCode }).optional(),
         season,
         kickoff,
         home: team,
         away: team,
         status: z.enum(MATCH_STATUSES),
         minute: orNull(z.int().min(0).max(MAX_MINUTE)),
-        ...(Object.fromEntries(MATCH_FIGURES.map((key) => [key, figure])) as Record<MatchFigure, typeof figure>),
+        ...figures,
         referee: orNull(name),
         stage: orNull(name),
+        group: name.nullish().transform((text) => text ?? undefined),
         playOff: z.boolean().default(false),
+        updatedAt: z.iso.datetime({ offset: true, error: 'expected a time with its offset' }).transform(Date.parse).optional(),
+    })
+    .refine((match) => (match.leagueId === undefined) !== (match.league === undefined), {
+        path: ['leagueId'],
+        error: 'expected a league id, such as eng.1, or else league with its name and countryCode',
     })
     .refine((match) => Math.abs(parseInt(match.kickoff) - parseInt(match.season)) <= 1, {
         path: ['kickoff'],
@@ -47,7 +68,10 @@ const feedMatch = z
         (match) => (match.homeGoals === null) === (match.awayGoals === null),
         'expected both homeGoals and awayGoals, or neither'
     )
-    .refine((match) => match.status !== 'finished' || match.homeGoals !== null, 'a finished match needs homeGoals and awayGoals');
+    .refine(
+        (match) => match.status !== 'finished' || (match.homeGoals ?? match.homeGoalsAET) !== null,
+        'a finished match needs homeGoals and awayGoals'
+    );
 
 export const feedSchema = z.strictObject({ matches: z.array(feedMatch) });
 export type FeedMatch = z.infer<typeof feedMatch>;

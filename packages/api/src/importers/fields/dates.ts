@@ -39,13 +39,14 @@ export function fullYear(digits: string): number {
     return year + (year < 60 ? 2000 : 1900);
 }
 
-/** Day first, unless more of a file's dates can only be read month first. */
-export function dateOrderOf(dates: Iterable<string>): DateOrder {
+/** The order that most of a file's dates can only be read in. Where none shows it there is no answer, and the day comes first. */
+export function dateOrderOf(dates: Iterable<string>): DateOrder | undefined {
     let lead = 0;
     for (const date of dates) {
         const [, first, second] = /^(?:[a-z]{3,9},? )?(\d\d?)[-./](\d\d?)[-./]\d/i.exec(date) ?? [];
         lead += Number(Number(second) > 12) - Number(Number(first) > 12);
     }
+    if (lead === 0) return undefined;
     return lead > 0 ? 'monthFirst' : 'dayFirst';
 }
 

@@ -1,3 +1,6 @@
+import { INTERNATIONAL } from '@football-filter/shared';
+import { type CatalogueLeague, countryNamed } from '../../catalogue';
+import type { TeamName } from '../../ingest/records';
 import { quoted, UnreadableFile, UnreadableLine } from '../errors';
 
 const LONGEST_NAME = 100;
@@ -29,4 +32,12 @@ export function readTeamName(text: string, role = 'team'): string {
     const name = readName(text, role);
     if (PLACEHOLDER.test(name)) throw new UnreadableLine(`${quoted(name)} stands for a team that is not known yet`);
     return name;
+}
+
+/** In a competition between countries, a team is written `Club Nacional (PAR)`. In one country's, `Sturm (Am)` is a name. */
+export function readTaggedTeam(text: string, role: string, league: CatalogueLeague): TeamName {
+    const name = readTeamName(text, role);
+    const [, untagged, tag] = /^(.+) \(([A-Za-z]{3})\)$/.exec(name) ?? [];
+    const countryCode = tag && (league.countryCode === INTERNATIONAL || tag === tag.toUpperCase()) && countryNamed(tag);
+    return countryCode ? { name: readTeamName(untagged, role), countryCode } : { name };
 }

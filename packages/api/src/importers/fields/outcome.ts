@@ -1,28 +1,26 @@
-import { MATCH_FIGURES, type MatchFigures, type MatchStatus } from '@football-filter/shared';
+import { FIGURES, type MatchFigures, type MatchStatus, NO_FIGURES } from '@football-filter/shared';
 import { nameKey } from '../../catalogue';
 import { memoize } from '../../utils/memoize';
 import type { Note } from '../BatchBuilder';
 import { quoted, UnreadableLine } from '../errors';
-import { isBlank, readFigure } from './figures';
+import { isBlank } from './figures';
+import type { Score } from './scores';
 
-/** What a line says of a match that was played. */
-export interface Score {
-    figures: Partial<MatchFigures>;
-    /** It went to extra time or penalties, so it is over even where the score after 90 minutes is not given. */
-    prolonged?: boolean;
-}
-
-export type Outcome = MatchFigures & { status: MatchStatus; minute: null };
+export type Outcome = MatchFigures & { status: MatchStatus; minute: number | null };
 
 const STATUS_WORDS = {
     finished: /^(f|ft|(match)?finished|fulltime|final|played|completed?|ended|result)$/,
-    prolonged: /^(e|p|aet|et|ap|pens?|penalties|(after)?extratime|afterpenalties)$/,
+    extraTime: /^(e|aet|et|(after)?extratime)$/,
+    penalties: /^(p|ap|pens?|(after)?penalties)$/,
     awarded: /^(awarded|awd$|wo$|walkover|forfeit)/,
-    postponed: /^((match)?postponed|(pst|ppd?|postp)$)/,
+    postponed: /^((match)?(postponed|suspended|interrupted)|(pst|ppd?|postp|susp|int)$)/,
     cancelled: /^((match)?(cancell?ed|abandoned)|annulled|void|(canc|abd|aa)$)/,
     scheduled: /^(scheduled|timed|ns|notstarted|fixture|upcoming|unplayed|notplayed)$/,
 };
 type StatusWord = keyof typeof STATUS_WORDS;
+
+/** Counts over the whole match, such as corners. Goals, first halves and endings are known apart from extra time. */
+const WHOLE_MATCH_FIGURES = FIGURES.filter(({ name, ending }) => !ending && !/Goals|HT$|ScoredFirst/.test(name));
 
 const statusNamed = memoize((text) => {
     const key = nameKey(text);
@@ -34,54 +32,55 @@ export function isCalledOff(text: string): boolean {
     return word === 'postponed' || word === 'cancelled';
 }
 
-function outcome(status: MatchStatus, figures: Partial<MatchFigures> = {}): Outcome {
-    const settled = { status, minute: null } as Outcome;
-    for (const figure of MATCH_FIGURES) settled[figure] = figures[figure] ?? null;
-    return settled;
+export function outcome(status: MatchStatus, figures: Partial<MatchFigures> = {}, minute: number | null = null): Outcome {
+    return { status, minute, ...NO_FIGURES, ...figures };
+}
+
+/** Where the status says that the match went on, a lone score is taken to include that. */
+export function asStatusSays(score: Score, statusText: string): Score {
+    const word = statusNamed(statusText);
+    const { homeGoals = null, awayGoals = null, homeGoalsAET = null, homeShootOut = null } = score.figures;
+    if ((word !== 'extraTime' && word !== 'penalties') || homeGoals === null || awayGoals === null || homeGoalsAET !== null)
+        return score;
+
+    // Some sources add the shoot-out to the score, and then only a draw can be trusted.
+    const isFinalScore = word === 'extraTime' || homeGoals === awayGoals || homeShootOut !== null;
+    const ending = isFinalScore ? { homeGoalsAET: homeGoals, awayGoalsAET: awayGoals } : {};
+    return { figures: { ...score.figures, homeGoals: null, awayGoals: null, ...ending }, extraTime: true };
 }
 
 /** Settles a match's status from its score and the word beside it, and keeps only the figures that the status allows. */
-export function readOutcome({ figures, prolonged }: Score, statusText: string, note: Note): Outcome {
-    const { homeGoals = null, awayGoals = null } = figures;
+export function readOutcome(score: Score, statusText: string, note: Note): Outcome {
+    const { homeGoals = null, awayGoals = null, homeGoalsAET = null, homeShootOut = null } = score.figures;
     if ((homeGoals === null) !== (awayGoals === null)) throw new UnreadableLine('only one team has a score');
-    const hasResult = homeGoals !== null || prolonged === true;
+    const hasResult = (homeGoals ?? homeGoalsAET ?? homeShootOut) !== null || score.extraTime === true;
     const word = isBlank(statusText) ? (hasResult ? 'finished' : 'scheduled') : statusNamed(statusText);
 
     if (word === 'postponed' || word === 'cancelled') return outcome(word);
-    if (word === 'prolonged' && hasResult) return outcome('finished', { ...figures, homeGoals: null, awayGoals: null });
     if (word === 'awarded' && hasResult) return outcome('finished', { homeGoals, awayGoals });
-    if (word === 'finished' && hasResult) return outcome('finished', figures);
+    if (word !== undefined && word !== 'scheduled' && hasResult) return finished(score, note);
 
+    const status = `the status is ${quoted(statusText)}`;
     if (word === undefined) note(`the status ${quoted(statusText)} is unknown, so the match counts as not played`);
-    else if (hasResult) note(`the status is ${quoted(statusText)}, so the score is left out`);
-    else if (word !== 'scheduled')
-        note(`the status is ${quoted(statusText)} but there is no score, so the match counts as not played`);
+    else if (hasResult) note(`${status}, so the score is left out`);
+    else if (word !== 'scheduled') note(`${status} but there is no score, so the match counts as not played`);
     return outcome('scheduled');
 }
 
-/** `2:1` is a score, but `20:00` is a time. */
-const PAIR = String.raw`\d{1,3} ?(?:[-–—] ?\d{1,3}|: ?\d)`;
-const SCORE = new RegExp(
-    String.raw`^(?<shootOut>${PAIR} ?pens?\.?,? ?)?(?<main>${PAIR})? ?(?<extraTime>a\.?e\.?t\.?)? ?` +
-        String.raw`(?:\( ?(?<first>${PAIR})(?: ?, ?(?<second>${PAIR}))? ?\))?$`,
-    'i'
-);
+function finished({ figures, extraTime }: Score, note: Note): Outcome {
+    const result = outcome('finished', figures);
+    if (extraTime) for (const { home, away } of WHOLE_MATCH_FIGURES) result[home] = result[away] = null;
+    if (result.homeGoals === null && result.homeGoalsAET === 0 && result.awayGoalsAET === 0)
+        result.homeGoals = result.awayGoals = 0;
 
-/** `2-1`, `2-1 (1-0)`, or `4-5 pen. 4-4 a.e.t. (3-3, 2-0)`, whose brackets hold the scores after 90 and 45 minutes. */
-export function readScore(text: string): Score {
-    if (isBlank(text)) return { figures: {} };
-    const parts = SCORE.exec(text.replace(/\s+/g, ' '))?.groups;
-    if (!parts || !(parts.main ?? parts.shootOut)) throw new UnreadableLine(`the score ${quoted(text)} cannot be read`);
-
-    const prolonged = Boolean(parts.shootOut ?? parts.extraTime);
-    const mainIsFullTime = parts.main !== undefined && parts.extraTime === undefined;
-    if (mainIsFullTime && parts.second) throw new UnreadableLine(`the score ${quoted(text)} has one part too many`);
-    const [fullTime, halfTime] = mainIsFullTime ? [parts.main, parts.first] : [parts.first, parts.second];
-    const [homeGoals, awayGoals] = goalsOf(fullTime);
-    const [homeGoalsHT, awayGoalsHT] = goalsOf(halfTime);
-    return { figures: { homeGoals, awayGoals, homeGoalsHT, awayGoalsHT }, prolonged };
-}
-
-function goalsOf(pair: string | undefined): (number | null)[] {
-    return pair?.match(/\d+/g)?.map((goals) => readFigure(goals, 'the score')) ?? [null, null];
+    // A shoot-out has a winner, so a level one is an empty cell written as 0.
+    if (result.homeShootOut === result.awayShootOut) result.homeShootOut = result.awayShootOut = null;
+    if (
+        (result.homeGoalsAET ?? Infinity) < (result.homeGoals ?? 0) ||
+        (result.awayGoalsAET ?? Infinity) < (result.awayGoals ?? 0)
+    ) {
+        note('the score after extra time is below that after 90 minutes, so it is left out');
+        result.homeGoalsAET = result.awayGoalsAET = null;
+    }
+    return result;
 }

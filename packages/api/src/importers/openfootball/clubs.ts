@@ -1,8 +1,10 @@
 import { countryNamed } from '../../catalogue';
 import type { AliasRecord } from '../../ingest/records';
 import type { BatchBuilder } from '../BatchBuilder';
+import type { Content } from '../Content';
 import { quoted, UnreadableLine } from '../errors';
 import { readName } from '../fields/names';
+import type { Reader } from '../Reader';
 import { eachLine, headingOf, shortLines } from './lines';
 
 const ADDRESS = /\/\/|~|\+\+|^@/;
@@ -15,7 +17,7 @@ function countryTitled(title: string): string | undefined {
     return title.split('•').map(countryNamed).find(Boolean);
 }
 
-export function isClubList(opening: string, path: string): boolean {
+function isClubList({ opening, path }: Content): boolean {
     const lines = shortLines(opening);
     const country = countryTitled(headingOf(lines[0] ?? '')?.title ?? '');
     return path.endsWith('clubs.txt') || (country !== undefined && lines.some((line) => line.startsWith('|')));
@@ -27,8 +29,7 @@ function namesIn(text: string): string[] {
 }
 
 /** openfootball's club lists: under a country's heading, a line for each club, and under that its other names after `|`. */
-export function readClubList(text: string, builder: BatchBuilder): void {
-    builder.batch.source = 'openfootball';
+function readClubList({ text }: Content, builder: BatchBuilder): void {
     let countryCode: string | undefined;
     let club: AliasRecord | undefined;
 
@@ -51,3 +52,5 @@ export function readClubList(text: string, builder: BatchBuilder): void {
         }
     });
 }
+
+export const clubList: Reader = { kind: 'openfootball', recognises: isClubList, read: readClubList };

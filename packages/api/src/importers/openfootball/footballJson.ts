@@ -1,16 +1,19 @@
 import { MAX_FIGURE } from '@football-filter/shared';
 import { z } from 'zod';
 import type { BatchBuilder } from '../BatchBuilder';
-import { UnreadableFile, UnreadableLine } from '../errors';
+import type { Content } from '../Content';
+import { UnreadableLine } from '../errors';
 import { dateOrderOf, readDay } from '../fields/dates';
 import { orMissing } from '../fields/figures';
 import { kickoffOf, readTime } from '../fields/kickoff';
 import { leagueOfFile } from '../fields/leagues';
-import { readOutcome, type Score } from '../fields/outcome';
+import { readTaggedTeam } from '../fields/names';
+import { asStatusSays, readOutcome } from '../fields/outcome';
 import { readRound } from '../fields/rounds';
+import { figuresOf, type Score } from '../fields/scores';
 import { seasonOfPath, seasonWithin } from '../fields/seasons';
 import { MatchList } from '../MatchList';
-import { readTaggedTeam } from './teams';
+import type { Reader } from '../Reader';
 
 const optionalText = z
     .union([z.string(), z.number()])
@@ -52,17 +55,11 @@ const fileSchema = z.union([
         })),
 ]);
 
-function parseFile(text: string): z.infer<typeof fileSchema> {
-    try {
-        return fileSchema.parse(JSON.parse(text));
-    } catch (error) {
-        throw new UnreadableFile(
-            error instanceof SyntaxError
-                ? 'it is not valid JSON; it may have been cut off'
-                : 'it is JSON, but has no "matches" list'
-        );
-    }
-}
+export const footballJson: Reader = {
+    kind: 'openfootball',
+    recognises: ({ json }) => fileSchema.safeParse(json).success,
+    read: readFootballJson,
+};
 
 /** The line of each match, which `JSON.parse` does not keep. A file on one line numbers its matches instead. */
 function lineFinder(text: string, count: number): (index: number) => number {
@@ -71,21 +68,22 @@ function lineFinder(text: string, count: number): (index: number) => number {
 }
 
 function scoreOf({ score, score1, score2 }: z.infer<typeof matchSchema>): Score {
-    const [homeGoals = null, awayGoals = null] = score?.ft ?? [score1, score2];
-    const [homeGoalsHT = null, awayGoalsHT = null] = score?.ht ?? [];
-    return {
-        figures: { homeGoals, awayGoals, homeGoalsHT, awayGoalsHT },
-        prolonged: (score?.et?.[0] ?? score?.p?.[0] ?? null) !== null,
-    };
+    const figures = figuresOf({
+        Goals: score?.ft ?? [score1, score2],
+        GoalsHT: score?.ht,
+        GoalsAET: score?.et,
+        ShootOut: score?.p,
+    });
+    return { figures };
 }
 
-export function readFootballJson(text: string, builder: BatchBuilder): void {
-    const file = parseFile(text);
+function readFootballJson({ text, json, path }: Content, builder: BatchBuilder): void {
+    const file = fileSchema.parse(json);
     const league = leagueOfFile(file.name, builder);
-    const season = seasonWithin(file.name) ?? seasonOfPath(builder.path);
+    const season = seasonWithin(file.name) ?? seasonOfPath(path);
     const lineOf = lineFinder(text, file.matches.length);
     const order = dateOrderOf(text.match(/(?<="date": ?")[^"]{0,20}/g) ?? []);
-    const matches = new MatchList();
+    const matches = new MatchList(builder);
 
     file.matches.forEach((entry, index) =>
         builder.line(lineOf(index), (note) => {
@@ -94,15 +92,14 @@ export function readFootballJson(text: string, builder: BatchBuilder): void {
             const time = orMissing(() => readTime(match.time), note);
             matches.add(league, season, {
                 line: lineOf(index),
-                home: readTaggedTeam(match.team1, 'home team'),
-                away: readTaggedTeam(match.team2, 'away team'),
+                home: readTaggedTeam(match.team1, 'home team', league),
+                away: readTaggedTeam(match.team2, 'away team', league),
                 referee: null,
                 ...kickoffOf(readDay(match.date, order), time, league.timeZone),
                 ...readRound(`${match.stage}, ${match.round}`, league),
-                ...readOutcome(scoreOf(match), match.status, note),
+                ...readOutcome(asStatusSays(scoreOf(match), match.status), match.status, note),
             });
         })
     );
-    builder.batch.source = 'openfootball';
-    builder.batch.matches = matches.records();
+    matches.finish();
 }

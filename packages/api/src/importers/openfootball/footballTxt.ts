@@ -1,17 +1,20 @@
 import type { CatalogueLeague } from '../../catalogue';
 import type { Note, BatchBuilder } from '../BatchBuilder';
+import type { Content } from '../Content';
 import { quoted, UnreadableFile, UnreadableLine } from '../errors';
 import { dateWritten, type WrittenDate } from '../fields/dates';
 import { orMissing } from '../fields/figures';
 import { kickoffOf, readTime, type TimeOfDay } from '../fields/kickoff';
 import { leagueOfFile } from '../fields/leagues';
-import { readOutcome, readScore } from '../fields/outcome';
+import { readTaggedTeam } from '../fields/names';
+import { asStatusSays, readOutcome } from '../fields/outcome';
 import { isRoundName, readRound } from '../fields/rounds';
+import { readScore } from '../fields/scores';
 import { type Season, seasonOfPath, seasonWithin } from '../fields/seasons';
 import { MatchList } from '../MatchList';
+import type { Reader } from '../Reader';
 import { eachLine, headingOf, shortLines } from './lines';
 import { looksLikeMatch, type MatchParts, splitMatchLine } from './matchLine';
-import { readTaggedTeam } from './teams';
 import { dayInSeason, dayNear } from './years';
 
 const ROUND_MARK = /^(?:[▪»•]\ufe0f?)+/u;
@@ -21,17 +24,18 @@ const DATE_BEFORE_MATCH =
 /** `(Salah 45', Núñez 90+2')` under a match, and `Group A | Italy Wales` above the rounds. */
 const SCORERS_OR_GROUP = /^[([].*\d['’]|\d['’].*[)\]]$|^Group \w+\s*\|/;
 
-export function isFootballTxt(opening: string): boolean {
+export const footballTxt: Reader = { kind: 'openfootball', recognises: isFootballTxt, read: readFootballTxt };
+
+function isFootballTxt({ opening }: Content): boolean {
     const lines = shortLines(opening);
     const signs = [lines.some(headingOf), lines.some(dateOfLine), lines.some(looksLikeMatch)];
     return signs.filter(Boolean).length >= 2;
 }
 
-export function readFootballTxt(text: string, builder: BatchBuilder): void {
+function readFootballTxt({ text }: Content, builder: BatchBuilder): void {
     const schedule = new Schedule(builder);
     eachLine(text, builder, (content, line, note) => schedule.read(content, line, note));
-    builder.batch.source = 'openfootball';
-    builder.batch.matches = schedule.matches.records();
+    schedule.matches.finish();
 }
 
 function dateOfLine(content: string): WrittenDate | undefined {
@@ -40,7 +44,7 @@ function dateOfLine(content: string): WrittenDate | undefined {
 
 /** Follows a file from top to bottom: a title, a round, a date and a time each hold for the matches under them. */
 class Schedule {
-    readonly matches = new MatchList();
+    readonly matches: MatchList;
     private league?: CatalogueLeague;
     private season?: Season;
     /** The headings in force, outermost first. */
@@ -50,7 +54,8 @@ class Schedule {
     private time: TimeOfDay | null = null;
 
     constructor(private readonly builder: BatchBuilder) {
-        this.season = seasonOfPath(builder.path);
+        this.matches = new MatchList(builder);
+        this.season = seasonOfPath(builder.context.path);
     }
 
     read(content: string, line: number, note: Note): void {
@@ -79,7 +84,7 @@ class Schedule {
 
     private startCompetition(title: string): void {
         this.league = leagueOfFile(title, this.builder);
-        this.season = seasonWithin(title) ?? seasonOfPath(this.builder.path);
+        this.season = seasonWithin(title) ?? seasonOfPath(this.builder.context.path);
         this.rounds = [];
         this.day = this.previousDay = undefined;
     }
@@ -104,17 +109,16 @@ class Schedule {
 
     private addMatch(match: MatchParts, line: number, note: Note): void {
         if (match.time !== '') this.time = orMissing(() => readTime(match.time), note);
-        const [home, away] = [readTaggedTeam(match.home, 'home team'), readTaggedTeam(match.away, 'away team')];
         if (this.day === undefined) throw new UnreadableLine('the match has no date above it');
         this.league ??= leagueOfFile('', this.builder);
         this.matches.add(this.league, this.season, {
             line,
-            home,
-            away,
+            home: readTaggedTeam(match.home, 'home team', this.league),
+            away: readTaggedTeam(match.away, 'away team', this.league),
             referee: null,
             ...kickoffOf(this.day, this.time, this.league.timeZone),
             ...readRound(this.rounds.filter(Boolean).join(', '), this.league),
-            ...readOutcome(readScore(match.score), match.status, note),
+            ...readOutcome(asStatusSays(readScore(match.score), match.status), match.status, note),
         });
     }
 }

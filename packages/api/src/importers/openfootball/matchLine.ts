@@ -10,14 +10,20 @@ export interface MatchParts {
     status: string;
 }
 
-const LEADING = /^(?:\(\d+\)\s+)?(?:(\d\d?[:.h]\d\d(?: UTC[+-]\d\d?(?::\d\d)?)?)\s+)?/;
-const VERSUS = /\s(?:v|vs\.?)\s/;
+const CLOCK = String.raw`\d\d?(?:[:.h]\d\d)? ?[ap]\.?m\.?|\d\d?[:.h]\d\d`;
+const LEADING = new RegExp(String.raw`^(?:\(\d+\)\s+)?(?:((?:${CLOCK})(?: UTC[+-]\d\d?(?::\d\d)?)?)\s+)?`, 'i');
+/** A capital `V` is left alone, since it may be part of a name. */
+const VERSUS = /\s(?:v|[vV][sS]|versus)\.?\s/;
 const DASH = /\s[-–]\s/;
-const PAIR = String.raw`\d{1,3}[-–:]\d{1,3}`;
+/** `2-1` or `2 - 1`. With spaces a side is below 20, as `Schalke 04 - 1. FC Köln` and `Mainz 05 - 1860 München` hold no score. */
+const PAIR = String.raw`(?:\d{1,3}[-–:]\d{1,3}|(?:\d|1\d) [-–:] (?:\d|1\d))`;
 /** A score with all that belongs to it: further scores, `pen.`, `a.e.t.` and brackets. */
-const SCORE = new RegExp(String.raw`(?<=\s)${PAIR}(?:\s*(?:pens?\b\.?,?|a\.?e\.?t\b\.?|\([\d\s,:–-]*\))|\s+${PAIR})*(?=\s|$)`, 'i');
+const SCORE = new RegExp(
+    String.raw`(?<=\s)(?:\(\d\d?\) ?)?${PAIR}(?:\s*(?:pens?\b\.?,?|a\.?e\.?t\b\.?|\((?:[\d\s,.:–-]|pens?|a\.?e\.?t)*\))|,?\s+${PAIR})*(?=\s|$)`,
+    'i'
+);
 /** Pieces of a date, a score or another column, which a team's name does not have. */
-const LEFTOVERS = /[[\]]|\d ?[-–:] ?(\d|$)|^\d+[./]\d|\s[-–]$|\s\s|\t|\s(v|vs\.?)\s/;
+const LEFTOVERS = /[[\]]|\d ?[-–:] ?(\d|$)|^\d+[./]\d|\s[-–]$|\s\s|\t/;
 
 export function looksLikeMatch(content: string): boolean {
     return VERSUS.test(content) || SCORE.test(content);
@@ -38,7 +44,7 @@ export function splitMatchLine(content: string): MatchParts | undefined {
     const home = before.slice(0, separator?.index).trim();
     const away = separator ? before.slice(separator.index + separator[0].length).trim() : after;
     const hasStrayText = (separator !== null && after !== '') || content.includes('[') !== content.includes(']');
-    if (hasStrayText || LEFTOVERS.test(home) || LEFTOVERS.test(away)) {
+    if (hasStrayText || [home, away].some((name) => LEFTOVERS.test(name) || VERSUS.test(name))) {
         throw new UnreadableLine(`the match ${quoted(content)} cannot be read`);
     }
     return { time, home, away, score: score?.[0] ?? '', status: tag || word };

@@ -1,0 +1,64 @@
+import { type Figure, type FigureName, FIGURES, MATCH_FIGURES, type MatchFigure, type MatchFigures } from '@football-filter/shared';
+import type { Batch, MatchRecord } from '../../ingest/records';
+import { groupBy } from '../../utils/collections';
+import { outcome } from './outcome';
+
+const named = (...names: FigureName[]): Figure[] => FIGURES.filter(({ name }) => names.includes(name));
+
+/** No match is played without any of these. */
+const NEVER_ZERO_FOR_BOTH = named('Shots', 'Xg', 'Fouls');
+/** A run of zeros is no sign that these were not collected. */
+const OFTEN_ZERO = named('Goals', 'RedCards', 'EarlyGoals', 'LateGoals', 'ScoredFirst');
+const FEWEST_RESULTS_TO_JUDGE = 5;
+
+/** Many sources write 0 for what they did not collect. This takes out the zeros that one match shows to be such. */
+export function dropUncollectedZeros(figures: Partial<MatchFigures>): void {
+    for (const { home, away } of NEVER_ZERO_FOR_BOTH) {
+        if (figures[home] === 0 && figures[away] === 0) figures[home] = figures[away] = null;
+    }
+    // A match without a shot on target is rare but real, and then its other shots are known.
+    const hasShots = Boolean(figures.homeShots ?? 0) || Boolean(figures.awayShots ?? 0);
+    if (figures.homeShotsOnTarget === 0 && figures.awayShotsOnTarget === 0 && !hasShots) {
+        figures.homeShotsOnTarget = figures.awayShotsOnTarget = null;
+    }
+}
+
+/** And this takes out the columns that hold nothing but zeros, in the whole file or in one league's season. */
+export function dropColumnsOfZeros({ matches, remarks }: Batch, hasColumn: (figure: MatchFigure) => boolean): void {
+    const seasons = [...groupBy(matches, ({ leagueId, season }) => `${leagueId} ${season}`).values()];
+    const figures = FIGURES.filter((figure) => !OFTEN_ZERO.includes(figure));
+
+    for (const results of seasons.length > 1 ? [matches, ...seasons] : seasons) {
+        if (isUnplayed(results)) {
+            results.filter(({ status }) => status === 'finished').forEach((match) => Object.assign(match, outcome('scheduled')));
+            remarks.push({
+                line: results[0].line,
+                reason: 'every score is 0-0, so the matches count as not played',
+                skipped: false,
+            });
+        }
+        for (const { name, home, away, label } of figures) {
+            const zeros = [home, away].filter((side) => hasColumn(side) && isAlwaysZero(results, side));
+            // One side often goes five first halves without a goal.
+            if (zeros.length < (name === 'GoalsHT' ? 2 : 1)) continue;
+            for (const match of results) zeros.forEach((side) => (match[side] = null));
+            const whose = zeros.length === 2 ? '' : `${zeros[0] === home ? 'home' : 'away'} `;
+            remarks.push({
+                line: results[0].line,
+                reason: `${whose}${label}: 0 in every result, so taken as not collected`,
+                skipped: false,
+            });
+        }
+    }
+}
+
+/** Exports write the matches of a new season as 0-0 until they are played. */
+function isUnplayed(matches: MatchRecord[]): boolean {
+    return isAlwaysZero(matches, 'homeGoals') && !matches.some((match) => MATCH_FIGURES.some((figure) => match[figure]));
+}
+
+function isAlwaysZero(matches: MatchRecord[], figure: MatchFigure): boolean {
+    return (
+        !matches.some((match) => match[figure]) && matches.filter((match) => match[figure] === 0).length >= FEWEST_RESULTS_TO_JUDGE
+    );
+}
