@@ -1,9 +1,8 @@
+import { VERSION_PATTERN } from '@football-filter/shared';
 import type { Request, RequestHandler, Response } from 'express';
 import { HttpError } from '../middleware/errors';
 import type { LeagueService } from '../services/league.service';
 import { gunzip, type EncodedJson } from '../snapshots/encodedJson';
-
-const VERSION = /^[0-9a-f]{16}$/;
 
 async function send(request: Request, response: Response, { version, gzipped }: EncodedJson): Promise<void> {
     response.vary('Accept-Encoding').setHeader('ETag', `"${version}"`);
@@ -25,7 +24,7 @@ export function sendSnapshot(leagues: LeagueService): RequestHandler<{ id: strin
         const { since } = request.query;
         const answer = await leagues.download(
             request.params.id,
-            typeof since === 'string' && VERSION.test(since) ? since : undefined
+            typeof since === 'string' && VERSION_PATTERN.test(since) ? since : undefined
         );
         if (!answer) throw new HttpError('notFound', 'There is no data for this league.');
         await send(request, response, answer);

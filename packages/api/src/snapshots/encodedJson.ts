@@ -14,7 +14,7 @@ export interface EncodedJson {
 }
 
 export async function encodeJson(text: string): Promise<EncodedJson> {
-    return { version: versionOfHash(hash('sha256', text)), gzipped: await gzip(text) };
+    return { version: versionOfHash(hash('sha256', text, 'buffer')), gzipped: await gzip(text) };
 }
 
 export async function decodeJson<Value>(gzipped: Buffer): Promise<Value> {

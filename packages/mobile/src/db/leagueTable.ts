@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
-import { withChecksum, verifyChecksum } from './checksum';
+import { withChecksum } from './checksum';
+import { openLeague, type OpenedLeague } from './openLeague';
 import type { SqlConnection, SqlFile, StorageProblem } from './sqlFile';
 
 /** A file of any other version is started afresh, since all that it holds can be downloaded again. */
@@ -20,24 +21,28 @@ export interface LeagueRow {
     packed: Uint8Array<ArrayBuffer>;
 }
 
+export type OpenedRow = LeagueRow & OpenedLeague;
+
 async function readPragma(connection: SqlConnection, name: string): Promise<unknown> {
     const [row] = await connection.getAllAsync<Record<string, unknown>>(`PRAGMA ${name}`);
     return row[name];
 }
 
 /** On the web, expo-sqlite overwrites each blob as it steps to the next row, so all of them are read as one. */
-async function readRows(connection: SqlConnection): Promise<LeagueRow[]> {
-    const rows = await connection.getAllAsync<Omit<LeagueRow, 'packed'> & { size: number }>(
-        'SELECT id, version, synced_at AS syncedAt, length(packed) AS size FROM leagues ORDER BY rowid'
-    );
-    const [{ joined }] = await connection.getAllAsync<{ joined: Uint8Array }>(
-        `SELECT CAST(group_concat(packed, '') AS BLOB) AS joined FROM (SELECT packed FROM leagues ORDER BY rowid)`
-    );
+const ALL_ROWS = `
+    SELECT json_group_array(json_array(id, version, synced_at, length(packed))) AS heads,
+           CAST(group_concat(packed, '') AS BLOB) AS joined
+    FROM leagues`;
+
+async function readRows(connection: SqlConnection): Promise<OpenedRow[]> {
+    const [{ heads, joined }] = await connection.getAllAsync<{ heads: string; joined: Uint8Array<ArrayBuffer> }>(ALL_ROWS);
+    const rows: [id: string, version: string, syncedAt: number, size: number][] = JSON.parse(heads);
     let end = 0;
-    const unsealed = await Promise.all(rows.map(({ size }) => verifyChecksum(joined.slice(end, (end += size)))));
-    return rows.flatMap(({ id, version, syncedAt }, row) =>
-        unsealed[row] ? [{ id, version, syncedAt, packed: unsealed[row] }] : []
-    );
+    const opened = await Promise.all(rows.map((row) => openLeague(joined.subarray(end, (end += row[3])))));
+    return rows.flatMap(([id, version, syncedAt], row) => {
+        const league = opened[row];
+        return league?.data.league.id === id ? [{ id, version, syncedAt, ...league }] : [];
+    });
 }
 
 /** One row per league, on one connection, one task at a time. Each write is one statement, so it lands whole or not at all. */
@@ -50,12 +55,12 @@ export class LeagueTable {
     constructor(private readonly file: SqlFile) {}
 
     /** Opens the file and reads every row that is not damaged. A file that cannot be read is started afresh. */
-    load(): Promise<LeagueRow[]> {
+    load(): Promise<OpenedRow[]> {
         return this.turns.runExclusive(async () => {
             this.problem = await this.file.claim();
             if (this.problem) return [];
             try {
-                return await this.readAll().catch(() => this.rebuild([]));
+                return await this.readAll().catch(() => this.rebuild([]).then(() => []));
             } catch {
                 this.problem = 'unavailable';
                 this.connection = null;
@@ -101,7 +106,7 @@ export class LeagueTable {
         return this.connection;
     }
 
-    private async readAll(): Promise<LeagueRow[]> {
+    private async readAll(): Promise<OpenedRow[]> {
         const connection = await this.connect();
         const version = await readPragma(connection, 'user_version');
         if (version === 0) await connection.execAsync(SCHEMA);
@@ -125,13 +130,12 @@ export class LeagueTable {
         }
     }
 
-    private async rebuild(rows: LeagueRow[]): Promise<LeagueRow[]> {
+    private async rebuild(rows: LeagueRow[]): Promise<void> {
         const damaged = this.connection;
         this.connection = null;
         await damaged?.closeAsync();
         await this.file.erase();
         await (await this.connect()).execAsync(SCHEMA);
         for (const row of rows) await this.write(row);
-        return rows;
     }
 }

@@ -9,14 +9,8 @@ export interface HeldLeague extends LeagueRow {
     data: StoredLeague;
 }
 
-function unpackIfSound(row: LeagueRow): HeldLeague[] {
-    try {
-        const data = unpackLeague(row.packed);
-        return data.league.id === row.id ? [{ ...row, data }] : [];
-    } catch {
-        return [];
-    }
-}
+/** Stands for the version of an upgraded league. No list names it, so the league is downloaded again, and used until then. */
+const OUTDATED = 'outdated';
 
 /** The downloaded leagues: stored in SQLite, and read from memory. */
 export class FootballLibrary {
@@ -46,11 +40,18 @@ export class FootballLibrary {
 
     /** Reads what is stored. A damaged row is left out, so its league is downloaded again. */
     async open(): Promise<{ held: HeldLeague[]; problem: StorageProblem | null }> {
-        const held = (await this.table.load()).flatMap(unpackIfSound);
+        const rows = await this.table.load();
+        const held = rows.map((row) => (row.upgraded ? { ...row, version: OUTDATED } : row));
+        // So that the next start need not upgrade them again. Where there is no room, it will.
+        for (const row of held) if (row.upgraded) this.table.save(row, () => held).catch(() => undefined);
         this.held = new Map(held.map((league) => [league.id, league]));
         this.current = null;
         this.announce();
         return { held, problem: this.table.problem };
+    }
+
+    find(leagueId: string): HeldLeague | undefined {
+        return this.held.get(leagueId);
     }
 
     /** Replaces a league in one write. If that rejects, the league stays as it was. */

@@ -1,6 +1,7 @@
 import type { Snapshot } from './snapshot';
 
-const VERSION_LENGTH = 16;
+const VERSION_BYTES = 8;
+export const VERSION_PATTERN = /^[0-9a-f]{16}$/;
 
 const isObject = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
 
@@ -18,5 +19,7 @@ export function sortedJson(value: unknown): string {
 /** The one text of a snapshot, however it was put together. The backend sends it, and its hash is the version. */
 export const snapshotText = (snapshot: Snapshot): string => sortedJson(snapshot);
 
-/** Given the SHA-256 of a snapshot's text, in hexadecimal. */
-export const versionOfHash = (sha256: string): string => sha256.slice(0, VERSION_LENGTH);
+/** Given the SHA-256 of a snapshot's text. */
+export function versionOfHash(sha256: Uint8Array): string {
+    return Array.from(sha256.subarray(0, VERSION_BYTES), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}

@@ -1,9 +1,16 @@
 import { createHash } from 'node:crypto';
-import { parseSnapshot, type LeagueList, type MatchState, type Snapshot } from '@football-filter/shared';
+import {
+    parseSnapshot,
+    snapshotText,
+    versionOfHash,
+    type LeagueList,
+    type MatchState,
+    type Snapshot,
+} from '@football-filter/shared';
 import type { FootballClient } from '@/services/footballClient';
 import { BackendFailure } from '@/services/http';
 
-export const versionOf = (snapshot: Snapshot) => createHash('sha1').update(JSON.stringify(snapshot)).digest('hex');
+export const versionOf = (snapshot: Snapshot) => versionOfHash(createHash('sha256').update(snapshotText(snapshot)).digest());
 
 export function listOf(snapshots: Snapshot[]): LeagueList {
     return {

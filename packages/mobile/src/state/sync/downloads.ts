@@ -21,38 +21,39 @@ export const checkOnline =
     };
 
 const fetchAndKeep =
-    ({ id, version }: ListedLeague): AppThunk<Promise<Failure | null>> =>
-    async (_dispatch, getState, { backend, football, clock }) => {
-        const parsed = await backend.snapshot(id);
+    ({ id, version: listedVersion }: ListedLeague): AppThunk<Promise<Failure | null>> =>
+    async (dispatch, getState, { backend, football, clock }) => {
+        const parsed = await backend.snapshot(id, football.find(id));
         if (parsed.status !== 'ok') return { fault: parsed.status === 'newerFormat' ? 'newerFormat' : 'garbled' };
 
-        const { snapshot } = parsed;
+        const { snapshot, version = listedVersion } = parsed;
         if (snapshot.league.id !== id) return { fault: 'garbled' };
         // Real and invented clubs never mix: the backend has turned since it gave its list.
         if (snapshot.sample !== getState().sync.list.sample) return { fault: 'moved' };
-        return football.keep(snapshot, version, clock()).then(
-            () => null,
-            () => ({ fault: 'noRoom' })
-        );
+        try {
+            await football.keep(snapshot, version, clock());
+        } catch {
+            return { fault: 'noRoom' };
+        }
+        dispatch(downloadStored({ id, version, at: clock() }));
+        return null;
     };
 
 /** Resolves to the failure, if there was one. Being offline is no failure: the league goes back in the queue. */
 const downloadLeague =
     (league: ListedLeague): AppThunk<Promise<Failure | null>> =>
     async (dispatch, _getState, { clock }) => {
-        const { id, version } = league;
+        const { id } = league;
         dispatch(downloadStarted(id));
         const failure = await dispatch(fetchAndKeep(league)).catch(failureOf);
-        if (!failure) {
-            dispatch(downloadStored({ id, version, at: clock() }));
-        } else if (await dispatch(checkOnline())) {
-            dispatch(downloadFailed({ id, failure, at: clock() }));
-            await dispatch(persistSyncState());
-            return failure;
-        } else {
+        if (!failure) return null;
+        if (!(await dispatch(checkOnline()))) {
             dispatch(downloadsQueued({ ids: [id] }));
+            return null;
         }
-        return null;
+        dispatch(downloadFailed({ id, failure, at: clock() }));
+        await dispatch(persistSyncState());
+        return failure;
     };
 
 /** Works through the pending leagues, a few at a time. Resolves to the failure that made it stop early, if one did. */
