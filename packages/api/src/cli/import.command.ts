@@ -1,17 +1,17 @@
-import { DatabaseInUseError } from '../db/database';
-import { checkReadOptions, type ReadOptions } from '../importers';
+import path from 'node:path';
+import type { ReadOptions } from '../importers';
 import { describeOutcome, summariseImport } from '../importers/files/describeImport';
 import type { ImportProgress } from '../importers/files/importFiles';
-import { withServices, type DatabaseOption } from './context';
+import { withImports, type DatabaseOption } from './context';
 
 /** Without a terminal to redraw a line in, progress is a line for every so many files. */
 const FILES_PER_LINE = 50;
 
 export async function importCommand(paths: string[], { db, ...options }: DatabaseOption & ReadOptions): Promise<void> {
-    checkReadOptions(options);
-    const outcomes = await withServices({ db }, ({ imports }) => imports.importPaths(paths, options, showProgress))
-        .catch(pointToWatch)
-        .finally(clearProgress);
+    const absolute = paths.map((each) => each && path.resolve(each));
+    const outcomes = await withImports({ db }, (imports) => imports.importPaths(absolute, options, progressPrinter())).finally(
+        clearProgress
+    );
     if (outcomes.length === 0) throw new Error(`There are no data files in ${paths.join(', ')}.`);
 
     // Refusals come last, where they are seen.
@@ -21,16 +21,16 @@ export async function importCommand(paths: string[], { db, ...options }: Databas
     if (refused.length > 0) process.exitCode = 1;
 }
 
-function pointToWatch(error: Error): never {
-    if (!(error instanceof DatabaseInUseError)) throw error;
-    throw new Error(`${error.message} Stop that server first, or run it as "serve --watch DIR" and put the files in DIR.`);
-}
-
-function showProgress({ step, position, total }: ImportProgress): void {
-    const text = `${step} file ${position} of ${total}`;
-    clearProgress();
-    if (process.stderr.isTTY) process.stderr.write(text);
-    else if (position % FILES_PER_LINE === 1) console.error(text);
+function progressPrinter(): (progress: ImportProgress) => void {
+    let printed = '';
+    return ({ step, position, total }) => {
+        const text = `${step} file ${position} of ${total}`;
+        const stretch = `${step} ${Math.floor(position / FILES_PER_LINE)}`;
+        clearProgress();
+        if (process.stderr.isTTY) process.stderr.write(text);
+        else if (stretch !== printed) console.error(text);
+        printed = stretch;
+    };
 }
 
 function clearProgress(): void {

@@ -1,5 +1,4 @@
 import type { RequestHandler } from 'express';
-import type { FeedMatch } from '../importers/feed/feedSchema';
 import { bearerToken } from '../middleware/bearerToken';
 import type { FeedService } from '../services/feed.service';
 
@@ -10,8 +9,8 @@ export function admitOperator(feed: FeedService): RequestHandler {
     };
 }
 
-export function takeMatches(feed: FeedService): RequestHandler<Record<string, string>, unknown, { matches: FeedMatch[] }> {
+export function takeMatches(feed: FeedService): RequestHandler<Record<string, string>, unknown, Buffer | undefined> {
     return async (request, response) => {
-        response.json(await feed.take(request.body.matches));
+        response.json(await feed.take(request.body ?? new Uint8Array()));
     };
 }

@@ -1,12 +1,14 @@
-import { isInPlay, MATCH_FIGURES, MAX_FIGURE, type MatchFigure } from '@football-filter/shared';
+import { FIGURES, isInPlay, MAX_FIGURE, type Figure, type MatchFigures } from '@football-filter/shared';
 import { findLeague } from '../catalogue';
-import type { Batch, DeductionRecord, LineRemark, MatchRecord, PlayerRecord, TeamName } from './records';
+import { hasHalfTimeAboveScore } from './matches/figures';
+import type { Batch, DeductionRecord, LineRemark, MatchRecord, PlayerRecord, StandingsRecord, TeamName } from './records';
+import { exactTeamKey } from './sources/names';
 
 export const MAX_NAME_LENGTH = 120;
+export const SELF_PLAY = 'a team cannot play itself';
 const MAX_SEASON_FIGURE = 999;
 
-const SCORE: MatchFigure[] = ['homeGoals', 'awayGoals'];
-const HALF_TIME: MatchFigure[] = ['homeGoalsHT', 'awayGoalsHT'];
+const [SCORE, HALF_TIME, ...FINAL_FIGURES] = FIGURES;
 const UNSTORABLE = /[\p{Cc}\p{Cs}]/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
@@ -20,12 +22,22 @@ export function checkBatch(batch: Batch): Batch {
             return !reason;
         });
 
+    const competitions = sound(batch.competitions, ({ name }) => textFault(name));
+    const named = new Set(competitions.map(({ leagueId }) => leagueId));
+    const inLeagues = <Item extends { line: number; leagueId: string }>(items: Item[]): Item[] =>
+        sound(items, ({ leagueId }) =>
+            named.has(leagueId) || findLeague(leagueId) ? undefined : `there is no league "${leagueId}"`
+        );
+
     return {
-        source: batch.source,
-        matches: sound(batch.matches, matchFault).map((match) => withSoundFigures(match, remarks)),
-        players: sound(batch.players, playerFault),
-        deductions: sound(batch.deductions, deductionFault),
+        ...batch,
+        competitions,
+        matches: sound(inLeagues(batch.matches), matchFault).map((match) => withSoundFigures(match, remarks)),
+        standings: sound(inLeagues(batch.standings), standingsFault),
+        players: sound(inLeagues(batch.players), playerFault),
+        deductions: sound(inLeagues(batch.deductions), deductionFault),
         aliases: sound(batch.aliases, ({ name, aliases }) => textFault(name, ...aliases)),
+        statistics: batch.statistics.map((record) => ({ ...record, figures: withinLimits(record.figures, record.line, remarks) })),
         remarks,
     };
 }
@@ -33,7 +45,8 @@ export function checkBatch(batch: Batch): Batch {
 function matchFault(match: MatchRecord): string | undefined {
     if (!Number.isFinite(match.kickoff)) return 'the match has no date';
     if (isBeforeItsSeason(match)) return `the date is before the season ${match.season} began`;
-    return leagueFault(match) ?? teamFault(match.home) ?? teamFault(match.away) ?? textFault(match.referee, match.stage);
+    const fault = teamFault(match.home) ?? teamFault(match.away) ?? textFault(match.referee, match.stage, match.group);
+    return fault ?? (exactTeamKey(match.home) === exactTeamKey(match.away) ? SELF_PLAY : undefined);
 }
 
 /** No league starts 2025/26 before June 2025. Such a date has the wrong year, and would double a match of the spring. */
@@ -44,16 +57,16 @@ function isBeforeItsSeason({ leagueId, season, kickoff }: MatchRecord): boolean 
 function playerFault(player: PlayerRecord): string | undefined {
     const figures = [player.goals, player.assists, player.yellowCards];
     if (!figures.every((figure) => isFigure(figure, MAX_SEASON_FIGURE))) return outOfRange('figures', MAX_SEASON_FIGURE);
-    return leagueFault(player) ?? teamFault(player.team) ?? textFault(player.name);
+    return teamFault(player.team) ?? textFault(player.name);
 }
 
 function deductionFault(deduction: DeductionRecord): string | undefined {
     if (!isFigure(Math.abs(deduction.points), MAX_FIGURE)) return outOfRange('points', MAX_FIGURE);
-    return leagueFault(deduction) ?? teamFault(deduction.team);
+    return teamFault(deduction.team);
 }
 
-function leagueFault({ leagueId }: { leagueId: string }): string | undefined {
-    return findLeague(leagueId) ? undefined : `there is no league "${leagueId}"`;
+function standingsFault({ stage, group, rows }: StandingsRecord): string | undefined {
+    return textFault(stage, group) ?? rows.map(({ team }) => teamFault(team)).find(Boolean);
 }
 
 function teamFault({ name, ident }: TeamName): string | undefined {
@@ -74,30 +87,38 @@ function outOfRange(what: string, limit: number): string {
     return `${what} must be whole and from 0 to ${limit}`;
 }
 
-function withSoundFigures(record: MatchRecord, remarks: LineRemark[]): MatchRecord {
-    const match = { ...record, minute: isInPlay(record.status) ? record.minute : null };
-    const leaveOut = (figures: readonly MatchFigure[], reason?: string): void => {
-        figures.forEach((figure) => (match[figure] = null));
-        if (reason) remarks.push({ line: match.line, reason, skipped: false });
-    };
-
-    // Corners and cards count only once they are final, and goals only once the ball is rolling.
-    if (isInPlay(match.status)) leaveOut(MATCH_FIGURES.filter((figure) => !SCORE.includes(figure) && !HALF_TIME.includes(figure)));
-    else if (match.status !== 'finished') leaveOut(MATCH_FIGURES);
-
-    for (const figure of MATCH_FIGURES) {
-        if (!isFigure(match[figure], MAX_FIGURE)) leaveOut([figure], `${outOfRange(figure, MAX_FIGURE)}, and is left out`);
+function withinLimits<Figures extends Partial<MatchFigures>>(given: Figures, line: number, remarks: LineRemark[]): Figures {
+    const faulty = FIGURES.filter(
+        ({ home, away, most }) => !isFigure(given[home] ?? null, most) || !isFigure(given[away] ?? null, most)
+    );
+    for (const { label, most, hundredths } of faulty) {
+        remarks.push({
+            line,
+            reason: `${hundredths ? `${label} must be from 0 to ${most / 100}` : outOfRange(label, most)}, and are left out`,
+            skipped: false,
+        });
     }
-    for (const [home, away] of [SCORE, HALF_TIME]) {
-        if ((match[home] === null) !== (match[away] === null)) leaveOut([home, away], 'half a score is left out');
-    }
-    if (hasHalfTimeAboveScore(match)) leaveOut(HALF_TIME, 'the half-time score is above the full-time score, and is left out');
-    if (match.status === 'finished' && match.homeGoals === 0 && match.awayGoals === 0) {
-        HALF_TIME.forEach((figure) => (match[figure] = 0));
-    }
-    return match;
+    return without(given, faulty);
 }
 
-export function hasHalfTimeAboveScore(match: Record<MatchFigure, number | null>): boolean {
-    return (match.homeGoalsHT ?? 0) > (match.homeGoals ?? Infinity) || (match.awayGoalsHT ?? 0) > (match.awayGoals ?? Infinity);
+function withSoundFigures(record: MatchRecord, remarks: LineRemark[]): MatchRecord {
+    const { status, line } = record;
+    // Corners and cards count only once they are final, and goals only once the ball is rolling.
+    const early = status === 'finished' ? [] : isInPlay(status) ? FINAL_FIGURES : FIGURES;
+    let match = withinLimits(without(record, early), line, remarks);
+    const leaveOut = (figure: Figure, reason: string): void => {
+        match = without(match, [figure]);
+        remarks.push({ line, reason, skipped: false });
+    };
+
+    for (const score of [SCORE, HALF_TIME]) {
+        if ((match[score.home] === null) !== (match[score.away] === null)) leaveOut(score, 'half a score is left out');
+    }
+    if (hasHalfTimeAboveScore(match)) leaveOut(HALF_TIME, 'the half-time score is above the full-time score, and is left out');
+    return match.minute === null || isInPlay(status) ? match : { ...match, minute: null };
+}
+
+function without<Figures extends Partial<MatchFigures>>(given: Figures, figures: readonly Figure[]): Figures {
+    const present = figures.flatMap(({ home, away }) => [home, away]).filter((side) => given[side] !== null);
+    return present.length === 0 ? given : { ...given, ...Object.fromEntries(present.map((side) => [side, null])) };
 }

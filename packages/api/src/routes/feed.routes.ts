@@ -1,9 +1,11 @@
-import { Router } from 'express';
+import express, { Router } from 'express';
 import { admitOperator, takeMatches } from '../controllers/feed.controller';
-import { feedSchema, MAX_FEED_BYTES } from '../importers/feed/feedSchema';
-import { validBody } from '../middleware/validate';
+import { MAX_FEED_BYTES } from '../importers';
 import type { Services } from '../services';
 
+// Any content type, since `curl --data-binary @-` calls a piped reply a form.
+const readBody = express.raw({ type: () => true, limit: MAX_FEED_BYTES });
+
 export function feedRoutes({ feed }: Services): Router {
-    return Router().post('/feed/matches', admitOperator(feed), validBody(feedSchema, MAX_FEED_BYTES), takeMatches(feed));
+    return Router().post('/feed/matches', admitOperator(feed), readBody, takeMatches(feed));
 }

@@ -1,26 +1,41 @@
 import { hash, timingSafeEqual } from 'node:crypto';
-import { findLeague } from '../catalogue';
-import type { FeedMatch } from '../importers/feed/feedSchema';
-import { kickoffOf } from '../importers/fields/kickoff';
-import { FEED_SOURCE, RefusedBatch, type IngestReport, type IngestService } from '../ingest';
-import { newBatch, type MatchRecord } from '../ingest/records';
+import type { Clock } from '@football-filter/shared';
+import { readFeedBody, UnreadableFile } from '../importers';
+import { RefusedCall, type IngestReport, type IngestService } from '../ingest';
 import { HttpError } from '../middleware/errors';
 
-type FeedReceipt = IngestReport['matches'] & {
-    /** In the order in which the matches were sent. */
-    ids: (string | null)[];
-    newTeams: string[];
-    /** What was not taken as sent. `match` counts from 1. */
-    remarks: { match: number; reason: string }[];
-};
+type FeedReceipt = IngestReport['matches'] &
+    Pick<IngestReport, 'newTeams' | 'newLeagues'> & {
+        /** In the order in which the matches were sent. `null` for one that is not served. */
+        ids: (string | null)[];
+        /** What was not taken as sent. `match` counts from 1. */
+        remarks: { match: number; reason: string }[];
+    };
 
 export interface FeedService {
     /** Throws the fitting refusal unless the feed is on and this is its token. */
     admit(token: string | undefined): void;
-    take(matches: FeedMatch[]): Promise<FeedReceipt>;
+    /** Takes matches in our own form, or a provider's reply as it is. */
+    take(body: Uint8Array): Promise<FeedReceipt>;
 }
 
-export function createFeedService(ingest: IngestService, feedToken: string | undefined): FeedService {
+export function createFeedService(ingest: IngestService, clock: Clock, feedToken: string | undefined): FeedService {
+    async function take(body: Uint8Array): Promise<FeedReceipt> {
+        const batch = readFeedBody(body, clock(), await ingest.leagues());
+        // The operator can mend a call of their own, but not a provider's reply.
+        const isOwnForm = batch.matches.every(({ providerId }) => !providerId);
+        const { ids, report } = await ingest.takeFeedCall(batch, { everyMatch: isOwnForm });
+
+        const sent = [...batch.matches, ...batch.remarks].reduce((last, { line }) => Math.max(last, line), 0);
+        return {
+            ids: Array.from({ length: sent }, (_, index) => ids.get(index + 1) ?? null),
+            ...report.matches,
+            newTeams: report.newTeams,
+            newLeagues: report.newLeagues,
+            remarks: report.remarks.map(({ line, reason }) => ({ match: line, reason })),
+        };
+    }
+
     return {
         admit(token) {
             if (!feedToken) throw new HttpError('notFound', 'The feed is off. Set FEED_TOKEN to turn it on.');
@@ -30,24 +45,10 @@ export function createFeedService(ingest: IngestService, feedToken: string | und
             }
         },
 
-        async take(matches) {
-            const batch = newBatch(FEED_SOURCE, { matches: matches.map(asRecord) });
-            const result = await ingest.store(batch, { everyMatch: true }).catch((error) => {
-                throw error instanceof RefusedBatch ? new HttpError('invalidRequest', error.message) : error;
-            });
-            return {
-                ids: result.matchIds,
-                ...result.matches,
-                newTeams: result.newTeams,
-                remarks: result.remarks.map(({ line, reason }) => ({ match: line, reason })),
-            };
-        },
+        take: (body) =>
+            take(body).catch((error) => {
+                const isRefusal = error instanceof UnreadableFile || error instanceof RefusedCall;
+                throw isRefusal ? new HttpError('invalidRequest', error.message) : error;
+            }),
     };
-}
-
-function asRecord({ kickoff, ...match }: FeedMatch, index: number): MatchRecord {
-    const start = kickoff.includes('T')
-        ? { kickoff: Date.parse(kickoff), timeKnown: true }
-        : kickoffOf(Date.parse(kickoff), null, findLeague(match.leagueId)!.timeZone);
-    return { ...match, ...start, line: index + 1 };
 }

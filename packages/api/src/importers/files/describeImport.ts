@@ -1,17 +1,25 @@
-import type { IngestReport } from '../../ingest';
+import type { IngestReport, SourceSummary } from '../../ingest';
 import type { FileOutcome } from './importFiles';
 
-/** One file's part of the report: a headline, and under it the new teams and each line that was not stored as written. */
+const MOST_COLUMNS_LISTED = 12;
+
+/** One file's part of the report: a headline, and under it what was read, what is new, and each line that was not stored as written. */
 export function describeOutcome(outcome: FileOutcome): string[] {
-    const path = outcome.path.replace(/\p{Cc}/gu, '?');
+    const path = printable(outcome.path);
     if (outcome.state === 'refused') return [`${path}: refused: ${outcome.reason}`];
 
-    const { leagueIds, newTeams, remarks } = outcome.report;
+    const { leagueIds, figuresRead, columnsPassedOver, newLeagues, newTeams, remarks } = outcome.report;
+    const lists = {
+        'figures read': figuresRead,
+        'columns passed over': shortened(columnsPassedOver),
+        'new leagues': newLeagues,
+        'new teams': newTeams,
+    };
     const headline = [leagueIds.join(', '), describeContent(outcome.report)].filter(Boolean).join(': ');
     return [
         `${path}: ${headline}${outcome.state === 'unchanged' ? ' (imported before)' : ''}`,
-        ...(newTeams.length > 0 ? [`    new teams: ${newTeams.join(', ')}`] : []),
-        ...remarks.map(({ line, reason, skipped }) => `    line ${line}${skipped ? ' skipped' : ''}: ${reason}`),
+        ...Object.entries(lists).flatMap(([label, list]) => (list.length > 0 ? printable(`    ${label}: ${list.join(', ')}`) : [])),
+        ...remarks.map(({ line, reason, skipped }) => printable(`    line ${line}${skipped ? ' skipped' : ''}: ${reason}`)),
     ];
 }
 
@@ -28,20 +36,56 @@ export function summariseImport(outcomes: FileOutcome[]): string {
     return `${counted(reports.length, 'file')} imported, ${outcomes.length - reports.length} refused: ${matches}; ${counted(skipped, 'line')} skipped.`;
 }
 
-function describeContent({ matches, players, deductions, clubs }: IngestReport): string {
+export function describeSource(source: SourceSummary): string {
+    const { path, kind, storedAt, leagueIds, results, fixtures, period } = source;
+    const matches =
+        period && `${counted(results, 'result')} and ${counted(fixtures, 'fixture')}, ${period.map(dateOf).join(' to ')}`;
+    const content = [matches, ...describeLists(source)].filter(Boolean).join('; ') || 'names of competitions';
+    return `${printable(path)} (${kind}, stored ${dateOf(storedAt)}): ${[leagueIds.join(', '), content].filter(Boolean).join(': ')}`;
+}
+
+function describeContent(report: IngestReport): string {
+    const { matches, withdrawn, competitions } = report;
     const parts = [
         Object.values(matches).some(Boolean) && describeMatches(matches),
+        withdrawn > 0 && `${counted(withdrawn, 'row')} of its earlier version replaced`,
+        ...describeLists(report),
+    ];
+    return (
+        parts.filter(Boolean).join('; ') ||
+        (competitions > 0 ? `names of ${counted(competitions, 'competition')}` : 'nothing to store')
+    );
+}
+
+function describeLists({ statistics, tables, players, deductions, clubs }: IngestReport | SourceSummary): (string | false)[] {
+    return [
+        statistics > 0 && `statistics of ${counted(statistics, 'match', 'matches')}`,
+        tables > 0 && counted(tables, 'table'),
         players > 0 && counted(players, 'player'),
         deductions > 0 && counted(deductions, 'deduction'),
         clubs > 0 && `aliases of ${counted(clubs, 'club')}`,
     ];
-    return parts.filter(Boolean).join('; ') || 'nothing to store';
 }
 
 function describeMatches({ added, changed, unchanged }: IngestReport['matches']): string {
     return `${counted(added, 'match', 'matches')} added, ${changed} changed, ${unchanged} unchanged`;
 }
 
-function counted(count: number, one: string, many = `${one}s`): string {
+/** Files with odds have hundreds of columns. */
+function shortened(columns: string[]): string[] {
+    const unlisted = columns.length - MOST_COLUMNS_LISTED;
+    return unlisted > 1 ? [...columns.slice(0, MOST_COLUMNS_LISTED), `and ${unlisted} more`] : columns;
+}
+
+export function counted(count: number, one: string, many = `${one}s`): string {
     return `${count} ${count === 1 ? one : many}`;
+}
+
+/** Paths and headings are other people's text, which must not steer a terminal. */
+export function printable(text: string): string {
+    return text.replace(/\p{Cc}/gu, '?');
+}
+
+function dateOf(time: number): string {
+    return new Date(time).toISOString().slice(0, 10);
 }

@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
-import { basename } from 'node:path';
-import { checkLimit, readBatch, UnreadableFile, type ReadOptions } from '..';
-import { RefusedBatch, type IngestReport, type IngestService } from '../../ingest';
-import { inImportOrder, type ReadFile } from './importOrder';
+import path from 'node:path';
+import type { Clock } from '@football-filter/shared';
+import { checkLimit, checkReadOptions, readBatch, UnreadableFile, type ReadOptions } from '..';
+import type { CatalogueLeague } from '../../catalogue';
+import type { IngestReport, IngestService, SourceFile, SourceSummary } from '../../ingest';
 import { listFiles } from './listFiles';
 
 export type FileOutcome =
@@ -15,85 +16,92 @@ export interface ImportProgress {
     total: number;
 }
 
+export interface ForgetOutcome {
+    /** The paths of the sources that are withdrawn. */
+    forgotten: string[];
+    /** The names that mean no source. */
+    unknown: string[];
+    /** The team names that are in doubt without these sources. */
+    doubts: string[];
+}
+
+/** Arguments and results are plain JSON, so that a command can reach the server that holds the database. */
 export interface ImportService {
     /** Stores each file whole or not at all. One that is refused does not hold up the others. */
     importPaths(paths: string[], options?: ReadOptions, onProgress?: (progress: ImportProgress) => void): Promise<FileOutcome[]>;
+    sources(): Promise<SourceSummary[]>;
+    /** Withdraws sources, each named as `sources` lists it or by a folder that it is in. */
+    forget(names: string[]): Promise<ForgetOutcome>;
 }
 
-interface NewFile extends ReadFile {
-    path: string;
-    fingerprint: string;
-}
+export function createImportService(ingest: IngestService, clock: Clock): ImportService {
+    async function read(file: string, options: ReadOptions, leagues: CatalogueLeague[]): Promise<SourceFile | FileOutcome> {
+        const bytes = await readContent(file).catch((error) => refusal(file, error));
+        if ('state' in bytes) return bytes;
 
-export function createImportService(ingest: IngestService): ImportService {
-    async function read(path: string, options: ReadOptions): Promise<NewFile | FileOutcome> {
-        const content = await readContent(path).catch((error) => refusal(path, error));
-        if ('state' in content) return content;
-
-        const { bytes, modified } = content;
-        const contentHash = hash('sha256', bytes);
-        // The name and the options can say which league the content is about.
-        const fingerprint = JSON.stringify([contentHash, basename(path), options.league, options.timezone, options.encoding]);
-        const earlier = await ingest.recall(fingerprint);
-        if (earlier) return { path, state: 'unchanged', report: asUnchanged(earlier) };
+        const reading = JSON.stringify([options.league, options.timezone, options.encoding]);
+        const version = { path: path.resolve(file), contentHash: hash('sha256', bytes), reading };
+        const earlier = await ingest.recall(version);
+        if (earlier) return { path: file, state: 'unchanged', report: asUnchanged(earlier) };
 
         try {
-            return { path, fingerprint, contentHash, modified, batch: readBatch({ path, bytes }, options) };
+            return { ...version, batch: readBatch({ path: file, bytes }, options, clock(), leagues) };
         } catch (error) {
-            return refusal(path, error as Error);
-        }
-    }
-
-    async function store({ path, batch, fingerprint }: NewFile): Promise<FileOutcome> {
-        try {
-            // Deductions are the operator's word of today, and an appeal can bring back an earlier figure.
-            const report = await ingest.store(batch, batch.deductions.length > 0 ? {} : { fingerprint });
-            return { path, state: 'stored', report };
-        } catch (error) {
-            if (error instanceof RefusedBatch) return refusal(path, error);
-            throw error;
+            return refusal(file, error as Error);
         }
     }
 
     return {
         async importPaths(paths, options = {}, onProgress) {
+            const leagues = await ingest.leagues();
+            checkReadOptions(options, leagues);
             const files = await listFiles(paths);
-            const outcomes = new Map<string, FileOutcome>();
-            const newFiles: NewFile[] = [];
-
-            for (const [index, path] of files.entries()) {
-                onProgress?.({ step: 'Reading', position: index + 1, total: files.length });
-                const result = await read(path, options);
-                if ('state' in result) outcomes.set(path, result);
-                else newFiles.push(result);
+            const readings: (SourceFile | FileOutcome)[] = [];
+            for (const file of files) {
+                onProgress?.({ step: 'Reading', position: readings.length + 1, total: files.length });
+                readings.push(await read(file, options, leagues));
             }
 
-            // A later file can bring the evidence that an earlier one lacked, so refusals are tried again while any file gets in.
-            for (let waiting = inImportOrder(newFiles); waiting.length > 0;) {
-                for (const [index, file] of waiting.entries()) {
-                    onProgress?.({ step: 'Storing', position: index + 1, total: waiting.length });
-                    outcomes.set(file.path, await store(file));
-                }
-                const refused = waiting.filter(({ path }) => outcomes.get(path)?.state === 'refused');
-                waiting = refused.length < waiting.length ? refused : [];
-            }
-            return files.map((path) => outcomes.get(path)!);
+            const changed = readings.filter((reading) => 'batch' in reading);
+            const stored = await ingest.store(changed, (position) =>
+                onProgress?.({ step: 'Storing', position, total: changed.length })
+            );
+            return readings.map((reading, index) =>
+                'batch' in reading ? { path: files[index], ...stored.get(reading.path)! } : reading
+            );
+        },
+
+        sources: () => ingest.sources(),
+
+        async forget(names) {
+            const { paths, doubts } = await ingest.forget((source) => names.some((name) => means(name, source)));
+            return { forgotten: paths, unknown: names.filter((name) => !paths.some((source) => means(name, source))), doubts };
         },
     };
 }
 
-async function readContent(path: string): Promise<{ bytes: Buffer; modified: number }> {
-    const status = await stat(path);
-    if (!status.isFile()) throw new UnreadableFile('it is neither a plain file nor a folder that can be read');
-    checkLimit('bytes', status.size);
-    return { bytes: await readFile(path), modified: status.mtimeMs };
+function means(name: string, source: string): boolean {
+    return source === name || (name !== '' && source.startsWith(path.join(name, path.sep)));
 }
 
-function refusal(path: string, error: NodeJS.ErrnoException): FileOutcome {
-    return { path, state: 'refused', reason: error.code === 'ENOENT' ? 'there is no such file or folder' : error.message };
+async function readContent(file: string): Promise<Buffer> {
+    const status = await stat(file);
+    if (!status.isFile()) throw new UnreadableFile('it is neither a plain file nor a folder that can be read');
+    checkLimit('bytes', status.size);
+    return readFile(file);
+}
+
+function refusal(file: string, error: NodeJS.ErrnoException): FileOutcome {
+    return { path: file, state: 'refused', reason: error.code === 'ENOENT' ? 'there is no such file or folder' : error.message };
 }
 
 function asUnchanged(report: IngestReport): IngestReport {
     const { added, changed, unchanged } = report.matches;
-    return { ...report, matches: { added: 0, changed: 0, unchanged: added + changed + unchanged }, newTeams: [] };
+    return {
+        ...report,
+        matches: { added: 0, changed: 0, unchanged: added + changed + unchanged },
+        withdrawn: 0,
+        newTeams: [],
+        newLeagues: [],
+    };
 }

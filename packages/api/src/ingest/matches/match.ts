@@ -1,50 +1,42 @@
-import { DAY, HOUR, type Kickoff, type MatchFigures, type MatchStatus } from '@football-filter/shared';
-
-/** The operator's own word, which outranks every file. */
-export const FEED_SOURCE = 'feed';
-
-/** A match as it is stored, or as one source reports it. */
-export interface Match extends Kickoff, MatchFigures {
-    id: string;
-    leagueId: string;
-    season: string;
-    stage: string | null;
-    playOff: boolean;
-    homeTeamId: string;
-    awayTeamId: string;
-    status: MatchStatus;
-    minute: number | null;
-    referee: string | null;
-    homeSpellingId: string;
-    awaySpellingId: string;
-    source: string;
-    /** The facts that came from another source than `source`, and from which. */
-    credits: Record<string, string> | null;
-    /** What has since been corrected, so that old content cannot bring it back. */
-    superseded: string[] | null;
-}
-
-export interface ReportedMatch extends Match {
-    line: number;
-}
-
-export interface MatchChange {
-    /** `null` for a match that is new. */
-    before: Match | null;
-    after: Match;
-}
+import { DAY, HOUR, type Kickoff, type MatchStatus } from '@football-filter/shared';
 
 /** Reaches from the noon that stands for an unknown time to the end of the next day. */
 const SAME_DAY = 36 * HOUR;
 
 export function isSameDay(one: Kickoff, other: Kickoff): boolean {
-    return Math.abs(one.kickoff - other.kickoff) <= SAME_DAY;
+    return timeBetween(one, other) <= SAME_DAY;
 }
 
-export function dayOf({ kickoff }: Kickoff): number {
+export function timeBetween(one: Kickoff, other: Kickoff): number {
+    return Math.abs(one.kickoff - other.kickoff);
+}
+
+export function dayOf({ kickoff }: Pick<Kickoff, 'kickoff'>): number {
     return Math.floor(kickoff / DAY);
 }
 
-export function pairingKey({ leagueId, homeTeamId, awayTeamId }: Match): string {
-    return leagueId + homeTeamId + awayTeamId;
+export function isResult({ status }: { status: MatchStatus }): boolean {
+    return status === 'finished';
+}
+
+export function isCalledOff({ status }: { status: MatchStatus }): boolean {
+    return status === 'postponed' || status === 'cancelled';
+}
+
+/** `-Infinity` where there is no result. */
+export function lastResultOf(matches: (Kickoff & { status: MatchStatus })[]): number {
+    return matches.reduce((last, match) => (isResult(match) ? Math.max(last, match.kickoff) : last), -Infinity);
+}
+
+/** Sorts meetings into sets that are within a day of their first. Each set keeps the order of the list. */
+export function groupByDay<Item>(meetings: Item[], kickoffOf: (item: Item) => Kickoff): Item[][] {
+    if (meetings.length === 1) return [meetings];
+    const sets = new Map<Item, Item[]>();
+    let first: { start: Kickoff; set: Item[] } | undefined;
+    for (const item of meetings.toSorted((one, other) => kickoffOf(one).kickoff - kickoffOf(other).kickoff)) {
+        if (!first || !isSameDay(first.start, kickoffOf(item))) first = { start: kickoffOf(item), set: [] };
+        sets.set(item, first.set);
+    }
+    for (const item of meetings) sets.get(item)!.push(item);
+    return [...new Set(sets.values())];
 }

@@ -1,28 +1,44 @@
 import { isInPlay } from '@football-filter/shared';
 import { groupBy } from '../../utils/collections';
-import { isSameDay, pairingKey, type Match } from './match';
+import type { Batch, MatchRecord } from '../records';
+import { exactTeamKey } from '../sources/names';
+import { fillFigures, haveSameScore } from './figures';
+import { groupByDay, isResult } from './match';
 
-/** Sorts matches into sets that are one match each: the same league, home and away team within a day. Each keeps its order. */
-export function groupRepeats<Item extends Match>(matches: Item[]): Item[][] {
-    const sets: Item[][] = [];
-    for (const meetings of groupBy(matches, pairingKey).values()) {
-        const firstOf = new Map<Item, Item>();
-        let first: Item | undefined;
-        for (const match of meetings.toSorted((one, other) => one.kickoff - other.kickoff)) {
-            if (!first || !isSameDay(first, match)) first = match;
-            firstOf.set(match, first);
+/** The batch with each match once, and for the line of each repeat the line that stands for it. */
+export function foldRepeats(batch: Batch): { batch: Batch; keptLines: Map<number, number> } {
+    const meetings = groupBy(
+        batch.matches,
+        ({ leagueId, home, away }) => `${leagueId} ${exactTeamKey(home)} ${exactTeamKey(away)}`
+    );
+    const remarks = [...batch.remarks];
+    const keptLines = new Map<number, number>();
+
+    function fold(rows: MatchRecord[]): MatchRecord {
+        if (rows.length === 1) return rows[0];
+        const best = rows.reduce((one, other) => (progress(other) > progress(one) ? other : one));
+        const match = { ...best };
+        for (const row of rows.filter((each) => each !== best)) {
+            const disagrees = isResult(row) && !haveSameScore(row, best);
+            remarks.push({
+                line: row.line,
+                reason: `repeats the match on line ${best.line}${disagrees ? ', with another score' : ''}`,
+                skipped: true,
+            });
+            keptLines.set(row.line, best.line);
+            if (isResult(row)) fillFigures(match, row);
+            if (row.timeKnown && !match.timeKnown) Object.assign(match, { kickoff: row.kickoff, timeKnown: true });
+            match.referee ??= row.referee;
+            match.stage ??= row.stage;
         }
-        for (const set of groupBy(meetings, (match) => firstOf.get(match)).values()) sets.push(set);
+        return match;
     }
-    return sets;
+
+    const matches = [...meetings.values()].flatMap((rows) => groupByDay(rows, (row) => row).map(fold));
+    return { batch: { ...batch, matches: matches.sort((one, other) => one.line - other.line), remarks }, keptLines };
 }
 
-/** The one that has got furthest, and of those the first. */
-export function mostAdvanced<Item extends Match>(repeats: Item[]): Item {
-    return repeats.reduce((best, match) => (progress(match) > progress(best) ? match : best));
-}
-
-function progress({ status, minute }: Match): number {
+function progress({ status, minute }: MatchRecord): number {
     if (status === 'finished') return Infinity;
     return isInPlay(status) ? 2 + (minute ?? 45) : Number(status !== 'scheduled');
 }

@@ -43,6 +43,8 @@ export interface Deduction {
 export interface PublishedRow extends TableFigures {
     teamId: string;
     won: number;
+    drawn: number;
+    lost: number;
     goalsFor: number;
 }
 

@@ -1,16 +1,16 @@
 import { isInPlay, EVENT_LIFETIME, type MatchEventKind } from '@football-filter/shared';
 import type { Queryable } from '../../db/database';
-import type { MatchChange } from '../../ingest/matches/match';
+import type { MatchChange } from '../../ingest';
 
 function kindOf({ before, after }: MatchChange): MatchEventKind | null {
-    if (!before || before.status === 'finished') return null;
-    if (after.status === 'finished') return 'fullTime';
-    return isInPlay(after.status) && !isInPlay(before.status) ? 'kickoff' : null;
+    if (before === 'finished') return null;
+    if (after === 'finished') return 'fullTime';
+    return isInPlay(after) && !isInPlay(before) ? 'kickoff' : null;
 }
 
 /** Queues an event for every device of every follower. It belongs in the transaction that makes the changes. */
 export async function queueEvents(transaction: Queryable, changes: MatchChange[], now: number): Promise<void> {
-    const events = changes.filter((change) => kindOf(change) !== null && now - change.after.kickoff <= EVENT_LIFETIME);
+    const events = changes.filter((change) => kindOf(change) !== null && now - change.kickoff <= EVENT_LIFETIME);
     if (events.length === 0) return;
 
     // The locks keep someone who unstars or signs out at this moment from breaking a foreign key, and with it the import.
@@ -25,6 +25,6 @@ export async function queueEvents(transaction: Queryable, changes: MatchChange[]
          WHERE notify AND expires_at > $3
          FOR KEY SHARE OF accounts, favourites, devices
          ON CONFLICT DO NOTHING`,
-        [events.map(({ after }) => after.id), events.map(kindOf), new Date(now)]
+        [events.map(({ id }) => id), events.map(kindOf), new Date(now)]
     );
 }
