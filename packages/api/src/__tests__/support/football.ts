@@ -1,7 +1,7 @@
-import { MATCH_FIGURES, type MatchFigures } from '@football-filter/shared';
+import { randomUUID } from 'node:crypto';
+import { NO_FIGURES } from '@football-filter/shared';
+import type { IngestReport, IngestService } from '../../ingest';
 import { newBatch, type Batch, type MatchRecord } from '../../ingest/records';
-
-const NO_FIGURES = Object.fromEntries(MATCH_FIGURES.map((figure) => [figure, null])) as MatchFigures;
 
 /** `Ash 2-1 Birch` is a result and `Ash v Birch` a fixture, in England's 2025/26 unless it says otherwise. */
 export function matchOn(date: string, text: string, rest: Partial<MatchRecord> = {}): MatchRecord {
@@ -27,5 +27,12 @@ export function matchOn(date: string, text: string, rest: Partial<MatchRecord> =
 
 export function batchOf(matches: MatchRecord[], rest: Partial<Batch> = {}): Batch {
     const numbered = matches.map((match, index) => ({ ...match, line: index + 1 }));
-    return newBatch('test', { matches: numbered, ...rest });
+    return newBatch('csv', { matches: numbered, ...rest });
+}
+
+/** Stores the batch as a new version of the file at this path, and throws if it is refused. */
+export async function storeBatch(ingest: IngestService, batch: Batch, path = '/results.csv'): Promise<IngestReport> {
+    const outcome = (await ingest.store([{ path, contentHash: randomUUID(), reading: '', batch }])).get(path)!;
+    if (outcome.state === 'refused') throw new Error(outcome.reason);
+    return outcome.report;
 }
