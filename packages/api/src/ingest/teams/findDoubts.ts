@@ -2,20 +2,25 @@ import { distinct, groupBy } from '../../utils/collections';
 import { areKnownApart } from './apart';
 import { haveSameScore } from './calendars';
 import { nameOf, type Club, type ClubPair, type Clubs } from './clubs';
-import { unpairedMatches } from './sharedMatches';
 import { seasonKeyOf, showsAllTeams, type ReportedMatch } from './spellings';
 import type { Doubt, ResolvedTeam } from './types';
+import { sidesOf, type MatchPair } from './unpaired';
 
 /** Two clubs that might be one, each with a match in which its source names it. */
 interface Suspicion {
     clubs: ClubPair;
-    matches: [ReportedMatch, ReportedMatch];
+    matches: MatchPair;
 }
 
 /** Finds the names that might be another source's teams, once aliases, shared matches and likeness have done what they can. */
-export function findDoubts(clubs: Clubs, matches: ReportedMatch[], teamOf: (club: Club) => ResolvedTeam): Doubt[] {
+export function findDoubts(
+    clubs: Clubs,
+    matches: ReportedMatch[],
+    unpaired: MatchPair[],
+    teamOf: (club: Club) => ResolvedTeam
+): Doubt[] {
     const ranks = new Map(distinct(matches.map(({ source }) => source)).map((source, rank) => [source, rank]));
-    const suspicions = [...mightRepeatMatches(clubs, matches), ...mightBeRenamed(clubs, matches)].map((suspicion) =>
+    const suspicions = [...mightRepeatMatches(clubs, unpaired), ...mightBeRenamed(clubs, matches)].map((suspicion) =>
         ranks.get(suspicion.matches[0].source)! < ranks.get(suspicion.matches[1].source)! ? suspicion : reversed(suspicion)
     );
 
@@ -46,10 +51,9 @@ function reversed({ clubs, matches }: Suspicion): Suspicion {
 }
 
 /** Two sources have a match on the same day, and nothing says that their teams are different ones. */
-function mightRepeatMatches(clubs: Clubs, matches: ReportedMatch[]): Suspicion[] {
-    return unpairedMatches(clubs, matches).flatMap(([one, other]) => {
-        const sides = (['home', 'away'] as const).map((side): ClubPair => [clubs.of(one[side]), clubs.of(other[side])]);
-        const open = sides.filter(([a, b]) => a !== b);
+function mightRepeatMatches(clubs: Clubs, unpaired: MatchPair[]): Suspicion[] {
+    return unpaired.flatMap(([one, other]) => {
+        const open = sidesOf(clubs, [one, other]).filter(([a, b]) => a !== b);
         const sameScore = haveSameScore(one.record, other.record);
         // Sources of one kind are trusted to spell their teams alike, unless they seem to repeat a result.
         const looksRepeated =

@@ -1,6 +1,6 @@
 import { addTo, anyPair } from '../../utils/collections';
 import { areKnownApart, areOnOneRoster, isSameSeason } from './apart';
-import { likelyPairs } from './likelyPairs';
+import { sharedDays } from './calendars';
 import { isCountry, type Club, type ClubPair, type Clubs } from './clubs';
 import {
     differByPlace,
@@ -12,6 +12,7 @@ import {
     resemble,
     spellsOutInitials,
 } from './likeness';
+import { likelyPairs } from './likelyPairs';
 import type { NameParts } from './names';
 
 type ClubTest = (one: Club, other: Club) => boolean;
@@ -47,6 +48,14 @@ function alikeBy(likeness: (one: NameParts, other: NameParts) => boolean, circum
 
 const inOneCountry: ClubTest = (one, other) => one.region === other.region && isCountry(one.region);
 
+/** One source has written a match twice, under two spellings of a team. */
+const repeatMatch: ClubTest = (one, other) =>
+    sharedDays(one, other).some((pairs) =>
+        pairs.some(
+            ([a, b]) => a.opponent === b.opponent && a.atHome === b.atHome && a.match.record.kickoff === b.match.record.kickoff
+        )
+    );
+
 /** From the surest to the loosest. The looser the names, the more the circumstances must agree. */
 const RULES: NameRule[] = [
     { reason: 'the same name in one season', applies: (one, other) => haveSameName(one, other) && shareSeason(one, other) },
@@ -55,6 +64,10 @@ const RULES: NameRule[] = [
         applies: (one, other) => haveSameName(one, other) && isFromTopDivision(one, other) && shareKind(one, other),
     },
     { reason: 'the same name', applies: haveSameName },
+    {
+        reason: 'like names in one match',
+        applies: (one, other) => anyPair(one.names, other.names, resemble) && repeatMatch(one, other),
+    },
     {
         reason: 'the same name but for the legal form',
         applies: alikeBy(haveSameCore, (one, other) => inOneCountry(one, other) || isFromTopDivision(one, other)),

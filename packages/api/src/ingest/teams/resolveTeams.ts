@@ -8,6 +8,7 @@ import { joinByName } from './likeNames';
 import { joinBySharedMatches } from './sharedMatches';
 import { indexSpellings } from './spellings';
 import type { ResolvedTeam, Spelling, TeamResolution } from './types';
+import { stillUnpaired, unpairedMatches } from './unpaired';
 
 /** Clubs from lower down all but never play between countries, and have many namesakes. */
 const LOWEST_ENTRANTS_TIER = 2;
@@ -28,10 +29,10 @@ export function resolveTeams(
     possibleEntrants(domesticTeams, spellings).forEach((team) => clubs.add(team.spellings, team));
 
     joinByProviderId(clubs);
-    joinBySharedMatches(clubs, matches);
+    const unpaired = joinBySharedMatches(clubs, unpairedMatches(clubs, matches));
     joinByAlias(clubs);
     joinByName(clubs);
-    joinBySharedMatches(clubs, matches);
+    const leftUnpaired = joinBySharedMatches(clubs, stillUnpaired(clubs, unpaired));
 
     const teams = new Map(
         [...groupBy(spellings, (spelling) => clubs.of(spelling))].map(([club, own]) => [club, describeTeam(club, own)])
@@ -39,7 +40,7 @@ export function resolveTeams(
     return {
         teams: [...teams.values()],
         teamOf: ({ kind }, leagueId, team) => teams.get(clubs.of(spellingOf(kind, leagueId, team)))!,
-        doubts: findDoubts(clubs, matches, (club) => teams.get(club)!),
+        doubts: findDoubts(clubs, matches, leftUnpaired, (club) => teams.get(club)!),
     };
 }
 
