@@ -8,7 +8,8 @@ const DAYS_PER_CLASH = 5;
 
 /** What the matches themselves rule out, whatever an alias list says. */
 export function cannotBeOne(one: Club, other: Club): boolean {
-    return playInDifferentDivisions(one, other) || playOnTheSameDays(one, other);
+    // Only divisions of a known tier count, since a club may also play in a state or a winter league.
+    return playInTwoLeagues(one, other, ({ regular, tier }) => regular && tier !== null) || playOnTheSameDays(one, other);
 }
 
 export function haveDifferentIds(one: Club, other: Club): boolean {
@@ -33,9 +34,21 @@ export function areKnownApart(one: Club, other: Club): boolean {
     );
 }
 
-/** `CSKA Sofia` and `CSKA 1948 Sofia`: two names in one season of a competition are never joined by likeness. */
-export function areOnOneRoster(one: Club, other: Club): boolean {
+/** What like names may not overrule, although the same name or an alias list does. */
+export function areToldApart(one: Club, other: Club): boolean {
+    return areOnOneRoster(one, other) || areUsedSideBySide(one, other) || playInTwoLeagues(one, other, ({ regular }) => regular);
+}
+
+/** `CSKA Sofia` and `CSKA 1948 Sofia`, in one season of a competition. */
+function areOnOneRoster(one: Club, other: Club): boolean {
     return anyPair(one.appearances, other.appearances, (a, b) => a.roster === b.roster && isSameSeason(a, b));
+}
+
+/** A source may spell a club one way in the league and another in the cup, but then not both ways in the cup. */
+function areUsedSideBySide(one: Club, other: Club): boolean {
+    const useBoth = (where: 'season' | 'leagueId'): boolean =>
+        anyPair(one.appearances, other.appearances, (a, b) => a.kind === b.kind && a[where] === b[where]);
+    return !one.domestic && !other.domestic && useBoth('season') && useBoth('leagueId');
 }
 
 export function isSameSeason(one: Appearance, other: Appearance): boolean {
@@ -48,12 +61,16 @@ function playOnTheSameDays(one: Club, other: Club): boolean {
     return clashes * DAYS_PER_CLASH > days.length - clashes;
 }
 
-/** Only divisions of a known tier count, since a club may also play in a state or a winter league. */
-function playInDifferentDivisions(one: Club, other: Club): boolean {
-    const [ones, others] = [one, other].map(({ appearances }) =>
-        appearances.filter(({ regular, tier }) => regular && tier !== null)
-    );
-    const plays = (appearances: Appearance[], division: Appearance): boolean =>
-        appearances.some((each) => isSameSeason(each, division));
-    return anyPair(ones, others, (a, b) => a.season === b.season && !plays(ones, b) && !plays(others, a));
+function playInTwoLeagues(one: Club, other: Club, counts: (appearance: Appearance) => boolean): boolean {
+    const [ones, others] = [one, other].map(({ appearances }) => appearances.filter(counts));
+    const plays = (appearances: Appearance[], { leagueId, season }: Appearance): boolean =>
+        appearances.some((each) => each.leagueId === leagueId && overlap(each.season, season));
+    return anyPair(ones, others, (a, b) => overlap(a.season, b.season) && !plays(ones, b) && !plays(others, a));
+}
+
+/** `2026` overlaps `2025/26` and `2026/27`. */
+function overlap(one: string, other: string): boolean {
+    if (one.length === other.length) return one === other;
+    const [calendar, split] = one.length < other.length ? [one, other] : [other, one];
+    return [0, 1].includes(parseInt(calendar) - parseInt(split));
 }

@@ -18,18 +18,18 @@ export function sharedDays(one: Club, other: Club): [TeamMatch, TeamMatch][][] {
     return days;
 }
 
-/** `undefined` unless both have a result. */
-export function haveSameScore(one: MatchRecord, other: MatchRecord): boolean | undefined {
+/** `undefined` unless both have a result. `isSwapped` says that the one's home team is the other's away team. */
+export function haveSameScore(one: MatchRecord, other: MatchRecord, isSwapped = false): boolean | undefined {
     if (!hasResult(one) || !hasResult(other)) return undefined;
-    return one.homeGoals === other.homeGoals && one.awayGoals === other.awayGoals;
+    const [home, away] = isSwapped ? [other.awayGoals, other.homeGoals] : [other.homeGoals, other.awayGoals];
+    return one.homeGoals === home && one.awayGoals === away;
 }
 
 /** Whether two matches of one day are plainly two, which one club cannot have played. Another source's fixture may be out of date. */
 export function areTwoMatches(one: TeamMatch, other: TeamMatch): boolean {
     if (one.opponent === other.opponent) return false;
     if (one.match.source === other.match.source) return true;
-    const sameScore = haveSameScore(one.match.record, other.match.record);
-    return sameScore === false || (sameScore === true && one.atHome !== other.atHome);
+    return haveSameScore(one.match.record, other.match.record, one.atHome !== other.atHome) === false;
 }
 
 function hasResult({ status, homeGoals }: MatchRecord): boolean {

@@ -4,7 +4,7 @@ import { haveSameScore } from './calendars';
 import { nameOf, type Club, type ClubPair, type Clubs } from './clubs';
 import { seasonKeyOf, showsAllTeams, type ReportedMatch } from './spellings';
 import type { Doubt, ResolvedTeam } from './types';
-import { sidesOf, type MatchPair } from './unpaired';
+import { isSwapped, openSidesOf, type MatchPair } from './unpaired';
 
 /** Two clubs that might be one, each with a match in which its source names it. */
 interface Suspicion {
@@ -53,8 +53,8 @@ function reversed({ clubs, matches }: Suspicion): Suspicion {
 /** Two sources have a match on the same day, and nothing says that their teams are different ones. */
 function mightRepeatMatches(clubs: Clubs, unpaired: MatchPair[]): Suspicion[] {
     return unpaired.flatMap(([one, other]) => {
-        const open = sidesOf(clubs, [one, other]).filter(([a, b]) => a !== b);
-        const sameScore = haveSameScore(one.record, other.record);
+        const open = openSidesOf(clubs, [one, other]);
+        const sameScore = haveSameScore(one.record, other.record, isSwapped(clubs, [one, other]));
         // Sources of one kind are trusted to spell their teams alike, unless they seem to repeat a result.
         const looksRepeated =
             one.source.kind === other.source.kind

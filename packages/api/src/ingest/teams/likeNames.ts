@@ -1,8 +1,9 @@
 import { addTo, anyPair } from '../../utils/collections';
-import { areKnownApart, areOnOneRoster, isSameSeason } from './apart';
+import { areKnownApart, areToldApart, isSameSeason } from './apart';
 import { sharedDays } from './calendars';
 import { isCountry, type Club, type ClubPair, type Clubs } from './clubs';
 import {
+    areAbbreviated,
     differByPlace,
     endsFullName,
     haveClashingMarks,
@@ -20,6 +21,8 @@ type ClubTest = (one: Club, other: Club) => boolean;
 interface NameRule {
     reason: string;
     applies: ClubTest;
+    /** It does not hold where a third club resembles one of the two. */
+    isLoose?: boolean;
 }
 
 /** A club that goes on under a new spelling is seen under both within this many years. */
@@ -43,10 +46,18 @@ function alikeBy(likeness: (one: NameParts, other: NameParts) => boolean, circum
         !anyPair(one.names, other.names, haveClashingMarks) &&
         areContemporaries(one, other) &&
         circumstance(one, other) &&
-        !areOnOneRoster(one, other);
+        !areToldApart(one, other);
 }
 
 const inOneCountry: ClubTest = (one, other) => one.region === other.region && isCountry(one.region);
+
+/** The one leaves a league just as the other enters it, which is how another source's name for a club looks. */
+const followInOneLeague: ClubTest = (one, other) =>
+    anyPair(
+        one.appearances,
+        other.appearances,
+        (a, b) => a.leagueId === b.leagueId && a.regular && b.regular && Math.abs(parseInt(a.season) - parseInt(b.season)) === 1
+    );
 
 /** One source has written a match twice, under two spellings of a team. */
 const repeatMatch: ClubTest = (one, other) =>
@@ -72,29 +83,43 @@ const RULES: NameRule[] = [
         reason: 'the same name but for the legal form',
         applies: alikeBy(haveSameCore, (one, other) => inOneCountry(one, other) || isFromTopDivision(one, other)),
     },
-    { reason: 'the same name but for a number', applies: alikeBy(haveSameWords, inOneCountry) },
+    { reason: 'an abbreviation', applies: alikeBy(areAbbreviated, inOneCountry) },
+    { reason: 'the same name but for a number', applies: alikeBy(haveSameWords, inOneCountry), isLoose: true },
     { reason: 'like names in one season', applies: alikeBy(resemble, shareSeason) },
-    { reason: 'the same name but for the town', applies: alikeBy(differByPlace, inOneCountry) },
+    { reason: 'the same name but for the town', applies: alikeBy(differByPlace, inOneCountry), isLoose: true },
     { reason: 'initials spelt out', applies: alikeBy(spellsOutInitials, inOneCountry) },
     {
         reason: 'a shortened name',
         applies: alikeBy(isShortened, (one, other) => inOneCountry(one, other) && !shareKind(one, other)),
+        isLoose: true,
+    },
+    {
+        reason: "another source's full name for a club of the league",
+        applies: alikeBy(endsFullName, (one, other) => followInOneLeague(one, other) && !shareKind(one, other)),
+        isLoose: true,
     },
     {
         reason: 'the full name of a club of the top division',
         applies: alikeBy(endsFullName, (one, other) => inOneCountry(one, other) && isFromTopDivision(one, other)),
+        isLoose: true,
     },
 ];
+
+const mightBeOne: ClubTest = (one, other) => alikeBy(resemble, inOneCountry)(one, other) && !areKnownApart(one, other);
 
 /** Joins the clubs whose names are alike, where nothing tells them apart and no third club is as like one of them. */
 export function joinByName(clubs: Clubs): void {
     const pairs = likelyPairs(clubs.all());
-    for (const { reason, applies } of RULES) {
+    for (const { reason, applies, isLoose } of RULES) {
         const fits: ClubTest = (one, other) => applies(one, other) && !areKnownApart(one, other);
         // Each join can settle a choice that was open before it.
         for (let joining = true; joining;) {
             const candidates = candidatesAmong(clubs, pairs, fits);
-            const clear = new Set([...candidates].filter(([, others]) => !isAmbiguous(others, fits)).map(([club]) => club));
+            const rivals = isLoose && candidates.size > 0 ? candidatesAmong(clubs, pairs, mightBeOne) : undefined;
+            const isClear = (club: Club, others: Club[]): boolean =>
+                !isAmbiguous(others, fits) &&
+                !anyPair(others, rivals?.get(club) ?? [], (one, rival) => one !== rival && !mightBeOne(one, rival));
+            const clear = new Set([...candidates].filter(([club, others]) => isClear(club, others)).map(([club]) => club));
             const joins = [...clear].flatMap((club) =>
                 candidates
                     .get(club)!

@@ -1,5 +1,7 @@
 import { isClubWord, type NameParts } from './names';
 
+const LONGEST_ABBREVIATION = 4;
+
 /** `Málaga` and `Málaga CF`. */
 export function haveSameCore(one: NameParts, other: NameParts): boolean {
     return haveSameWords(one, other) && one.numbers.join() === other.numbers.join();
@@ -8,6 +10,21 @@ export function haveSameCore(one: NameParts, other: NameParts): boolean {
 /** `FC St. Pauli` and `FC St. Pauli 1910`, but not `UD Ibiza` and `CD Ibiza`. */
 export function haveSameWords(one: NameParts, other: NameParts): boolean {
     return one.words.length > 0 && one.words.join('') === other.words.join('') && areCompatible(one, other);
+}
+
+/** `Din. Minsk` and `Dinamo Minsk`, or `Man City` and `Manchester City`: word for word, with one of them written out in both. */
+export function areAbbreviated(one: NameParts, other: NameParts): boolean {
+    const fits = (word: string, position: number): boolean => {
+        const [short, long] = [word, other.words[position]].sort((a, b) => a.length - b.length);
+        return short === long || (short.length <= LONGEST_ABBREVIATION && long.startsWith(short));
+    };
+    return (
+        one.words.length === other.words.length &&
+        one.words.some((word, position) => word === other.words[position] && word.length >= LONGEST_ABBREVIATION) &&
+        one.words.every(fits) &&
+        one.words.join() !== other.words.join() &&
+        areCompatible(one, other)
+    );
 }
 
 /** `SC Cambuur` and `SC Cambuur-Leeuwarden`, but not `Dundee` and `Dundee United`, or `FC Sofia` and `Levski Sofia`. */
@@ -27,14 +44,20 @@ export function isShortened(one: NameParts, other: NameParts): boolean {
 
 /** `Man City` and `Manchester City FC`, or `Rennes` and `Stade Rennais`. Too loose to go by without other evidence. */
 export function resemble(one: NameParts, other: NameParts): boolean {
-    const [short, long] = byLength(one, other);
+    return isFoundIn(one, other) || isFoundIn(other, one);
+}
+
+function isFoundIn(short: NameParts, long: NameParts): boolean {
+    if (short.words.length > long.words.length) return false;
     const inLong = (word: string, test: (one: string, other: string) => boolean): boolean =>
         long.words.some((candidate) => test(word, candidate)) || long.form.includes(word);
     const telling = short.words.every(isClubWord) ? short.words : short.words.filter((word) => !isClubWord(word));
     return (
         telling.some((word) => inLong(word, areOneWord)) &&
-        short.words.every((word) => inLong(word, (a, b) => areOneWord(a, b) || sharedStart(a, b) >= 2)) &&
-        areCompatible(one, other)
+        short.words.every((word) =>
+            inLong(word, (a, b) => areOneWord(a, b) || sharedStart(a, b) >= Math.min(2, a.length, b.length))
+        ) &&
+        areCompatible(short, long)
     );
 }
 
@@ -45,8 +68,8 @@ export function spellsOutInitials(one: NameParts, other: NameParts): boolean {
     return (
         short.words.length > 0 &&
         short.words.length + spelt.length === long.words.length &&
-        // The `c` is for `Club`, which names take or leave.
-        [short.form, short.form.replace('c', '')].includes(initialsOf(spelt)) &&
+        // The `c` is for `Club`, which names take or leave unless it is a Football Club.
+        [short.form, short.form.replace(/(?<!f)c/, '')].includes(initialsOf(spelt)) &&
         (spelt.length > 1 || (spelt.length === 1 && [...spelt, ...short.words].some(isClubWord))) &&
         one.squad === other.squad
     );
@@ -76,7 +99,20 @@ function initialsOf(words: string[]): string {
 function areOneWord(one: string, other: string): boolean {
     const shortest = Math.min(one.length, other.length);
     const sameEnding = shortest >= 7 && (one.endsWith(other.slice(1)) || other.endsWith(one.slice(1)));
-    return one === other || sharedStart(one, other) >= Math.max(3, Math.min(4, shortest)) || sameEnding;
+    return (
+        one === other ||
+        sharedStart(one, other) >= Math.max(3, Math.min(4, shortest)) ||
+        sameEnding ||
+        (shortest >= 6 && areSpeltAlike(one, other))
+    );
+}
+
+/** `Sumqayit` and `Sumgayit`, or `Soliman` and `Slimane`: other alphabets are put into Latin letters in several ways. */
+function areSpeltAlike(one: string, other: string): boolean {
+    const start = sharedStart(one, other);
+    if (start === 0) return false;
+    const [consonants, otherConsonants] = [one, other].map((word) => word.replace(/[aeiou]/g, ''));
+    return one.slice(start + 1) === other.slice(start + 1) || (consonants.length >= 4 && consonants === otherConsonants);
 }
 
 function areCompatible(one: NameParts, other: NameParts): boolean {

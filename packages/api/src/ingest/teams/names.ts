@@ -27,7 +27,8 @@ const CLUB_WORDS = wordSet(
 
 const SQUADS = new Map(
     Object.entries({
-        reserve: '2 academy am amateure b castilla futuro gen ii j jong promesas res reserve reserves',
+        reserve: '2 academy amateure b castilla futuro gen ii j jong promesas res reserve reserves tff',
+        amateur: 'am zaterdag',
         third: '3 c iii',
         women: 'damer dames femenil femenino feminin feminines feminino femminile frauen kvinner ladies vrouwen w wfc women womens',
         youth: 'primavera youth',

@@ -3,7 +3,7 @@ import { haveDifferentIds } from './apart';
 import { areTwoMatches, haveSameScore, sharedDays } from './calendars';
 import type { Club, ClubPair, Clubs, TeamMatch } from './clubs';
 import { resemble } from './likeness';
-import { sidesOf, stillUnpaired, type MatchPair } from './unpaired';
+import { openSidesOf, stillUnpaired, type MatchPair } from './unpaired';
 
 /** One match with the same opponent and score weighs this much, as do three that agree in only one of them. */
 const PROOF = 3;
@@ -32,39 +32,42 @@ export function joinBySharedMatches(clubs: Clubs, pairs: MatchPair[]): MatchPair
     return joined.length > 0 ? joinBySharedMatches(clubs, stillUnpaired(clubs, pairs)) : pairs;
 }
 
-/** Weighing is slow, so of the clubs whose matches might be a club's in another source, only those with the most are taken. */
+/** Weighing is slow, so of the clubs whose matches might be a club's in another source, only the likeliest are taken. */
 function candidatesAmong(clubs: Clubs, unpaired: MatchPair[]): ClubPair[] {
-    const possible = unpaired.filter(
-        (pair) =>
-            haveSameScore(pair[0].record, pair[1].record) !== false || sidesOf(clubs, pair).some(([one, other]) => one === other)
-    );
     const candidates = new Map<string, ClubPair>();
-    for (const ofSources of groupBy(possible, ([one, other]) => one.source.path + other.source.path).values()) {
-        const sides = ofSources.flatMap((pair) => sidesOf(clubs, pair)).filter(([one, other]) => one !== other);
-        groupBy(sides, ([one]) => one).forEach((ofClub) => {
-            const partners = [...groupBy(ofClub, ([, other]) => other).values()].filter(([pair]) => !haveDifferentIds(...pair));
-            const most = Math.max(...partners.map(({ length }) => length));
-            for (const [pair] of partners.filter(({ length }) => 2 * length > most)) {
-                candidates.set(
-                    pair
-                        .map(({ spellings }) => spellings[0].id)
-                        .sort()
-                        .join(),
-                    pair
-                );
-            }
+    for (const ofSources of groupBy(unpaired, ([one, other]) => one.source.path + other.source.path).values()) {
+        const hints = ofSources.flatMap((matches) => {
+            const open = openSidesOf(clubs, matches);
+            if (open.length === 1) return { pair: open[0], weight: PROOF };
+            return haveSameScore(matches[0].record, matches[1].record) === false ? [] : open.map((pair) => ({ pair, weight: 1 }));
+        });
+        groupBy(hints, ({ pair }) => pair[0]).forEach((ofClub) => {
+            const partners = [...groupBy(ofClub, ({ pair }) => pair[1]).values()]
+                .filter(([{ pair }]) => !haveDifferentIds(...pair))
+                .map((same) => ({
+                    pair: same[0].pair,
+                    weight: same.reduce((sum, { weight }) => sum + weight, likenessBonus(...same[0].pair)),
+                }));
+            const most = Math.max(...partners.map(({ weight }) => weight));
+            for (const { pair } of partners.filter(({ weight }) => 2 * weight > most)) candidates.set(keyOf(pair), pair);
         });
     }
     return [...candidates.values()];
 }
 
+function keyOf(pair: ClubPair): string {
+    const ids = pair.map(({ spellings }) => spellings[0].id);
+    return ids.sort().join();
+}
+
 function weigh(clubs: Clubs, [one, other]: ClubPair): number {
     const weighMatches = ([a, b]: [TeamMatch, TeamMatch]): number => {
-        if (a.atHome !== b.atHome || a.match.source === b.match.source || a.match.league !== b.match.league) return 0;
-        const sameScore = haveSameScore(a.match.record, b.match.record);
+        if (a.match.source === b.match.source || a.match.league !== b.match.league) return 0;
+        const sameScore = haveSameScore(a.match.record, b.match.record, a.atHome !== b.atHome);
         const [opponent, otherOpponent] = [clubs.of(a.opponent), clubs.of(b.opponent)];
-        if (opponent === otherOpponent) return sameScore ? PROOF : 1;
-        return Number(sameScore ?? areAlike(opponent, otherOpponent));
+        // A league's match may stand on a date from before it was moved. A cup's team has one opponent to a round.
+        if (opponent === otherOpponent) return sameScore || a.match.league.kind === 'cup' ? PROOF : 1;
+        return Number(a.atHome === b.atHome && (sameScore ?? areAlike(opponent, otherOpponent)));
     };
 
     let [weight, agreeing, clashing] = [0, 0, 0];
@@ -73,8 +76,12 @@ function weigh(clubs: Clubs, [one, other]: ClubPair): number {
         if (ofDay > 0) [weight, agreeing] = [weight + ofDay, agreeing + 1];
         else if (pairs.some(([a, b]) => a.atHome !== b.atHome || areTwoMatches(a, b))) clashing++;
     }
-    if (agreeing <= PROOF * clashing) return 0;
-    return areAlike(one, other) ? weight + PROOF - 1 : weight;
+    return agreeing > PROOF * clashing ? weight + likenessBonus(one, other) : 0;
+}
+
+/** With like names, one match that agrees in anything is proof. */
+function likenessBonus(one: Club, other: Club): number {
+    return areAlike(one, other) ? PROOF - 1 : 0;
 }
 
 function areRivals(one: Club, other: Club): boolean {
