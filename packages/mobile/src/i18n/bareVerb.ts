@@ -1,17 +1,21 @@
 const BARE_FORMS: Record<string, string> = {
-    'both scored and conceded': 'both score and concede',
+    collected: 'collect',
+    committed: 'commit',
     conceded: 'concede',
+    created: 'create',
     drew: 'draw',
     dropped: 'drop',
+    faced: 'face',
     failed: 'fail',
     had: 'have',
     kept: 'keep',
+    led: 'lead',
     lost: 'lose',
     received: 'receive',
     recovered: 'recover',
-    saw: 'see',
     scored: 'score',
     took: 'take',
+    trailed: 'trail',
     won: 'win',
 };
 

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MODEST_SCALE, space, useAppTheme } from '@/styles';
+import { KeyboardAvoidingView } from './keyboard';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 

@@ -20,7 +20,7 @@ export function LongList<Item>({ data, tallRows, ...props }: LongListProps<Item>
     const painted = useDeferredValue(true, false);
     return (
         <FlashList
-            data={painted ? data : data.slice(0, FIRST_ROWS)}
+            data={painted ? data : data.slice(0, (props.initialScrollIndex ?? 0) + FIRST_ROWS)}
             drawDistance={painted ? LOOK_AHEAD : 0}
             overrideProps={tallRows ? undefined : AT_ONCE}
             {...props}

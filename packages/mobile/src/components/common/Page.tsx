@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centredColumn, space } from '@/styles';
+import { KeyboardAwareScrollView } from './keyboard';
 
 function usePageProps(): ScrollViewProps {
     const { bottom } = useSafeAreaInsets();
@@ -10,7 +11,7 @@ function usePageProps(): ScrollViewProps {
 }
 
 /** A scrolling screen that stays clear of the home bar. */
-export function Page(props: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactElement {
+export function Page(props: PropsWithChildren<{ ref?: Ref<ScrollViewInstance> }>): ReactElement {
     return <ScrollView {...usePageProps()} {...props} />;
 }
 

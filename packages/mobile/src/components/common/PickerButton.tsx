@@ -36,6 +36,7 @@ export function PickerButton({ label, value, detail, invalid, onPress }: PickerB
 const styles = StyleSheet.create({
     button: {
         flexGrow: 1,
+        maxWidth: '100%',
         minHeight: TOUCH_TARGET,
         borderWidth: 1,
         borderRadius: radius.control,

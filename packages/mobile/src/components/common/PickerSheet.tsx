@@ -1,10 +1,10 @@
 import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centredColumn, MODEST_SCALE, space, useAppTheme } from '@/styles';
 import { IconAction } from './IconAction';
+import { KeyboardAvoidingView } from './keyboard';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 56, padding: space.xs },
     title: { flex: 1, fontSize: 19, lineHeight: 24 },
     body: { flex: 1 },
-    controls: { gap: space.s, paddingHorizontal: space.page, paddingVertical: space.m },
+    controls: { gap: space.xs, paddingHorizontal: space.page, paddingTop: space.m, paddingBottom: space.s },
 });

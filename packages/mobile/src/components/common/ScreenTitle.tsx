@@ -6,6 +6,7 @@ import { IconAction } from './IconAction';
 export interface HeaderAction {
     icon: string;
     label: string;
+    disabled?: boolean;
     onPress(): void;
 }
 

@@ -4,6 +4,7 @@ export const CATEGORY_ICONS: Record<MeasureCategory, string> = {
     goals: 'soccer',
     corners: 'flag-triangle',
     cards: 'cards',
+    shots: 'target',
     firstHalf: 'circle-half-full',
     streak: 'trending-up',
     table: 'format-list-numbered',

@@ -14,6 +14,7 @@ export * from './Icon';
 export * from './IconAction';
 export * from './InlineNote';
 export * from './InputFrame';
+export * from './keyboard';
 export * from './LongList';
 export * from './Overlay';
 export * from './Page';

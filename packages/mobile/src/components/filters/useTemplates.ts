@@ -1,20 +1,16 @@
-import { TEMPLATES, type Filter } from '@football-filter/shared';
+import { TEMPLATES, type Filter, type FilterTemplate } from '@football-filter/shared';
+import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** The templates as filters, named in the interface's language. Each one's id is its key. */
-export function useTemplates(): Filter[] {
+export type TemplateFilter = Filter & Pick<FilterTemplate, 'theme'>;
+
+/** Named in the interface's language. Its id is its key. */
+export function templateAsFilter(t: TFunction, { key, ...template }: FilterTemplate): TemplateFilter {
+    return { ...template, id: key, name: t(`filters.templates.${key}`), isTemplate: true, createdAt: 0, updatedAt: 0 };
+}
+
+export function useTemplates(): TemplateFilter[] {
     const { t } = useTranslation();
-    return useMemo(
-        () =>
-            TEMPLATES.map(({ key, ...query }) => ({
-                ...query,
-                id: key,
-                name: t(`filters.templates.${key}`),
-                isTemplate: true,
-                createdAt: 0,
-                updatedAt: 0,
-            })),
-        [t]
-    );
+    return useMemo(() => TEMPLATES.map((template) => templateAsFilter(t, template)), [t]);
 }

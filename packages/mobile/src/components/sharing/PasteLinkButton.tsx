@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon, TouchableRipple } from 'react-native-paper';
-import { Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Icon, Tappable, Text } from '@/components/common';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { PasteLinkDialog } from './PasteLinkDialog';
 
@@ -13,20 +12,24 @@ export function PasteLinkButton(): ReactElement {
     const [open, setOpen] = useState(false);
     return (
         <>
-            <TouchableRipple borderless role="button" onPress={() => setOpen(true)} style={styles.button}>
-                <View style={styles.content}>
-                    <Icon source="link-variant" size={18} color={colors.onHeader} />
-                    <Text variant="labelLarge" maxFontSizeMultiplier={1.3} style={{ color: colors.onHeader }}>
-                        {t('sharing.paste.title')}
-                    </Text>
-                </View>
-            </TouchableRipple>
+            <Tappable role="button" onPress={() => setOpen(true)} style={styles.button}>
+                <Icon source="link-variant" size={18} color={colors.onHeader} />
+                <Text variant="labelLarge" maxFontSizeMultiplier={1.3} color={colors.onHeader}>
+                    {t('sharing.paste.title')}
+                </Text>
+            </Tappable>
             {open && <PasteLinkDialog onDismiss={() => setOpen(false)} />}
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    button: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.m, borderRadius: radius.control },
-    content: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+    button: {
+        minHeight: TOUCH_TARGET,
+        paddingHorizontal: space.m,
+        borderRadius: radius.control,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.s,
+    },
 });

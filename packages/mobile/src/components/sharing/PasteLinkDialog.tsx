@@ -20,7 +20,8 @@ export function PasteLinkDialog({ onDismiss }: { onDismiss(): void }): ReactElem
     const open = (message: string): void => {
         const payload = payloadOfLink(message);
         const { status } = decodeFilterPayload(payload);
-        if (status !== 'ok') return setProblem(status);
+        // The builder waits for the leagues that a link needs.
+        if (status !== 'ok' && status !== 'needsLeagues') return setProblem(status);
         onDismiss();
         openInBuilder({ f: payload });
     };

@@ -4,6 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyNotice, Page, ScreenTitle } from '../common';
 import { useLinkRefusal, type LinkRefusal } from './useLinkRefusal';
 
+const ICONS: Record<LinkRefusal, string> = {
+    invalid: 'link-variant-off',
+    tooLong: 'link-variant-off',
+    newerVersion: 'cellphone-arrow-down',
+    needsLeagues: 'cloud-download-outline',
+};
+
 export function RefusedLink({ refusal }: { refusal: LinkRefusal }): ReactElement {
     const { t } = useTranslation();
     return (
@@ -11,7 +18,7 @@ export function RefusedLink({ refusal }: { refusal: LinkRefusal }): ReactElement
             <ScreenTitle title={t('sharing.sharedFilter')} />
             <EmptyNotice
                 {...useLinkRefusal(refusal)}
-                icon={refusal === 'newerVersion' ? 'cellphone-arrow-down' : 'link-variant-off'}
+                icon={ICONS[refusal]}
                 action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}
             />
         </Page>

@@ -7,6 +7,8 @@ import { useFormats } from '@/hooks/useFormats';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { radius, space, useAppTheme } from '@/styles';
 import { ActionButton, AppDialog, InlineNote, MutedText, Text } from '../common';
+import { linkBase } from './linkBase';
+import { useListedLeagueIds } from './useListedLeagueIds';
 
 const HAS_SHARE_SHEET = Platform.OS !== 'web';
 
@@ -16,7 +18,7 @@ export function ShareDialog({ filter, onDismiss }: { filter: NamedFilter; onDism
     const formats = useFormats();
     const tell = useSnackbar();
     const [failed, setFailed] = useState(false);
-    const encoded = encodeFilterLink(filter);
+    const encoded = encodeFilterLink(filter, { base: linkBase(), allLeagueIds: useListedLeagueIds() });
     const title = filter.name ? t('sharing.title', { name: filter.name }) : t('sharing.share');
     const close = <ActionButton mode="text" label={t('common.close')} onPress={onDismiss} />;
 
@@ -55,7 +57,7 @@ export function ShareDialog({ filter, onDismiss }: { filter: NamedFilter; onDism
                 </>
             }
         >
-            <Text variant="bodyMedium">{t('sharing.explanation')}</Text>
+            <Text variant="bodyMedium">{t(HAS_SHARE_SHEET ? 'sharing.explanation' : 'sharing.webExplanation')}</Text>
             <View style={[styles.link, { backgroundColor: colors.surfaceVariant }]}>
                 <MutedText selectable numberOfLines={failed ? undefined : 1}>
                     {link}

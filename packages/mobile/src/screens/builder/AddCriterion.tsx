@@ -2,8 +2,8 @@ import { MAX_CRITERIA } from '@football-filter/shared';
 import { memo, useState, type Dispatch, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, InlineNote } from '@/components/common';
+import { MeasurePicker } from '@/components/measures/MeasurePicker';
 import { draftActions, type DraftEdit } from '@/state/builder/draft';
-import { MeasurePicker } from './MeasurePicker';
 
 /** Asks for the measure first, so that the new card already says something of its own. */
 export const AddCriterion = memo(function AddCriterion({ full, edit }: { full: boolean; edit: Dispatch<DraftEdit> }): ReactElement {
@@ -13,7 +13,13 @@ export const AddCriterion = memo(function AddCriterion({ full, edit }: { full: b
     return (
         <>
             <ActionButton mode="tonal" icon="plus" label={t('builder.add')} onPress={() => setPicking(true)} />
-            {picking && <MeasurePicker onChoose={(key) => edit(draftActions.cardAdded(key))} onClose={() => setPicking(false)} />}
+            {picking && (
+                <MeasurePicker
+                    onChoose={(key) => edit(draftActions.cardAdded({ measureKey: key }))}
+                    onChooseLine={(line) => edit(draftActions.cardAdded({ ...line, aggregation: 'count' }))}
+                    onClose={() => setPicking(false)}
+                />
+            )}
         </>
     );
 });

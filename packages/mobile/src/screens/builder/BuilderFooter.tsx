@@ -1,26 +1,21 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionButton, useIsCramped } from '@/components/common';
+import { ActionButton, KeyboardStickyView, useIsCramped } from '@/components/common';
 import { centredColumn, space, useAppTheme } from '@/styles';
+
+/** With room for the count to take a line of its own, as it does on a small phone or with large text. */
+export const MOST_FOOTER_HEIGHT = 130;
 
 interface BuilderFooterProps {
     disabled: boolean;
     onSave(): void;
     onRun(): void;
-    onHeight(height: number): void;
 }
 
 /** Pinned to the foot of the screen, and to the top of the keyboard, so that the count is seen while typing. */
-export function BuilderFooter({
-    disabled,
-    onSave,
-    onRun,
-    onHeight,
-    children,
-}: PropsWithChildren<BuilderFooterProps>): ReactElement {
+export function BuilderFooter({ disabled, onSave, onRun, children }: PropsWithChildren<BuilderFooterProps>): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const cramped = useIsCramped();
@@ -30,7 +25,7 @@ export function BuilderFooter({
             offset={{ opened: bottom }}
             style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.outlineVariant, paddingBottom: bottom }]}
         >
-            <View style={styles.content} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
+            <View style={styles.content}>
                 {children}
                 <View style={styles.actions}>
                     <ActionButton

@@ -1,9 +1,8 @@
-import { isValidCriterion } from '@football-filter/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Panel } from '@/components/common';
-import { draftActions } from '@/state/builder/draft';
+import { lineColor, Panel } from '@/components/common';
+import { draftActions, needsFixing } from '@/state/builder/draft';
 import { useAppTheme } from '@/styles';
 import { CriterionEditor, type CriterionEditorProps } from './CriterionEditor';
 import { CriterionHeading, type AloneCount } from './CriterionHeading';
@@ -29,8 +28,8 @@ export const CriterionCard = memo(function CriterionCard(props: CriterionCardPro
             onLayout={({ nativeEvent }) => open && onShownAt(id, nativeEvent.layout.y)}
             style={[
                 styles.card,
-                open && { borderColor: colors.primaryContainer },
-                !open && !isValidCriterion(criterion) && { borderColor: colors.error },
+                open && lineColor(colors.primaryContainer),
+                !open && needsFixing(criterion) && lineColor(colors.error),
             ]}
         >
             <CriterionHeading

@@ -1,34 +1,43 @@
-import { findMeasure } from '@football-filter/shared';
-import { memo, type Dispatch, type ReactElement } from 'react';
+import { findMeasure, modeOf, scopeOf, validateDraftCriterion } from '@football-filter/shared';
+import { memo, useCallback, type Dispatch, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, IconAction, useIsCramped } from '@/components/common';
+import { useIsCramped } from '@/components/common';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { draftActions, type DraftCard, type DraftEdit } from '@/state/builder/draft';
-import { space, useAppTheme } from '@/styles';
-import { CriterionChoice } from './CriterionChoice';
-import { CriterionControls } from './CriterionControls';
+import { space } from '@/styles';
+import { CardActions } from './CardActions';
+import type { ChangeCriterion } from './choices';
+import { ConditionFields } from './ConditionFields';
+import { MatchesFields } from './MatchesFields';
 import { MeasureField } from './MeasureField';
+import { SubjectChoice } from './SubjectChoice';
 
-const { cardDuplicated, cardMirrored, cardPutBack, cardRemoved } = draftActions;
+const { cardPutBack, cardRemoved, conditionReset, criterionChanged } = draftActions;
 
 export interface CriterionEditorProps {
     card: DraftCard;
     position: number;
-    canCopy: boolean;
     canRemove: boolean;
     edit: Dispatch<DraftEdit>;
 }
 
-/** The controls of the open card. Memoised, so that a new count leaves them be. */
-export const CriterionEditor = memo(function CriterionEditor(props: CriterionEditorProps): ReactElement {
-    const { card, position, canCopy, canRemove, edit } = props;
+/** The controls of the open card, in the order of its sentence. Memoised, so that a new count leaves them be. */
+export const CriterionEditor = memo(function CriterionEditor({
+    card,
+    position,
+    canRemove,
+    edit,
+}: CriterionEditorProps): ReactElement {
     const { t } = useTranslation();
-    const { colors } = useAppTheme();
     const cramped = useIsCramped();
     const tell = useSnackbar();
-    const { subject, measureKey } = card.criterion;
+    const { criterion } = card;
+    const { subject, measureKey } = criterion;
     const measure = findMeasure(measureKey);
+    const problems = validateDraftCriterion(criterion);
+    const change = useCallback<ChangeCriterion>((fields) => edit(criterionChanged(fields)), [edit]);
+    const fields = { criterion, problems, change };
 
     const remove = (): void => {
         edit(cardRemoved());
@@ -39,27 +48,22 @@ export const CriterionEditor = memo(function CriterionEditor(props: CriterionEdi
     return (
         <>
             <View style={[styles.controls, cramped && styles.snug]}>
-                <CriterionChoice field="subject" value={subject} label={t('builder.subject')} edit={edit} />
-                <MeasureField measureKey={measureKey} edit={edit} />
-                {measure && <CriterionControls card={card} measure={measure} edit={edit} />}
-            </View>
-            <View style={[styles.actions, { borderColor: colors.outlineVariant }]}>
-                <View style={styles.mirror}>
-                    <ActionButton
-                        mode="text"
-                        label={t('builder.mirror')}
-                        disabled={!canCopy}
-                        onPress={() => edit(cardMirrored())}
-                    />
-                </View>
-                <IconAction
-                    icon="content-copy"
-                    label={t('builder.duplicate')}
-                    disabled={!canCopy}
-                    onPress={() => edit(cardDuplicated())}
+                <SubjectChoice value={subject} change={change} />
+                <MeasureField
+                    measureKey={measureKey}
+                    subject={subject}
+                    isShare={modeOf(criterion) === 'share' || scopeOf(criterion) === 'season'}
+                    problem={problems.measureKey?.code}
+                    change={change}
                 />
-                {canRemove && <IconAction icon="trash-can-outline" label={t('builder.remove')} onPress={remove} />}
+                {measure && <ConditionFields {...fields} measure={measure} onResetCondition={() => edit(conditionReset())} />}
+                {measure && measure.kind !== 'table' && <MatchesFields {...fields} edit={edit} />}
             </View>
+            <CardActions
+                canMirror={subject === 'home' || subject === 'away'}
+                edit={edit}
+                onRemove={canRemove ? remove : undefined}
+            />
         </>
     );
 });
@@ -68,6 +72,4 @@ const styles = StyleSheet.create({
     controls: { gap: space.m, padding: space.m },
     // Just enough for a comparison and its number to share a line at 320 px.
     snug: { paddingHorizontal: 7 },
-    actions: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1, paddingVertical: 2, paddingRight: 2 },
-    mirror: { flex: 1, alignItems: 'flex-start' },
 });

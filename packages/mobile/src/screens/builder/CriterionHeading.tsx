@@ -1,11 +1,11 @@
-import { isValidCriterion, type Criterion } from '@football-filter/shared';
+import type { Criterion } from '@football-filter/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, TouchableRipple } from 'react-native-paper';
-import { MutedText, Text, ToneChip } from '@/components/common';
+import { fillColor, Icon, MutedText, Tappable, Text, ToneChip } from '@/components/common';
 import { useFormats } from '@/hooks/useFormats';
 import { useCriterionWording } from '@/i18n/describeCriterion';
+import { needsFixing } from '@/state/builder/draft';
 import { MODEST_SCALE, space, tabular, useAppTheme } from '@/styles';
 
 export interface AloneCount {
@@ -27,54 +27,51 @@ export function CriterionHeading({ criterion, number, open, passing, candidates,
     const { colors, tints } = useAppTheme();
     const formats = useFormats();
     const wording = useCriterionWording();
-    const valid = isValidCriterion(criterion);
-    // A half-typed number gives a shorter sentence, which must not move the field that is being typed in.
-    const [sentenceHeight, setSentenceHeight] = useState(0);
+    const valid = !needsFixing(criterion);
+    // A half-typed number has no sentence, and a shorter one would move the field that is being typed in.
+    const [lastValid, setLastValid] = useState(criterion);
+    if (valid && lastValid !== criterion) setLastValid(criterion);
 
     return (
-        <TouchableRipple
+        <Tappable
             role="button"
             aria-expanded={open}
             onPress={onPress}
-            style={open && { backgroundColor: colors.primaryContainer }}
+            style={[styles.heading, open && fillColor(colors.primaryContainer)]}
         >
-            <View style={styles.heading}>
-                <View style={styles.caption}>
-                    <MutedText variant="labelMedium">{t('builder.criterion', { number })}</MutedText>
-                    <Icon source={open ? 'chevron-up' : 'pencil-outline'} size={18} color={colors.onSurfaceVariant} />
-                </View>
-                <Text
-                    {...(open && MODEST_SCALE)}
-                    variant={open ? 'titleMedium' : 'bodyMedium'}
-                    onLayout={({ nativeEvent }) => open && valid && setSentenceHeight(nativeEvent.layout.height)}
-                    style={open ? [styles.hero, !valid && { minHeight: sentenceHeight }] : styles.folded}
-                >
-                    {wording.sentence(criterion)}
-                </Text>
-
-                <View style={styles.reach}>
-                    {!valid && <ToneChip tone="fail" icon="alert-circle-outline" label={t('builder.needsFixing')} />}
-                    {valid && passing === 0 && (
-                        <ToneChip tone="warning" icon="filter-remove-outline" label={t('builder.nonePass')} />
-                    )}
-                    {valid && !!passing && (
-                        <>
-                            <View style={[styles.track, { backgroundColor: open ? colors.surface : colors.outlineVariant }]}>
-                                <View
-                                    style={[
-                                        styles.share,
-                                        { backgroundColor: tints.neutral.mark, width: `${(100 * passing) / candidates}%` },
-                                    ]}
-                                />
-                            </View>
-                            <MutedText style={styles.count}>
-                                {t('builder.passAlone', { count: passing, passing: formats.number(passing) })}
-                            </MutedText>
-                        </>
-                    )}
-                </View>
+            <View style={styles.caption}>
+                <MutedText variant="labelMedium">{t('builder.criterion', { number })}</MutedText>
+                <Icon source={open ? 'chevron-up' : 'pencil-outline'} size={18} color={colors.onSurfaceVariant} />
             </View>
-        </TouchableRipple>
+            <Text
+                {...(open && MODEST_SCALE)}
+                variant={open ? 'titleMedium' : 'bodyMedium'}
+                color={valid ? colors.onSurface : colors.onSurfaceVariant}
+                style={open ? styles.hero : styles.folded}
+            >
+                {wording.sentence(open && !valid ? lastValid : criterion)}
+            </Text>
+
+            <View style={styles.reach}>
+                {!valid && <ToneChip tone="fail" icon="alert-circle-outline" label={t('builder.needsFixing')} />}
+                {valid && passing === 0 && <ToneChip tone="warning" icon="filter-remove-outline" label={t('builder.nonePass')} />}
+                {valid && !!passing && (
+                    <>
+                        <View style={[styles.track, fillColor(open ? colors.surface : colors.outlineVariant)]}>
+                            <View
+                                style={[
+                                    styles.share,
+                                    { backgroundColor: tints.neutral.mark, width: `${(100 * passing) / candidates}%` },
+                                ]}
+                            />
+                        </View>
+                        <MutedText style={styles.count}>
+                            {t('builder.passAlone', { count: passing, passing: formats.number(passing) })}
+                        </MutedText>
+                    </>
+                )}
+            </View>
+        </Tappable>
     );
 }
 

@@ -1,26 +1,30 @@
-import type { ProblemCode } from '@football-filter/shared';
+import type { Problem } from '@football-filter/shared';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MutedText } from '@/components/common';
 import { space } from '@/styles';
 import { ProblemNote } from './ProblemNote';
 
-interface FieldRowProps {
-    problem?: ProblemCode;
-    /** For the message of a count that is above it. */
-    window?: number;
-}
-
-/** Controls side by side for as long as they fit, and under them what is wrong. */
-export function FieldRow({ problem, window, children }: PropsWithChildren<FieldRowProps>): ReactElement {
+/** Controls side by side for as long as they fit, with their label over them and what is wrong under them. */
+export function FieldRow({ label, problem, children }: PropsWithChildren<{ label?: string; problem?: Problem }>): ReactElement {
     return (
-        <View style={styles.field}>
-            <View style={styles.row}>{children}</View>
-            {problem && <ProblemNote problem={problem} window={window} />}
+        <View style={styles.row}>
+            {label && (
+                <MutedText variant="labelMedium" style={styles.line}>
+                    {label}
+                </MutedText>
+            )}
+            {children}
+            {problem && (
+                <View style={styles.line}>
+                    <ProblemNote problem={problem} />
+                </View>
+            )}
         </View>
     );
 }
 
+/** One labelled control among others in a row. */
 export function Field({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
     return (
         <View style={styles.field}>
@@ -31,6 +35,7 @@ export function Field({ label, children }: PropsWithChildren<{ label: string }>)
 }
 
 const styles = StyleSheet.create({
-    field: { flexGrow: 1, gap: space.xs, maxWidth: '100%' },
-    row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, rowGap: 6 },
+    line: { width: '100%' },
+    field: { flexGrow: 1, gap: 6, maxWidth: '100%' },
 });

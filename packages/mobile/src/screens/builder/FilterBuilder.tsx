@@ -1,80 +1,83 @@
-import { freeName, MAX_CRITERIA, nameForCopy, validateFilter } from '@football-filter/shared';
+import { MAX_CRITERIA, validateDraft } from '@football-filter/shared';
 import { router } from 'expo-router';
-import { useEffect, useMemo, useReducer, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useReducer, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { FormPage, InlineNote, ScreenTitle, SectionHeading } from '@/components/common';
-import { NameDialog } from '@/components/filters/NameDialog';
+import { FormPage, InlineNote, ScreenTitle } from '@/components/common';
+import { SaveFilterDialog } from '@/components/filters/SaveFilterDialog';
 import { useRunFilter } from '@/components/filters/useRunFilter';
+import { useLookBack } from '@/components/runs/useLookBack';
 import { ShareDialog } from '@/components/sharing/ShareDialog';
+import { useSnackbar } from '@/hooks/useSnackbar';
 import { draftReducer, queryOf, startDraft } from '@/state/builder/draft';
-import { selectTakenNames } from '@/state/filters/filtersSlice';
-import { sameQuery } from '@/state/filters/sameQuery';
-import { useAppSelector } from '@/state/hooks';
 import { AddCriterion } from './AddCriterion';
-import { BuilderFooter } from './BuilderFooter';
+import { BuilderFooter, MOST_FOOTER_HEIGHT } from './BuilderFooter';
 import { CriterionCard } from './CriterionCard';
+import { FixturesPanel } from './FixturesPanel';
 import { LiveCount } from './LiveCount';
 import { ProblemNote } from './ProblemNote';
-import { ScopePanel } from './ScopePanel';
+import { useDraftOrigin } from './useDraftOrigin';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useLiveCounts } from './useLiveCounts';
 import { useRevealOpenCard } from './useRevealOpenCard';
 import type { StartingPoint } from './useStartingPoint';
 
-export function FilterBuilder({ origin, filter: original, id }: StartingPoint): ReactElement {
+export function FilterBuilder(start: StartingPoint): ReactElement {
     const { t } = useTranslation();
+    const tell = useSnackbar();
     const run = useRunFilter();
-    const replacesId = origin === 'saved' ? id : undefined;
-    const takenNames = useAppSelector((state) => selectTakenNames(state, replacesId));
+    const lookBack = useLookBack();
 
-    const [draft, edit] = useReducer(draftReducer, original, startDraft);
-    const [name] = useState(() => (origin === 'template' ? nameForCopy : freeName)(original.name, takenNames));
+    const [draft, edit] = useReducer(draftReducer, start.filter, startDraft);
     const [step, setStep] = useState<'editing' | 'naming' | 'sharing' | 'saved'>('editing');
-    const [footerHeight, setFooterHeight] = useState(0);
+    const [typedName, setTypedName] = useState<string>();
     const [page, onShownAt] = useRevealOpenCard(draft.cards[0]?.id);
 
-    const query = queryOf(draft);
-    const problems = validateFilter(query);
+    const query = useMemo(() => queryOf(draft), [draft]);
+    const { origin, filter, unsaved, current } = useDraftOrigin(start, query);
     const counts = useLiveCounts(draft);
-    const changed = !sameQuery(query, original);
+    const problems = validateDraft(query);
     const invalid = problems.length > 0;
-    const full = draft.cards.length >= MAX_CRITERIA;
     const criteriaProblem = problems.find(({ field }) => field === 'criteria');
-    // An edited template or link is no longer what its name says.
-    const current = { ...query, name: changed && origin !== 'saved' ? '' : original.name };
 
-    useLeaveGuard(changed && step !== 'saved');
+    useLeaveGuard(unsaved && step !== 'saved');
     useEffect(() => {
         if (step === 'saved') router.dismissTo('/');
     }, [step]);
+    useEffect(() => {
+        if (draft.refusals > 0) tell(t('builder.full', { maxCriteria: MAX_CRITERIA }));
+    }, [draft.refusals, t, tell]);
 
-    const share = useMemo(
-        () => ({ icon: 'share-variant-outline', label: t('sharing.share'), onPress: () => setStep('sharing') }),
-        [t]
-    );
-    const runDraft = (): void => {
+    // New header actions redraw the whole navigator, so they must not change with each key press.
+    const latest = useRef({ filter: current, run, lookBack });
+    useEffect(() => {
+        latest.current = { filter: current, run, lookBack };
+    });
+    const open = useCallback((screen: 'run' | 'lookBack'): void => {
         Keyboard.dismiss();
-        run({ ...current, id });
-    };
+        latest.current[screen](latest.current.filter);
+    }, []);
+    const actions = useMemo(
+        () => [
+            { icon: 'history', label: t('filters.lookBack'), disabled: invalid, onPress: () => open('lookBack') },
+            { icon: 'share-variant-outline', label: t('sharing.share'), disabled: invalid, onPress: () => setStep('sharing') },
+        ],
+        [invalid, open, t]
+    );
 
     return (
         <>
-            <ScreenTitle
-                title={original.name || t(origin === 'link' ? 'sharing.sharedFilter' : 'filters.new')}
-                action={invalid ? undefined : share}
-            />
-            <FormPage ref={page} footerHeight={footerHeight}>
+            <ScreenTitle title={filter.name || t(origin === 'link' ? 'sharing.sharedFilter' : 'filters.new')} actions={actions} />
+            <FormPage ref={page} footerHeight={MOST_FOOTER_HEIGHT}>
                 {origin === 'template' && <InlineNote message={t('builder.fromTemplate')} />}
                 {origin === 'link' && <InlineNote icon="link-variant" message={t('builder.fromLink')} />}
-                {criteriaProblem && <ProblemNote problem={criteriaProblem.code} />}
+                {criteriaProblem && <ProblemNote problem={criteriaProblem} />}
                 {draft.cards.map((card, position) => (
                     <CriterionCard
                         key={card.id}
                         card={card}
                         position={position}
                         open={card.id === draft.openId}
-                        canCopy={!full}
                         canRemove={draft.cards.length > 1}
                         passing={counts.alone[card.id] ?? null}
                         candidates={counts.candidates}
@@ -82,26 +85,27 @@ export function FilterBuilder({ origin, filter: original, id }: StartingPoint): 
                         onShownAt={onShownAt}
                     />
                 ))}
-                <AddCriterion full={full} edit={edit} />
-                <SectionHeading title={t('builder.scope')} />
-                <ScopePanel
-                    typedDays={draft.typedDays}
-                    daysProblem={problems.find(({ field }) => field === 'daysAhead')?.code}
+                <AddCriterion full={draft.cards.length >= MAX_CRITERIA} edit={edit} />
+                <FixturesPanel
+                    daysAhead={draft.daysAhead}
+                    daysInvalid={problems.some(({ field }) => field === 'daysAhead')}
                     leagueIds={draft.leagueIds}
                     edit={edit}
                 />
             </FormPage>
-            <BuilderFooter disabled={invalid} onSave={() => setStep('naming')} onRun={runDraft} onHeight={setFooterHeight}>
-                <LiveCount counts={counts} daysAhead={query.daysAhead} problem={problems[0]} />
+            <BuilderFooter disabled={invalid} onSave={() => setStep('naming')} onRun={() => open('run')}>
+                <LiveCount counts={counts} daysAhead={draft.daysAhead} problem={problems[0]} />
             </BuilderFooter>
 
             {step === 'naming' && (
-                <NameDialog
-                    title={t('builder.saveTitle')}
-                    filter={{ ...query, name }}
-                    replacesId={replacesId}
+                <SaveFilterDialog
+                    filter={current}
+                    typedName={typedName}
                     onSaved={() => setStep('saved')}
-                    onDismiss={() => setStep('editing')}
+                    onDismiss={(name) => {
+                        setTypedName(name);
+                        setStep('editing');
+                    }}
                 />
             )}
             {step === 'sharing' && <ShareDialog filter={current} onDismiss={() => setStep('editing')} />}

@@ -2,109 +2,138 @@ import type { ListedLeague } from '@football-filter/shared';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, ChoiceRow, EmptyNotice, FoundList, MutedText, PickerSheet, SearchField, Text } from '@/components/common';
+import {
+    ActionButton,
+    Chip,
+    ChipRow,
+    ChoiceRow,
+    EmptyNotice,
+    FoundList,
+    lineColor,
+    MutedText,
+    PickerSheet,
+    SearchField,
+    Text,
+} from '@/components/common';
 import { useCountryGroups } from '@/hooks/useCountryGroups';
 import { useLeagueChoiceLabel } from '@/hooks/useLeagueChoiceLabel';
-import { space, useAppTheme } from '@/styles';
-
-/** A country stands for those of its leagues that the search finds; a league, for itself. */
-interface Row {
-    type: 'country' | 'league';
-    key: string;
-    name: string;
-    leagues: ListedLeague[];
-}
+import { flagOf } from '@/i18n/countries';
+import type { CountryGroup } from '@/i18n/groupByCountry';
+import { useAppSelector } from '@/state/hooks';
+import { selectPinnedLeagues } from '@/state/leagues';
+import { MODEST_SCALE, space, useAppTheme } from '@/styles';
+import { LeagueChoiceRow, type LeagueChoice } from './LeagueChoiceRow';
 
 interface LeaguePickerProps {
     /** Empty means all leagues. */
     leagueIds: string[];
     onChange(leagueIds: string[]): void;
+    onToggle(leagueIds: string[]): void;
     onClose(): void;
 }
 
-export function LeaguePicker({ leagueIds, onChange, onClose }: LeaguePickerProps): ReactElement {
+function rowsOf(countries: CountryGroup<ListedLeague>[], only: ReadonlySet<string> | null): LeagueChoice[] {
+    return countries.flatMap(({ countryCode, name, leagues }): LeagueChoice[] => {
+        const shown = only ? leagues.filter(({ id }) => only.has(id)) : leagues;
+        if (shown.length === 0) return [];
+        return [
+            { type: 'country', key: countryCode, name: `${flagOf(countryCode)}  ${name}`, ids: shown.map(({ id }) => id) },
+            ...shown.map(({ id, name }): LeagueChoice => ({ type: 'league', key: id, name, ids: [id] })),
+        ];
+    });
+}
+
+export function LeaguePicker({ leagueIds, onChange, onToggle, onClose }: LeaguePickerProps): ReactElement {
     const { t } = useTranslation();
-    const { colors, tints } = useAppTheme();
+    const { colors } = useAppTheme();
     const [search, setSearch] = useState('');
+    // Those that were chosen when it was switched on, so that a row stays to be ticked again.
+    const [only, setOnly] = useState<ReadonlySet<string> | null>(null);
     const countries = useCountryGroups(search);
+    const pinnedIds = useAppSelector(selectPinnedLeagues).map(({ id }) => id);
     const choice = useLeagueChoiceLabel(leagueIds);
+    const chosen = useMemo(() => new Set(leagueIds), [leagueIds]);
+    const rows = useMemo(() => rowsOf(countries, only), [countries, only]);
 
-    const rows = useMemo(
-        () =>
-            countries.flatMap(({ countryCode, name, leagues }): Row[] => [
-                { type: 'country', key: countryCode, name, leagues },
-                ...leagues.map((league): Row => ({ type: 'league', key: league.id, name: league.name, leagues: [league] })),
-            ]),
-        [countries]
-    );
-
-    const chosen = new Set(leagueIds);
-    const renderRow = ({ item: { type, name, leagues } }: { item: Row }): ReactElement => {
-        const ids = leagues.map(({ id }) => id);
-        const unchosen = ids.filter((id) => !chosen.has(id));
-        const whole = unchosen.length === 0;
+    const replace = (ids: string[]): void => {
+        setOnly(null);
+        onChange(ids);
+    };
+    const renderRow = ({ item }: { item: LeagueChoice }): ReactElement => {
+        const ticked = item.ids.filter((id) => chosen.has(id)).length;
         return (
-            <ChoiceRow
-                role="checkbox"
-                checked={whole || (unchosen.length < ids.length && 'mixed')}
-                onPress={() => onChange(whole ? leagueIds.filter((id) => !ids.includes(id)) : [...leagueIds, ...unchosen])}
-                style={type === 'country' ? { backgroundColor: tints.neutral.fill } : styles.league}
-            >
-                <Text variant={type === 'country' ? 'titleSmall' : 'bodyMedium'}>{name}</Text>
-            </ChoiceRow>
+            <LeagueChoiceRow choice={item} checked={ticked === item.ids.length || (ticked > 0 && 'mixed')} onToggle={onToggle} />
         );
     };
 
-    const tickAll = (): void => onChange(countries.flatMap(({ leagues }) => leagues.map(({ id }) => id)));
-    const allLeagues = (
+    const controls = (
         <>
-            <ChoiceRow role="checkbox" checked={leagueIds.length === 0} onPress={() => onChange([])}>
-                <Text variant="titleSmall">{t('filters.allLeagues')}</Text>
-                <MutedText>{t('builder.leagues.allDetail')}</MutedText>
-            </ChoiceRow>
-            <ActionButton
-                mode="text"
-                icon="check-all"
-                label={t('builder.leagues.tickAll')}
-                onPress={tickAll}
-                style={styles.tickAll}
-            />
+            <SearchField label={t('builder.leagues.search')} value={search} onChange={setSearch} />
+            <ChipRow role="group" label={t('builder.leagues.label')}>
+                {pinnedIds.length > 0 && (
+                    <Chip
+                        role="button"
+                        icon="pin-outline"
+                        label={t('leagues.mine')}
+                        selected={pinnedIds.length === chosen.size && pinnedIds.every((id) => chosen.has(id))}
+                        onPress={() => replace(pinnedIds)}
+                    />
+                )}
+                <Chip
+                    role="button"
+                    icon="check-all"
+                    label={t(search ? 'builder.leagues.tickFound' : 'builder.leagues.tickAll')}
+                    onPress={() =>
+                        replace([...new Set([...leagueIds, ...countries.flatMap(({ leagues }) => leagues.map(({ id }) => id))])])
+                    }
+                />
+                {(chosen.size > 0 || only) && (
+                    <Chip
+                        role="checkbox"
+                        label={t('builder.leagues.onlyChosen')}
+                        detail={String(chosen.size)}
+                        selected={!!only}
+                        onPress={() => setOnly(only ? null : chosen)}
+                    />
+                )}
+            </ChipRow>
         </>
     );
-    const nothingListed = search ? (
-        <EmptyNotice icon="magnify" title={t('builder.leagues.none')} message={t('builder.searchAgain')} />
-    ) : (
-        <EmptyNotice icon="cloud-download-outline" title={t('builder.count.noLeagues')} />
+    const allLeagues = (
+        <ChoiceRow role="checkbox" checked={chosen.size === 0} onPress={() => replace([])}>
+            <Text variant="titleSmall">{t('filters.allLeagues')}</Text>
+            <MutedText>{t('builder.leagues.allDetail')}</MutedText>
+        </ChoiceRow>
     );
+    const nothingListed =
+        search || only ? (
+            <EmptyNotice icon="magnify" title={t('builder.leagues.none')} message={t('builder.searchAgain')} />
+        ) : (
+            <EmptyNotice icon="cloud-download-outline" title={t('builder.count.noLeagues')} />
+        );
 
     return (
-        <PickerSheet
-            title={t('builder.leagues.title')}
-            onClose={onClose}
-            controls={<SearchField label={t('builder.leagues.search')} value={search} onChange={setSearch} />}
-        >
+        <PickerSheet title={t('builder.leagues.title')} onClose={onClose} controls={controls}>
             <FoundList
-                search={search}
+                search={`${!!only} ${search}`}
                 data={rows}
                 renderItem={renderRow}
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
-                ListHeaderComponent={search ? null : allLeagues}
+                ListHeaderComponent={search || only ? null : allLeagues}
                 ListEmptyComponent={nothingListed}
             />
-            <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>
-                <Text aria-live="polite" variant="titleSmall" style={styles.choice}>
+            <View style={[styles.footer, lineColor(colors.outlineVariant)]}>
+                <Text aria-live="polite" variant="titleSmall" {...MODEST_SCALE} numberOfLines={2} style={styles.choice}>
                     {choice}
                 </Text>
-                <ActionButton label={t('common.done')} onPress={onClose} />
+                <ActionButton pinned label={t('common.done')} onPress={onClose} />
             </View>
         </PickerSheet>
     );
 }
 
 const styles = StyleSheet.create({
-    tickAll: { alignSelf: 'flex-start', marginHorizontal: space.xs },
-    league: { paddingLeft: 2 * space.page },
     footer: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -1,41 +1,52 @@
 import { parseTypedNumber } from '@football-filter/shared';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, useWindowDimensions, View, type KeyboardTypeOptions } from 'react-native';
-import { IconAction, InputFrame } from '@/components/common';
+import { IconAction, InputFrame, Text, textColor } from '@/components/common';
 import { useFormats } from '@/hooks/useFormats';
 import { stepFrom, type Steps } from '@/state/builder/steps';
 import { noFocusBox, strong, tabular, TOUCH_TARGET, useAppTheme } from '@/styles';
 
-export interface StepperProps {
+interface StepperProps extends Steps {
     label: string;
-    /** Text is shown as it is; a number, with the language's decimal sign. */
-    value: string | number;
-    steps: Steps;
-    /** Whether only whole numbers make sense, which gives a keypad without a decimal sign. */
-    whole?: boolean;
+    value: number;
+    /** Stands after the number, and may be typed with it. */
+    unit?: string;
     invalid: boolean;
-    onChange(text: string): void;
+    /** Gets `NaN` for text that is no number. */
+    onChange(value: number): void;
+    onLeave?(): void;
 }
 
 /** The number pads of iOS have no minus. */
-function keypadFor({ least }: Steps, whole?: boolean): KeyboardTypeOptions {
+function keypadFor({ least, whole }: Steps): KeyboardTypeOptions {
     if (least < 0) return Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
     return whole ? 'number-pad' : 'decimal-pad';
 }
 
 /** A number to step or to type. It never corrects what is typed: judging that is for validation. */
-export function Stepper({ label, value, steps, whole, invalid, onChange }: StepperProps): ReactElement {
+export const Stepper = memo(function Stepper(props: StepperProps): ReactElement {
+    const { label, value, unit, invalid, onChange, onLeave, ...steps } = props;
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { fontScale } = useWindowDimensions();
-    const [focused, setFocused] = useState(false);
     const decimalSign = useFormats().number(0.5).charAt(1);
+    const [focused, setFocused] = useState(false);
+    // "2," and "-" stay on screen for as long as the value is what they mean.
+    const [typed, setTyped] = useState<string>();
 
-    const written = (number: number): string => String(number).replace('.', decimalSign);
-    const text = typeof value === 'number' ? written(value) : value;
-    const number = parseTypedNumber(text);
-    const step = (direction: 1 | -1): void => onChange(written(stepFrom(number, direction, steps)));
+    const read = (text: string): number => parseTypedNumber(unit ? text.replace(unit, '') : text);
+    const written = Number.isNaN(value) ? '' : String(value).replace('.', decimalSign);
+    const color = invalid ? colors.error : colors.onSurface;
+
+    const type = (text: string): void => {
+        setTyped(text);
+        onChange(read(text));
+    };
+    const leave = (): void => {
+        setFocused(false);
+        onLeave?.();
+    };
 
     return (
         <View style={styles.stepper}>
@@ -43,42 +54,49 @@ export function Stepper({ label, value, steps, whole, invalid, onChange }: Stepp
             <IconAction
                 icon="minus"
                 label={t('builder.decrease', { label })}
-                disabled={number <= steps.least}
-                onPress={() => step(-1)}
+                disabled={value <= steps.least}
+                onPress={() => onChange(stepFrom(value, -1, steps))}
             />
             <TextInput
                 aria-label={label}
                 aria-invalid={invalid}
-                value={text}
-                onChangeText={onChange}
+                value={typed !== undefined && Object.is(read(typed), value) ? typed : written}
+                onChangeText={type}
                 onFocus={() => setFocused(true)}
-                onBlur={() => setFocused(false)}
-                keyboardType={keypadFor(steps, whole)}
+                onBlur={leave}
+                keyboardType={keypadFor(steps)}
                 enterKeyHint="done"
                 autoCorrect={false}
                 selectTextOnFocus
-                style={[styles.input, { width: TOUCH_TARGET * fontScale, color: invalid ? colors.error : colors.onSurface }]}
+                style={[styles.input, !!unit && styles.beforeUnit, textColor(color), { width: TOUCH_TARGET * fontScale }]}
             />
+            {unit && (
+                <Text aria-hidden color={color} style={styles.unit}>
+                    {unit}
+                </Text>
+            )}
             <IconAction
                 icon="plus"
                 label={t('builder.increase', { label })}
-                disabled={number >= steps.most}
-                onPress={() => step(1)}
+                disabled={value >= steps.most}
+                onPress={() => onChange(stepFrom(value, 1, steps))}
             />
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
     input: {
         ...strong,
         ...tabular,
+        ...noFocusBox,
         flexGrow: 1,
         minHeight: TOUCH_TARGET,
         padding: 0,
         fontSize: 17,
         textAlign: 'center',
-        ...noFocusBox,
     },
+    beforeUnit: { textAlign: 'right' },
+    unit: { ...strong, flexGrow: 1, fontSize: 17, paddingLeft: 2 },
 });

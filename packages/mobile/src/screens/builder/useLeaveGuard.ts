@@ -1,5 +1,5 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useBrowserGuard } from './useBrowserGuard';
@@ -7,11 +7,11 @@ import { useBrowserGuard } from './useBrowserGuard';
 /** Asks before the builder closes. A screen that opens over it, as Results does, closes nothing. */
 export function useLeaveGuard(unsaved: boolean): void {
     const { t } = useTranslation();
-    const navigation = useNavigation();
     const confirm = useConfirmation();
+    const [discarded, setDiscarded] = useState(false);
 
-    useBrowserGuard(unsaved);
-    usePreventRemove(unsaved, async ({ data }) => {
+    useBrowserGuard(unsaved && !discarded);
+    usePreventRemove(unsaved && !discarded, async ({ repeat }) => {
         const discard = await confirm({
             title: t('builder.leave.title'),
             message: t('builder.leave.message'),
@@ -19,6 +19,8 @@ export function useLeaveGuard(unsaved: boolean): void {
             cancelLabel: t('builder.leave.stay'),
             destructive: true,
         });
-        if (discard) navigation.dispatch(data.action);
+        if (!discard) return;
+        setDiscarded(true);
+        repeat();
     });
 }

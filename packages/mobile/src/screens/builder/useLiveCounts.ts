@@ -1,4 +1,4 @@
-import { validateFilter, type FilterQuery } from '@football-filter/shared';
+import { validateDraft, type FilterQuery } from '@football-filter/shared';
 import { useDeferredValue, useMemo } from 'react';
 import { useFootballIndex } from '@/hooks/useFootball';
 import { useNow } from '@/hooks/useNow';
@@ -13,7 +13,7 @@ export interface LiveCounts {
     alone: Partial<Record<string, number | null>>;
 }
 
-const hasValidDays = (query: FilterQuery): boolean => validateFilter(query).every(({ field }) => field !== 'daysAhead');
+const hasValidDays = (query: FilterQuery): boolean => validateDraft(query).every(({ field }) => field !== 'daysAhead');
 
 /** Counts a moment behind the draft, so that a key press is on screen before the engine runs. */
 export function useLiveCounts(draft: Draft): LiveCounts {
