@@ -7,7 +7,6 @@ import {
     satisfies,
     scopeOf,
     toShownNumber,
-    valueUnitOf,
     type Comparator,
     type Criterion,
     type JoinedSubject,
@@ -19,7 +18,7 @@ import type { TFunction } from 'i18next';
 import { describeMatches, type MatchesPhrase, type Possession } from './criterionMatches';
 import type { Formats } from './formats';
 import type { Translation } from './locales';
-import { isCounted, unitOf, type Unit } from './measureUnits';
+import { isCounted, isPercentage, unitOf, type Unit } from './measureUnits';
 
 /*
  * A sentence is a frame around a measure's clause, and the clause places an amount and a span of matches. It is about a team,
@@ -57,7 +56,6 @@ const TEAMS: Record<Subject, keyof Translation['criteria']['teams']> = {
 };
 
 const isLead = (subject: Subject): boolean => subject === 'homeLead' || subject === 'awayLead';
-const isPercentage = (criterion: Criterion): boolean => ['percent', 'fraction'].includes(valueUnitOf(criterion));
 const readsOneMatch = (criterion: Criterion): boolean => criterion.window === 1 && scopeOf(criterion) !== 'season';
 const asksForZero = ({ subject, comparator, threshold }: Criterion): boolean =>
     threshold === 0 && comparator !== 'gte' && !joinsTwoTeams(subject);

@@ -6,6 +6,7 @@ import {
     validateFilter,
     type Comparator,
     type Criterion,
+    type Measure,
     type MeasureCategory,
     type MeasureKey,
 } from '@football-filter/shared';
@@ -51,6 +52,13 @@ export function createCriterionWording(t: TFunction, formats: Formats): Criterio
         return `${measure} ${COMPARATOR_SIGNS[perMatchComparator]}\u00a0${formats.number(perMatchValue)}`;
     }
 
+    function measureDefinition(measureKey: MeasureKey): string {
+        const measure: Measure = MEASURES[measureKey];
+        const definition = t(`measures.${measureKey}.definition`);
+        const countsCards = measure.kind !== 'table' && measure.needs.some((figure) => figure.includes('Cards'));
+        return countsCards ? t('criteria.secondYellow', { definition }) : definition;
+    }
+
     const write = createSentenceWriter(t, formats, quantity);
     function describe(criterion: Criterion): string {
         const { measureKey } = criterion;
@@ -67,7 +75,7 @@ export function createCriterionWording(t: TFunction, formats: Formats): Criterio
         subject,
         label: (criterion) => `${subject(criterion)} · ${quantity(criterion)}`,
         measureName,
-        measureDefinition: (measureKey) => t(`measures.${measureKey}.definition`),
+        measureDefinition,
         categoryName: (category) => t(`criteria.categories.${category}`),
     };
 }

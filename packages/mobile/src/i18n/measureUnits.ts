@@ -1,4 +1,4 @@
-import type { MeasureKey } from '@football-filter/shared';
+import { valueUnitOf, type Criterion, type MeasureKey } from '@football-filter/shared';
 import type { Translation } from './locales';
 
 export type Unit = keyof Translation['criteria']['units'] extends `${infer Name}_${string}` ? Name : never;
@@ -77,6 +77,9 @@ const COUNTED_UNITS: (Unit | undefined)[] = [
 
 /** Things that are counted one by one, of which there can be "none", "2 more" or "over 2.5". */
 export const isCounted = (unit?: Unit): unit is CountedUnit => COUNTED_UNITS.includes(unit);
+
+/** Whether a criterion's value and threshold are shown with a percent sign. */
+export const isPercentage = (criterion: Criterion): boolean => ['percent', 'fraction'].includes(valueUnitOf(criterion));
 
 export function unitOf(measureKey: MeasureKey): Unit | undefined {
     return (Object.keys(MEASURES_BY_UNIT) as Unit[]).find((unit) => MEASURES_BY_UNIT[unit]?.includes(measureKey));

@@ -26,16 +26,19 @@ function TapShield(): ReactElement | null {
     return raised ? <View testID="tap-shield" collapsable={false} style={styles.shield} /> : null;
 }
 
-const OverlayClosedContext = createContext<() => void>(() => undefined);
+const RaiseShieldContext = createContext<() => void>(() => undefined);
+
+/** Gives a function that shields the screen for a moment: for a tap after which something else lies under the finger. */
+export const useTapShield = (): (() => void) => useContext(RaiseShieldContext);
 
 /** Shields the screens within it whenever an overlay has just closed. */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
-    const [closings, reportClosed] = useReducer((count: number) => count + 1, 0);
+    const [raisings, raiseShield] = useReducer((count: number) => count + 1, 0);
     return (
-        <OverlayClosedContext value={reportClosed}>
+        <RaiseShieldContext value={raiseShield}>
             {children}
-            {closings > 0 && <TapShield key={closings} />}
-        </OverlayClosedContext>
+            {raisings > 0 && <TapShield key={raisings} />}
+        </RaiseShieldContext>
     );
 }
 
@@ -44,8 +47,8 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
  * A double tap that opens or closes it counts once: the second tap never lands on what has come to lie under the finger.
  */
 export function Overlay({ children, ...props }: ModalProps): ReactElement {
-    const reportClosed = useContext(OverlayClosedContext);
-    useLayoutEffect(() => reportClosed, [reportClosed]);
+    const raiseShield = useTapShield();
+    useLayoutEffect(() => raiseShield, [raiseShield]);
     return (
         <Modal statusBarTranslucent navigationBarTranslucent supportedOrientations={ORIENTATIONS} {...props}>
             {children}

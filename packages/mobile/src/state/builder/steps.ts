@@ -5,10 +5,10 @@ import {
     MAX_WINDOW,
     thresholdRange,
     toShownNumber,
-    valueUnitOf,
     type Criterion,
     type Measure,
 } from '@football-filter/shared';
+import { isPercentage } from '@/i18n/measureUnits';
 
 /** How far a stepper goes, and by how much, in the numbers that it shows. */
 export interface Steps {
@@ -40,8 +40,6 @@ export function perMatchSteps(criterion: Criterion, measure: Measure): Steps {
     const { least, most, step } = matchValueRange(criterion, measure);
     return { least, most, size: measure.whole ? 1 : averageStep(measure), whole: step === 1 };
 }
-
-export const isPercentage = (criterion: Criterion): boolean => ['percent', 'fraction'].includes(valueUnitOf(criterion));
 
 export function thresholdSteps(criterion: Criterion, measure: Measure): Steps {
     const { least, most, step } = thresholdRange(criterion);
