@@ -1,12 +1,15 @@
-import { CATALOGUE, findLeague, type CatalogueLeague } from '../catalogue';
-import type { TeamName } from '../ingest/records';
+import { CATALOGUE, findLeague, regionOf, type CatalogueLeague } from '../catalogue';
+import { contentId } from '../ingest/ids';
 import { memoize } from '../utils/memoize';
 import { traitsOf } from './leagueTraits';
 import { clubName } from './names';
 import { SeededRandom } from './seededRandom';
 
 export interface Club {
-    team: Required<TeamName>;
+    id: string;
+    name: string;
+    /** Seeds all that is drawn for the club. */
+    seed: string;
     /** Around 0 in a top division, and lower further down. */
     strength: number;
     /** Around 1: how many goals its matches bring. */
@@ -37,8 +40,11 @@ const ownClubs = memoize((league: CatalogueLeague): Club[] => {
         CLUBS_PER_LEAGUE * CATALOGUE.filter((other) => other.countryCode === countryCode).findIndex((other) => other.id === id);
     return Array.from({ length: CLUBS_PER_LEAGUE }, (_, place) => {
         const random = new SeededRandom('club', id, place);
+        const seed = `${id}/${place}`;
         return {
-            team: { name: clubName(countryCode, first + place), ident: `${id}/${place}`, countryCode },
+            id: contentId(regionOf(countryCode), 'sample', seed),
+            name: clubName(countryCode, first + place),
+            seed,
             strength: strengthAt(place, random) - 0.4 * (tierOf(league) - 1),
             openness: random.between(0.85, 1.15),
         };

@@ -1,1 +1,1 @@
-export { startSampleWorld } from './runner';
+export { createSampleWorld, type SampleWorld } from './world';

@@ -24,10 +24,13 @@ function feedersOf(cup: CatalogueLeague): CatalogueLeague[] {
     return feeders.length > 0 ? feeders : [cup];
 }
 
-function winnerOf(fixture: Fixture, hosts: Entrant, visitors: Entrant, random: SeededRandom): Entrant {
-    const { homeGoals, awayGoals } = play(fixture);
-    const hostsWin = homeGoals.length === awayGoals.length ? random.chance(0.5) : homeGoals.length > awayGoals.length;
-    return hostsWin ? hosts : visitors;
+/** Settles a draw by a shoot-out, and says whether the hosts go through. */
+function decide(tie: Fixture, random: SeededRandom): boolean {
+    const [home, away] = play(tie).goalMinutes.map(({ length }) => length);
+    if (home !== away) return home > away;
+    const hostsWin = random.chance(0.5);
+    tie.shootOut = hostsWin ? [4, 3] : [4, 5];
+    return hostsWin;
 }
 
 function isRested({ club, league }: Entrant, kickoff: number): boolean {
@@ -56,7 +59,7 @@ export function cupFixtures(season: Season): Fixture[] {
 
         const fixture = { season, home: hosts.club, away: visitors.club, kickoff };
         fixtures.push(fixture);
-        waiting.push(winnerOf(fixture, hosts, visitors, random));
+        waiting.push(decide(fixture, random) ? hosts : visitors);
     }
     return fixtures;
 }

@@ -16,11 +16,14 @@ interface LeagueTraits {
     goalsPerTeam: number;
     cornersPerTeam: number;
     yellowCardsPerTeam: number;
-    /** In a country with several competitions. Those have every figure, and the longest archives. */
+    /** In a country with several competitions. Those have the most figures, and the longest archives. */
     major: boolean;
     hasHalfTimes: boolean;
     hasCorners: boolean;
     hasCards: boolean;
+    /** Shots, fouls, first-half corners and the minutes of goals. */
+    hasDetail: boolean;
+    hasExpectedGoals: boolean;
     referees: string[];
 }
 
@@ -44,6 +47,8 @@ export const traitsOf = memoize(({ id, countryCode, timeZone }: CatalogueLeague)
         hasHalfTimes: hasCards || random.chance(0.8),
         hasCorners: major || (hasCards && random.chance(0.7)),
         hasCards,
+        hasDetail: major,
+        hasExpectedGoals: major && id.endsWith('.1'),
         referees: hasCards ? peopleNames(countryCode === INTERNATIONAL ? 'IT' : countryCode, REFEREE_COUNT, random) : [],
     };
 });

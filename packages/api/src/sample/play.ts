@@ -1,19 +1,20 @@
+import type { FigureName } from '@football-filter/shared';
 import { traitsOf } from './leagueTraits';
 import type { Fixture } from './seasons';
 import { SeededRandom } from './seededRandom';
 
-type Pair = [home: number, away: number];
+export type Pair = [home: number, away: number];
 
 /** All that will ever happen in a match, known before it starts. */
 export interface Story {
     /** A `lateResult` match is played, but nothing is heard of it for some days. */
     fate: 'played' | 'lateResult' | 'postponed' | 'cancelled';
     /** The minute of each goal. */
-    homeGoals: number[];
-    awayGoals: number[];
-    corners: Pair | null;
-    yellowCards: Pair | null;
-    redCards: Pair | null;
+    goalMinutes: [home: number[], away: number[]];
+    /** The corners and cards, where they were recorded. */
+    counts: Partial<Record<FigureName, Pair>>;
+    /** How much better the hosts are; 0 in an even match. */
+    edge: number;
     referee: string | null;
 }
 
@@ -28,14 +29,16 @@ function fateOf(roll: number): Story['fate'] {
     return roll < 0.03 ? 'lateResult' : 'played';
 }
 
+/** A count for each side, around `mean`, and higher for the hosts by `tilt`. */
+export function drawPair(random: SeededRandom, mean: number, tilt: number): Pair {
+    return [random.events(mean * Math.exp(tilt)), random.events(mean * Math.exp(-tilt))];
+}
+
 export function play({ season: { league }, home, away, kickoff }: Fixture): Story {
     const traits = traitsOf(league);
-    const random = new SeededRandom(home.team.ident, away.team.ident, kickoff);
+    const random = new SeededRandom(home.seed, away.seed, kickoff);
     const edge = HOME_ADVANTAGE + home.strength - away.strength;
-    const both = (mean: number, tilt: number): Pair => [
-        random.events(mean * Math.exp(tilt)),
-        random.events(mean * Math.exp(-tilt)),
-    ];
+    const both = (mean: number, tilt: number): Pair => drawPair(random, mean, tilt);
     const minutes = (goals: number): number[] =>
         Array.from({ length: goals }, () => (random.chance(FIRST_HALF_SHARE) ? 1 : 46) + random.below(45));
 
@@ -46,11 +49,13 @@ export function play({ season: { league }, home, away, kickoff }: Fixture): Stor
     const strictness = 0.8 + (0.4 * referee) / traits.referees.length;
     return {
         fate: league.kind === 'cup' ? 'played' : fateOf(random.fraction()),
-        homeGoals: minutes(homeGoals),
-        awayGoals: minutes(awayGoals),
-        corners: recorded && traits.hasCorners ? both(traits.cornersPerTeam, edge / 2) : null,
-        yellowCards: hasCards ? both(traits.yellowCardsPerTeam * strictness, -edge / 3) : null,
-        redCards: hasCards ? both(RED_CARDS_PER_TEAM * strictness, -edge / 3) : null,
+        goalMinutes: [minutes(homeGoals), minutes(awayGoals)],
+        counts: {
+            Corners: recorded && traits.hasCorners ? both(traits.cornersPerTeam, edge / 2) : undefined,
+            YellowCards: hasCards ? both(traits.yellowCardsPerTeam * strictness, -edge / 3) : undefined,
+            RedCards: hasCards ? both(RED_CARDS_PER_TEAM * strictness, -edge / 3) : undefined,
+        },
+        edge,
         referee: traits.referees[referee] ?? null,
     };
 }

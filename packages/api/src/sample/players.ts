@@ -1,6 +1,6 @@
 import { DAY } from '@football-filter/shared';
 import type { CatalogueLeague } from '../catalogue';
-import type { PlayerRecord } from '../ingest/records';
+import type { LeaguePlayer } from '../ingest/served/leagueRecords';
 import { clubsOf } from './clubs';
 import { traitsOf } from './leagueTraits';
 import { peopleNames } from './names';
@@ -18,7 +18,7 @@ const ROLES = [
 ];
 
 /** The season's figures so far, as shares of each club's own. Only major leagues have them. */
-export function playersOf(league: CatalogueLeague, time: number): PlayerRecord[] {
+export function playersOf(league: CatalogueLeague, time: number): LeaguePlayer[] {
     if (league.kind === 'cup' || !traitsOf(league).major) return [];
 
     const season = seasonAt(league, time);
@@ -28,20 +28,18 @@ export function playersOf(league: CatalogueLeague, time: number): PlayerRecord[]
         if (progressAt(fixture, story, time).status !== 'finished') continue;
         [fixture.home, fixture.away].forEach((club, side) => {
             const total = totals.get(club)!;
-            total.goals += (side === 0 ? story.homeGoals : story.awayGoals).length;
-            total.yellowCards += story.yellowCards?.[side] ?? 0;
+            total.goals += story.goalMinutes[side].length;
+            total.yellowCards += story.counts.YellowCards?.[side] ?? 0;
         });
     }
 
-    return [...totals].flatMap(([{ team }, { goals, yellowCards }]) => {
-        const random = new SeededRandom('squad', team.ident);
+    return [...totals].flatMap(([club, { goals, yellowCards }]) => {
+        const random = new SeededRandom('squad', club.seed);
         const share = (total: number, most: number): number => Math.floor(total * most * random.between(0.5, 1));
         return peopleNames(league.countryCode, ROLES.length, random).map((name, role) => ({
-            line: 0,
-            leagueId: league.id,
             season: season.label,
             name,
-            team,
+            teamId: club.id,
             goals: share(goals, ROLES[role].goals),
             assists: share(goals, ROLES[role].assists),
             yellowCards: share(yellowCards, ROLES[role].yellowCards),

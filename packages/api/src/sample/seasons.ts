@@ -19,6 +19,8 @@ export interface Fixture {
     home: Club;
     away: Club;
     kickoff: number;
+    /** Of a drawn cup tie. */
+    shootOut?: [home: number, away: number];
 }
 
 export interface Period {

@@ -36,6 +36,13 @@ export class SeededRandom {
         return items.map(() => rest.splice(this.below(rest.length), 1)[0]);
     }
 
+    /** How many of so many tries succeed. */
+    successes(tries: number, probability: number): number {
+        let count = 0;
+        for (let made = 0; made < tries; made++) if (this.chance(probability)) count++;
+        return count;
+    }
+
     /** How many times something happens that does so `mean` times on average: a Poisson draw. */
     events(mean: number): number {
         const limit = Math.exp(-mean);

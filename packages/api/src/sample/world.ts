@@ -1,58 +1,95 @@
-import { DAY, historyCutoff, MAX_DAYS_AHEAD } from '@football-filter/shared';
-import type { CatalogueLeague } from '../catalogue';
-import { newBatch, type Batch, type MatchRecord } from '../ingest/records';
-import { cupFixtures } from './knockout';
-import { traitsOf } from './leagueTraits';
-import { play } from './play';
-import { playersOf } from './players';
-import { UPDATE_DELAY, progressAt, recordOf } from './progress';
-import { leagueFixtures } from './roundRobin';
-import { seasonAt, seasonsDuring, type Fixture, type Period } from './seasons';
+import { DAY, endingOf, historyCutoff, isInPlay, MINUTE, type Clock } from '@football-filter/shared';
+import { CATALOGUE, type CatalogueLeague } from '../catalogue';
+import type { MatchChange, NamedMatchState } from '../ingest';
+import type { RevisedLeague } from '../ingest/served/leagueRecords';
+import type { LeagueSource } from '../snapshots/leagueSource';
+import { finalFigures, goalsBetween } from './figures';
+import { play, type Story } from './play';
+import { changeTimes, progressAt, UPDATE_DELAY } from './progress';
+import { sampleRecords } from './records';
+import { archiveStart, fixtureId, fixturesDuring, horizonAt, startOfDay } from './schedule';
+import type { Fixture, Period } from './seasons';
 
-const SOURCE = 'sample';
-const MINOR_ARCHIVE = 40 * 7 * DAY;
-
-export const startOfDay = (time: number): number => time - (time % DAY);
-
-/** Fixtures are announced a day at a time, far enough ahead for a phone that synced yesterday. */
-const horizonAt = (time: number): number => startOfDay(time) + (MAX_DAYS_AHEAD + 2) * DAY;
-
-/** Major competitions go back to the cut-off. The others have their whole season, and at least some months. */
-function archiveStart(league: CatalogueLeague, now: number): number {
-    if (traitsOf(league).major) return historyCutoff(now);
-    return Math.min((seasonAt(league, now).firstDay - 1) * DAY, startOfDay(now) - MINOR_ARCHIVE);
+/** Invented leagues, worked out from the clock whenever they are asked for. Nothing of them is stored. */
+export interface SampleWorld extends LeagueSource {
+    statesOf(matchIds: string[]): Promise<NamedMatchState[]>;
+    /** The matches of the last days whose status has changed since then. */
+    changesSince(time: number): MatchChange[];
 }
 
-function fixturesDuring(league: CatalogueLeague, period: Period): Fixture[] {
-    return seasonsDuring(league, period)
-        .flatMap((season) => (league.kind === 'cup' ? cupFixtures(season) : leagueFixtures(season, period)))
-        .filter(({ kickoff }) => kickoff >= period.from && kickoff < period.to);
+interface PlayedFixture {
+    fixture: Fixture;
+    story: Story;
 }
 
-function matchesOf(league: CatalogueLeague, now: number, since: number | undefined): MatchRecord[] {
-    const from = since === undefined ? archiveStart(league, now) : Math.max(since - UPDATE_DELAY, historyCutoff(now));
-    return fixturesDuring(league, { from, to: horizonAt(now) }).flatMap((fixture) => {
-        const story = play(fixture);
-        const progress = progressAt(fixture, story, now);
-        const before = since !== undefined && fixture.kickoff < horizonAt(since) ? progressAt(fixture, story, since) : null;
-        return before?.status === progress.status && before.minute === progress.minute ? [] : [recordOf(fixture, story, progress)];
+/** The matches whose status can change on this day. */
+function activeFixtures(league: CatalogueLeague, day: number): PlayedFixture[] {
+    const period = { from: day - UPDATE_DELAY - DAY, to: day + DAY + UPDATE_DELAY };
+    return fixturesDuring(league, period).map((fixture) => ({ fixture, story: play(fixture) }));
+}
+
+function stateAt(fixture: Fixture, now: number): NamedMatchState {
+    const story = play(fixture);
+    const { status, minute } = progressAt(fixture, story, now);
+    const finished = status === 'finished';
+    const [homeGoals, awayGoals] = finished || isInPlay(status) ? goalsBetween(story, 1, minute ?? Infinity) : [null, null];
+    const { kickoff, home, away } = fixture;
+    const ending = finished ? endingOf(finalFigures(fixture, story)) : undefined;
+    return { id: fixtureId(fixture), status, minute, homeGoals, awayGoals, ending, kickoff, timeKnown: true, home: home.name, away: away.name };
+}
+
+function oncePerDay<Result>(work: (day: number) => Result): (now: number) => Result {
+    let last: { day: number; result: Result } | undefined;
+    return (now) => {
+        const day = startOfDay(now);
+        if (last?.day !== day) last = { day, result: work(day) };
+        return last.result;
+    };
+}
+
+export function createSampleWorld(clock: Clock, leagues: readonly CatalogueLeague[] = CATALOGUE): SampleWorld {
+    const activeByLeague = oncePerDay((day) => leagues.map((league) => activeFixtures(league, day)));
+    const fixturesById = oncePerDay((day) => {
+        const periodOf = (league: CatalogueLeague): Period => ({ from: Math.max(archiveStart(league, day), historyCutoff(day)), to: horizonAt(day) });
+        return new Map(leagues.flatMap((league) => fixturesDuring(league, periodOf(league))).map((fixture) => [fixtureId(fixture), fixture]));
     });
-}
 
-function numbered<Item extends { line: number }>(records: Item[]): Item[] {
-    records.forEach((record, position) => (record.line = position + 1));
-    return records;
-}
+    let revised = { minute: NaN, leagues: new Map<string, RevisedLeague>() };
 
-/**
- * The leagues' matches as they stand at `now`; or, given `since`, only those that have appeared or moved on since then.
- * A match depends on its league and date alone, so a later time adds to an earlier one and never contradicts it.
- */
-export function sampleMatches(leagues: readonly CatalogueLeague[], now: number, since?: number): Batch {
-    return newBatch(SOURCE, { matches: numbered(leagues.flatMap((league) => matchesOf(league, now, since))) });
-}
+    /** A league's revision is the minute of its last change. */
+    function revisedLeagues(now: number): ReadonlyMap<string, RevisedLeague> {
+        const minute = Math.floor(now / MINUTE);
+        if (minute === revised.minute) return revised.leagues;
+        const latest = activeByLeague(now).map((active, position): RevisedLeague => {
+            const changes = active.flatMap(({ fixture, story }) => changeTimes(fixture, story)).filter((time) => time <= now);
+            return { league: leagues[position], revision: Math.max(startOfDay(now), ...changes) / MINUTE };
+        });
+        const isSame = latest.every(({ league, revision }) => revised.leagues.get(league.id)?.revision === revision);
+        revised = { minute, leagues: isSame ? revised.leagues : new Map(latest.map((each) => [each.league.id, each])) };
+        return revised.leagues;
+    }
 
-/** The players' figures as they stood when the day began. */
-export function samplePlayers(leagues: readonly CatalogueLeague[], now: number): Batch {
-    return newBatch(SOURCE, { players: numbered(leagues.flatMap((league) => playersOf(league, startOfDay(now)))) });
+    return {
+        sample: true,
+        leagues: async () => revisedLeagues(clock()),
+
+        async records(leagueId) {
+            const now = clock();
+            const found = revisedLeagues(now).get(leagueId);
+            return found && { revision: found.revision, ...sampleRecords(found.league, now) };
+        },
+
+        async statesOf(matchIds) {
+            const now = clock();
+            return [...new Set(matchIds)].flatMap((id) => fixturesById(now).get(id) ?? []).map((fixture) => stateAt(fixture, now));
+        },
+
+        changesSince(time) {
+            const now = clock();
+            return activeByLeague(now).flat().flatMap(({ fixture, story }) => {
+                const [before, after] = [time, now].map((at) => progressAt(fixture, story, at).status);
+                return before === after ? [] : { id: fixtureId(fixture), kickoff: fixture.kickoff, before, after };
+            });
+        },
+    };
 }
