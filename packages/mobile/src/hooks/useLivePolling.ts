@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { pollLiveMatches } from '@/state/live/liveThunks';
+import type { AppThunk } from '@/state/store';
 import { selectIsOffline } from '@/state/sync';
 
 function watchAppState(listener: () => void): () => void {
@@ -11,8 +12,10 @@ function watchAppState(listener: () => void): () => void {
     return () => subscription.remove();
 }
 
-/** While the calling screen is in front, asks at once and then every minute about those of its matches that are live or due. */
-export function useLivePolling(matches: readonly MatchSummary[]): void {
+type Ask = (matches: readonly MatchSummary[]) => AppThunk;
+
+/** While the calling screen is in front, asks at once and then every minute: by default, about its matches that are live or due. */
+export function useLivePolling(matches: readonly MatchSummary[], ask: Ask = pollLiveMatches): void {
     const dispatch = useAppDispatch();
     const focused = useIsFocused();
     const asleep = useSyncExternalStore(watchAppState, () => AppState.currentState === 'background');
@@ -21,7 +24,7 @@ export function useLivePolling(matches: readonly MatchSummary[]): void {
 
     // The minute starts anew for other matches, but not for updates to the same ones.
     const listedIds = useMemo(() => matches.map(({ id }) => id).join(), [matches]);
-    const poll = useEffectEvent(() => void dispatch(pollLiveMatches(matches)));
+    const poll = useEffectEvent(() => void dispatch(ask(matches)));
 
     useEffect(() => {
         if (!polling) return;

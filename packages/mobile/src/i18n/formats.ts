@@ -1,4 +1,5 @@
 import type { Kickoff } from '@football-filter/shared';
+import type { DeviceLocale } from '@/services/deviceLocale';
 import { countryName } from './countries';
 import type { Language } from './languages';
 
@@ -26,48 +27,59 @@ export interface Formats {
 
 const DAY: Intl.DateTimeFormatOptions = { weekday: 'short', day: 'numeric', month: 'short' };
 
+/** Where English has dates and clocks of its own. Elsewhere, systems fall back on those of the United States. */
+const ENGLISH_REGIONS = ['AU', 'CA', 'GB', 'IE', 'IN', 'NZ', 'PH', 'PR', 'SG', 'US', 'ZA'];
+
+/** The interface's language with the device's regional habits: English in Germany reads `6 Jan, 15:00`. */
+function localeOf(language: Language, { languageTag, regionCode }: DeviceLocale): string {
+    const hasOwnEnglish = regionCode ? ENGLISH_REGIONS.includes(regionCode) : languageTag === 'en';
+    if (language === 'en' && !hasOwnEnglish) return 'en-GB';
+    return regionCode ? `${language}-${regionCode}` : language;
+}
+
 /** A 24-hour clock keeps its leading zero, without which a kick-off at 03:00 reads as one in the afternoon. */
-function clockOf(locale: string): Intl.DateTimeFormatOptions {
-    const { hour12 } = new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions();
-    return { hour: hour12 ? 'numeric' : '2-digit', minute: '2-digit' };
+function clockOf(locale: string, uses24HourClock?: boolean): Intl.DateTimeFormatOptions {
+    const has24 = uses24HourClock ?? !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
+    return has24 ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 }
 
-/** Formatters are slow to make on Hermes, so each is made when first used, and again only in another time zone. */
-function dateFormat(locale: string, options: Intl.DateTimeFormatOptions): (time: number) => string {
-    let made: { offset: number; format(time: number): string } | undefined;
-    return (time) => {
-        const offset = new Date().getTimezoneOffset();
-        if (made?.offset !== offset) made = { offset, format: new Intl.DateTimeFormat(locale, options).format };
-        return made.format(time);
-    };
+/** Formatters are slow to make on Hermes, so each is made when first used. */
+function lazyFormat(make: () => { format(value: number): string }): (value: number) => string {
+    let formatter: ReturnType<typeof make> | undefined;
+    return (value) => (formatter ??= make()).format(value);
 }
 
-/** A date without a time is the same date everywhere; all else shows in the device's zone. */
-function kickoffFormat(locale: string, date: Intl.DateTimeFormatOptions, withTime = date): (kickoff: Kickoff) => string {
-    const timed = dateFormat(locale, withTime);
-    const untimed = dateFormat(locale, { ...date, timeZone: 'UTC' });
-    return ({ kickoff, timeKnown }) => (timeKnown ? timed(kickoff) : untimed(kickoff));
-}
+/** The zone is always named, because Hermes keeps the one that it started in: https://github.com/facebook/hermes/pull/1693 */
+export function createFormats(language: Language, device: DeviceLocale): Formats {
+    const locale = localeOf(language, device);
+    const clock = clockOf(locale, device.uses24HourClock);
 
-function numberFormat(locale: string, options?: Intl.NumberFormatOptions): (value: number) => string {
-    const { format } = new Intl.NumberFormat(locale, { ...options, maximumFractionDigits: 2 });
-    return (value) => format(value).replace('-', '−');
-}
+    const dateFormat = (options: Intl.DateTimeFormatOptions, timeZone = device.timeZone): Formats['time'] =>
+        lazyFormat(() => new Intl.DateTimeFormat(locale, { ...options, timeZone }));
 
-export function createFormats(language: Language, locale: string): Formats {
-    const clock = clockOf(locale);
-    const percent = numberFormat(locale, { style: 'percent' });
-    const weekday = kickoffFormat(locale, { weekday: 'short' });
+    /** A date without a time is the same date everywhere; all else shows in the device's zone. */
+    function kickoffFormat(date: Intl.DateTimeFormatOptions, withTime = date): Formats['day'] {
+        const [timed, untimed] = [dateFormat(withTime), dateFormat(date, 'UTC')];
+        return ({ kickoff, timeKnown }) => (timeKnown ? timed(kickoff) : untimed(kickoff));
+    }
+
+    function numberFormat(options?: Intl.NumberFormatOptions): Formats['number'] {
+        const format = lazyFormat(() => new Intl.NumberFormat(locale, { ...options, maximumFractionDigits: 2 }));
+        return (value) => format(value).replace('-', '−');
+    }
+
+    const percent = numberFormat({ style: 'percent' });
+    const [weekday, dayOfMonth] = [kickoffFormat({ weekday: 'short' }), kickoffFormat({ day: 'numeric' })];
     return {
-        number: numberFormat(locale),
-        average: numberFormat(locale, { minimumFractionDigits: 2 }),
+        number: numberFormat(),
+        average: numberFormat({ minimumFractionDigits: 2 }),
         percent: (value) => percent(value / 100),
-        time: dateFormat(locale, clock),
-        moment: dateFormat(locale, { day: 'numeric', month: 'short', ...clock }),
-        day: kickoffFormat(locale, DAY),
-        shortDay: (kickoff) => `${weekday(kickoff)} ${new Date(kickoff.kickoff)[kickoff.timeKnown ? 'getDate' : 'getUTCDate']()}`,
-        shortDate: kickoffFormat(locale, { day: '2-digit', month: '2-digit', year: '2-digit' }),
-        kickoff: kickoffFormat(locale, DAY, { ...DAY, ...clock }),
+        time: dateFormat(clock),
+        moment: dateFormat({ day: 'numeric', month: 'short', ...clock }),
+        day: kickoffFormat(DAY),
+        shortDay: (kickoff) => `${weekday(kickoff)} ${dayOfMonth(kickoff)}`,
+        shortDate: kickoffFormat({ day: '2-digit', month: '2-digit', year: '2-digit' }),
+        kickoff: kickoffFormat(DAY, { ...DAY, ...clock }),
         country: (countryCode) => countryName(countryCode, language),
     };
 }

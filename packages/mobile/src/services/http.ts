@@ -1,7 +1,6 @@
 import { errorBodySchema, SECOND, type ErrorCode } from '@football-filter/shared';
 import axios, { AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
-import { backendAddress } from './backendAddress';
 
 /** `garbled` is an answer that is not the backend's whole answer: a body cut off, or a Wi-Fi login page. */
 export type FailureKind = 'timeout' | 'unreachable' | 'refused' | 'garbled';
@@ -33,32 +32,36 @@ function askedWait({ 'retry-after': asked, date }: AxiosResponse['headers']): nu
     return wait > 0 ? wait : undefined;
 }
 
-function sortFailure({ code, response }: AxiosError): BackendFailure {
+function sortFailure({ code, response }: AxiosError, isOutOfTime: boolean): BackendFailure {
     if (code === AxiosError.ETIMEDOUT) return new BackendFailure('timeout');
-    if (!response) return new BackendFailure('unreachable');
+    if (!response) return new BackendFailure(isOutOfTime ? 'timeout' : 'unreachable');
     const refusal = errorBodySchema.safeParse(response.data).data?.error.code ?? PROXY_REFUSALS[response.status];
     return refusal ? new BackendFailure('refused', refusal, askedWait(response.headers)) : new BackendFailure('garbled');
 }
 
-let readToken = (): string | null => null;
-
-/** Says where the session's token is kept. Every request from then on carries it. */
-export function setTokenSource(source: typeof readToken): void {
-    readToken = source;
-}
-
 export function createHttp(baseURL: string, timeout = 15 * SECOND): AxiosInstance {
     const instance = axios.create({ baseURL, timeout, transitional: { clarifyTimeoutError: true } });
+    const startTimes = new WeakMap<object, number>();
     instance.interceptors.request.use((request) => {
-        const token = readToken();
-        if (token && !request.headers.Authorization) request.headers.Authorization = `Bearer ${token}`;
+        startTimes.set(request, performance.now());
         return request;
     });
-    instance.interceptors.response.use(undefined, (error: AxiosError) => Promise.reject(sortFailure(error)));
+    instance.interceptors.response.use(undefined, (error: AxiosError) => {
+        // Android reports a call that ran out of time as any other network error, so its length has to tell.
+        const waited = performance.now() - (startTimes.get(error.config!) ?? Infinity);
+        return Promise.reject(sortFailure(error, waited >= timeout));
+    });
     return instance;
 }
 
-export const http = createHttp(backendAddress());
+/** From now on, each request carries the session's token for the server that it goes to. */
+export function sendTokens(http: AxiosInstance, tokenFor: (address: string) => string | null): void {
+    http.interceptors.request.use((request) => {
+        const token = tokenFor(request.baseURL!);
+        if (token && !request.headers.Authorization) request.headers.Authorization = `Bearer ${token}`;
+        return request;
+    });
+}
 
 /** The body of an answer, if it is what the backend would send. */
 export function readAnswer<Body>(schema: z.ZodType<Body>, { data }: { data: unknown }): Body {

@@ -1,16 +1,18 @@
 import type { Clock } from '@football-filter/shared';
 import { footballFile } from '@/db/footballFile';
+import { backendAddress } from './backendAddress';
 import { readDeviceLocale, type DeviceLocale } from './deviceLocale';
 import { createFollowingServices, type FollowingServices } from './following';
 import { createFootballClient, type FootballClient } from './footballClient';
 import { FootballLibrary } from './footballLibrary';
-import { http } from './http';
+import { createHttp } from './http';
 import { deviceNetwork, type Network } from './network';
 
 /** All that the app needs from the world outside it. Thunks receive it as their extra argument; tests pass stand-ins. */
 export interface Services extends FollowingServices {
     clock: Clock;
-    deviceLocale: DeviceLocale;
+    /** As it is set at this moment. */
+    readonly deviceLocale: DeviceLocale;
     network: Network;
     backend: FootballClient;
     football: FootballLibrary;
@@ -18,9 +20,12 @@ export interface Services extends FollowingServices {
 
 export function createServices(): Services {
     const clock = (): number => Date.now();
+    const http = createHttp(backendAddress());
     return {
         clock,
-        deviceLocale: readDeviceLocale(),
+        get deviceLocale() {
+            return readDeviceLocale();
+        },
         network: deviceNetwork,
         backend: createFootballClient(http),
         football: new FootballLibrary(footballFile),

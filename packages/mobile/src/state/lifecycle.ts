@@ -1,9 +1,8 @@
 import { restoreAccount } from './account/accountThunks';
-import { restoreFavourites } from './favourites/favouriteThunks';
 import { startFollowing } from './favourites/following';
 import { restoreFilters } from './filters/filterThunks';
 import { restorePins } from './leagues/pinsSlice';
-import { restorePreferences } from './preferences/preferencesSlice';
+import { followDevice, restorePreferences } from './preferences/preferencesSlice';
 import { keepIndexReady, restoreResults } from './results';
 import type { AppThunk } from './store';
 import { restoreLeagues } from './sync/persistedSyncState';
@@ -21,11 +20,10 @@ const RESTORERS: (() => AppThunk)[] = [
     restoreResults,
     restorePins,
     restoreAccount,
-    restoreFavourites,
 ];
 
 /** What runs for as long as the app does. */
-const BACKGROUND_SERVICES: (() => AppThunk<Stop>)[] = [startFollowing, startLeagueSync, keepIndexReady];
+const BACKGROUND_SERVICES: (() => AppThunk<Stop>)[] = [followDevice, startFollowing, startLeagueSync, keepIndexReady];
 
 export const restoreApp = (): AppThunk => async (dispatch) => {
     await Promise.all(RESTORERS.map((restore) => dispatch(restore())));

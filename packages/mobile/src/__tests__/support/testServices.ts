@@ -1,6 +1,6 @@
 import type { Services } from '@/services';
 import { createFollowingServices } from '@/services/following';
-import { http } from '@/services/http';
+import { createHttp } from '@/services/http';
 import { createTestFootball, type TestFootballOptions } from './testFootball';
 
 export const TEST_NOW = Date.parse('2027-01-06T12:00:00Z');
@@ -11,7 +11,7 @@ export function createTestServices({ snapshots, firstRun, ...overrides }: TestFo
         clock: () => TEST_NOW,
         deviceLocale: { languageTag: 'en-GB', regionCode: 'GB' },
         ...createTestFootball({ snapshots, firstRun }, overrides.clock?.() ?? TEST_NOW),
-        ...createFollowingServices(http, overrides.clock ?? (() => TEST_NOW), 'local'),
+        ...createFollowingServices(createHttp('http://127.0.0.1:4646'), overrides.clock ?? (() => TEST_NOW), 'local'),
     } satisfies Services;
     return Object.assign(standIns, overrides);
 }

@@ -11,10 +11,11 @@ interface StarToggleProps {
     match: MatchSummary;
     /** Of the star, on a ground other than a surface. */
     color?: string;
-    onUnstarred?(): void;
+    /** In place of the plain unstarring. */
+    onUnstar?(matchId: string): void;
 }
 
-export function StarToggle({ match, color, onUnstarred }: StarToggleProps): ReactElement {
+export function StarToggle({ match, color, onUnstar }: StarToggleProps): ReactElement {
     const { t } = useTranslation();
     const { colors, tints } = useAppTheme();
     const { star, unstar } = useFavouriteChanges();
@@ -25,7 +26,7 @@ export function StarToggle({ match, color, onUnstarred }: StarToggleProps): Reac
             icon={starred ? 'star' : 'star-outline'}
             label={t(starred ? 'favourites.unstarMatch' : 'favourites.starMatch', { home, away })}
             color={color ?? (starred ? tints.warning.mark : colors.onSurfaceVariant)}
-            onPress={() => void (starred ? unstar(match.id).then((done) => done && onUnstarred?.()) : star(match))}
+            onPress={() => void (starred ? (onUnstar ?? unstar)(match.id) : star(match))}
         />
     );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '@/hooks/useFormats';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { selectIsLiveInterrupted } from '@/state/live/liveSlice';
 import {
     refreshLeagues,
     selectDataTime,
@@ -9,6 +10,7 @@ import {
     selectIsSample,
     selectIsSyncing,
     selectOutage,
+    selectOutdatedCount,
     selectStorageProblem,
 } from '@/state/sync';
 import { useAppTheme } from '@/styles';
@@ -22,6 +24,8 @@ function ConnectionNotice(): ReactElement | null {
     const dispatch = useAppDispatch();
     const offline = useAppSelector(selectIsOffline);
     const outage = useAppSelector(selectOutage);
+    const outdated = useAppSelector(selectOutdatedCount);
+    const liveInterrupted = useAppSelector(selectIsLiveInterrupted);
     const dataTime = useAppSelector(selectDataTime);
     const syncing = useAppSelector(selectIsSyncing);
 
@@ -29,9 +33,13 @@ function ConnectionNotice(): ReactElement | null {
         dataTime === null ? t('sync.notices.noData', { problem }) : t('sync.notices.dataFrom', { problem, time: moment(dataTime) });
 
     if (offline) return <NoticeStrip icon="wifi-off" tone="warning" message={withDataTime(t('sync.status.offline'))} />;
-    if (!outage) return null;
+    if (!outage && outdated === 0) {
+        return liveInterrupted ? <NoticeStrip icon="cloud-alert-outline" tone="warning" message={t('sync.notices.noLive')} /> : null;
+    }
+
+    const problem = outage ? t(`sync.faults.${outage.fault}`) : t('sync.notices.outdated', { count: outdated });
     return (
-        <NoticeStrip icon="cloud-alert-outline" tone="warning" message={withDataTime(t(`sync.faults.${outage.fault}`))}>
+        <NoticeStrip icon="cloud-alert-outline" tone="warning" message={withDataTime(problem)}>
             <IconAction
                 icon="refresh"
                 label={t('common.retry')}
@@ -43,7 +51,7 @@ function ConnectionNotice(): ReactElement | null {
     );
 }
 
-/** What is true of all the data on screen. Downloads and live refreshes add no line here, so they move no list. */
+/** What is true of all the data on screen. Downloads and live refreshes that work add no line here, so they move no list. */
 export function SyncNotices(): ReactElement {
     const { t } = useTranslation();
     const sample = useAppSelector(selectIsSample);

@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormPage, ScreenTitle } from '@/components/common';
 import { useFavouriteChanges } from '@/components/favourites/useFavouriteChanges';
@@ -15,10 +15,18 @@ export function AccountPage(): ReactElement {
     const { bell } = useLocalSearchParams<{ bell?: string }>();
     const { turnBellOn } = useFavouriteChanges();
     const email = useAppSelector(selectAccountEmail);
+    const isInFront = useRef(false);
+    useFocusEffect(
+        useCallback(() => {
+            isInFront.current = true;
+            return () => void (isInFront.current = false);
+        }, [])
+    );
 
     function returnToBell(): void {
         if (!bell) return;
-        router.dismissTo('/starred');
+        // Whoever left while the server was slow stays where they went.
+        if (isInFront.current) router.dismissTo('/starred');
         void turnBellOn(bell);
     }
 

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyNotice, Page, SectionHeading } from '@/components/common';
@@ -25,11 +25,10 @@ export function FavouriteList(): ReactElement {
     const dispatch = useAppDispatch();
     const now = useNow();
     const favourites = useAppSelector(selectFavourites);
-    const items = useMemo(() => inSections(favourites), [favourites]);
+    const items = useMemo(() => inSections(favourites, now), [favourites, now]);
     const [refreshing, setRefreshing] = useState(false);
 
-    useLivePolling(useAppSelector(selectStarredMatches));
-    useFocusEffect(useCallback(() => void dispatch(refreshFavourites()), [dispatch]));
+    useLivePolling(useAppSelector(selectStarredMatches), refreshFavourites);
 
     async function refresh(): Promise<void> {
         setRefreshing(true);

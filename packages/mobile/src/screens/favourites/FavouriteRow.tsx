@@ -2,7 +2,7 @@ import { awaitsResult, isOverdue } from '@football-filter/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MutedText, ToneChip } from '@/components/common';
+import { MutedText, ToneChip, useTapShield } from '@/components/common';
 import { StarToggle } from '@/components/favourites/StarToggle';
 import { useFavouriteChanges } from '@/components/favourites/useFavouriteChanges';
 import { MatchRow } from '@/components/matches/MatchRow';
@@ -19,6 +19,7 @@ export function FavouriteRow({ favourite, now }: { favourite: Favourite; now: nu
     const { t } = useTranslation();
     const formats = useFormats();
     const tell = useSnackbar();
+    const shieldTaps = useTapShield();
     const { unstar, putBack } = useFavouriteChanges();
     const match = useLiveMatch(favourite.match);
     const { status } = match;
@@ -27,16 +28,16 @@ export function FavouriteRow({ favourite, now }: { favourite: Favourite; now: nu
     const awaited = awaitsResult(status) && isOverdue(match, now) ? t('favourites.awaitingResult') : null;
     const remark = status === 'postponed' || status === 'cancelled' ? t(`common.status.${status}`) : awaited;
 
-    // A finished match cannot be found and starred again, so a slip can be undone.
-    const offerUndo = (): void =>
-        tell(t('favourites.unstarred'), { label: t('favourites.undo'), onPress: () => putBack(favourite) });
+    async function remove(): Promise<void> {
+        // The next row's star comes to lie under the finger.
+        shieldTaps();
+        if (await unstar(match.id)) tell(t('favourites.unstarred'), { label: t('favourites.undo'), onPress: () => putBack(favourite) });
+    }
 
     return (
         <SwipeToUnstar
             key={match.id}
-            onSwiped={async () => {
-                if (await unstar(match.id)) offerUndo();
-            }}
+            onSwiped={remove}
         >
             <MatchRow
                 match={match}
@@ -51,7 +52,7 @@ export function FavouriteRow({ favourite, now }: { favourite: Favourite; now: nu
                 trailing={
                     // One above the other, which leaves the teams their width.
                     <View>
-                        <StarToggle match={match} onUnstarred={offerUndo} />
+                        <StarToggle match={match} onUnstar={remove} />
                         {!isOver(match) && <BellToggle favourite={favourite} />}
                     </View>
                 }

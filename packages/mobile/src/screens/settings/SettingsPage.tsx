@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, ChoiceRow, Disclaimer, Page, Panel, SectionHeading, Segments, Text } from '@/components/common';
+import { ServerChoice } from '@/components/server/ServerChoice';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/languages';
 import { selectAccountEmail } from '@/state/account/accountSlice';
@@ -60,6 +61,10 @@ export function SettingsPage(): ReactElement {
                     label={t('settings.openAccount')}
                     onPress={() => router.push('/profile')}
                 />
+            </Panel>
+            <SectionHeading title={t('settings.server.title')} />
+            <Panel>
+                <ServerChoice />
             </Panel>
             <Disclaimer />
         </Page>

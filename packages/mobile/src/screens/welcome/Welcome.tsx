@@ -5,10 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton, Disclaimer } from '@/components/common';
 import { LeagueDirectory } from '@/components/leagues/LeagueDirectory';
 import { NoLeaguesYet } from '@/components/leagues/NoLeaguesYet';
+import { ServerChoice } from '@/components/server/ServerChoice';
 import { OverallProgress, SyncNotices } from '@/components/sync';
 import { useCountryGroups } from '@/hooks/useCountryGroups';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
-import { selectSyncStatus } from '@/state/sync';
+import { selectOutage, selectSyncStatus } from '@/state/sync';
 import { finishWelcome } from '@/state/welcome/welcomeSlice';
 import { centredColumn, space, useAppTheme } from '@/styles';
 import { WelcomeHero } from './WelcomeHero';
@@ -38,6 +39,7 @@ export function Welcome(): ReactElement {
     const { colors } = useAppTheme();
     const { top, bottom } = useSafeAreaInsets();
     const countries = useCountryGroups();
+    const serverFails = useAppSelector(selectOutage) !== null;
     return (
         <>
             <View style={{ height: top, backgroundColor: colors.header }} />
@@ -49,7 +51,7 @@ export function Welcome(): ReactElement {
                 ]}
             >
                 <View style={styles.actions}>
-                    <OverallProgress />
+                    {serverFails ? <ServerChoice /> : <OverallProgress />}
                     <ContinueButton />
                 </View>
             </View>

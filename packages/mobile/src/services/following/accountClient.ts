@@ -14,8 +14,8 @@ export interface AccountClient {
     /** Both give the session's token. */
     signUp(credentials: Credentials): Promise<string>;
     signIn(credentials: Credentials): Promise<string>;
-    /** Takes the token, since the app has let go of it by then. */
-    signOut(token: string): Promise<void>;
+    /** Takes the token and its server, since the app has let go of them by then. */
+    signOut(token: string, server: string): Promise<void>;
     erase(): Promise<void>;
     putFavourite(matchId: string, choice: FavouriteChoice): Promise<void>;
     removeFavourite(matchId: string): Promise<void>;
@@ -39,7 +39,7 @@ export function createAccountClient(http: AxiosInstance): AccountClient {
     return {
         signUp: async (credentials) => readAnswer(sessionSchema, await http.post('/auth/signup', credentials)).token,
         signIn: async (credentials) => readAnswer(sessionSchema, await http.post('/auth/signin', credentials)).token,
-        signOut: (token) => done(http.post('/auth/signout', undefined, { headers: { Authorization: `Bearer ${token}` } })),
+        signOut: (token, baseURL) => done(http.post('/auth/signout', undefined, { baseURL, headers: { Authorization: `Bearer ${token}` } })),
         erase: () => done(http.delete('/account')),
         putFavourite: (matchId, choice) => done(http.put(favouritePath(matchId), choice)),
         removeFavourite: (matchId) => done(http.delete(favouritePath(matchId))),

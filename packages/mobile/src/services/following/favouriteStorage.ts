@@ -1,4 +1,4 @@
-import { MATCH_STATUSES, type MatchSummary } from '@football-filter/shared';
+import { matchStateSchema, type MatchSummary } from '@football-filter/shared';
 import { z } from 'zod';
 import { readStoredRecords, removeStored, writeStored } from '../storage';
 
@@ -13,19 +13,14 @@ export interface Favourite {
 
 /** What released versions have stored on people's phones. A change here must still read it. */
 const favouriteSchema = z.object({
-    match: z.object({
-        id: z.string(),
+    match: matchStateSchema.extend({
         leagueId: z.string(),
         leagueName: z.string(),
         countryCode: z.string(),
         home: z.string(),
         away: z.string(),
-        kickoff: z.number(),
-        timeKnown: z.boolean(),
-        status: z.enum(MATCH_STATUSES),
-        minute: z.int().nullable(),
-        homeGoals: z.int().nullable(),
-        awayGoals: z.int().nullable(),
+        homeId: z.string().optional(),
+        awayId: z.string().optional(),
     }),
     starredAt: z.number(),
     notify: z.boolean(),

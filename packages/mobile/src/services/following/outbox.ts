@@ -17,6 +17,10 @@ export class Outbox {
 
     constructor(private readonly client: AccountClient) {}
 
+    get matchIds(): string[] {
+        return this.changes.map(({ matchId }) => matchId);
+    }
+
     async restore(): Promise<void> {
         this.changes = (await readStored(STORAGE_KEY, z.array(changeSchema))) ?? [];
     }

@@ -11,27 +11,29 @@ import type { PushService } from './pushService';
 export function createLocalPush(session: SessionKeeper, clock: Clock): PushService {
     const handlers = new Set<(match: MatchState) => void>();
     const turns = new Mutex();
+    let scheduleAnew = true;
 
-    async function followedMatches(liveUpdate: MatchState[]): Promise<MatchSummary[]> {
+    async function followedMatches(updates: MatchState[]): Promise<MatchSummary[]> {
         if (!session.token || (await osNotifications.permission()) !== 'granted') return [];
         await osNotifications.prepare();
-        const updatesById = new Map(liveUpdate.map((state) => [state.id, state]));
+        const updatesById = new Map(updates.map((state) => [state.id, state]));
         const favourites = await favouriteStorage.readAll();
         return favourites.filter(({ notify }) => notify).map(({ match }) => withLiveUpdate(match, updatesById.get(match.id)));
     }
 
-    const bringUpToDate = (liveUpdate: MatchState[], justFollowedId?: string): Promise<void> =>
+    const bringUpToDate = (updates: MatchState[], justFollowedId?: string): Promise<void> =>
         turns.runExclusive(async () => {
             // Whoever rings the bell during a match knows that it has begun.
             const isKnown = ({ id, status }: MatchState): boolean => id === justFollowedId && isInPlay(status);
-            const announced = await announce(await followedMatches(liveUpdate), clock(), isKnown);
+            const announced = await announce(await followedMatches(updates), { now: clock(), isKnown, scheduleAnew });
+            scheduleAnew = false;
             announced.forEach((match) => handlers.forEach((handler) => handler(match)));
         });
 
     return {
         registerDevice: () => osNotifications.prepare(),
         setNotify: (matchId, on) => bringUpToDate([], on ? matchId : undefined),
-        deliver: (liveUpdate = []) => bringUpToDate(liveUpdate),
+        deliver: (updates = []) => bringUpToDate(updates),
         collect: () => bringUpToDate([]),
         onReceive(handler) {
             handlers.add(handler);

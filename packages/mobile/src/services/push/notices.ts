@@ -1,5 +1,6 @@
-import { isInPlay, EVENT_LIFETIME, type MatchEventKind, type MatchSummary } from '@football-filter/shared';
+import { EVENT_LIFETIME, isInPlay, isOverdue, type MatchEventKind, type MatchSummary } from '@football-filter/shared';
 import { i18n } from '@/i18n';
+import { endingText, shownScore } from '@/components/matches/matchText';
 
 export interface Notice {
     /** The same each time, so that the system replaces a notification instead of adding another. */
@@ -11,10 +12,15 @@ export interface Notice {
     at: number | null;
 }
 
-function wording(kind: MatchEventKind, { home, away, homeGoals, awayGoals }: MatchSummary): string {
+function wording(kind: MatchEventKind, match: MatchSummary): string {
+    const { home, away } = match;
     if (kind === 'kickoff') return i18n.t('favourites.notice.kickoff', { home, away });
-    if (homeGoals === null || awayGoals === null) return i18n.t('favourites.notice.fullTimeWithoutScore', { home, away });
-    return i18n.t('favourites.notice.fullTime', { home, away, homeGoals, awayGoals });
+    const score = shownScore(match);
+    const result = score
+        ? i18n.t('favourites.notice.fullTime', { home, away, homeGoals: score[0], awayGoals: score[1] })
+        : i18n.t('favourites.notice.fullTimeWithoutScore', { home, away });
+    const ending = endingText(i18n.t, match);
+    return ending ? `${result} (${ending})` : result;
 }
 
 /** What there is to say about a match as it stands. Nothing if it is postponed, cancelled or long past. */
@@ -30,6 +36,6 @@ export function noticeOf(match: MatchSummary, now: number): Notice | null {
 
     if (now - kickoff > EVENT_LIFETIME) return null;
     if (status === 'finished') return notice('fullTime', null);
-    if (isInPlay(status)) return notice('kickoff', null);
+    if (isInPlay(status)) return isOverdue(match, now) ? null : notice('kickoff', null);
     return status === 'scheduled' && timeKnown ? notice('kickoff', kickoff) : null;
 }

@@ -7,6 +7,9 @@ import { i18n } from '@/i18n';
 const ownChannel = (): { channelId: string } | null =>
     Platform.OS === 'android' && !isRunningInExpoGo() ? { channelId: 'matches' } : null;
 
+/** From Android 12 on, an app needs leave for exact alarms, and the others may come an hour late. */
+const RESTRICTS_ALARMS = Platform.OS === 'android' && Platform.Version >= 31;
+
 export type NotificationPermission = 'granted' | 'undetermined' | 'denied' | 'unsupported';
 
 export interface OsRequest {
@@ -23,6 +26,8 @@ export interface OsNotifications {
     askPermission(): Promise<NotificationPermission>;
     /** `null` where an app cannot open them. */
     openSettings: (() => Promise<void>) | null;
+    /** Where the user can allow alarms on the minute. `null` where the system needs no such leave. */
+    openAlarmSettings: (() => Promise<void>) | null;
     /** Replaces a request with the same id. */
     post(request: OsRequest): Promise<void>;
     cancel(id: string): Promise<void>;
@@ -61,6 +66,8 @@ export const osNotifications: OsNotifications = {
     },
 
     openSettings: () => Linking.openSettings(),
+
+    openAlarmSettings: RESTRICTS_ALARMS ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM') : null,
 
     async post({ id, text, at }) {
         const channel = ownChannel();

@@ -32,6 +32,7 @@ export const osNotifications: OsNotifications = {
         return permission();
     },
     openSettings: null,
+    openAlarmSettings: null,
     async post(request) {
         if (request.at === null) return show(request);
         forget(request.id);

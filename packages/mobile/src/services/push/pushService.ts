@@ -9,7 +9,7 @@ export interface PushService {
     /** The handler hears of each match as the app posts a notification about it. Returns the function that stops it. */
     onReceive(handler: (match: MatchState) => void): () => void;
     /** Shows what is due, schedules what is to come and cancels the rest, given any newer states. Needs no network. */
-    deliver(liveUpdate?: MatchState[]): Promise<void>;
+    deliver(updates?: MatchState[]): Promise<void>;
     /** Fetches what is waiting for this device, and delivers it. */
     collect(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { NotificationPermission } from '@/services/push/osNotifications';
-import { selectAwaitsUpdates } from '../favourites/favouritesSlice';
+import { selectRingingMatches } from '../favourites/favouritesSlice';
 import type { RootState } from '../store';
 
 /** The token is not here: it stays with the session keeper. */
@@ -27,8 +27,8 @@ export const selectAccountEmail = (state: RootState): string | null => state.acc
 
 export const selectIsSignedIn = (state: RootState): boolean => state.account.email !== null;
 
-/** Signing out turns the bells off, so one that is on without a session tells of its loss, also after a restart. */
+/** A bell that is on without a session tells of its loss too. */
 export const selectHasExpired = (state: RootState): boolean =>
-    state.account.expired || (!selectIsSignedIn(state) && selectAwaitsUpdates(state));
+    state.account.expired || (!selectIsSignedIn(state) && selectRingingMatches(state).length > 0);
 
 export const selectPermission = (state: RootState): NotificationPermission => state.account.permission;

@@ -1,20 +1,21 @@
 import { credentialsSchema, type Credentials } from '@football-filter/shared';
 import { isRefusal } from '@/services/following/accountClient';
-import { isOver } from '@/services/following/matchProgress';
 import { osNotifications, type NotificationPermission } from '@/services/push/osNotifications';
-import { selectFavourites } from '../favourites/favouritesSlice';
-import { storeFavourite } from '../favourites/favouriteThunks';
+import { restoreFavourites } from '../favourites/storeFavourite';
 import type { AppThunk } from '../store';
 import { accountChanged } from './accountSlice';
+import { handOverBells } from './bells';
 import { exchangeWithBackend, leaveSession } from './exchange';
 
 export type WayIn = 'signIn' | 'signUp';
 
+/** The server, the session and the favourites, which only make sense together. */
 export const restoreAccount =
     (): AppThunk =>
-    async (dispatch, _getState, { session, outbox }) => {
-        const [email] = await Promise.all([session.restore(), outbox.restore()]);
-        dispatch(accountChanged({ email }));
+    async (dispatch, _getState, { server, session, outbox }) => {
+        await Promise.all([server.restore(), session.restore(), outbox.restore(), dispatch(restoreFavourites())]);
+        dispatch(accountChanged({ email: session.email }));
+        await dispatch(handOverBells()).catch(() => undefined);
     };
 
 export const readPermission = (): AppThunk => async (dispatch) => {
@@ -27,27 +28,23 @@ export const askPermission = (): AppThunk<Promise<NotificationPermission>> => as
     return permission;
 };
 
-/** Rejects with a `BackendFailure`. Once in, the matches still to be played are sent to the account. */
+/** Rejects with a `BackendFailure`. Once in, the account has its bells back, and is sent the matches still to be played. */
 export const enterAccount =
     (way: WayIn, typed: Credentials): AppThunk =>
-    async (dispatch, getState, { accounts, session, outbox, push }) => {
+    async (dispatch, _getState, { server, accounts, session, push }) => {
         const credentials = credentialsSchema.parse(typed);
+        const { address } = server;
         const token = await accounts[way](credentials);
-        const changes = selectFavourites(getState())
-            .filter(({ match }) => !isOver(match))
-            .map(({ match, notify }) => ({ matchId: match.id, choice: { notify } }));
 
         // A phone that cannot store these still has them in memory, for as long as the app runs.
-        await Promise.allSettled([session.begin(token, credentials.email), outbox.add(changes), push.deliver()]);
-        dispatch(accountChanged({ email: credentials.email, expired: false }));
+        await Promise.allSettled([session.begin(token, credentials.email, address), dispatch(handOverBells())]);
+        await push.deliver().catch(() => undefined);
+        dispatch(accountChanged({ email: session.email, expired: false }));
         void dispatch(exchangeWithBackend());
     };
 
-/** The stars stay and the bells go off, so that whoever signs in next starts with none. */
-export const signOut = (): AppThunk => async (dispatch, getState) => {
-    const ringing = selectFavourites(getState()).filter(({ notify }) => notify);
-    const silenced = ringing.map((favourite) => dispatch(storeFavourite(favourite.match.id, { ...favourite, notify: false })));
-    await Promise.all([...silenced, dispatch(leaveSession({ expired: false }))]);
+export const signOut = (): AppThunk => async (dispatch) => {
+    await dispatch(leaveSession('signedOut'));
     void dispatch(exchangeWithBackend());
 };
 
@@ -58,8 +55,9 @@ export const eraseAccount =
         try {
             await accounts.erase();
         } catch (error) {
-            if (isRefusal(error, 'unauthorized')) await dispatch(leaveSession({ expired: true }));
+            if (isRefusal(error, 'unauthorized')) await dispatch(leaveSession('expired'));
             throw error;
         }
-        await dispatch(signOut());
+        await dispatch(leaveSession('erased'));
+        void dispatch(exchangeWithBackend());
     };

@@ -1,38 +1,17 @@
 import { MAX_FAVOURITES, type MatchSummary } from '@football-filter/shared';
-import { shallowEqual } from 'react-redux';
-import { favouriteStorage, type Favourite } from '@/services/following/favouriteStorage';
-import { withLiveUpdate } from '@/services/following/matchProgress';
+import type { Favourite } from '@/services/following/favouriteStorage';
+import { isSameMatch, withLiveUpdate } from '@/services/following/matchProgress';
 import { exchangeWithBackend } from '../account/exchange';
 import { selectFreshest } from '../live/liveSlice';
 import type { AppThunk } from '../store';
-import { favouritesSlice, selectFavourite, selectFavourites } from './favouritesSlice';
-
-const { favouritesRestored, favouriteChanged } = favouritesSlice.actions;
+import { selectFavourite, selectFavourites } from './favouritesSlice';
+import { storeFavourite } from './storeFavourite';
 
 export type FavouriteRefusal = 'tooMany' | 'storageFailed';
 type FavouriteThunk = AppThunk<Promise<FavouriteRefusal | null>>;
 
 /** A minute is worth nothing after a restart, and storing it would mean a write each minute. */
 const copyOf = (match: MatchSummary): MatchSummary => ({ ...match, minute: null });
-
-export const restoreFavourites = (): AppThunk => async (dispatch) => {
-    dispatch(favouritesRestored(await favouriteStorage.readAll()));
-};
-
-/** Shows the change at once, and takes it back if it cannot be stored. Resolves to whether it was. */
-export const storeFavourite =
-    (matchId: string, favourite?: Favourite): AppThunk<Promise<boolean>> =>
-    async (dispatch, getState) => {
-        const before = selectFavourite(getState(), matchId);
-        dispatch(favouriteChanged({ matchId, favourite }));
-        try {
-            await (favourite ? favouriteStorage.write(favourite) : favouriteStorage.remove(matchId));
-            return true;
-        } catch {
-            dispatch(favouriteChanged({ matchId, favourite: before }));
-            return false;
-        }
-    };
 
 /** The user's own change, which the notifications and the backend then follow. Without a favourite, it unstars. */
 export const changeFavourite =
@@ -77,7 +56,7 @@ export const renewCopies =
             const favourite = selectFavourite(getState(), liveUpdate.id);
             if (!favourite) return [];
             const match = copyOf(withLiveUpdate(favourite.match, liveUpdate));
-            return shallowEqual(match, favourite.match) ? [] : [dispatch(storeFavourite(match.id, { ...favourite, match }))];
+            return isSameMatch(match, favourite.match) ? [] : [dispatch(storeFavourite(match.id, { ...favourite, match }))];
         });
         await Promise.all(writes);
         if (writes.length > 0 && session.token) await dispatch(renewNotifications());

@@ -29,7 +29,7 @@ export const selectFavourites = createSelector([(state: RootState) => state.favo
 
 export const selectStarredMatches = createSelector([selectFavourites], (favourites) => favourites.map(({ match }) => match));
 
-/** Whether any bell is on for a match that is still to end. */
-export const selectAwaitsUpdates = createSelector([selectFavourites], (favourites) =>
-    favourites.some(({ match, notify }) => notify && !isOver(match))
+/** The matches whose bell is on, and that are still to end. */
+export const selectRingingMatches = createSelector([selectFavourites], (favourites) =>
+    favourites.filter(({ match, notify }) => notify && !isOver(match)).map(({ match }) => match)
 );

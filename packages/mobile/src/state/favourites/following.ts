@@ -1,26 +1,34 @@
-import { MINUTE, EVENT_LIFETIME } from '@football-filter/shared';
+import { MINUTE, type MatchSummary } from '@football-filter/shared';
 import { AppState } from 'react-native';
 import { i18n } from '@/i18n';
-import { isOver } from '@/services/following/matchProgress';
 import { onForeground } from '@/services/foreground';
+import { selectIsSignedIn } from '../account/accountSlice';
 import { readPermission, restoreAccount } from '../account/accountThunks';
 import { exchangeWithBackend } from '../account/exchange';
 import { listen } from '../listen';
 import { followSnapshots, refreshMatches, takePushedMatch } from '../live/liveThunks';
 import { restorePreferences } from '../preferences/preferencesSlice';
-import type { AppThunk } from '../store';
-import { sampleWorldLeft, selectIsOffline } from '../sync';
-import { selectStarredMatches } from './favouritesSlice';
-import { dropAllFavourites, renewNotifications, restoreFavourites } from './favouriteThunks';
+import type { AppThunk, RootState } from '../store';
+import { checkOnline, sampleWorldLeft, selectIsOffline } from '../sync';
+import { selectRingingMatches, selectStarredMatches } from './favouritesSlice';
+import { dropAllFavourites, renewNotifications } from './favouriteThunks';
 
-/** Asks about every favourite that can still change. A fresh result can, since scores get corrected. */
-export const refreshFavourites =
-    (): AppThunk =>
-    async (dispatch, getState, { clock }) => {
-        if (selectIsOffline(getState())) return;
-        const open = selectStarredMatches(getState()).filter((match) => !isOver(match) || clock() - match.kickoff < EVENT_LIFETIME);
-        await dispatch(refreshMatches(open));
+const refreshOnline =
+    (select: (state: RootState) => MatchSummary[]): AppThunk =>
+    async (dispatch, getState) => {
+        if (!selectIsOffline(getState())) await dispatch(refreshMatches(select(getState())));
     };
+
+/** Asks about every favourite, since a result can be corrected and a match far ahead can move. */
+export const refreshFavourites = (): AppThunk => refreshOnline(selectStarredMatches);
+
+/** On any screen, a match with its bell on is looked at, so that no kick-off is announced that has been called off or moved. */
+const keepBellsTrue = (): AppThunk => async (dispatch, getState) => {
+    await dispatch(exchangeWithBackend());
+    if (!selectIsSignedIn(getState())) return;
+    await dispatch(refreshOnline(selectRingingMatches));
+    await dispatch(renewNotifications());
+};
 
 /** All that may have happened while the app was closed, asleep or offline. One step's failure does not stop the next. */
 const catchUp = (): AppThunk => async (dispatch) => {
@@ -29,9 +37,9 @@ const catchUp = (): AppThunk => async (dispatch) => {
     await dispatch(renewNotifications());
 };
 
-/** For when the system wakes the app with no screen, and so with nothing restored. */
+/** For when the system wakes the app with no screen: nothing may be restored, and no change of network has been reported. */
 export const catchUpInBackground = (): AppThunk => async (dispatch) => {
-    await Promise.all([dispatch(restorePreferences()), dispatch(restoreAccount()), dispatch(restoreFavourites())]);
+    await Promise.all([dispatch(restorePreferences()), dispatch(restoreAccount()), dispatch(checkOnline())]);
     await dispatch(catchUp());
 };
 
@@ -42,7 +50,7 @@ export const startFollowing =
         const onOpened = (): void => void dispatch(catchUp());
         const reword = (): void => void dispatch(renewNotifications());
 
-        const timer = setInterval(() => AppState.currentState !== 'background' && void dispatch(exchangeWithBackend()), MINUTE);
+        const timer = setInterval(() => AppState.currentState !== 'background' && void dispatch(keepBellsTrue()), MINUTE);
         i18n.on('languageChanged', reword);
         const stops = [
             () => clearInterval(timer),

@@ -1,6 +1,6 @@
 import { isInPlay, type MatchState } from '@football-filter/shared';
 import type { Favourite } from '@/services/following/favouriteStorage';
-import { isOver } from '@/services/following/matchProgress';
+import { isOver, withoutStalePlay } from '@/services/following/matchProgress';
 
 const SECTIONS = ['live', 'upcoming', 'finished'] as const;
 type Section = (typeof SECTIONS)[number];
@@ -15,10 +15,10 @@ function sectionOf(match: MatchState): Section {
 }
 
 /** One flat list: the next kick-off first, but the latest result first. Empty sections are left out. */
-export function inSections(favourites: Favourite[]): FavouriteListItem[] {
+export function inSections(favourites: Favourite[], now: number): FavouriteListItem[] {
     const byKickoff = [...favourites].sort(({ match: a }, { match: b }) => a.kickoff - b.kickoff || (a.id < b.id ? -1 : 1));
     return SECTIONS.flatMap((section) => {
-        const rows = byKickoff.filter(({ match }) => sectionOf(match) === section);
+        const rows = byKickoff.filter(({ match }) => sectionOf(withoutStalePlay(match, now)) === section);
         return rows.length === 0 ? [] : [section, ...(section === 'finished' ? rows.reverse() : rows)];
     });
 }

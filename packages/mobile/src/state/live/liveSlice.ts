@@ -1,35 +1,46 @@
-import type { MatchSummary } from '@football-filter/shared';
+import { isInPlay, type MatchSummary } from '@football-filter/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
-import { withLiveUpdate } from '@/services/following/matchProgress';
+import { isSameMatch, withLiveUpdate } from '@/services/following/matchProgress';
 import type { RootState } from '../store';
-import { sampleWorldLeft } from '../sync/syncSlice';
+import { leaguesForgotten, sampleWorldLeft } from '../sync/syncSlice';
 
-/** The few matches that have had a live update since the app started, by id. */
-type LiveState = Record<string, MatchSummary>;
+interface LiveState {
+    /** The few matches that have had a live update since the app started, by id. */
+    matches: Record<string, MatchSummary>;
+    /** The backend did not answer when it was last asked about a match in play. */
+    interrupted: boolean;
+}
 
-const initialState: LiveState = {};
+const initialState: LiveState = { matches: {}, interrupted: false };
 
 export const liveSlice = createSlice({
     name: 'live',
     initialState,
     reducers: {
-        matchesSeen(state, { payload }: PayloadAction<MatchSummary[]>) {
+        matchesSeen({ matches }, { payload }: PayloadAction<MatchSummary[]>) {
             for (const match of payload) {
-                const next = withLiveUpdate(state[match.id] ?? match, match);
-                if (!shallowEqual(state[match.id], next)) state[match.id] = next;
+                const known = matches[match.id];
+                const next = withLiveUpdate(known ?? match, match);
+                if (!known || !isSameMatch(known, next)) matches[match.id] = next;
             }
         },
 
         /** A minute that cannot be renewed is soon wrong. */
-        contactLost(state) {
-            for (const match of Object.values(state)) match.minute = null;
+        contactLost(state, { payload: asked }: PayloadAction<readonly MatchSummary[]>) {
+            for (const match of Object.values(state.matches)) match.minute = null;
+            state.interrupted ||= asked.some((match) => isInPlay((state.matches[match.id] ?? match).status));
+        },
+
+        contactMade(state) {
+            state.interrupted = false;
         },
     },
-    extraReducers: (builder) => builder.addCase(sampleWorldLeft, () => initialState),
+    extraReducers: (builder) => builder.addCase(sampleWorldLeft, () => initialState).addCase(leaguesForgotten, () => initialState),
 });
 
-export const selectLiveUpdate = (state: RootState, matchId: string): MatchSummary | undefined => state.live[matchId];
+export const selectIsLiveInterrupted = (state: RootState): boolean => state.live.interrupted;
+
+export const selectLiveUpdate = (state: RootState, matchId: string): MatchSummary | undefined => state.live.matches[matchId];
 
 export const selectFreshest = (state: RootState, match: MatchSummary): MatchSummary =>
     withLiveUpdate(match, selectLiveUpdate(state, match.id));

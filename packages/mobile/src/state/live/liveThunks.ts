@@ -1,12 +1,12 @@
 import { isInPlay, type MatchState, type MatchSummary } from '@football-filter/shared';
-import { isLiveOrDue, withLiveUpdate } from '@/services/following/matchProgress';
+import { isLiveOrDue, isSameResult, withLiveUpdate } from '@/services/following/matchProgress';
 import { selectFavourite, selectStarredMatches } from '../favourites/favouritesSlice';
 import { renewCopies } from '../favourites/favouriteThunks';
 import type { AppThunk } from '../store';
 import { resyncLeague } from '../sync';
-import { liveSlice, selectFreshest } from './liveSlice';
+import { liveSlice, selectFreshest, selectLiveUpdate } from './liveSlice';
 
-const { matchesSeen, contactLost } = liveSlice.actions;
+const { matchesSeen, contactLost, contactMade } = liveSlice.actions;
 
 /** Every live update comes in through here. */
 const takeLiveUpdates =
@@ -16,13 +16,16 @@ const takeLiveUpdates =
         return dispatch(renewCopies(matches));
     };
 
-/** A result changes its league's table and every record in it, so a league that lacks one is downloaded again. */
+/** A result changes its league's table and every record in it, so a league that has another for the match is downloaded again. */
 const takeBackendUpdates =
     (matches: MatchSummary[]): AppThunk =>
-    (dispatch, _getState, { football }) => {
-        const lacksResult = ({ id, leagueId, status }: MatchSummary): boolean =>
-            status === 'finished' && (football.index().findMatch(id, leagueId)?.status ?? status) !== status;
-        for (const leagueId of new Set(matches.filter(lacksResult).map((match) => match.leagueId))) {
+    (dispatch, getState, { football }) => {
+        function isNewResult(match: MatchSummary): boolean {
+            const heard = selectLiveUpdate(getState(), match.id);
+            if (match.status !== 'finished' || (heard && isSameResult(heard, match))) return false;
+            return !isSameResult(football.index().findMatch(match.id, match.leagueId) ?? match, match);
+        }
+        for (const leagueId of new Set(matches.filter(isNewResult).map((match) => match.leagueId))) {
             void dispatch(resyncLeague(leagueId));
         }
         return dispatch(takeLiveUpdates(matches));
@@ -34,7 +37,8 @@ export const refreshMatches =
     async (dispatch, _getState, { backend }) => {
         if (matches.length === 0) return;
         const states = await backend.live(matches.map(({ id }) => id)).catch(() => null);
-        if (!states) return void dispatch(contactLost());
+        if (!states) return void dispatch(contactLost(matches));
+        dispatch(contactMade());
 
         const statesById = new Map(states.map((state) => [state.id, state]));
         const answered = matches.filter(({ id }) => statesById.has(id));
@@ -66,13 +70,13 @@ export const followSnapshots =
             const renewed = new Set(index.leagues.filter((league) => !seen.has(league)).map(({ league }) => league.id));
             seen = new Set(index.leagues);
 
-            const tracked = [...Object.values(getState().live), ...selectStarredMatches(getState())];
-            const liveUpdate = tracked.flatMap(({ id, leagueId, status }) => {
+            const tracked = [...Object.values(getState().live.matches), ...selectStarredMatches(getState())];
+            const updates = tracked.flatMap(({ id, leagueId, status }) => {
                 const match = renewed.has(leagueId) ? index.findMatch(id, leagueId) : null;
                 // A snapshot has no minute and may be seconds old, so of a match in play it can only tell that it has stopped.
                 const isBehind = match && isInPlay(status) && (match.status === 'scheduled' || isInPlay(match.status));
                 return match && !isBehind ? [match] : [];
             });
-            if (liveUpdate.length > 0) void dispatch(takeLiveUpdates(liveUpdate));
+            if (updates.length > 0) void dispatch(takeLiveUpdates(updates));
         });
     };

@@ -1,9 +1,11 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 import { i18n } from '@/i18n';
 import { createFormats } from '@/i18n/formats';
 import { LANGUAGES, supportedLanguage, type Language } from '@/i18n/languages';
 import type { DeviceLocale } from '@/services/deviceLocale';
+import { onForeground } from '@/services/foreground';
 import { readStored, writeStored } from '@/services/storage';
 import type { AppThunk, RootState } from '../store';
 
@@ -37,10 +39,7 @@ export const selectLanguage = ({ preferences }: RootState): Language =>
 
 export const selectRegion = (state: RootState): string | null => state.preferences.device.regionCode;
 
-/** The interface's language with the device's regional habits: English in Germany reads `6 Jan, 15:00`. */
-export const selectFormats = createSelector([selectLanguage, selectRegion], (language, region) =>
-    createFormats(language, region ? `${language}-${region}` : language)
-);
+export const selectFormats = createSelector([selectLanguage, (state: RootState) => state.preferences.device], createFormats);
 
 const applyPreferences =
     (change: Partial<PreferencesState>): AppThunk =>
@@ -56,6 +55,13 @@ export const restorePreferences =
         const choices = (await readStored(STORAGE_KEY, choicesSchema)) ?? {};
         await dispatch(applyPreferences({ choices, device: deviceLocale }));
     };
+
+/** The zone changes with travel, and the rest in the system's settings: both while the app is away. */
+export const followDevice = (): AppThunk<() => void> => (dispatch, getState, services) =>
+    onForeground(() => {
+        const device = services.deviceLocale;
+        if (!shallowEqual(device, getState().preferences.device)) void dispatch(applyPreferences({ device }));
+    });
 
 /** Applies at once, and rejects if the choice could not be stored. */
 export const choosePreference =

@@ -12,6 +12,8 @@ export interface SyncProgress {
     /** Pending or downloading. */
     waiting: number;
     failed: number;
+    /** Those of the failed that the phone holds an older version of. */
+    outdated: number;
 }
 
 export type SyncStatus = 'offline' | 'checking' | 'downloading' | 'outage' | 'failed' | 'upToDate';
@@ -33,10 +35,11 @@ export const selectLeagueDownload = (state: RootState, leagueId: string): League
     state.sync.downloads[leagueId] ?? NOT_DOWNLOADED;
 
 export const selectSyncProgress = createSelector([(state: RootState) => state.sync.downloads], (downloads): SyncProgress => {
-    const progress = { total: 0, missing: 0, waiting: 0, failed: 0 };
+    const progress = { total: 0, missing: 0, waiting: 0, failed: 0, outdated: 0 };
     for (const { syncState, heldVersion } of Object.values(downloads)) {
         progress.total++;
         if (heldVersion === null) progress.missing++;
+        else if (syncState === 'failed') progress.outdated++;
         if (syncState === 'failed') progress.failed++;
         else if (syncState !== 'ready') progress.waiting++;
     }
@@ -45,7 +48,9 @@ export const selectSyncProgress = createSelector([(state: RootState) => state.sy
 
 export const selectMissingCount = (state: RootState): number => selectSyncProgress(state).missing;
 
-/** How fresh the data is; `null` while there is none. */
+export const selectOutdatedCount = (state: RootState): number => selectSyncProgress(state).outdated;
+
+/** How fresh the data is, at its oldest; `null` while there is none. */
 export function selectDataTime(state: RootState): number | null {
     const { total, missing } = selectSyncProgress(state);
     return missing === total ? null : (state.sync.syncedAt ?? state.sync.listedAt);

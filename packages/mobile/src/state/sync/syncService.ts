@@ -1,12 +1,13 @@
 import { SECOND, type LeagueList } from '@football-filter/shared';
 import { onForeground } from '@/services/foreground';
+import { listen } from '../listen';
 import type { AppThunk } from '../store';
 import { checkOnline, downloadPending } from './downloads';
 import { persistSyncState } from './persistedSyncState';
 import { addFailure, failureOf, type Failure } from './retryState';
 import { canSync, dueRetries, isListDue } from './schedule';
 import { selectSyncProgress } from './selectors';
-import { downloadsQueued, leaguesListed, sampleWorldLeft, syncChanged } from './syncSlice';
+import { downloadsQueued, leaguesForgotten, leaguesListed, sampleWorldLeft, syncChanged } from './syncSlice';
 
 /** Looking costs no request. Unlike one long timer, it survives sleep and changes of the clock. */
 const LOOK_EVERY = 5 * SECOND;
@@ -48,7 +49,8 @@ const syncOnce =
         }
         if (failure && (await dispatch(checkOnline())))
             dispatch(syncChanged({ outage: addFailure(outageBefore, failure, clock()) }));
-        if (selectSyncProgress(getState()).waiting === 0) dispatch(syncChanged({ syncedAt: getState().sync.listedAt }));
+        const { waiting, outdated } = selectSyncProgress(getState());
+        if (waiting + outdated === 0) dispatch(syncChanged({ syncedAt: getState().sync.listedAt }));
         await dispatch(persistSyncState());
     };
 
@@ -91,6 +93,30 @@ export const resyncLeague =
     (dispatch, getState) => {
         dispatch(downloadsQueued({ ids: [id], afresh: true }));
         return dispatch(getState().sync.outage ? syncWithList() : syncLeagues());
+    };
+
+const untilIdle = (): AppThunk => (dispatch, getState) =>
+    new Promise((resolve) => {
+        if (!getState().sync.running) return resolve();
+        const stop = dispatch(listen((_action, state) => !state.sync.running, () => resolve(stop())));
+    });
+
+/** Drops every league, lets the caller turn to another server while nothing is on its way, and starts from nothing. */
+export const syncAnew =
+    (turnToServer: () => Promise<void>): AppThunk =>
+    async (dispatch, _getState, { server, football }) => {
+        dispatch(syncChanged({ stopped: true }));
+        try {
+            server.abortCalls();
+            await dispatch(untilIdle());
+            dispatch(leaguesForgotten());
+            await football.drop(() => true);
+            await dispatch(persistSyncState());
+            await turnToServer();
+        } finally {
+            dispatch(syncChanged({ stopped: false }));
+            void dispatch(syncWithList());
+        }
     };
 
 /** Keeps the leagues up to date until the function that it returns is called. */

@@ -17,7 +17,7 @@ export interface SyncState {
     listedAt: number | null;
     /** Set where the list is wanted before its day is up. */
     listWanted: boolean;
-    /** The time of the last list that was worked through to its end. */
+    /** When all that the phone holds was last known to be current. */
     syncedAt: number | null;
     downloads: Record<string, LeagueDownload>;
     /** Set while the backend as a whole fails. Downloads wait for it to pass. */
@@ -73,6 +73,12 @@ export const syncSlice = createSlice({
             state.listedAt = at;
         },
 
+        /** They were another server's. Whether they were invented is kept, for the next list to be compared with. */
+        leaguesForgotten(state) {
+            const { list, listedAt, syncedAt, downloads, outage } = initialState;
+            return { ...state, list: { ...list, sample: state.list.sample }, listedAt, syncedAt, downloads, outage };
+        },
+
         /** Asked for by the user, a league also starts its retries anew. */
         downloadsQueued(state, { payload: { ids, afresh } }: PayloadAction<{ ids: string[]; afresh?: boolean }>) {
             for (const download of ids.flatMap((id) => state.downloads[id] ?? [])) {
@@ -100,4 +106,4 @@ export const syncSlice = createSlice({
     },
 });
 
-export const { syncChanged, leaguesListed, downloadsQueued, downloadStarted, downloadStored, downloadFailed } = syncSlice.actions;
+export const { syncChanged, leaguesListed, leaguesForgotten, downloadsQueued, downloadStarted, downloadStored, downloadFailed } = syncSlice.actions;
