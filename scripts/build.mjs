@@ -1,9 +1,9 @@
 import { cpSync, readFileSync, rmSync } from 'node:fs';
 import { build } from 'esbuild';
-import { EXPO_CLI, inRoot, runNode, whenStale } from './support.mjs';
+import { inRoot, whenStale } from './support.mjs';
 
-const COMMON_SOURCES = ['package-lock.json', 'scripts/build.mjs', 'packages/shared/src'];
-const APP_SOURCES = ['app', 'app.json', 'assets', 'metro.config.js', 'src'].map((name) => `packages/mobile/${name}`);
+const COMMON_SOURCES = ['package-lock.json', 'scripts', 'packages/shared/src'];
+const APP_SOURCES = ['app', 'app.json', 'assets', 'metro.config.js', 'public', 'src'].map((name) => `packages/mobile/${name}`);
 
 await whenStale({ stamp: 'dist/.backend-built', sources: [...COMMON_SOURCES, 'packages/api/src'] }, async () => {
     await build({
@@ -20,9 +20,6 @@ await whenStale({ stamp: 'dist/.backend-built', sources: [...COMMON_SOURCES, 'pa
     cpSync(inRoot('packages/api/src/migrations'), inRoot('dist/migrations'), { recursive: true });
 });
 
-await whenStale({ stamp: 'dist/.web-built', sources: [...COMMON_SOURCES, ...APP_SOURCES] }, () =>
-    runNode([EXPO_CLI, 'export', '--platform', 'web', '--output-dir', inRoot('dist/web')], {
-        cwd: inRoot('packages/mobile'),
-        env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    })
+await whenStale({ stamp: 'dist/.web-built', sources: [...COMMON_SOURCES, ...APP_SOURCES] }, async () =>
+    (await import('./webBuild.mjs')).buildWeb(inRoot('dist/web'))
 );

@@ -11,20 +11,23 @@ export const START_TIME = '2027-01-06T12:00:00Z';
 export interface BackendOptions {
     /** Files and folders to import into a database of the test's own, which may stay empty. Without it: the sample world. */
     imports?: string[];
+    /** Where the clocks start, if not at `START_TIME`. */
+    time?: string;
 }
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
 /** The real command line, serving the web build on a free loopback port. */
-export async function startBackend({ imports }: BackendOptions = {}) {
+export async function startBackend({ imports, time = START_TIME }: BackendOptions = {}) {
     const folder = await mkdtemp(path.join(tmpdir(), 'football-filter-e2e-'));
     const DATABASE_URL = imports ? path.join(folder, 'database') : '';
-    const cli = commandLine({ DATA_DIR: folder, DATABASE_URL, FIXED_TIME: START_TIME, FEED_TOKEN });
+    const cli = commandLine({ DATA_DIR: folder, DATABASE_URL, FIXED_TIME: time, FEED_TOKEN });
     if (imports?.length) await cli.run('import', ...imports);
     const server = await cli.serve();
 
     return {
         url: server.url,
+        time,
         async feed(body: unknown) {
             const headers = { authorization: `Bearer ${FEED_TOKEN}`, 'content-type': 'application/json' };
             const response = await fetch(`${server.url}/feed/matches`, { method: 'POST', headers, body: JSON.stringify(body) });

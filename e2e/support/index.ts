@@ -1,5 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
-import { START_TIME, startBackend, type Backend, type BackendOptions } from './backend';
+import { startBackend, type Backend, type BackendOptions } from './backend';
 
 export { expect };
 export * from './backend';
@@ -37,6 +37,6 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
 /** Opens the app with the browser's clock running from the backend's start time. `page.clock` can then move it on. */
 export async function openApp(page: Page, backend: Backend, route = '/') {
-    await page.clock.install({ time: START_TIME });
+    await page.clock.install({ time: backend.time });
     await page.goto(backend.url + route);
 }

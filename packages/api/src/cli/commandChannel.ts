@@ -42,14 +42,16 @@ export async function acceptCommands(databaseFolder: string, imports: ImportServ
     const server = await listen('127.0.0.1', 0);
     server.answerWith(app);
     const close = (): Promise<void> => rm(addressFile(databaseFolder), { force: true }).finally(server.close);
-    await writeFile(addressFile(databaseFolder), JSON.stringify({ url: server.url, token }), { mode: 0o600 }).catch(async (error) => {
-        await close();
-        throw error;
-    });
+    await writeFile(addressFile(databaseFolder), JSON.stringify({ url: server.url, token }), { mode: 0o600 }).catch(
+        async (error) => {
+            await close();
+            throw error;
+        }
+    );
     return close;
 }
 
-/** The import service of the server that has the database. Its calls throw `inUse` again if some other command has it. */
+/** The import service of the server that has the database. Paths must be absolute. It throws `inUse` if another command has it. */
 export function importsOfServer(inUse: DatabaseInUseError): ImportService {
     async function post(method: Method, args: unknown[]): Promise<Response> {
         const { url, token } = JSON.parse(await readFile(addressFile(inUse.folder), 'utf8'));
@@ -69,11 +71,9 @@ export function importsOfServer(inUse: DatabaseInUseError): ImportService {
         throw new Error('The server stopped before it had finished. Run the command again.');
     }
 
-    // The server has another working folder.
-    const absolute = (paths: string[]): string[] => paths.map((each) => path.resolve(each));
     return {
-        importPaths: (paths, options, onProgress) => ask('importPaths', [absolute(paths), options], onProgress),
+        importPaths: (paths, options, onProgress) => ask('importPaths', [paths, options], onProgress),
         sources: () => ask('sources', []),
-        forget: (paths) => ask('forget', [absolute(paths)]),
+        forget: (paths) => ask('forget', [paths]),
     };
 }

@@ -1,8 +1,10 @@
 import { defaultDatabaseFolder } from '../config/locations';
 import { createLogger } from '../config/logger';
 import { readSettings } from '../config/settings';
+import { DatabaseInUseError } from '../db/database';
 import { openDatabase } from '../db/open';
-import { createServices, type Services, type Dependencies } from '../services';
+import type { ImportService } from '../importers/files/importFiles';
+import { createServices, type Dependencies, type Services } from '../services';
 
 export interface DatabaseOption {
     db?: string;
@@ -16,9 +18,24 @@ export async function withServices<Result>(
     const { databaseLocation, dataFolder, clock, logLevel } = readSettings();
     const database = await openDatabase(db ?? databaseLocation ?? defaultDatabaseFolder(dataFolder));
     try {
-        const dependencies = { database, clock, logger: createLogger(logLevel), sample: false };
-        return await work(createServices(dependencies), dependencies);
+        const dependencies = { database, clock, logger: createLogger(logLevel) };
+        const services = createServices(dependencies);
+        await services.ingest.catchUp();
+        return await work(services, dependencies);
     } finally {
         await database.close();
+    }
+}
+
+/** The same for work on sources, which goes through the server where one has the database open. */
+export async function withImports<Result>(
+    option: DatabaseOption,
+    work: (imports: ImportService) => Promise<Result>
+): Promise<Result> {
+    try {
+        return await withServices(option, ({ imports }) => work(imports));
+    } catch (error) {
+        if (!(error instanceof DatabaseInUseError)) throw error;
+        return work((await import('./commandChannel')).importsOfServer(error));
     }
 }

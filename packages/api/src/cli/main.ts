@@ -44,10 +44,20 @@ fileCommand('import')
     .argument('<path...>', 'files or folders')
     .action(async (paths, options) => (await import('./import.command')).importCommand(paths, options));
 
+databaseCommand('sources')
+    .description('list what each imported file and the feed hold')
+    .action(async (options) => (await import('./sources.command')).sourcesCommand(options));
+
+databaseCommand('forget')
+    .description('withdraw what files or folders have said')
+    .argument('<path...>', 'as "sources" lists them, or their folders')
+    .action(async (paths, options) => (await import('./forget.command')).forgetCommand(paths, options));
+
 databaseCommand('run')
     .description('list the fixtures that meet a filter, with their proof')
     .argument('<filter>', 'a JSON file or a share link')
     .option('--at <time>', 'run it as things stood at this ISO time')
+    .option('--back <days>', 'list the matches that it would have found in the last days, 1 to 180')
     .option('--all', 'also list the fixtures that fail')
     .option('--json', 'print JSON')
     .action(async (filter, options) => (await import('./run.command')).runCommand(filter, options));

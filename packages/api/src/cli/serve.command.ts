@@ -1,13 +1,15 @@
+import type { Logger } from 'pino';
 import { createApp } from '../app';
 import { createLogger } from '../config/logger';
-import { readSettings } from '../config/settings';
+import { readSettings, type Settings } from '../config/settings';
 import { checkReadOptions, type ReadOptions } from '../importers';
 import { watchFolder } from '../importers/files/watchFolder';
-import { startSampleWorld } from '../sample';
 import { listen } from '../server';
-import { createServices } from '../services';
+import { createServices, type Services } from '../services';
 import { chooseDatabase } from './chooseDatabase';
+import { acceptCommands } from './commandChannel';
 import type { DatabaseOption } from './context';
+import { startSampleBackend } from './sampleBackend';
 
 const SAMPLE_NOTICE = 'Nothing has been imported, so this is the sample world. For real data, run "import" and start again.';
 const FEED_NOTICE = 'The feed is off in the sample world. To use it, name a database with --db.';
@@ -18,27 +20,44 @@ interface ServeOptions extends DatabaseOption, ReadOptions {
     watch?: string;
 }
 
+type Stop = () => Promise<void>;
+
+/** Starts what keeps the data up to date, and hands each part's way to stop to `onStop`. */
+async function startBackend(
+    options: ServeOptions,
+    settings: Settings,
+    logger: Logger,
+    onStop: (stop: Stop) => void
+): Promise<Services> {
+    const { clock, feedToken } = settings;
+    const database = await chooseDatabase(options, settings, logger);
+    if (!database) {
+        console.log(feedToken ? `${SAMPLE_NOTICE}\n${FEED_NOTICE}` : SAMPLE_NOTICE);
+        const { services, stop } = startSampleBackend(settings, logger);
+        onStop(stop);
+        return services;
+    }
+
+    onStop(database.close);
+    const services = createServices({ database, clock, logger, feedToken });
+    await services.ingest.catchUp();
+    checkReadOptions(options, await services.ingest.leagues());
+    if (database.folder) onStop(await acceptCommands(database.folder, services.imports));
+    return services;
+}
+
 /** Serves until it is interrupted. The address is printed once every league is ready. */
 export async function serveCommand(options: ServeOptions): Promise<void> {
-    checkReadOptions(options);
     const settings = readSettings();
-    const { clock, feedToken } = settings;
     const logger = createLogger(settings.logLevel);
 
     const server = await listen(options.host, options.port);
-    const closers: (() => Promise<void>)[] = [];
+    const stops: Stop[] = [];
     try {
-        const { database, sample } = await chooseDatabase(options, settings, logger);
-        closers.push(database.close);
-
-        const services = createServices({ database, clock, logger, sample, feedToken });
-        if (sample) {
-            console.log(feedToken ? `${SAMPLE_NOTICE}\n${FEED_NOTICE}` : SAMPLE_NOTICE);
-            closers.push((await startSampleWorld({ database, ingest: services.ingest, clock, logger })).stop);
-        }
+        const services = await startBackend(options, settings, logger, (stop) => stops.push(stop));
         server.answerWith(createApp(services, settings, logger));
         if (options.watch !== undefined) {
-            closers.push(await watchFolder(options.watch, (paths) => services.imports.importPaths(paths, options), logger));
+            stops.push(await watchFolder(options.watch, (paths) => services.imports.importPaths(paths, options), logger));
         }
 
         const { leagues } = await services.leagues.list();
@@ -47,7 +66,7 @@ export async function serveCommand(options: ServeOptions): Promise<void> {
         await interrupted;
     } finally {
         await server.close();
-        for (const close of closers.reverse()) await close();
+        for (const stop of stops.reverse()) await stop();
     }
 }
 

@@ -18,6 +18,8 @@ export interface Database extends Queryable {
      * the embedded database has one connection, so the database itself would wait for ever.
      */
     transaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+    /** Only of an embedded database. */
+    folder?: string;
     /** Only where no other process can write: goes up whenever something may have been written. */
     writeCount?(): number;
     close(): Promise<void>;

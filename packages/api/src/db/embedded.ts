@@ -38,7 +38,7 @@ async function lockAndStart(folder: string): Promise<Database> {
         const database = await startEmbedded(durablyIn(dataDir)).catch((cause) => {
             throw new Error(`The database in ${folder} does not start. Restore it from a backup, or move it away.`, { cause });
         });
-        return { ...database, close: () => database.close().finally(unlock) };
+        return { ...database, folder, close: () => database.close().finally(unlock) };
     } catch (error) {
         await unlock();
         throw error;

@@ -1,19 +1,29 @@
 import path from 'node:path';
-import compression from 'compression';
-import express, { Router, type RequestHandler } from 'express';
+import { Router, type RequestHandler } from 'express';
+import expressStaticGzip from 'express-static-gzip';
 import { HttpError } from '../middleware/errors';
+import RESERVED_PATHS from './reservedPaths.json';
 
 /** Expo puts a hash of the content in the name of every file under these. */
 const HASHED_FOLDERS = ['/_expo/static', '/assets'];
-const NEVER_A_PAGE = /^\/(leagues|live|health|auth|account|favourites|notifications|feed|_expo|assets)(\/|$)/i;
+const NEVER_A_PAGE = new RegExp(`^/(${RESERVED_PATHS.join('|')})(/|$)`, 'i');
+
+/** The build holds a compressed copy beside each large file. */
+const sendFiles = (folder: string, caching?: { immutable: true; maxAge: string }): RequestHandler =>
+    expressStaticGzip(folder, {
+        enableBrotli: true,
+        orderPreference: ['br'],
+        index: false,
+        serveStatic: { redirect: false, index: false, ...caching },
+    });
 
 /** The app's web build. It finds its own way from the address, so every page of it is the same file. */
 export function webRoutes(folder: string): Router {
-    const router = Router().use(compression());
+    const router = Router();
     for (const hashed of HASHED_FOLDERS) {
-        router.use(hashed, express.static(path.join(folder, hashed), { immutable: true, maxAge: '1y', redirect: false }));
+        router.use(hashed, sendFiles(path.join(folder, hashed), { immutable: true, maxAge: '1y' }));
     }
-    return router.use(express.static(folder, { redirect: false })).get('/{*page}', sendPage(folder));
+    return router.use(sendFiles(folder)).get('/{*page}', sendPage(folder));
 }
 
 function sendPage(folder: string): RequestHandler {

@@ -1,6 +1,6 @@
 import { DAY, endingOf, historyCutoff, isInPlay, MINUTE, type Clock } from '@football-filter/shared';
 import { CATALOGUE, type CatalogueLeague } from '../catalogue';
-import type { MatchChange, NamedMatchState } from '../ingest';
+import type { FollowedMatch, MatchChange } from '../ingest';
 import type { RevisedLeague } from '../ingest/served/leagueRecords';
 import type { LeagueSource } from '../snapshots/leagueSource';
 import { finalFigures, goalsBetween } from './figures';
@@ -12,7 +12,7 @@ import type { Fixture, Period } from './seasons';
 
 /** Invented leagues, worked out from the clock whenever they are asked for. Nothing of them is stored. */
 export interface SampleWorld extends LeagueSource {
-    statesOf(matchIds: string[]): Promise<NamedMatchState[]>;
+    statesOf(matchIds: string[]): Promise<FollowedMatch[]>;
     /** The matches of the last days whose status has changed since then. */
     changesSince(time: number): MatchChange[];
 }
@@ -28,14 +28,25 @@ function activeFixtures(league: CatalogueLeague, day: number): PlayedFixture[] {
     return fixturesDuring(league, period).map((fixture) => ({ fixture, story: play(fixture) }));
 }
 
-function stateAt(fixture: Fixture, now: number): NamedMatchState {
+function stateAt(fixture: Fixture, now: number): FollowedMatch {
     const story = play(fixture);
     const { status, minute } = progressAt(fixture, story, now);
     const finished = status === 'finished';
     const [homeGoals, awayGoals] = finished || isInPlay(status) ? goalsBetween(story, 1, minute ?? Infinity) : [null, null];
     const { kickoff, home, away } = fixture;
     const ending = finished ? endingOf(finalFigures(fixture, story)) : undefined;
-    return { id: fixtureId(fixture), status, minute, homeGoals, awayGoals, ending, kickoff, timeKnown: true, home: home.name, away: away.name };
+    return {
+        id: fixtureId(fixture),
+        status,
+        minute,
+        homeGoals,
+        awayGoals,
+        ending,
+        kickoff,
+        timeKnown: true,
+        home: home.name,
+        away: away.name,
+    };
 }
 
 function oncePerDay<Result>(work: (day: number) => Result): (now: number) => Result {
@@ -50,8 +61,13 @@ function oncePerDay<Result>(work: (day: number) => Result): (now: number) => Res
 export function createSampleWorld(clock: Clock, leagues: readonly CatalogueLeague[] = CATALOGUE): SampleWorld {
     const activeByLeague = oncePerDay((day) => leagues.map((league) => activeFixtures(league, day)));
     const fixturesById = oncePerDay((day) => {
-        const periodOf = (league: CatalogueLeague): Period => ({ from: Math.max(archiveStart(league, day), historyCutoff(day)), to: horizonAt(day) });
-        return new Map(leagues.flatMap((league) => fixturesDuring(league, periodOf(league))).map((fixture) => [fixtureId(fixture), fixture]));
+        const periodOf = (league: CatalogueLeague): Period => ({
+            from: Math.max(archiveStart(league, day), historyCutoff(day)),
+            to: horizonAt(day),
+        });
+        return new Map(
+            leagues.flatMap((league) => fixturesDuring(league, periodOf(league))).map((fixture) => [fixtureId(fixture), fixture])
+        );
     });
 
     let revised = { minute: NaN, leagues: new Map<string, RevisedLeague>() };
@@ -86,10 +102,12 @@ export function createSampleWorld(clock: Clock, leagues: readonly CatalogueLeagu
 
         changesSince(time) {
             const now = clock();
-            return activeByLeague(now).flat().flatMap(({ fixture, story }) => {
-                const [before, after] = [time, now].map((at) => progressAt(fixture, story, at).status);
-                return before === after ? [] : { id: fixtureId(fixture), kickoff: fixture.kickoff, before, after };
-            });
+            return activeByLeague(now)
+                .flat()
+                .flatMap(({ fixture, story }) => {
+                    const [before, after] = [time, now].map((at) => progressAt(fixture, story, at).status);
+                    return before === after ? [] : { id: fixtureId(fixture), kickoff: fixture.kickoff, before, after };
+                });
         },
     };
 }

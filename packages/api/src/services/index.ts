@@ -3,6 +3,9 @@ import type { Logger } from 'pino';
 import type { Database } from '../db/database';
 import { createImportService, type ImportService } from '../importers/files/importFiles';
 import { createIngestService, type IngestService } from '../ingest';
+import type { SampleWorld } from '../sample';
+import { databaseSource } from '../snapshots/databaseSource';
+import { databaseSnapshotStore } from '../snapshots/snapshotStore';
 import { createFeedService, type FeedService } from './feed.service';
 import { createFollowingServices, type FollowingServices } from './following';
 import { queueEvents } from './following/queueEvents';
@@ -15,8 +18,8 @@ export interface Dependencies {
     database: Database;
     clock: Clock;
     logger: Logger;
-    /** Whether the database holds the sample world. */
-    sample: boolean;
+    /** Served in place of the database's leagues. */
+    sample?: SampleWorld;
     /** The feed is off without one, and always in the sample world. */
     feedToken?: string;
 }
@@ -32,20 +35,21 @@ export interface Services {
 }
 
 /** The one place where services are made and handed to each other. */
-export function createServices(dependencies: Dependencies): Services {
-    const { database } = dependencies;
+export function createServices({ database, clock, sample, feedToken }: Dependencies): Services {
     const ingest = createIngestService({
         database,
-        clock: dependencies.clock,
-        onMatchesChanged: (transaction, changes) => queueEvents(transaction, changes, dependencies.clock()),
+        clock,
+        onMatchesChanged: (transaction, changes) => queueEvents(transaction, changes, clock()),
     });
+    const live = sample ?? createLiveService(database);
+    const records = sample ? { source: sample } : { source: databaseSource(database), store: databaseSnapshotStore(database) };
     return {
-        feed: createFeedService(ingest, dependencies.sample ? undefined : dependencies.feedToken),
-        following: createFollowingServices(database, dependencies.clock),
+        feed: createFeedService(ingest, clock, sample ? undefined : feedToken),
+        following: createFollowingServices(database, live, clock),
         health: createHealthService(database),
-        imports: createImportService(ingest),
+        imports: createImportService(ingest, clock),
         ingest,
-        leagues: createLeagueService(dependencies),
-        live: createLiveService(database),
+        leagues: createLeagueService({ ...records, clock }),
+        live,
     };
 }

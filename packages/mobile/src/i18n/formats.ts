@@ -40,7 +40,9 @@ function localeOf(language: Language, { languageTag, regionCode }: DeviceLocale)
 /** A 24-hour clock keeps its leading zero, without which a kick-off at 03:00 reads as one in the afternoon. */
 function clockOf(locale: string, uses24HourClock?: boolean): Intl.DateTimeFormatOptions {
     const has24 = uses24HourClock ?? !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
-    return has24 ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+    return has24
+        ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+        : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 }
 
 /** Formatters are slow to make on Hermes, so each is made when first used. */

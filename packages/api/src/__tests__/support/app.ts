@@ -10,7 +10,7 @@ type TestAppOptions = Partial<Dependencies> & Pick<Dependencies, 'database'> & {
 
 /** The whole backend, for supertest. Its clock stands at `TEST_NOW` unless it is given another. */
 export function createTestApp({ environment = {}, ...options }: TestAppOptions): { app: Express; services: Services } {
-    const dependencies = { clock: () => TEST_NOW, logger: createLogger('silent'), sample: false, ...options };
+    const dependencies = { clock: () => TEST_NOW, logger: createLogger('silent'), ...options };
     const services = createServices(dependencies);
     return { app: createApp(services, readSettings(environment), dependencies.logger), services };
 }

@@ -1,5 +1,6 @@
 import type { Clock } from '@football-filter/shared';
 import type { Database } from '../../db/database';
+import type { LiveService } from '../live.service';
 import { createAccountService, type AccountService } from './account.service';
 import { createFavouriteService, type FavouriteService } from './favourite.service';
 import { createNotificationService, type NotificationService } from './notification.service';
@@ -14,13 +15,13 @@ export interface FollowingServices {
     pruneOldRows(): Promise<void>;
 }
 
-export function createFollowingServices(database: Database, clock: Clock): FollowingServices {
+export function createFollowingServices(database: Database, live: LiveService, clock: Clock): FollowingServices {
     const sessions = createSessionService(database, clock);
     return {
         accounts: createAccountService(database, sessions),
         sessions,
         favourites: createFavouriteService(database, clock),
-        notifications: createNotificationService(database),
-        pruneOldRows: createPruning(database, clock),
+        notifications: createNotificationService(database, live),
+        pruneOldRows: createPruning(database, live, clock),
     };
 }

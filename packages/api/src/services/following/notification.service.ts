@@ -1,5 +1,6 @@
-import { MAX_EVENTS_PER_CALL, type MatchEvent } from '@football-filter/shared';
+import { isInPlay, MAX_EVENTS_PER_CALL, type MatchEvent, type MatchStatus } from '@football-filter/shared';
 import type { Database } from '../../db/database';
+import type { LiveService } from '../live.service';
 import type { Session } from './session.service';
 
 export interface NotificationService {
@@ -10,9 +11,11 @@ export interface NotificationService {
     acknowledge(session: Session, eventIds: number[]): Promise<void>;
 }
 
-type EventRow = MatchEvent['match'] & { eventId: number; kind: MatchEvent['kind'] };
+type EventRow = Pick<MatchEvent, 'id' | 'kind'> & { matchId: string };
 
-export function createNotificationService(database: Database): NotificationService {
+const hasBegun = (status: MatchStatus): boolean => isInPlay(status) || status === 'finished';
+
+export function createNotificationService(database: Database, live: LiveService): NotificationService {
     return {
         async registerDevice({ id }, pushToken) {
             await database.query(
@@ -24,18 +27,16 @@ export function createNotificationService(database: Database): NotificationServi
 
         async waitingFor({ id }) {
             const rows = await database.query<EventRow>(
-                `SELECT match_events.id AS "eventId", kind, match_id AS id, home.name AS home, away.name AS away,
-                        status, minute, home_goals AS "homeGoals", away_goals AS "awayGoals",
-                        round(date_part('epoch', kickoff) * 1000) AS kickoff, time_known AS "timeKnown"
-                 FROM match_events
-                 JOIN matches ON matches.id = current_match_id(match_id)
-                 JOIN teams AS home ON home.id = home_team_id
-                 JOIN teams AS away ON away.id = away_team_id
-                 WHERE session_id = $1 AND status NOT IN ('postponed', 'cancelled')
-                 ORDER BY match_events.id LIMIT $2`,
-                [id, MAX_EVENTS_PER_CALL]
+                'SELECT id, kind, match_id AS "matchId" FROM match_events WHERE session_id = $1 ORDER BY id',
+                [id]
             );
-            return rows.map(({ eventId, kind, ...match }) => ({ id: eventId, kind, match }));
+            const matches = rows.length > 0 ? await live.statesOf(rows.map(({ matchId }) => matchId)) : [];
+            // A match may have been called off since, or its result taken back.
+            const begun = new Map(matches.filter(({ status }) => hasBegun(status)).map((match) => [match.id, match]));
+            return rows
+                .filter(({ matchId }) => begun.has(matchId))
+                .slice(0, MAX_EVENTS_PER_CALL)
+                .map(({ matchId, ...event }) => ({ ...event, match: begun.get(matchId)! }));
         },
 
         async acknowledge({ id }, eventIds) {

@@ -1,11 +1,23 @@
 import { DAY, HOUR, EVENT_LIFETIME, type Clock } from '@football-filter/shared';
 import type { Database } from '../../db/database';
+import type { LiveService } from '../live.service';
 
 /** The backend keeps a favourite in order to announce it. The phone keeps its own for good. */
 const FAVOURITE_AFTERLIFE = 30 * DAY;
 
+async function pruneFavourites(database: Database, live: LiveService, before: number): Promise<void> {
+    const starredBefore = new Date(before);
+    const old = await database.query<{ id: string }>('SELECT DISTINCT match_id AS id FROM favourites WHERE starred_at < $1', [
+        starredBefore,
+    ]);
+    if (old.length === 0) return;
+    const matches = await live.statesOf(old.map(({ id }) => id));
+    const kept = matches.filter(({ kickoff, status }) => kickoff >= before || status === 'postponed').map(({ id }) => id);
+    await database.query('DELETE FROM favourites WHERE starred_at < $1 AND match_id <> ALL ($2)', [starredBefore, kept]);
+}
+
 /** Deletes what nobody can use any more. However often it is called, it works once an hour. */
-export function createPruning(database: Database, clock: Clock): () => Promise<void> {
+export function createPruning(database: Database, live: LiveService, clock: Clock): () => Promise<void> {
     let nextTime = -Infinity;
     return async () => {
         const now = clock();
@@ -14,10 +26,6 @@ export function createPruning(database: Database, clock: Clock): () => Promise<v
 
         await database.query('DELETE FROM sessions WHERE expires_at <= $1', [new Date(now)]);
         await database.query('DELETE FROM match_events WHERE queued_at < $1', [new Date(now - EVENT_LIFETIME)]);
-        await database.query(
-            `DELETE FROM favourites WHERE starred_at < $1 AND NOT EXISTS (
-                 SELECT FROM matches WHERE id = current_match_id(match_id) AND (kickoff >= $1 OR status = 'postponed'))`,
-            [new Date(now - FAVOURITE_AFTERLIFE)]
-        );
+        await pruneFavourites(database, live, now - FAVOURITE_AFTERLIFE);
     };
 }

@@ -12,7 +12,12 @@ export function ServerChoice(): ReactElement {
     return (
         <>
             <Text variant="bodyMedium">{server.address}</Text>
-            <ActionButton mode="outlined" icon="server-network" label={t('settings.server.change')} onPress={() => setChanging(true)} />
+            <ActionButton
+                mode="outlined"
+                icon="server-network"
+                label={t('settings.server.change')}
+                onPress={() => setChanging(true)}
+            />
             {changing && <ServerDialog onClose={() => setChanging(false)} />}
         </>
     );

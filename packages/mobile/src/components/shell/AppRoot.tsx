@@ -10,6 +10,7 @@ import { ConfirmationProvider } from '@/hooks/useConfirmation';
 import { ServicesContext } from '@/hooks/useServices';
 import { SnackbarProvider } from '@/hooks/useSnackbar';
 import type { Services } from '@/services';
+import { keepOfflineCopy } from '@/services/offlineCopy';
 import { restoreApp, startBackgroundServices } from '@/state/lifecycle';
 import type { AppStore } from '@/state/store';
 import { fontFiles } from '@/styles';
@@ -40,7 +41,9 @@ export function AppRoot({ services, store }: AppRootProps): ReactElement | null 
     const ready = useRunningApp(store) && (fontsLoaded || fontError !== null);
 
     useEffect(() => {
-        if (ready) SplashScreen.hide();
+        if (!ready) return;
+        SplashScreen.hide();
+        return keepOfflineCopy();
     }, [ready]);
 
     if (!ready) return null;

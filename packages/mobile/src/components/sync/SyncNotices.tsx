@@ -34,7 +34,9 @@ function ConnectionNotice(): ReactElement | null {
 
     if (offline) return <NoticeStrip icon="wifi-off" tone="warning" message={withDataTime(t('sync.status.offline'))} />;
     if (!outage && outdated === 0) {
-        return liveInterrupted ? <NoticeStrip icon="cloud-alert-outline" tone="warning" message={t('sync.notices.noLive')} /> : null;
+        return liveInterrupted ? (
+            <NoticeStrip icon="cloud-alert-outline" tone="warning" message={t('sync.notices.noLive')} />
+        ) : null;
     }
 
     const problem = outage ? t(`sync.faults.${outage.fault}`) : t('sync.notices.outdated', { count: outdated });

@@ -21,7 +21,7 @@ export function PermissionCard(): ReactElement {
     const signedIn = useAppSelector(selectIsSignedIn);
     const permission = useAppSelector(selectPermission);
     const { tone, icon, advice } = LOOKS[permission];
-    const { openSettings } = osNotifications;
+    const { openSettings, openAlarmSettings } = osNotifications;
     return (
         <Panel>
             <View style={styles.heading}>
@@ -36,6 +36,12 @@ export function PermissionCard(): ReactElement {
             )}
             {permission === 'denied' && openSettings && (
                 <ActionButton mode="tonal" label={t('account.permission.openSettings')} onPress={openSettings} />
+            )}
+            {permission === 'granted' && openAlarmSettings && (
+                <>
+                    <MutedText variant="bodyMedium">{t('account.permission.exactAlarms')}</MutedText>
+                    <ActionButton mode="tonal" label={t('account.permission.allowAlarms')} onPress={openAlarmSettings} />
+                </>
             )}
         </Panel>
     );

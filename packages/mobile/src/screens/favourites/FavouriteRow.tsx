@@ -31,14 +31,12 @@ export function FavouriteRow({ favourite, now }: { favourite: Favourite; now: nu
     async function remove(): Promise<void> {
         // The next row's star comes to lie under the finger.
         shieldTaps();
-        if (await unstar(match.id)) tell(t('favourites.unstarred'), { label: t('favourites.undo'), onPress: () => putBack(favourite) });
+        if (await unstar(match.id))
+            tell(t('favourites.unstarred'), { label: t('favourites.undo'), onPress: () => putBack(favourite) });
     }
 
     return (
-        <SwipeToUnstar
-            key={match.id}
-            onSwiped={remove}
-        >
+        <SwipeToUnstar key={match.id} onSwiped={remove}>
             <MatchRow
                 match={match}
                 withDate

@@ -39,7 +39,8 @@ export function createAccountClient(http: AxiosInstance): AccountClient {
     return {
         signUp: async (credentials) => readAnswer(sessionSchema, await http.post('/auth/signup', credentials)).token,
         signIn: async (credentials) => readAnswer(sessionSchema, await http.post('/auth/signin', credentials)).token,
-        signOut: (token, baseURL) => done(http.post('/auth/signout', undefined, { baseURL, headers: { Authorization: `Bearer ${token}` } })),
+        signOut: (token, baseURL) =>
+            done(http.post('/auth/signout', undefined, { baseURL, headers: { Authorization: `Bearer ${token}` } })),
         erase: () => done(http.delete('/account')),
         putFavourite: (matchId, choice) => done(http.put(favouritePath(matchId), choice)),
         removeFavourite: (matchId) => done(http.delete(favouritePath(matchId))),

@@ -9,7 +9,8 @@ import { listen } from '../listen';
 import { followSnapshots, refreshMatches, takePushedMatch } from '../live/liveThunks';
 import { restorePreferences } from '../preferences/preferencesSlice';
 import type { AppThunk, RootState } from '../store';
-import { checkOnline, sampleWorldLeft, selectIsOffline } from '../sync';
+import { sampleWorldLeft, selectIsOffline } from '../sync';
+import { checkOnline } from '../sync/downloads';
 import { selectRingingMatches, selectStarredMatches } from './favouritesSlice';
 import { dropAllFavourites, renewNotifications } from './favouriteThunks';
 

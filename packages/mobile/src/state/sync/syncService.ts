@@ -98,7 +98,12 @@ export const resyncLeague =
 const untilIdle = (): AppThunk => (dispatch, getState) =>
     new Promise((resolve) => {
         if (!getState().sync.running) return resolve();
-        const stop = dispatch(listen((_action, state) => !state.sync.running, () => resolve(stop())));
+        const stop = dispatch(
+            listen(
+                (_action, state) => !state.sync.running,
+                () => resolve(stop())
+            )
+        );
     });
 
 /** Drops every league, lets the caller turn to another server while nothing is on its way, and starts from nothing. */

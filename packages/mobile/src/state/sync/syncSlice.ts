@@ -106,4 +106,5 @@ export const syncSlice = createSlice({
     },
 });
 
-export const { syncChanged, leaguesListed, leaguesForgotten, downloadsQueued, downloadStarted, downloadStored, downloadFailed } = syncSlice.actions;
+export const { syncChanged, leaguesListed, leaguesForgotten, downloadsQueued, downloadStarted, downloadStored, downloadFailed } =
+    syncSlice.actions;

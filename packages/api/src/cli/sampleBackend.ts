@@ -1,0 +1,32 @@
+import { existsSync } from 'node:fs';
+import { SECOND } from '@football-filter/shared';
+import type { Logger } from 'pino';
+import { sampleDatabaseFolder } from '../config/locations';
+import type { Settings } from '../config/settings';
+import { openOnDemand } from '../db/onDemand';
+import { openDatabase } from '../db/open';
+import { createSampleWorld } from '../sample';
+import { createServices, type Services } from '../services';
+import { queueEvents } from '../services/following/queueEvents';
+import { repeat } from '../utils/repeat';
+
+const EVENT_INTERVAL = 30 * SECOND;
+
+/** The services on the sample world. Its database holds only accounts, so it is not made until somebody signs up. */
+export function startSampleBackend({ dataFolder, clock }: Settings, logger: Logger): { services: Services; stop(): Promise<void> } {
+    const folder = sampleDatabaseFolder(dataFolder);
+    const database = openOnDemand(() => openDatabase(folder));
+    const sample = createSampleWorld(clock);
+
+    let toldUntil = clock();
+    async function tellFollowers(): Promise<void> {
+        const now = clock();
+        if (existsSync(folder)) await queueEvents(database, sample.changesSince(toldUntil), now);
+        toldUntil = now;
+    }
+    const stopTelling = repeat(EVENT_INTERVAL, () =>
+        tellFollowers().catch((error) => logger.error({ err: error }, 'The events of the sample world could not be queued'))
+    );
+
+    return { services: createServices({ database, clock, logger, sample }), stop: () => stopTelling().finally(database.close) };
+}
