@@ -45,7 +45,7 @@ describe('football.json', () => {
     });
 
     it('refuses other JSON, and JSON that is cut off', () => {
-        expect(() => read('{"error": "rate limited"}')).toThrow('has no "matches" list');
+        expect(() => read('{"error": "rate limited"}')).toThrow('neither football.json');
         expect(() => read(file(match({})).slice(0, -9))).toThrow('it is not valid JSON');
     });
 });

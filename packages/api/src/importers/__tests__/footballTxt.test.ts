@@ -170,3 +170,34 @@ describe('damaged Football.TXT', () => {
         }
     });
 });
+
+describe('a list typed by hand', () => {
+    const typed = (line: string) => read(['= Cymru Premier 2026/27', 'Sat Oct 17 2026', line]).matches[0];
+
+    it.each([
+        ['15:00 Alder vs Birch 2 - 1', '14:00'],
+        ['3pm Alder v Birch 2-1', '14:00'],
+        ['7.45 PM Alder VS. Birch 2–1', '18:45'],
+        ['12:30pm Alder 2 - 1 Birch', '11:30'],
+    ])('reads %s', (line, time) => {
+        expect(typed(line)).toMatchObject({ home: { name: 'Alder' }, away: { name: 'Birch' }, homeGoals: 2, awayGoals: 1 });
+        expect(timeOf(typed(line))).toBe(`2026-10-17T${time}`);
+    });
+
+    it.each(['Alder (4) 1-1 (3) Birch', 'Alder v Birch 1-1 (4-3 pens)', 'Alder v Birch 1-1 aet, 4-3 pens'])(
+        'reads the shoot-out of %s',
+        (line) => {
+            expect(typed(line)).toMatchObject({
+                home: { name: 'Alder' },
+                away: { name: 'Birch' },
+                homeGoalsAET: 1,
+                homeShootOut: 4,
+                awayShootOut: 3,
+            });
+        }
+    );
+
+    it('does not take the numbers of two names for a score', () => {
+        expect(typed('Schalke 04 - 1. FC Köln')).toMatchObject({ home: { name: 'Schalke 04' }, status: 'scheduled' });
+    });
+});

@@ -68,6 +68,13 @@ describe('aliases', () => {
         expect(skippedLines(batch)).toEqual([3]);
     });
 
+    it.each(['"Man City, Man. City"', 'Man City,Man. City', 'Man City; Man. City;'])('reads several in one cell: %s', (cell) => {
+        expect(read(['country,name,alias', `England,Manchester City,${cell}`]).aliases[0].aliases).toEqual([
+            'Man City',
+            'Man. City',
+        ]);
+    });
+
     it("reads openfootball's club lists, and keeps a reserve team apart", () => {
         const batch = read([
             '==========',

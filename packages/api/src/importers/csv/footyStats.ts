@@ -1,6 +1,6 @@
 import { basename } from 'node:path';
 import { competitionOfPath } from '../fields/leagues';
-import { seasonLabel, seasonWithin } from '../fields/seasons';
+import { seasonWithin } from '../fields/seasons';
 import { csvReader } from './csvReader';
 import { readPlayers } from './lists';
 import { readMatches } from './matches';
@@ -13,12 +13,11 @@ export const footyStatsMatches = csvReader({
         const name = basename(builder.context.path);
         const season = name.includes('-to-') ? seasonWithin(name) : undefined;
         for (const row of rows) {
-            if (season) row.set('season', seasonLabel(season));
             // A match that is still to come has 0 for its score and for everything else.
             if (row.get('status').toLowerCase() !== 'incomplete') continue;
             for (const column of ['status', 'homeGoals', 'awayGoals'] as const) row.set(column, '');
         }
-        readMatches(rows, builder, header, { timeZone: 'UTC', namesSeasonsInFull: true });
+        readMatches(rows, builder, header, { timeZone: 'UTC', season });
     },
 });
 

@@ -20,6 +20,8 @@ interface Dialect {
     timeZone?: string;
     /** A lone year is a calendar season. In other files it may be either half of a split one. */
     namesSeasonsInFull?: boolean;
+    /** That of the whole file. */
+    season?: Season;
     leagueOf?: (row: Row) => CatalogueLeague;
 }
 
@@ -45,8 +47,8 @@ export function readMatches(rows: Row[], builder: BatchBuilder, header: Header, 
             const round =
                 outcome.homeGoalsAET !== null && outcome.homeShootOut === null ? PLAY_OFF : readRound(roundText(row), league);
             const referee = isBlank(row.get('referee')) ? null : orMissing(() => readName(row.get('referee'), 'referee'), note);
-            const match = { line: row.line, home, away, referee, ...kickoff, ...round, ...outcome };
-            matches.add(league, seasonOf(row, league, dialect, note), match, () => monthFirstDayOf(row));
+            const match = Object.assign(outcome, kickoff, round, { line: row.line, home, away, referee });
+            matches.add(league, dialect.season ?? seasonOf(row, league, dialect, note), match, () => monthFirstDayOf(row));
         });
     }
     matches.finish();

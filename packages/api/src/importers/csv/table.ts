@@ -1,4 +1,4 @@
-import { CsvError, parse } from 'csv-parse/sync';
+import { parse } from 'papaparse';
 import { nameKey } from '../../catalogue';
 import type { BatchBuilder } from '../BatchBuilder';
 import { UnreadableFile } from '../errors';
@@ -12,7 +12,7 @@ const NUMBER_OR_DATE = /^-?\d+([-./]|$)/;
 
 interface Headings {
     headings: string[];
-    /** Without case, spaces or punctuation. */
+    /** The headings without case, spaces or punctuation. */
     keys: string[];
     columns: Columns;
     layout: Layout;
@@ -23,50 +23,68 @@ export interface Header extends Headings {
     delimiter: string;
 }
 
-/** The parser leaves the quotes on a cell that has a space after them. Its own trimming would refuse `"Big" Club` instead. */
-function tidied(cell: string): string {
-    return cell
-        .trim()
-        .replace(/^"(.*)"$/, '$1')
-        .trim();
+/** Where a row keeps each known column, and the place in the line that each comes from. */
+interface Slots {
+    byColumn: Map<string, number>;
+    positions: number[];
+    width: number;
+}
+
+function slotsOf({ columns, keys }: Headings): Slots {
+    const byColumn = new Map(Object.keys(columns).map((column, slot) => [column, slot]));
+    return { byColumn, positions: Object.values(columns), width: keys.length };
 }
 
 /** The cells of one line that stand in known columns. The rest, odds among them, are let go at once. */
 export class Row {
     /** Those past the last heading, as when a list in the last column was typed with commas and no quotes. */
     readonly extraCells: string[];
-    private readonly cells: Partial<Record<Column, string>> = {};
+    private readonly cells: string[];
 
     constructor(
         readonly line: number,
         cells: string[],
-        { columns, keys }: Headings
+        private readonly slots: Slots
     ) {
-        this.extraCells = cells.slice(keys.length);
-        for (const column of Object.keys(columns) as Column[]) this.cells[column] = tidied(cells[columns[column] ?? -1] ?? '');
+        this.cells = slots.positions.map((position) => cells[position]?.trim() ?? '');
+        this.extraCells = cells.slice(slots.width);
     }
 
     /** Empty where the file has no such column, or the row stops short of it. */
     get(column: Column): string {
-        return this.cells[column] ?? '';
+        const slot = this.slots.byColumn.get(column);
+        return slot === undefined ? '' : this.cells[slot];
     }
 
+    /** Does nothing where the file has no such column. */
     set(column: Column, text: string): void {
-        this.cells[column] = text;
+        const slot = this.slots.byColumn.get(column);
+        if (slot !== undefined) this.cells[slot] = text;
     }
+}
+
+/** People type spaces around a quoted cell, and quotes that are part of a name: `"Dynamo" Kyiv`. This writes both as CSV does. */
+function withStandardQuotes(text: string, delimiter: string): string {
+    const end = `[${delimiter}\\n]`;
+    const rest = `[^${delimiter}\\n]*`;
+    const quotedCell = new RegExp(`(^|${end}) *(?:("[^"]*(?:""[^"]*)*") *(?=${end}|$)|("[^"${delimiter}\\n]*"${rest}))`, 'g');
+    return text.replace(
+        quotedCell,
+        (_cell, start: string, whole?: string, partly = '') => start + (whole ?? `"${partly.replaceAll('"', '""')}"`)
+    );
 }
 
 function headingsOf(cells: string[]): Headings | undefined {
     const keys = cells.map(nameKey);
     const found = layoutOf(keys);
-    return found && { ...found, headings: cells.map(tidied), keys };
+    return found && { ...found, headings: cells.map((cell) => cell.trim()), keys };
 }
 
 /** The first line that names known columns, under any titles, and the separator with which it does. */
 export function findHeader(opening: string): Header | undefined {
     for (const [index, text] of opening.split('\n', MOST_TITLE_LINES).entries()) {
         for (const delimiter of DELIMITERS.filter((candidate) => text.includes(candidate))) {
-            const [cells] = parse(text, { delimiter, relax_quotes: true, ltrim: true, skip_records_with_error: true });
+            const [cells] = parse<string[]>(withStandardQuotes(text, delimiter), { delimiter }).data;
             const headings = cells && headingsOf(cells);
             if (headings) return { ...headings, line: index + 1, delimiter };
         }
@@ -81,45 +99,35 @@ function eachRecord(text: string, header: Header, visit: (cells: string[], first
     const tooLong = lines.findIndex((line) => line.length > LONGEST_ROW);
     if (tooLong !== -1) throw new UnreadableFile('the row is longer than 64 KB', tooLong + 1);
 
-    const titleLines = header.line - 1;
-    let lastLine = titleLines;
-    try {
-        parse(text.replace(new RegExp(`^(?:[^\n]*\n){${titleLines}}`), ''), {
-            delimiter: header.delimiter,
-            record_delimiter: '\n',
-            relax_column_count: true,
-            relax_quotes: true,
-            ltrim: true,
-            skip_empty_lines: true,
-            max_record_size: LONGEST_ROW,
-            on_record: (cells, progress) => {
-                lastLine = titleLines + progress.lines;
-                const breaks = cells.reduce((count, cell) => count + (cell.includes('\n') ? cell.split('\n').length - 1 : 0), 0);
-                visit(cells, lastLine - breaks, lastLine);
-                return null;
-            },
-        });
-    } catch (error) {
-        if (!(error instanceof CsvError)) throw error;
-        throw new UnreadableFile('a quote is never closed', lastLine + 1);
-    }
+    const body = withStandardQuotes(lines.slice(header.line - 1).join('\n'), header.delimiter);
+    let [line, start] = [header.line, 0];
+    parse<string[]>(body, {
+        delimiter: header.delimiter,
+        newline: '\n',
+        step({ data: cells, errors, meta: { cursor } }) {
+            if (errors.length > 0 || cursor - start > LONGEST_ROW + 1) throw new UnreadableFile('a quote is never closed', line);
+            const lastLine = line + body.slice(start, cursor - 1).split('\n').length - 1;
+            visit(cells, line, lastLine);
+            [line, start] = [lastLine + 1, cursor];
+        },
+    });
 }
 
 /** The rows under the header. Where files were pasted together, each part is read by its own header. */
 export function readRows(text: string, header: Header, builder: BatchBuilder): Row[] {
     const rows: Row[] = [];
     const widths: number[] = [];
-    let current: Headings = header;
+    let slots = slotsOf(header);
 
     eachRecord(text, header, (cells, firstLine, lastLine) => {
         if (cells.every((cell) => cell.trim() === '')) return;
         const headings = firstLine > header.line && cells.some((cell) => NUMBER_OR_DATE.test(cell)) ? undefined : headingsOf(cells);
         if (headings?.layout === header.layout) {
-            current = headings;
+            slots = slotsOf(headings);
             return;
         }
         if (lastLine > firstLine) builder.line(firstLine, (note) => note(`a quoted cell runs on to line ${lastLine}`));
-        rows.push(new Row(firstLine, cells, current));
+        rows.push(new Row(firstLine, cells, slots));
         widths.push(cells.length);
     });
 

@@ -1,5 +1,5 @@
 import { basename, dirname, parse } from 'node:path';
-import { type CatalogueLeague, countryNamed, leaguesNamed, likelyLeagues, readTitle } from '../../catalogue';
+import { type CatalogueLeague, countryNamed, findLeague, leagueFor, leaguesNamed, likelyLeagues, readTitle } from '../../catalogue';
 import type { CompetitionName } from '../../ingest/records';
 import type { BatchBuilder } from '../BatchBuilder';
 import { quoted, UnreadableFile } from '../errors';
@@ -53,7 +53,14 @@ function leaguesOfPath(path: string): readonly CatalogueLeague[] {
     const folder = dirname(path);
     const country = basename(SEASON_IN_TEXT.test(basename(folder)) ? dirname(folder) : folder);
     const inCountry = leaguesTitled(`${country} ${name}`);
-    return inCountry.length > 0 && /\p{L}/u.test(name) ? inCountry : leaguesTitled(name);
+    if (inCountry.length > 0 && /\p{L}/u.test(name)) return inCountry;
+
+    // `BRA.csv` is of Brazil's top division, as `Brazil.csv` is.
+    const countryCode = /^[A-Z]{3}$/.test(name) ? countryNamed(name) : undefined;
+    const titled = leaguesTitled(name);
+    return titled.length === 0 && countryCode
+        ? [leagueFor({ name, countryCode, tier: 1 })].filter(({ id }) => findLeague(id))
+        : titled;
 }
 
 /** What `--league` names, if it is given. */

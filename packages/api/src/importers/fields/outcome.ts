@@ -33,7 +33,7 @@ export function isCalledOff(text: string): boolean {
 }
 
 export function outcome(status: MatchStatus, figures: Partial<MatchFigures> = {}, minute: number | null = null): Outcome {
-    return { status, minute, ...NO_FIGURES, ...figures };
+    return Object.assign({ ...NO_FIGURES }, figures, { status, minute });
 }
 
 /** Where the status says that the match went on, a lone score is taken to include that. */
