@@ -1,6 +1,6 @@
 import { isSameDay } from '../matches/match';
 import type { MatchRecord } from '../records';
-import type { Club, TeamMatch } from './clubs';
+import { areAlike, type Club, type TeamMatch } from './clubs';
 
 /** For each day on which both clubs play, the pairs of their matches. */
 export function sharedDays(one: Club, other: Club): [TeamMatch, TeamMatch][][] {
@@ -29,7 +29,8 @@ export function haveSameScore(one: MatchRecord, other: MatchRecord, isSwapped = 
 export function areTwoMatches(one: TeamMatch, other: TeamMatch): boolean {
     if (one.opponent === other.opponent) return false;
     if (one.match.source === other.match.source) return true;
-    return haveSameScore(one.match.record, other.match.record, one.atHome !== other.atHome) === false;
+    const sameScore = haveSameScore(one.match.record, other.match.record, one.atHome !== other.atHome);
+    return sameScore === false && !areAlike(one.opponent, other.opponent);
 }
 
 function hasResult({ status, homeGoals }: MatchRecord): boolean {

@@ -1,8 +1,9 @@
 import { INTERNATIONAL } from '@football-filter/shared';
 import { confederationOfCountry } from '../../catalogue';
-import { addTo, distinct } from '../../utils/collections';
+import { addTo, anyPair, distinct } from '../../utils/collections';
 import { dayOf } from '../matches/match';
 import type { Listing } from './aliases';
+import { resemble } from './likeness';
 import { readNameParts, spellingKey, type NameParts } from './names';
 import type { ReportedMatch } from './spellings';
 import type { Appearance, ResolvedTeam, Spelling } from './types';
@@ -10,7 +11,8 @@ import type { Appearance, ResolvedTeam, Spelling } from './types';
 /** One team's side of a reported match. */
 export interface TeamMatch {
     match: ReportedMatch;
-    opponent: Spelling;
+    /** As it was before any join. */
+    opponent: Club;
     atHome: boolean;
 }
 
@@ -55,9 +57,9 @@ export class Clubs {
 
     addMatch(match: ReportedMatch): void {
         if (!isDated(match)) return;
-        const day = dayOf(match.record);
-        addTo(this.of(match.home).matchesByDay, day, { match, opponent: match.away, atHome: true });
-        addTo(this.of(match.away).matchesByDay, day, { match, opponent: match.home, atHome: false });
+        const [day, home, away] = [dayOf(match.record), this.of(match.home), this.of(match.away)];
+        addTo(home.matchesByDay, day, { match, opponent: away, atHome: true });
+        addTo(away.matchesByDay, day, { match, opponent: home, atHome: false });
     }
 
     of(spelling: Spelling): Club {
@@ -90,6 +92,10 @@ export class Clubs {
         joined.spellings.forEach((spelling) => this.bySpelling.set(spelling, kept));
         return true;
     }
+}
+
+export function areAlike(one: Club, other: Club): boolean {
+    return anyPair(one.names, other.names, resemble);
 }
 
 export function nameOf(club: Club): string {

@@ -1,7 +1,7 @@
 import { addTo, anyPair } from '../../utils/collections';
 import { areKnownApart, areToldApart, isSameSeason } from './apart';
 import { sharedDays } from './calendars';
-import { isCountry, type Club, type ClubPair, type Clubs } from './clubs';
+import { areAlike, isCountry, type Club, type ClubPair, type Clubs } from './clubs';
 import {
     areAbbreviated,
     differByPlace,
@@ -77,7 +77,7 @@ const RULES: NameRule[] = [
     { reason: 'the same name', applies: haveSameName },
     {
         reason: 'like names in one match',
-        applies: (one, other) => anyPair(one.names, other.names, resemble) && repeatMatch(one, other),
+        applies: (one, other) => areAlike(one, other) && repeatMatch(one, other),
     },
     {
         reason: 'the same name but for the legal form',

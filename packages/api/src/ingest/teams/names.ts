@@ -49,15 +49,6 @@ export function isClubWord(word: string): boolean {
     return CLUB_WORDS.has(word);
 }
 
-type NamedClub = { name: string; countryCode: string };
-
-const knownParts = new WeakMap<NamedClub, NameParts>();
-
-export function partsOf(team: NamedClub): NameParts {
-    if (!knownParts.has(team)) knownParts.set(team, readNameParts(team.name, team.countryCode, ''));
-    return knownParts.get(team)!;
-}
-
 /** `category` is that of the team's competition, which says what the name need not: `Chelsea` in a women's league is `Chelsea W`. */
 export function readNameParts(fullName: string, region: string, category: string): NameParts {
     const [name, state = ''] = region === 'BR' ? fullName.split(BRAZILIAN_STATE) : [fullName];

@@ -1,8 +1,7 @@
-import { addTo, anyPair, groupBy } from '../../utils/collections';
+import { addTo, groupBy } from '../../utils/collections';
 import { haveDifferentIds } from './apart';
 import { areTwoMatches, haveSameScore, sharedDays } from './calendars';
-import type { Club, ClubPair, Clubs, TeamMatch } from './clubs';
-import { resemble } from './likeness';
+import { areAlike, type Club, type ClubPair, type Clubs, type TeamMatch } from './clubs';
 import { openSidesOf, stillUnpaired, type MatchPair } from './unpaired';
 
 /** One match with the same opponent and score weighs this much, as do three that agree in only one of them. */
@@ -64,10 +63,10 @@ function weigh(clubs: Clubs, [one, other]: ClubPair): number {
     const weighMatches = ([a, b]: [TeamMatch, TeamMatch]): number => {
         if (a.match.source === b.match.source || a.match.league !== b.match.league) return 0;
         const sameScore = haveSameScore(a.match.record, b.match.record, a.atHome !== b.atHome);
-        const [opponent, otherOpponent] = [clubs.of(a.opponent), clubs.of(b.opponent)];
+        const [opponent, otherOpponent] = [clubs.current(a.opponent), clubs.current(b.opponent)];
         // A league's match may stand on a date from before it was moved. A cup's team has one opponent to a round.
         if (opponent === otherOpponent) return sameScore || a.match.league.kind === 'cup' ? PROOF : 1;
-        return Number(a.atHome === b.atHome && (sameScore ?? areAlike(opponent, otherOpponent)));
+        return Number(a.atHome === b.atHome && (sameScore || areAlike(opponent, otherOpponent)));
     };
 
     let [weight, agreeing, clashing] = [0, 0, 0];
@@ -90,8 +89,4 @@ function areRivals(one: Club, other: Club): boolean {
 
 function areTwoInOneSource([one, other]: [TeamMatch, TeamMatch]): boolean {
     return one.match.source === other.match.source && areTwoMatches(one, other);
-}
-
-function areAlike(one: Club, other: Club): boolean {
-    return anyPair(one.names, other.names, resemble);
 }
