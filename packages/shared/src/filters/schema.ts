@@ -37,3 +37,9 @@ export const filterSchema = namedFilterSchema.extend({
     createdAt: z.number(),
     updatedAt: z.number(),
 }) satisfies z.ZodType<Filter>;
+
+/** A filter as someone types it into a file, where a misspelt key must not pass for an absent one. A saved filter will do too. */
+export const filterFileSchema = filterSchema
+    .partial({ id: true, isTemplate: true, createdAt: true, updatedAt: true })
+    .extend({ criteria: z.array(criterionSchema.strict()) })
+    .strict() satisfies z.ZodType<NamedFilter>;

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import {
     decodeFilterLink,
     describeProblem,
+    filterFileSchema,
     MAX_LINK_LENGTH,
-    namedFilterSchema,
     validateFilter,
     type NamedFilter,
 } from '@football-filter/shared';
@@ -15,29 +15,36 @@ const LINK_PROBLEMS = {
     invalid: 'Invalid link.',
     newerVersion: 'Update football-filter to open this link.',
     tooLong: `A link has at most ${MAX_LINK_LENGTH} characters.`,
+    needsLeagues: 'The link leaves out every league that the database has.',
 };
 
-/** A filter that can be run, from a share link or the path of a JSON file. */
-export async function readFilter(source: string): Promise<NamedFilter> {
-    const filter = LINK.test(source) ? fromLink(source) : await fromFile(source);
+/** The filter of a share link or a JSON file. A link may name the leagues left out, so it needs to know them all. */
+export async function readFilter(source: string, allLeagueIds: readonly string[]): Promise<NamedFilter> {
+    const filter = LINK.test(source) ? fromLink(source, allLeagueIds) : await fromFile(source);
     const problems = validateFilter(filter);
     if (problems.length > 0) throw invalidFilter(problems.map(describeProblem));
     return filter;
 }
 
-function fromLink(link: string): NamedFilter {
-    const decoded = decodeFilterLink(link);
+function fromLink(link: string, allLeagueIds: readonly string[]): NamedFilter {
+    const decoded = decodeFilterLink(link, allLeagueIds);
     if (decoded.status !== 'ok') throw new Error(LINK_PROBLEMS[decoded.status]);
     return decoded.filter;
 }
 
+function parseJson(bytes: Buffer): unknown {
+    // JSON has no zero byte, and UTF-16 has one in every Latin letter.
+    if (bytes.includes(0)) throw new Error('it is saved as UTF-16 ("Unicode"), or is not text. Save it as UTF-8.');
+    return JSON.parse(new TextDecoder().decode(bytes));
+}
+
 async function fromFile(file: string): Promise<NamedFilter> {
     const json = await readFile(file)
-        .then((bytes) => JSON.parse(new TextDecoder().decode(bytes)))
+        .then(parseJson)
         .catch((error: Error) => {
             throw new Error(`Cannot read ${file} as JSON: ${error.message.replace(/\s+/g, ' ')}`);
         });
-    const result = namedFilterSchema.safeParse(json);
+    const result = filterFileSchema.safeParse(json);
     if (!result.success) throw invalidFilter(result.error.issues.map(describeIssue));
     return result.data;
 }
