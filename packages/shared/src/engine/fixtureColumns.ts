@@ -1,56 +1,99 @@
-import type { TeamSide as Subject } from '../filters';
-import type { StoredLeague } from '../football';
-import { LISTS_PER_TEAM } from '../football/layout';
-import type { Clubs } from './clubs';
-import type { Histories } from './historySegments';
+import { DAY, MATCH_STATUSES, MINUTE, type MatchStatus, type StoredLeague } from '../football';
+import { STATUS_BITS } from '../football/layout';
+import type { DayContext } from './context';
 
-/** Rows of the fixture columns, in rising order. */
+export interface Fixture {
+    league: StoredLeague;
+    match: number;
+}
+
+/** Rows of some fixture columns, in rising order. */
 export type Positions = Int32Array;
 
-/** One league's fixtures: those after the range before, up to the position `end`. */
+/** One league's fixtures, by kick-off: the positions from `start` up to `end`. */
 export interface LeagueRange {
     league: StoredLeague;
+    start: number;
     end: number;
 }
 
-/**
- * Some fixtures, in columns by position, ready to be evaluated together.
- *
- * Most teams' histories are plain, which is to say just as their league stores them. For those, `home` and `away` hold the
- * number of the team's first list in that league. For the others they hold `~n`, and the history is `gathered[n]`.
- */
-export interface FixtureColumns extends Record<Subject, Int32Array> {
-    clubs: Clubs;
+/** Some fixtures, in columns by position, ready to be evaluated together. */
+export interface FixtureColumns {
+    context: DayContext;
+    /** None is empty. */
     ranges: LeagueRange[];
-    leagues: StoredLeague[];
+    /** Each fixture's number in its league. */
     matches: Uint16Array;
-    gathered: Histories[];
+    /** The sides below this one, in the fixture's league, kicked off before it. Only those may be read. */
+    sideLimits: Uint16Array;
+    /** Whether table measures read the tables as they stood on each fixture's day, and not the current ones. */
+    isPast: boolean;
 }
 
-function fillRange(
-    { clubs, leagues, matches, gathered, home, away }: FixtureColumns,
-    { league, end }: LeagueRange,
-    start: number
-): void {
-    const { shared, plainAfter } = clubs.crossLeagueTeamsOf(league);
-    const gather = (team: number, kickoff: number): number => ~(gathered.push(clubs.historiesOf(league, team, kickoff)) - 1);
+/** The matches of a league from `from` up to `to`. */
+export interface Period {
+    league: StoredLeague;
+    from: number;
+    to: number;
+}
 
-    for (let position = start; position < end; position++) {
-        const match = matches[position];
-        const kickoff = league.kickoffs[match];
-        const hosts = league.home[match];
-        const visitors = league.away[match];
-        leagues[position] = league;
-        home[position] = kickoff > plainAfter && !shared[hosts] ? hosts * LISTS_PER_TEAM : gather(hosts, kickoff);
-        away[position] = kickoff > plainAfter && !shared[visitors] ? visitors * LISTS_PER_TEAM : gather(visitors, kickoff);
+export function periodOf(league: StoredLeague, since: number, until: number): Period {
+    return { league, from: league.firstMatchFrom(since), to: league.firstMatchFrom(until) };
+}
+
+/** Those of the periods' matches whose status is wanted. */
+export function listFixtures(context: DayContext, periods: Period[], isWanted: (status: MatchStatus) => boolean, isPast: boolean): FixtureColumns {
+    const wanted = MATCH_STATUSES.reduce((bits, status, number) => bits | (Number(isWanted(status)) << number), 0);
+    const room = periods.reduce((count, { from, to }) => count + to - from, 0);
+    const matches = new Uint16Array(room);
+    const sideLimits = new Uint16Array(room);
+    const ranges: LeagueRange[] = [];
+
+    function add({ league, from, to }: Period, start: number): number {
+        const { kickoffs, states } = league;
+        const statusBits = STATUS_BITS;
+        let end = start;
+        for (let match = from, latestKickoff = -1, sideLimit = 0; match < to; match++) {
+            const kickoff = kickoffs[match];
+            if (kickoff !== latestKickoff) sideLimit = 2 * match;
+            latestKickoff = kickoff;
+            matches[end] = match;
+            sideLimits[end] = sideLimit;
+            end += (wanted >> (states[match] & statusBits)) & 1;
+        }
+        if (end > start) ranges.push({ league, start, end });
+        return end;
     }
+
+    const count = periods.reduce((start, period) => add(period, start), 0);
+    return { context, ranges, matches: matches.subarray(0, count), sideLimits: sideLimits.subarray(0, count), isPast };
 }
 
-/** `matches` has each fixture's number in its league, and `stretches` say which league that is. */
-export function toFixtureColumns(clubs: Clubs, ranges: LeagueRange[], matches: Uint16Array): FixtureColumns {
-    const { length } = matches;
-    const columns = { leagues: new Array<StoredLeague>(length), home: new Int32Array(length), away: new Int32Array(length) };
-    const fixtureColumns = { clubs, ranges, matches, gathered: [], ...columns };
-    ranges.forEach((range, number) => fillRange(fixtureColumns, range, number > 0 ? ranges[number - 1].end : 0));
-    return fixtureColumns;
+/** Any one match. It is past once it is finished, or too old to be a candidate. */
+export function columnsOfOne(context: DayContext, { league, match }: Fixture): FixtureColumns {
+    const kickoff = league.kickoffs[match] * MINUTE;
+    return {
+        context,
+        ranges: [{ league, start: 0, end: 1 }],
+        matches: Uint16Array.of(match),
+        sideLimits: Uint16Array.of(2 * league.firstMatchFrom(kickoff)),
+        isPast: league.status(match) === 'finished' || kickoff < (context.day - 1) * DAY,
+    };
+}
+
+export function allPositions({ matches: { length } }: FixtureColumns): Positions {
+    const positions = new Int32Array(length);
+    for (let position = 0; position < length; position++) positions[position] = position;
+    return positions;
+}
+
+/**
+ * Calls `visit` for each league that has some of the positions. It is given the place in `positions` of the league's first,
+ * reads on while the positions are below the range's `end`, and returns the place where it stopped.
+ */
+export function forEachRange({ ranges }: FixtureColumns, positions: Positions, visit: (range: LeagueRange, next: number) => number): void {
+    for (let next = 0, number = 0, { length } = positions; next < length; number++) {
+        const range = ranges[number];
+        if (positions[next] < range.end) next = visit(range, next);
+    }
 }

@@ -1,17 +1,7 @@
-import { DAY, HOUR, isInPlay, type Kickoff, type MatchStatus, type MatchSummary, type StoredLeague } from '../football';
+import { DAY, HOUR, isInPlay, type Kickoff, type MatchStatus, type MatchSummary } from '../football';
 
 /** How long after its kick-off a match with no result is still taken to be on. */
 const GRACE = 4 * HOUR;
-
-export interface Fixture {
-    summary: MatchSummary;
-    league: StoredLeague;
-    match: number;
-}
-
-export function fixtureAt(league: StoredLeague, match: number): Fixture {
-    return { summary: league.summary(match), league, match };
-}
 
 export function awaitsResult(status: MatchStatus): boolean {
     return status === 'scheduled' || isInPlay(status);

@@ -1,13 +1,19 @@
 import { isValidCriterion, type Criterion, type FilterQuery } from '../filters';
 import { figureSetOf, type MatchSummary, type StoredLeague } from '../football';
 import { MEASURES, type MatchMeasureKey, type Measure, type MeasureKey } from '../measures';
+import { SeasonAverages } from './averages';
+import { DayContext, dayOf } from './context';
+import type { Positions } from './fixtureColumns';
+import { lookBack } from './lookBack';
 import { rankMisses } from './misses';
-import { proofOf, verdictOn } from './proof';
+import { proofOf, verdictOn, type FoundMatch } from './proof';
+import { findTeam, matchHistory, teamMatches } from './teams';
 import type {
     Average,
     CriterionValues,
     FilterRun,
     LookBackSteps,
+    MatchHistory,
     Miss,
     Proof,
     SeasonMatches,
@@ -15,49 +21,64 @@ import type {
     TeamMatches,
     Verdict,
 } from './types';
-import { dayOf, latestKickoff, UpcomingFixtures } from './upcomingFixtures';
+import { latestKickoff, UpcomingFixtures } from './upcomingFixtures';
 
-const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
+const compareText = (a: string, b: string): number => (a === b ? 0 : a > b ? 1 : -1);
+
+function valuesAt(positions: Positions, values: Float64Array): Float64Array {
+    const chosen = new Float64Array(positions.length);
+    for (let at = 0; at < positions.length; at++) chosen[at] = values[positions[at]];
+    return chosen;
+}
 
 /**
  * Answers every question about filters over one set of leagues. It never changes: for new data, make a new one.
  * Making one costs next to nothing, since the work waits for the first question.
+ *
+ * Where a method finds a match by id, naming its league saves searching the others.
  */
 export class FootballIndex {
     /** By country, then id. */
     readonly leagues: readonly StoredLeague[];
+    private readonly averages = new SeasonAverages();
     private latest?: UpcomingFixtures;
 
     constructor(leagues: Iterable<StoredLeague>) {
-        this.leagues = [...leagues].sort(
-            ({ league: a }, { league: b }) => compareText(a.countryCode, b.countryCode) || compareText(a.id, b.id)
-        );
+        this.leagues = [...leagues].sort((a, b) => compareText(a.countryCode, b.countryCode) || compareText(a.id, b.id));
     }
 
-    /** Does now what the day's first question would otherwise wait for. */
+    /** Does now what the day's first questions would otherwise wait for. */
     prepare(now: number): void {
-        this.upcoming(now);
+        this.upcoming(now).prepare();
     }
 
     /** A criterion that does not validate passes no fixture. */
     run(query: FilterQuery, now: number): FilterRun {
         const upcoming = this.upcoming(now);
         const candidates = upcoming.candidates(query, now);
-        const matched = query.criteria.reduce((remaining, criterion) => upcoming.values.passing(criterion, remaining), candidates);
         return {
             until: latestKickoff(query, now),
             candidateCount: candidates.length,
-            matches: upcoming.summariesAt(matched),
+            matches: upcoming.summariesAt(upcoming.evaluation.matching(query.criteria, candidates)),
         };
+    }
+
+    /** Each criterion's values, in step with the `matches` of the same run. */
+    values(query: FilterQuery, now: number): CriterionValues[] {
+        const upcoming = this.upcoming(now);
+        const { evaluation } = upcoming;
+        const matching = evaluation.matching(query.criteria, upcoming.candidates(query, now));
+        return query.criteria.map((criterion) => {
+            const [home, away] = evaluation.partValuesOf(criterion, matching).map((values) => valuesAt(matching, values));
+            return away ? { values: valuesAt(matching, evaluation.valuesOf(criterion, matching)), teams: { home, away } } : { values: home, teams: null };
+        });
     }
 
     /** How many candidates pass each criterion on its own; `null` for one that does not validate. */
     countAlone(query: FilterQuery, now: number): (number | null)[] {
         const upcoming = this.upcoming(now);
         const candidates = upcoming.candidates(query, now);
-        return query.criteria.map((criterion) =>
-            isValidCriterion(criterion) ? upcoming.values.passing(criterion, candidates).length : null
-        );
+        return query.criteria.map((criterion) => (isValidCriterion(criterion) ? upcoming.evaluation.matching([criterion], candidates).length : null));
     }
 
     /** The candidates that did not match, nearest first. */
@@ -66,88 +87,85 @@ export class FootballIndex {
         return rankMisses(upcoming, query.criteria, upcoming.candidates(query, now));
     }
 
-    /** What a row on screen shows. `null` if no league has the match. */
-    verdict(criteria: readonly Criterion[], matchId: string, now: number): Verdict | null {
-        const upcoming = this.upcoming(now);
-        const fixture = upcoming.find(matchId);
-        return fixture && verdictOn(upcoming.clubs, fixture, criteria, now);
-    }
-
-    /** The verdict with the matches and table rows behind it, for any match. `null` if no league has it. */
-    proof(criteria: readonly Criterion[], matchId: string, now: number): Proof | null {
-        const upcoming = this.upcoming(now);
-        const fixture = upcoming.find(matchId);
-        return fixture && proofOf(upcoming.clubs, fixture, criteria, now);
-    }
-
-    /** Naming the match's league, where it is known, saves searching the others. */
-    findMatch(matchId: string, leagueId?: string): MatchSummary | null {
-        for (const stored of this.leagues) {
-            const match = leagueId === undefined || stored.league.id === leagueId ? stored.findMatch(matchId) : -1;
-            if (match >= 0) return stored.summary(match);
-        }
-        return null;
-    }
-
-    /** Each criterion's values, in step with the `matches` of the same run. */
-    values(query: FilterQuery, now: number): CriterionValues[] {
-        const { matches } = this.run(query, now);
-        return query.criteria.map((criterion) => ({
-            values: Float64Array.from(matches, ({ id }) => this.verdict([criterion], id, now)?.criteria[0].value ?? NaN),
-            teams: null,
-        }));
-    }
-
     /** Whether the match is among those that a run of this filter looks at. */
     isCandidate(query: FilterQuery, matchId: string, now: number): boolean {
-        return this.run({ ...query, criteria: [] }, now).matches.some(({ id }) => id === matchId);
+        const upcoming = this.upcoming(now);
+        return upcoming.candidates(query, now).includes(upcoming.positionOf(matchId));
+    }
+
+    /** What a row on screen shows, for any match. A past one is judged as things stood. `null` if no league has it. */
+    verdict(criteria: readonly Criterion[], matchId: string, now: number, leagueId?: string): Verdict | null {
+        const found = this.find(matchId, now, leagueId);
+        return found && verdictOn(this.upcoming(now).context, found, criteria, now);
+    }
+
+    /** The verdict with the matches, table rows and arithmetic behind it. */
+    proof(criteria: readonly Criterion[], matchId: string, now: number, leagueId?: string): Proof | null {
+        const found = this.find(matchId, now, leagueId);
+        return found && proofOf(this.upcoming(now).context, found, criteria, now);
     }
 
     /** Runs the filter over the matches of the last `days` days. `daysAhead` plays no part. */
-    lookBack(_query: FilterQuery, _days: number, _now: number): LookBackSteps {
-        throw new Error('Not built yet.');
+    lookBack(query: FilterQuery, days: number, now: number): LookBackSteps {
+        return lookBack(this.upcoming(now).context, query, days, now);
     }
 
-    findTeam(_teamId: string): TeamInfo | null {
-        throw new Error('Not built yet.');
-    }
-
-    teamMatches(_teamId: string, _now: number): TeamMatches {
-        throw new Error('Not built yet.');
-    }
-
-    /** Both teams' results and their meetings before a match, newest first. `null` if no league has it. */
-    matchHistory(_matchId: string, _now: number): Record<'home' | 'away' | 'meetings', MatchSummary[]> | null {
-        throw new Error('Not built yet.');
-    }
-
-    /** In step with the league's `teamIds`: each team's average this season, over its matches that have the figure. */
-    teamAverages(_league: StoredLeague, _measureKey: MatchMeasureKey, _matches: SeasonMatches = {}): (Average | null)[] {
-        throw new Error('Not built yet.');
-    }
-
-    /** The average of this season's matches, read from the home side unless the venue says otherwise. */
-    leagueAverage(_league: StoredLeague, _measureKey: MatchMeasureKey, _matches: SeasonMatches = {}): Average | null {
-        throw new Error('Not built yet.');
+    findMatch(matchId: string, leagueId?: string): MatchSummary | null {
+        return this.search(matchId, leagueId)?.summary ?? null;
     }
 
     findLeague(leagueId: string): StoredLeague | null {
-        return this.leagues.find(({ league }) => league.id === leagueId) ?? null;
+        return this.leagues.find(({ id }) => id === leagueId) ?? null;
+    }
+
+    findTeam(teamId: string): TeamInfo | null {
+        return findTeam(this.leagues, teamId);
+    }
+
+    teamMatches(teamId: string, now: number): TeamMatches {
+        return teamMatches(this.upcoming(now).context, teamId, now);
+    }
+
+    /** `null` if no league has the match. */
+    matchHistory(matchId: string, now: number, leagueId?: string): MatchHistory | null {
+        const found = this.find(matchId, now, leagueId);
+        return found && matchHistory(this.upcoming(now).context, found);
+    }
+
+    /** In step with the league's `teamIds`: each team's average this season, over its matches that have the figure. */
+    teamAverages(league: StoredLeague, measureKey: MatchMeasureKey, matches: SeasonMatches = {}): (Average | null)[] {
+        return this.averages.ofTeams(league, measureKey, matches);
+    }
+
+    /** The average of this season's matches, read from the home side unless the venue says otherwise. */
+    leagueAverage(league: StoredLeague, measureKey: MatchMeasureKey, matches: SeasonMatches = {}): Average | null {
+        return this.averages.ofLeague(league, measureKey, matches);
     }
 
     /** In how many of `leagues` the measure has data. A cup's teams bring their own tables. */
     leaguesWithData(measureKey: MeasureKey): number {
         const measure: Measure = MEASURES[measureKey];
-        const hasData = (stored: StoredLeague): boolean =>
-            measure.kind === 'table'
-                ? stored.hasTable || stored.league.kind === 'cup'
-                : stored.hasFigures(figureSetOf(measure.needs));
-        return this.leagues.filter(hasData).length;
+        const figures = measure.kind === 'table' ? null : figureSetOf(measure.needs);
+        return this.leagues.filter((league) => (figures ? league.hasFigures(figures) : league.hasTable || league.kind === 'cup')).length;
+    }
+
+    private find(matchId: string, now: number, leagueId?: string): FoundMatch | null {
+        const upcoming = this.upcoming(now);
+        const position = upcoming.positionOf(matchId);
+        return position < 0 ? this.search(matchId, leagueId) : { ...upcoming.fixtureAt(position), summary: upcoming.summaryAt(position) };
+    }
+
+    private search(matchId: string, leagueId?: string): FoundMatch | null {
+        for (const league of this.leagues) {
+            const match = leagueId === undefined || league.id === leagueId ? league.findMatch(matchId) : -1;
+            if (match >= 0) return { league, match, summary: league.summary(match) };
+        }
+        return null;
     }
 
     private upcoming(now: number): UpcomingFixtures {
         const day = dayOf(now);
-        if (this.latest?.day !== day) this.latest = new UpcomingFixtures(this.leagues, day);
+        if (this.latest?.context.day !== day) this.latest = new UpcomingFixtures(new DayContext(this.leagues, day));
         return this.latest;
     }
 }

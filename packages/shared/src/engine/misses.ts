@@ -1,4 +1,4 @@
-import { countsMatches, MAX_CRITERIA, rangeOf, type Criterion } from '../filters';
+import { countsMatches, MAX_CRITERIA, type Criterion } from '../filters';
 import type { Positions } from './fixtureColumns';
 import type { Miss } from './types';
 import type { UpcomingFixtures } from './upcomingFixtures';
@@ -19,20 +19,27 @@ function distanceFrom(criterion: Criterion): (value: number) => number {
 }
 
 /** Nearest first: fewest failed criteria, then closest to their thresholds, then in the order of results. */
-export function rankMisses({ values, summaries }: UpcomingFixtures, criteria: readonly Criterion[], candidates: Positions): Miss[] {
-    const failed = new Array<number[] | undefined>(summaries.length);
-    const remoteness = new Float64Array(summaries.length);
+export function rankMisses(upcoming: UpcomingFixtures, criteria: readonly Criterion[], candidates: Positions): Miss[] {
+    const { evaluation } = upcoming;
+    const { length } = evaluation.fixtures.matches;
+    const failed = new Array<number[] | null>(length).fill(null);
+    const remoteness = new Float64Array(length);
     criteria.forEach((criterion, number) => {
-        const column = values.valuesOf(criterion, candidates);
-        const [least, most] = rangeOf(criterion.comparator, criterion.threshold);
+        const values = evaluation.valuesOf(criterion, candidates);
+        const passing = evaluation.matching([criterion], candidates);
         const distanceOf = distanceFrom(criterion);
-        candidates.forEach((position) => {
-            const value = column[position];
-            if (value >= least && value <= most) return;
-            (failed[position] ??= []).push(number);
-            remoteness[position] += FAILURE + distanceOf(value);
-        });
+        for (let at = 0, next = 0; at < candidates.length; at++) {
+            const position = candidates[at];
+            if (position === passing[next]) {
+                next++;
+            } else {
+                (failed[position] ??= []).push(number);
+                remoteness[position] += FAILURE + distanceOf(values[position]);
+            }
+        }
     });
-    const missed = candidates.filter((position) => remoteness[position] > 0).sort((a, b) => remoteness[a] - remoteness[b] || a - b);
-    return Array.from(missed, (position) => ({ match: summaries[position], failed: failed[position]! }));
+    const missed = candidates.filter((position) => remoteness[position] > 0);
+    upcoming.summariesAt(missed);
+    missed.sort((one, other) => remoteness[one] - remoteness[other] || one - other);
+    return Array.from(missed, (position) => ({ match: upcoming.summaryAt(position), failed: failed[position]! }));
 }

@@ -111,7 +111,8 @@ export interface ProofRow {
     figures: FigurePair[];
     /** `null` is "no data": the match was passed over. */
     value: number | null;
-    /** For a count or share, it was counted; for a streak, it is in the run; else it would pass if every match were like it. */
+    /** For a count or share, it was counted; for a streak, it is in the run; else it would pass if every match were like it,
+     * which is never said of a lead. */
     met: boolean;
     endedStreak: boolean;
 }
@@ -195,8 +196,11 @@ export interface TeamMatches {
     fixtures: MatchSummary[];
 }
 
+/** Both teams' results and their meetings before a match, newest first. */
+export type MatchHistory = Record<TeamSide | 'meetings', MatchSummary[]>;
+
 export interface SeasonMatches {
     venue?: TeamSide | 'all';
-    /** Only the matches that the league's table counts. */
-    tableOnly?: boolean;
+    /** Only the matches that the tables of this one of the league's `stages` count. */
+    stage?: number;
 }

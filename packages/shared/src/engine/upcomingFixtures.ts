@@ -1,115 +1,115 @@
-import { MAX_DAYS_AHEAD, type FilterQuery } from '../filters';
-import { DAY, historyCutoff, MINUTE, type MatchSummary, type StoredLeague } from '../football';
-import { Clubs } from './clubs';
-import { toFixtureColumns, type FixtureColumns, type Positions, type LeagueRange } from './fixtureColumns';
-import { awaitsResult, fixtureAt, isOverdue, type Fixture } from './fixtures';
-import { ValueCache } from './valueCache';
-
-export const dayOf = (time: number): number => Math.floor(time / DAY);
+import { MAX_DAYS_AHEAD, SCOPES, type FilterQuery } from '../filters';
+import { DAY, MINUTE, type MatchSummary, type StoredLeague } from '../football';
+import { TIME_KNOWN } from '../football/layout';
+import type { DayContext } from './context';
+import { Evaluation } from './evaluation';
+import { allPositions, forEachRange, listFixtures, periodOf, type Fixture, type FixtureColumns, type LeagueRange, type Positions } from './fixtureColumns';
+import { awaitsResult, isOverdue } from './fixtures';
 
 export const latestKickoff = ({ daysAhead }: FilterQuery, now: number): number => now + Math.min(daysAhead, MAX_DAYS_AHEAD) * DAY;
 
-interface Listing {
-    ranges: LeagueRange[];
-    matches: Uint16Array;
-    summaries: MatchSummary[];
-    kickoffs: Float64Array;
+export function isChosenBy({ leagueIds }: FilterQuery): (league: StoredLeague) => boolean {
+    const chosen = new Set(leagueIds);
+    return leagueIds.length === 0 ? () => true : ({ id }) => chosen.has(id);
 }
 
-/** The matches of a period that await their result, league by league. */
-function listFixtures(leagues: readonly StoredLeague[], since: number, until: number): Listing {
-    const periods = leagues.map((league) => ({ league, from: league.firstMatchFrom(since), to: league.firstMatchFrom(until) }));
-    const room = periods.reduce((count, { from, to }) => count + to - from, 0);
-    const matches = new Uint16Array(room);
-    const kickoffs = new Float64Array(room);
-    const summaries = new Array<MatchSummary>(room);
-
-    let end = 0;
-    const ranges = periods.map(({ league, from, to }) => {
-        const listed = league.summaries(from, to);
-        for (let match = from; match < to; match++) {
-            const summary = listed[match - from];
-            if (!awaitsResult(summary.status)) continue;
-            matches[end] = match;
-            kickoffs[end] = summary.kickoff;
-            summaries[end++] = summary;
-        }
-        return { league, end };
-    });
-    summaries.length = end;
-    return { ranges, summaries, matches: matches.subarray(0, end), kickoffs: kickoffs.subarray(0, end) };
-}
-
-/**
- * Every fixture that can be a candidate at some time of one UTC day.
- * The history cut-off moves only at a UTC midnight, so their values hold for the whole day.
- */
+/** Every fixture that can be a candidate at some time of one UTC day. Their values hold for the whole day. */
 export class UpcomingFixtures {
-    readonly clubs: Clubs;
-    readonly values: ValueCache;
-    /** By position in the fixture columns. */
-    readonly summaries: MatchSummary[];
-    private readonly kickoffs: Float64Array;
-    private readonly fixtureColumns: FixtureColumns;
-    private ids?: string[];
+    readonly evaluation: Evaluation;
+    private readonly fixtures: FixtureColumns;
+    /** By position. Each is made when it is first needed, and `null` until then. */
+    private readonly summaries: (MatchSummary | null)[];
+    private unsummarized: number;
     private lastCandidates?: { key: string; positions: Positions };
+    private ids?: string[];
 
-    constructor(
-        private readonly leagues: readonly StoredLeague[],
-        readonly day: number
-    ) {
-        const { ranges, matches, summaries, kickoffs } = listFixtures(leagues, (day - 1) * DAY, (day + 1 + MAX_DAYS_AHEAD) * DAY);
-        this.summaries = summaries;
-        this.kickoffs = kickoffs;
-        this.clubs = new Clubs(leagues, historyCutoff(day * DAY) / MINUTE);
-        this.fixtureColumns = toFixtureColumns(this.clubs, ranges, matches);
-        this.values = new ValueCache(this.fixtureColumns);
+    constructor(readonly context: DayContext) {
+        const { leagues, day } = context;
+        const periods = leagues.map((league) => periodOf(league, (day - 1) * DAY, (day + 1 + MAX_DAYS_AHEAD) * DAY));
+        this.fixtures = listFixtures(context, periods, awaitsResult, false);
+        this.evaluation = new Evaluation(this.fixtures);
+        this.unsummarized = this.fixtures.matches.length;
+        this.summaries = new Array(this.unsummarized).fill(null);
+    }
+
+    /** Does all the work that no filter decides. */
+    prepare(): void {
+        const { histories } = this.evaluation;
+        this.summariesAt(allPositions(this.fixtures));
+        for (const scope of SCOPES) {
+            for (const venue of ['home', 'away', 'all'] as const) {
+                histories.of({ subject: 'home', venue, scope });
+                histories.of({ subject: 'away', venue, scope });
+            }
+        }
+        histories.of({ subject: 'headToHead', venue: 'all', scope: 'all' });
+        histories.of({ subject: 'referee', venue: 'all', scope: 'all' });
+        histories.of({ subject: 'league', venue: 'all', scope: 'season' });
     }
 
     /** Kick-offs are whole minutes, so within a minute every edit of a filter's criteria gets the same answer. */
     candidates(query: FilterQuery, now: number): Positions {
-        const key = JSON.stringify([Math.floor(now / MINUTE), Math.ceil(now / MINUTE), query.daysAhead, query.leagueIds]);
+        const key = `${Math.floor(now / MINUTE)} ${Math.ceil(now / MINUTE)} ${query.daysAhead} ${JSON.stringify(query.leagueIds)}`;
         if (this.lastCandidates?.key !== key) this.lastCandidates = { key, positions: this.selectCandidates(query, now) };
         return this.lastCandidates.positions;
     }
 
     summariesAt(positions: Positions): MatchSummary[] {
+        if (this.unsummarized > 0) forEachRange(this.fixtures, positions, (range, next) => this.summarize(range, positions, next));
         const { summaries } = this;
         const { length } = positions;
-        const chosen = new Array<MatchSummary>(length);
+        // Hermes overwrites an element three times as fast as it adds one.
+        const chosen = summaries.concat();
+        chosen.length = length;
         for (let at = 0; at < length; at++) chosen[at] = summaries[positions[at]];
-        return chosen;
+        return chosen as MatchSummary[];
     }
 
-    /** Any match at all: those of the day quickly, and others by a longer search. */
-    find(matchId: string): Fixture | null {
-        const { summaries, fixtureColumns } = this;
-        const position = (this.ids ??= summaries.map(({ id }) => id)).indexOf(matchId);
-        if (position >= 0)
-            return {
-                summary: summaries[position],
-                league: fixtureColumns.leagues[position],
-                match: fixtureColumns.matches[position],
-            };
+    /** The position of one of the day's fixtures, or -1. */
+    positionOf(matchId: string): number {
+        return (this.ids ??= this.summariesAt(allPositions(this.fixtures)).map(({ id }) => id)).indexOf(matchId);
+    }
 
-        for (const league of this.leagues) {
-            const match = league.findMatch(matchId);
-            if (match >= 0) return fixtureAt(league, match);
+    fixtureAt(position: number): Fixture {
+        const { ranges, matches } = this.fixtures;
+        return { league: ranges.find(({ end }) => position < end)!.league, match: matches[position] };
+    }
+
+    summaryAt(position: number): MatchSummary {
+        return this.summaries[position] ?? this.summariesAt(Int32Array.of(position))[0];
+    }
+
+    private summarize({ league, end }: LeagueRange, positions: Positions, next: number): number {
+        const { summaries } = this;
+        const { matches } = this.fixtures;
+        let summaryOf: ((match: number) => MatchSummary) | undefined;
+        for (let position = positions[next]; position < end; position = positions[++next]) {
+            if (summaries[position]) continue;
+            summaries[position] = (summaryOf ??= league.summarizer(matches[position], matches[end - 1] + 1))(matches[position]);
+            this.unsummarized--;
         }
-        return null;
+        return next;
     }
 
     private selectCandidates(query: FilterQuery, now: number): Positions {
-        const until = latestKickoff(query, now);
-        const chosen = query.leagueIds.length > 0 ? new Set(query.leagueIds) : null;
-        const { summaries, kickoffs } = this;
-        const positions = new Int32Array(kickoffs.length);
-        let count = 0;
-        for (let position = 0, { length } = kickoffs; position < length; position++) {
-            const kickoff = kickoffs[position];
-            if (kickoff > until || (kickoff < now && isOverdue(summaries[position], now))) continue;
-            if (!chosen || chosen.has(summaries[position].leagueId)) positions[count++] = position;
+        const { ranges, matches } = this.fixtures;
+        const isChosen = isChosenBy(query);
+        const [thisMinute, lastMinute] = [now / MINUTE, latestKickoff(query, now) / MINUTE];
+        const positions = new Int32Array(matches.length);
+
+        function select(count: number, { league, start, end }: LeagueRange): number {
+            if (!isChosen(league)) return count;
+            const { kickoffs, states } = league;
+            const kept = positions;
+            let position = start;
+            for (; position < end && kickoffs[matches[position]] < thisMinute; position++) {
+                const match = matches[position];
+                if (!isOverdue({ kickoff: kickoffs[match] * MINUTE, timeKnown: (states[match] & TIME_KNOWN) !== 0 }, now)) kept[count++] = position;
+            }
+            while (end > position && kickoffs[matches[end - 1]] > lastMinute) end--;
+            while (position < end) kept[count++] = position++;
+            return count;
         }
-        return positions.subarray(0, count);
+        return positions.subarray(0, ranges.reduce(select, 0));
     }
 }

@@ -12,7 +12,8 @@ export function asciiBytes(text: string): Uint8Array {
 export function asciiText(bytes: Uint8Array, from = 0, to = bytes.length): string {
     let text = '';
     for (let at = from; at < to; at += CHUNK) {
-        text += Reflect.apply(String.fromCharCode, null, bytes.subarray(at, Math.min(to, at + CHUNK)));
+        const chunk = to - from === bytes.length && to <= CHUNK ? bytes : bytes.subarray(at, Math.min(to, at + CHUNK));
+        text += Reflect.apply(String.fromCharCode, null, chunk);
     }
     return text;
 }

@@ -2,39 +2,70 @@ import { FIGURES } from './figures';
 import type { SnapshotLeague } from './snapshot';
 import { MATCH_STATUSES } from './types';
 
-// What `packLeague` and `unpackLeague` agree on. When the sections or their meaning change, raise the version
+// What `packLeague` and `StoredLeague` agree on. When the sections or their meaning change, raise the version
 // and extend `upgradeLeague`.
 
 export const LAYOUT_VERSION = 4;
-export const SECTION_COUNT = 18 + FIGURES.length;
+
+/** Each section's position. One for each of `FIGURES` follows `figures`. */
+export const SECTIONS = {
+    head: 0,
+    kickoffs: 1,
+    home: 2,
+    away: 3,
+    states: 4,
+    matchSeasons: 5,
+    matchStages: 6,
+    matchReferees: 7,
+    previousMeetings: 8,
+    listSides: 9,
+    listScorelines: 10,
+    listStarts: 11,
+    seasonStarts: 12,
+    tableRows: 13,
+    matchIds: 14,
+    teamIds: 15,
+    teamNames: 16,
+    refereeIds: 17,
+    details: 18,
+    people: 19,
+    stages: 20,
+    teamSpellings: 21,
+    figures: 22,
+} as const;
+export const SECTION_COUNT = SECTIONS.figures + FIGURES.length;
 
 /** Stands for a missing figure, stage or referee. */
 export const MISSING = -1;
+/** Ends a chain of `previousMeetings`. */
+export const NO_MEETING = 0xffff;
 
-/** One byte a match holds its position in `MATCH_STATUSES`, and these two flags above it. */
+/** One byte a match holds its position in `MATCH_STATUSES`, and these flags above it. */
 export const STATUS_BITS = 0b111;
 export const TIME_KNOWN = 0b1000;
 export const IN_SEASON = 0b10000;
+export const HAS_ENDING = 0b100000;
 
 export const FINISHED = MATCH_STATUSES.indexOf('finished');
 
-/** Each team has three lists of its finished matches, in this order. */
-export const HISTORY_LISTS = { home: 0, away: 1, all: 2 } as const;
-export const LISTS_PER_TEAM = 3;
-
-export interface LeagueHead {
-    layout: number;
-    sample: boolean;
-    league: SnapshotLeague;
+/** What every start of the app reads of every league. It is an array, since decoding a key costs as much as its value. */
+export type LeagueHead = [
+    layout: number,
+    sample: boolean,
+    id: string,
+    name: string,
+    countryCode: string,
+    kind: SnapshotLeague['kind'],
+    teamCount: number,
     /** Match ids are padded with spaces to this width. */
-    idWidth: number;
+    idWidth: number,
+    figuresHeld: number,
+];
+
+export interface LeagueDetails {
+    league: SnapshotLeague;
     seasons: string[];
     standingsStage: number | null;
-    /** The teams of each table that `standings` holds, from first to last. */
-    rankings: number[][];
     /** Each combination of figures that some team had in a finished match, with one bit for each of `TEAM_FIGURES`. */
     figureSets: number[];
 }
-
-/** Stored for each team. One that is not in the table has position 0. */
-export const TABLE_FIGURES = ['position', 'played', 'points', 'goalDiff'] as const;

@@ -1,121 +1,97 @@
 import { asciiBytes, jsonBytes } from './ascii';
+import { FIGURES, MAX_FIGURE, type Figure } from './figures';
 import {
     FINISHED,
-    HISTORY_LISTS,
+    HAS_ENDING,
     IN_SEASON,
     LAYOUT_VERSION,
-    LISTS_PER_TEAM,
     MISSING,
-    TABLE_FIGURES,
+    SECTIONS,
     TIME_KNOWN,
+    type LeagueDetails,
     type LeagueHead,
 } from './layout';
-import { scorelinesOf } from './scorelines';
 import { joinSections } from './sections';
+import { newestFirst, previousMeetingsOf, seasonStartsOf, sideListsOf } from './sideLists';
 import type { MatchColumns, Snapshot } from './snapshot';
-import { FIGURES, MATCH_FIGURES, MAX_FIGURE } from './figures';
+import { tableRowsOf } from './tableRows';
 
-/** Newest first, ties by id. */
-function finishedMatches({ id, kickoff, status }: MatchColumns): number[] {
-    const finished: number[] = [];
-    for (let match = id.length - 1; match >= 0; match--) if (status[match] === FINISHED) finished.push(match);
-    return finished.sort((a, b) => kickoff[b] - kickoff[a] || (id[a] < id[b] ? -1 : 1));
-}
+type Sides = Int8Array | Int16Array;
 
-/** Worked out once here, so that no start of the app has to. */
-function historySections({ matches, teams }: Snapshot, finished: number[]): [sides: Uint16Array, starts: Uint32Array] {
-    const lists = Array.from({ length: teams.length * LISTS_PER_TEAM }, (): number[] => []);
-    for (const match of finished) {
-        const hosts = matches.home[match] * LISTS_PER_TEAM;
-        const visitors = matches.away[match] * LISTS_PER_TEAM;
-        lists[hosts + HISTORY_LISTS.home].push(2 * match);
-        lists[hosts + HISTORY_LISTS.all].push(2 * match);
-        lists[visitors + HISTORY_LISTS.away].push(2 * match + 1);
-        lists[visitors + HISTORY_LISTS.all].push(2 * match + 1);
+const isEmpty = (cells: (number | null)[] = []): boolean => cells.every((cell) => cell === null);
+
+/** Empty for a figure that no match has. */
+function sidesOf(matches: MatchColumns, figure: Figure): Sides {
+    const [home = [], away = []] = [matches[figure.home], matches[figure.away]];
+    const length = isEmpty(home) && isEmpty(away) ? 0 : matches.id.length;
+    const sides = new (figure.most > MAX_FIGURE ? Int16Array : Int8Array)(2 * length);
+    for (let match = 0; match < length; match++) {
+        sides[2 * match] = home[match] ?? MISSING;
+        sides[2 * match + 1] = away[match] ?? MISSING;
     }
-    const starts = new Uint32Array(lists.length + 1);
-    lists.forEach((list, position) => (starts[position + 1] = starts[position] + list.length));
-    return [new Uint16Array(lists.flat()), starts];
+    return sides;
 }
 
-/** A figure that no match has gets an empty section. */
-function figureSections(matches: MatchColumns): (Int8Array | Int16Array)[] {
-    const isEmpty = (cells: (number | null)[]): boolean => cells.every((cell) => cell === null);
-    return FIGURES.map((figure) => {
-        const [home = [], away = []] = [matches[figure.home], matches[figure.away]];
-        const length = isEmpty(home) && isEmpty(away) ? 0 : home.length;
-        const sides = new (figure.most > MAX_FIGURE ? Int16Array : Int8Array)(2 * length);
-        for (let match = 0; match < length; match++) {
-            sides[2 * match] = home[match] ?? MISSING;
-            sides[2 * match + 1] = away[match] ?? MISSING;
+function figureSetsOf(figures: Sides[], finished: number[], matchCount: number): number[] {
+    const bySide = new Int32Array(2 * matchCount);
+    figures.forEach((sides, figure) => {
+        for (let side = 0; side < sides.length; side++) {
+            if (sides[side] === MISSING) continue;
+            bySide[side] |= 1 << (2 * figure);
+            bySide[side ^ 1] |= 2 << (2 * figure);
         }
-        return sides;
     });
+    const sets = new Set<number>();
+    for (const match of finished) sets.add(bySide[2 * match]).add(bySide[2 * match + 1]);
+    return [...sets];
 }
 
-function figureSets(matches: MatchColumns, finished: number[]): number[] {
-    const columns = MATCH_FIGURES.map((figure) => matches[figure]);
-    const setOf = (match: number): number =>
-        columns.reduce((set, cells, bit) => ((cells?.[match] ?? null) === null ? set : set | (1 << bit)), 0);
-    const forVisitors = (set: number): number =>
-        columns.reduce((swapped, _, bit) => swapped | (((set >> bit) & 1) << (bit ^ 1)), 0);
-    const forHosts = [...new Set(finished.map(setOf))];
-    return [...new Set([...forHosts, ...forHosts.map(forVisitors)])];
-}
-
-function packTable({ stages, standingsStage, teams }: Snapshot): { rankings: number[][]; figures: Int32Array } {
-    const tables = standingsStage === null ? [] : stages[standingsStage].tables;
-    const figures = new Int32Array(teams.length * TABLE_FIGURES.length);
-    for (const row of tables.flatMap(({ rows }) => rows)) {
-        figures.set(
-            TABLE_FIGURES.map((figure) => row[figure]),
-            row.team * TABLE_FIGURES.length
-        );
+function statesOf({ status, timeKnown, inSeason }: MatchColumns, figures: Sides[]): Uint8Array {
+    const states = Uint8Array.from(status, (state, match) => state + timeKnown[match] * TIME_KNOWN + inSeason[match] * IN_SEASON);
+    for (const sides of figures.filter((_, figure) => FIGURES[figure].ending)) {
+        for (let side = 0; side < sides.length; side += 2) if (sides[side] !== MISSING) states[side >> 1] |= HAS_ENDING;
     }
-    return { rankings: tables.map(({ rows }) => rows.map(({ team }) => team)), figures };
+    return states;
 }
 
 /** The one row that a phone stores for a league. The snapshot must be one that `parseSnapshot` accepts. */
 export function packLeague(snapshot: Snapshot): Uint8Array<ArrayBuffer> {
-    const { sample, league, teams, matches } = snapshot;
-    const finished = finishedMatches(matches);
+    const { sample, league, seasons, stages, standingsStage, teams, referees, players, matches } = snapshot;
+    const order = newestFirst(matches);
+    const finished = order.filter((match) => matches.status[match] === FINISHED);
+    const figures = FIGURES.map((figure) => sidesOf(matches, figure));
+    const figureSets = figureSetsOf(figures, finished, order.length);
+    const figuresHeld = figureSets.reduce((held, set) => held | set, 0);
+    const goals = figures[0].length > 0 ? figures[0] : new Int8Array(2 * order.length).fill(MISSING);
+    const lists = sideListsOf(snapshot, finished, goals);
     const idWidth = matches.id.reduce((width, id) => Math.max(width, id.length), 1);
-    const figures = figureSections(matches);
-    const [histories, historyStarts] = historySections(snapshot, finished);
-    const table = packTable(snapshot);
-    const head: LeagueHead = {
-        layout: LAYOUT_VERSION,
-        sample,
-        league,
-        idWidth,
-        seasons: snapshot.seasons,
-        standingsStage: snapshot.standingsStage,
-        rankings: table.rankings,
-        figureSets: figureSets(matches, finished),
-    };
-    const states = matches.status.map(
-        (status, match) => status + matches.timeKnown[match] * TIME_KNOWN + matches.inSeason[match] * IN_SEASON
-    );
+    const { id, name, countryCode, kind } = league;
 
-    return joinSections([
-        jsonBytes(head),
-        new Int32Array(matches.kickoff),
-        new Uint16Array(matches.home),
-        new Uint16Array(matches.away),
-        new Uint8Array(states),
-        new Int8Array(matches.season),
-        new Int8Array(matches.stage.map((stage) => stage ?? MISSING)),
-        new Int16Array(matches.referee.map((referee) => referee ?? MISSING)),
-        ...figures,
-        histories,
-        historyStarts,
-        table.figures,
-        asciiBytes(matches.id.map((id) => id.padEnd(idWidth)).join('')),
-        jsonBytes(teams.map((team) => team.id)),
-        jsonBytes(teams.map((team) => team.name)),
-        jsonBytes({ referees: snapshot.referees, players: snapshot.players }),
-        jsonBytes(snapshot.stages),
-        jsonBytes(teams.map((team) => team.spellings)),
-        scorelinesOf(histories, figures[0].length > 0 ? figures[0] : new Int8Array(2 * matches.id.length).fill(MISSING)),
-    ]);
+    const sections: Record<Exclude<keyof typeof SECTIONS, 'figures'>, ArrayBufferView> = {
+        head: jsonBytes([LAYOUT_VERSION, sample, id, name, countryCode, kind, teams.length, idWidth, figuresHeld] satisfies LeagueHead),
+        kickoffs: new Int32Array(matches.kickoff),
+        home: new Uint16Array(matches.home),
+        away: new Uint16Array(matches.away),
+        states: statesOf(matches, figures),
+        matchSeasons: new Int8Array(matches.season),
+        matchStages: new Int8Array(matches.stage.map((stage) => stage ?? MISSING)),
+        matchReferees: new Int16Array(matches.referee.map((referee) => referee ?? MISSING)),
+        previousMeetings: previousMeetingsOf(snapshot, order),
+        listSides: lists.sides,
+        listScorelines: lists.scorelines,
+        listStarts: lists.starts,
+        seasonStarts: seasonStartsOf(snapshot),
+        tableRows: tableRowsOf(standingsStage === null ? [] : stages[standingsStage].tables, teams.length),
+        matchIds: asciiBytes(matches.id.map((matchId) => matchId.padEnd(idWidth)).join('')),
+        teamIds: jsonBytes(teams.map((team) => team.id)),
+        teamNames: jsonBytes(teams.map((team) => team.name)),
+        refereeIds: jsonBytes(referees.map((referee) => referee.id)),
+        details: jsonBytes({ league, seasons, standingsStage, figureSets } satisfies LeagueDetails),
+        people: jsonBytes({ referees, players }),
+        stages: jsonBytes(stages),
+        teamSpellings: jsonBytes(teams.map((team) => team.spellings)),
+    };
+    const inOrder: ArrayBufferView[] = [];
+    for (const [section, bytes] of Object.entries(sections)) inOrder[SECTIONS[section as keyof typeof sections]] = bytes;
+    return joinSections([...inOrder, ...figures]);
 }

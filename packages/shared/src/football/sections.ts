@@ -11,7 +11,7 @@ export class DamagedLeagueError extends Error {
     }
 }
 
-const padded = (length: number): number => (length + WORD - 1) & -WORD;
+const padded = (length: number): number => length + (-length & (WORD - 1));
 
 export function joinSections(sections: ArrayBufferView[]): Uint8Array<ArrayBuffer> {
     let offset = sections.length * WORD;
@@ -29,21 +29,37 @@ interface ViewType<View> {
     BYTES_PER_ELEMENT: number;
 }
 
-/** Returns a function that views the next section in place each time it is called. */
-export function readSections(stored: Uint8Array, count: number): <View>(type: ViewType<View>) => View {
-    // A database driver may hand over part of a larger buffer, starting where no wider view can.
-    const { buffer, byteOffset, byteLength } = stored.byteOffset % WORD === 0 ? stored : new Uint8Array(stored);
-    const end = byteOffset + byteLength;
-    let offset = byteOffset + count * WORD;
-    if (offset > end) throw new DamagedLeagueError('it is cut short');
+/** Views of the sections, in place. */
+export class Sections {
+    private readonly buffer: ArrayBufferLike;
+    private readonly lengths: Uint32Array;
+    private readonly offsets: Uint32Array;
 
-    const lengths = new Uint32Array(buffer, byteOffset, count);
-    let section = 0;
-    return (type) => {
-        const start = offset;
-        const length = lengths[section++];
-        offset += padded(length);
-        if (offset > end) throw new DamagedLeagueError('it is cut short');
-        return new type(buffer, start, length / type.BYTES_PER_ELEMENT);
-    };
+    constructor(stored: Uint8Array, count: number) {
+        // A database driver may hand over part of a larger buffer, starting where no wider view can.
+        const { buffer, byteOffset, byteLength } = stored.byteOffset % WORD === 0 ? stored : new Uint8Array(stored);
+        if (count * WORD > byteLength) throw new DamagedLeagueError('it is cut short');
+        const lengths = new Uint32Array(buffer, byteOffset, count);
+        const offsets = new Uint32Array(count);
+        let offset = byteOffset + count * WORD;
+        for (let section = 0; section < count; section++) {
+            offsets[section] = offset;
+            offset += padded(lengths[section]);
+        }
+        if (offset > byteOffset + byteLength) throw new DamagedLeagueError('it is cut short');
+        this.buffer = buffer;
+        this.lengths = lengths;
+        this.offsets = offsets;
+    }
+
+    view<View>(section: number, type: ViewType<View>): View {
+        return new type(this.buffer, this.offsets[section], this.lengths[section] / type.BYTES_PER_ELEMENT);
+    }
+}
+
+/** Returns a function that views the next section each time it is called. */
+export function readSections(stored: Uint8Array, count: number): <View>(type: ViewType<View>) => View {
+    const sections = new Sections(stored, count);
+    let next = 0;
+    return (type) => sections.view(next++, type);
 }

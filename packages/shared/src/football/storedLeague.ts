@@ -1,37 +1,33 @@
-import { FIGURES, MAX_FIGURE, TEAM_FIGURES, type TeamFigure, type TeamFigures } from './figures';
 import { asciiText, jsonValue } from './ascii';
+import { FIGURES, MAX_FIGURE, TEAM_FIGURES, type TeamFigure, type TeamFigures } from './figures';
 import {
     FINISHED,
+    HAS_ENDING,
     IN_SEASON,
     LAYOUT_VERSION,
     MISSING,
     SECTION_COUNT,
+    SECTIONS,
     STATUS_BITS,
-    TABLE_FIGURES,
     TIME_KNOWN,
+    type LeagueDetails,
     type LeagueHead,
 } from './layout';
-import { DamagedLeagueError, readSections } from './sections';
+import { DamagedLeagueError, Sections } from './sections';
+import type { SideLists } from './sideLists';
 import { standingsOf, type PlayerColumns, type SnapshotLeague } from './snapshot';
 import type { Stage } from './stages';
 import { MINUTE } from './time';
-import {
-    endingOf,
-    MATCH_STATUSES,
-    type MatchEnding,
-    type MatchStatus,
-    type MatchSummary,
-    type Referee,
-    type Standing,
-    type TableFigures,
-} from './types';
+import { endingOf, MATCH_STATUSES, type MatchEnding, type MatchStatus, type MatchSummary, type Referee, type Standing } from './types';
+
+type Sides = Int8Array | Int16Array;
 
 interface People {
     referees: Referee[];
     players: PlayerColumns;
 }
 
-const [AFTER_EXTRA_TIME, SHOOT_OUT] = ['GoalsAET', 'ShootOut'].map((name) => FIGURES.findIndex((figure) => figure.name === name));
+const GOALS = 0;
 
 /** Every league reads the figures that it lacks from this. */
 const NO_SIDES = new Int8Array(2 ** 16).fill(MISSING);
@@ -39,148 +35,161 @@ const NO_SIDES = new Int8Array(2 ** 16).fill(MISSING);
 const figureOrNull = (figure: number): number | null => (figure === MISSING ? null : figure);
 
 /**
- * A packed league, read in place. Text is decoded when it is first asked for.
+ * A packed league, read in place. Only what every run needs is set up at once: the rest is viewed or decoded when first asked for.
  *
  * A `match` is a position in the columns, which are ordered by kick-off, and a `team` is a position in `teamIds`.
  * A `side` is one team in one match: `2 × match` for the hosts and the next number for the visitors, so `side ^ 1` is the opponent.
  */
 export class StoredLeague {
-    readonly league: SnapshotLeague;
+    /** These four are also in `league`, which costs more to decode. */
+    readonly id: string;
+    readonly name: string;
+    readonly countryCode: string;
+    readonly kind: SnapshotLeague['kind'];
     readonly sample: boolean;
-    /** Oldest first. */
-    readonly seasons: readonly string[];
-    /** The position in `stages` of the one that `standings` is of. */
-    readonly standingsStage: number | null;
-    /** The teams of each of that stage's tables, from first to last. */
-    readonly rankings: readonly (readonly number[])[];
-    /** The same, one table after another. */
-    readonly ranking: readonly number[];
+    readonly teamCount: number;
     readonly matchCount: number;
     /** By match, in minutes since 1970. */
     readonly kickoffs: Int32Array;
     /** By match, a team. */
     readonly home: Uint16Array;
     readonly away: Uint16Array;
-    /** For each of `FIGURES`, by side. Below zero is missing. */
-    readonly figures: (Int8Array | Int16Array)[];
-    /** The same bytes by match, for a figure of one byte: both sides' figures as one number. */
-    readonly figurePairs: Uint16Array[];
+    /** By match: see `STATUS_BITS`. */
+    readonly states: Uint8Array;
+    readonly lists: SideLists;
     /** Every figure that some finished match has, as `figureSetOf` writes them. */
     readonly figuresHeld: number;
-    /** Every team's lists of finished sides, newest first, end to end; and where each list starts. */
-    readonly histories: Uint16Array;
-    readonly historyStarts: Uint32Array;
-    /** In step with `histories`: see `scorelinesOf`. */
-    readonly scorelines: Uint8Array;
 
-    private readonly head: LeagueHead;
-    private readonly states: Uint8Array;
-    private readonly matchSeasons: Int8Array;
-    private readonly matchStages: Int8Array;
-    private readonly matchReferees: Int16Array;
-    private readonly table: Int32Array;
-    private readonly text: Record<'matchIds' | 'teamIds' | 'teamNames' | 'people' | 'stages' | 'teamSpellings', Uint8Array>;
-    private readonly decoded: {
-        teamIds?: string[];
-        teamNames?: string[];
-        people?: People;
-        stages?: Stage[];
-        teamSpellings?: string[][];
-    } = {};
+    private readonly idWidth: number;
+    private readonly sections: Sections;
+    /** By section: its view, or its decoded text. */
+    private readonly opened: unknown[];
+    private allFigures: Sides[] | null;
 
     constructor(bytes: Uint8Array) {
-        const next = readSections(bytes, SECTION_COUNT);
-        this.head = jsonValue(next(Uint8Array));
-        if (this.head.layout !== LAYOUT_VERSION) throw new DamagedLeagueError('another version of the app wrote it');
+        const sections = (this.sections = new Sections(bytes, SECTION_COUNT));
+        const head = jsonValue<LeagueHead>(sections.view(SECTIONS.head, Uint8Array));
+        if (head[0] !== LAYOUT_VERSION) throw new DamagedLeagueError('another version of the app wrote it');
 
-        this.league = this.head.league;
-        this.sample = this.head.sample;
-        this.seasons = this.head.seasons;
-        this.standingsStage = this.head.standingsStage;
-        this.rankings = this.head.rankings;
-        this.ranking = this.rankings.flat();
-        this.kickoffs = next(Int32Array);
+        [, this.sample, this.id, this.name, this.countryCode, this.kind, this.teamCount, this.idWidth, this.figuresHeld] = head;
+        this.kickoffs = sections.view(SECTIONS.kickoffs, Int32Array);
         this.matchCount = this.kickoffs.length;
-        this.home = next(Uint16Array);
-        this.away = next(Uint16Array);
-        this.states = next(Uint8Array);
-        this.matchSeasons = next(Int8Array);
-        this.matchStages = next(Int8Array);
-        this.matchReferees = next(Int16Array);
-        this.figures = FIGURES.map(({ most }) => {
-            const sides = most > MAX_FIGURE ? next(Int16Array) : next(Int8Array);
-            return sides.length > 0 ? sides : NO_SIDES;
-        });
-        this.figurePairs = this.figures.map(({ buffer, byteOffset }) => new Uint16Array(buffer, byteOffset, this.matchCount));
-        this.figuresHeld = this.head.figureSets.reduce((held, set) => held | set, 0);
-        this.histories = next(Uint16Array);
-        this.historyStarts = next(Uint32Array);
-        this.table = next(Int32Array);
-        this.text = {
-            matchIds: next(Uint8Array),
-            teamIds: next(Uint8Array),
-            teamNames: next(Uint8Array),
-            people: next(Uint8Array),
-            stages: next(Uint8Array),
-            teamSpellings: next(Uint8Array),
+        this.home = sections.view(SECTIONS.home, Uint16Array);
+        this.away = sections.view(SECTIONS.away, Uint16Array);
+        this.states = sections.view(SECTIONS.states, Uint8Array);
+        this.lists = {
+            sides: sections.view(SECTIONS.listSides, Uint16Array),
+            scorelines: sections.view(SECTIONS.listScorelines, Uint8Array),
+            scorelinePairs: sections.view(SECTIONS.listScorelines, Uint16Array),
+            starts: sections.view(SECTIONS.listStarts, Uint32Array),
         };
-        this.scorelines = next(Uint8Array);
+        this.opened = [];
+        this.allFigures = null;
     }
 
-    get teamIds(): readonly string[] {
-        return (this.decoded.teamIds ??= jsonValue<string[]>(this.text.teamIds));
+    get league(): SnapshotLeague {
+        return this.details.league;
     }
 
-    get teamNames(): readonly string[] {
-        return (this.decoded.teamNames ??= jsonValue<string[]>(this.text.teamNames));
+    /** Oldest first. */
+    get seasons(): readonly string[] {
+        return this.details.seasons;
     }
 
-    /** By team, what else it is called. */
-    get teamSpellings(): readonly string[][] {
-        return (this.decoded.teamSpellings ??= jsonValue<string[][]>(this.text.teamSpellings));
+    /** The position in `stages` of the one that `standings` is of. */
+    get standingsStage(): number | null {
+        return this.details.standingsStage;
     }
 
     /** Oldest first, each with its tables. */
     get stages(): readonly Stage[] {
-        return (this.decoded.stages ??= jsonValue<Stage[]>(this.text.stages));
+        return this.text(SECTIONS.stages);
     }
 
     /** One table after another, each from first to last. */
     get standings(): readonly Standing[] {
-        return this.standingsStage === null
-            ? []
-            : standingsOf(this.stages[this.standingsStage].tables, this.league.id, this.teamIds);
+        const { standingsStage } = this;
+        return standingsStage === null ? [] : standingsOf(this.stages[standingsStage].tables, this.id, this.teamIds);
     }
 
     get hasTable(): boolean {
-        return this.ranking.length > 0;
+        return this.tableRows.some((cell) => cell !== 0);
+    }
+
+    /** The same standings by team: see `tableRowsOf`. */
+    get tableRows(): Int32Array {
+        return (this.opened[SECTIONS.tableRows] ??= this.sections.view(SECTIONS.tableRows, Int32Array)) as Int32Array;
+    }
+
+    get teamIds(): readonly string[] {
+        return this.text(SECTIONS.teamIds);
+    }
+
+    get teamNames(): readonly string[] {
+        return this.text(SECTIONS.teamNames);
+    }
+
+    /** By team, what else it is called. */
+    get teamSpellings(): readonly string[][] {
+        return this.text(SECTIONS.teamSpellings);
+    }
+
+    /** In step with `referees`, which costs far more to decode. */
+    get refereeIds(): readonly string[] {
+        return this.text(SECTIONS.refereeIds);
     }
 
     get referees(): readonly Referee[] {
-        return this.people.referees;
+        return this.text<People>(SECTIONS.people).referees;
     }
 
     get players(): PlayerColumns {
-        return this.people.players;
+        return this.text<People>(SECTIONS.people).players;
     }
 
-    private get people(): People {
-        return (this.decoded.people ??= jsonValue<People>(this.text.people));
+    /** By match, a position in `seasons`. */
+    get matchSeasons(): Int8Array {
+        return (this.opened[SECTIONS.matchSeasons] ??= this.sections.view(SECTIONS.matchSeasons, Int8Array)) as Int8Array;
     }
 
-    standingOf(team: number): Standing | null {
-        return this.standings.find(({ teamId }) => teamId === this.teamIds[team]) ?? null;
+    /** By match, a position in `stages`, or -1 where no table counts the match. */
+    get matchStages(): Int8Array {
+        return (this.opened[SECTIONS.matchStages] ??= this.sections.view(SECTIONS.matchStages, Int8Array)) as Int8Array;
     }
 
-    /** Fills an object that the caller has, which is far quicker than making one. `null` where the team is not in the table. */
-    copyStanding<Figures extends TableFigures>(team: number, figures: Figures): Figures | null {
-        const { table } = this;
-        const row = team * TABLE_FIGURES.length;
-        if ((figures.position = table[row]) === 0) return null;
-        figures.played = table[row + 1];
-        figures.points = table[row + 2];
-        figures.goalDiff = table[row + 3];
-        return figures;
+    /** By match, a position in `referees`, or -1. */
+    get matchReferees(): Int16Array {
+        return (this.opened[SECTIONS.matchReferees] ??= this.sections.view(SECTIONS.matchReferees, Int16Array)) as Int16Array;
+    }
+
+    /** See `previousMeetingsOf`. */
+    get previousMeetings(): Uint16Array {
+        return this.sections.view(SECTIONS.previousMeetings, Uint16Array);
+    }
+
+    /** See `seasonStartsOf`. */
+    get seasonStarts(): Int16Array {
+        return this.sections.view(SECTIONS.seasonStarts, Int16Array);
+    }
+
+    /** `sidesOf` each of `FIGURES`. */
+    get figures(): Sides[] {
+        return (this.allFigures ??= FIGURES.map((_, figure) => this.sidesOf(figure)));
+    }
+
+    /** The values of one of `FIGURES`, by side. Below zero is missing. */
+    sidesOf(figure: number): Sides {
+        const section = SECTIONS.figures + figure;
+        const known = this.opened[section] as Sides | undefined;
+        if (known) return known;
+        const sides = this.sections.view<Sides>(section, FIGURES[figure].most > MAX_FIGURE ? Int16Array : Int8Array);
+        return (this.opened[section] = sides.length > 0 ? sides : NO_SIDES);
+    }
+
+    /** The same bytes by match, for a figure of one byte: both sides' values as one number. */
+    pairsOf(figure: number): Uint16Array {
+        const pairs = this.sections.view(SECTIONS.figures + figure, Uint16Array);
+        return pairs.length > 0 ? pairs : new Uint16Array(NO_SIDES.buffer);
     }
 
     status(match: number): MatchStatus {
@@ -192,40 +201,25 @@ export class StoredLeague {
         return (this.states[match] & IN_SEASON) !== 0;
     }
 
-    /** A position in `seasons`. */
     seasonOf(match: number): number {
         return this.matchSeasons[match];
     }
 
-    /** A position in `stages`, or -1 where no table counts the match. */
     stageOf(match: number): number {
         return this.matchStages[match];
     }
 
-    /** A position in `referees`, or -1. */
     refereeOf(match: number): number {
         return this.matchReferees[match];
     }
 
-    private endingOf(match: number): MatchEnding | undefined {
-        const [extraTime, shootOut] = [this.figures[AFTER_EXTRA_TIME], this.figures[SHOOT_OUT]];
-        return endingOf({
-            homeGoalsAET: figureOrNull(extraTime[2 * match]),
-            awayGoalsAET: figureOrNull(extraTime[2 * match + 1]),
-            homeShootOut: figureOrNull(shootOut[2 * match]),
-            awayShootOut: figureOrNull(shootOut[2 * match + 1]),
-        });
-    }
-
     matchId(match: number): string {
-        const { idWidth } = this.head;
-        return asciiText(this.text.matchIds, match * idWidth, (match + 1) * idWidth).trimEnd();
+        return asciiText(this.matchIds, match * this.idWidth, (match + 1) * this.idWidth).trimEnd();
     }
 
     /** The match with this id, or -1. It compares bytes, so that looking leaves no decoded ids behind. */
     findMatch(id: string): number {
-        const { idWidth } = this.head;
-        const { matchIds } = this.text;
+        const { idWidth, matchIds } = this;
         if (id.length === 0 || id.length > idWidth) return -1;
 
         const last = id.length - 1;
@@ -241,17 +235,19 @@ export class StoredLeague {
 
     /** The first match that kicks off at this time or later; `matchCount` if there is none. */
     firstMatchFrom(time: number): number {
+        const { kickoffs } = this;
+        const minute = time / MINUTE;
         let low = 0;
-        let high = this.matchCount;
+        let high = kickoffs[0] >= minute ? 0 : this.matchCount;
         while (low < high) {
             const middle = (low + high) >> 1;
-            if (this.kickoffs[middle] * MINUTE < time) low = middle + 1;
+            if (kickoffs[middle] < minute) low = middle + 1;
             else high = middle;
         }
         return low;
     }
 
-    /** The kick-off of the latest finished match, or 0. */
+    /** The kick-off of the latest finished match, in minutes since 1970, or 0. */
     latestResult(): number {
         let match = this.matchCount - 1;
         while (match >= 0 && (this.states[match] & STATUS_BITS) !== FINISHED) match--;
@@ -259,52 +255,90 @@ export class StoredLeague {
     }
 
     summary(match: number): MatchSummary {
-        return this.summaries(match, match + 1)[0];
+        return this.summarizer(match, match + 1)(match);
     }
 
-    /** Of the matches from `from` up to `to`. Decoding their ids in one go is most of the gain over `summary`. */
+    /** Of the matches from `from` up to `to`. */
     summaries(from: number, to: number): MatchSummary[] {
-        const { league, teamIds, teamNames, kickoffs, home, away, states } = this;
-        const { idWidth } = this.head;
-        const { 0: goals, [AFTER_EXTRA_TIME]: extraTime, [SHOOT_OUT]: shootOut } = this.figures;
-        const ids = asciiText(this.text.matchIds, from * idWidth, to * idWidth);
-        const summaries = new Array<MatchSummary>(to - from);
-        for (let match = from, at = 0; match < to; match++) {
-            const state = states[match];
-            summaries[match - from] = {
-                id: ids.slice(at, (at += idWidth)).trimEnd(),
-                leagueId: league.id,
-                leagueName: league.name,
-                countryCode: league.countryCode,
-                kickoff: kickoffs[match] * MINUTE,
-                timeKnown: (state & TIME_KNOWN) !== 0,
-                home: teamNames[home[match]],
-                away: teamNames[away[match]],
-                homeId: teamIds[home[match]],
-                awayId: teamIds[away[match]],
-                status: MATCH_STATUSES[state & STATUS_BITS],
+        const summaryOf = this.summarizer(from, to);
+        return Array.from({ length: to - from }, (_, offset) => summaryOf(from + offset));
+    }
+
+    /** Sums up any of the matches from `from` up to `to`. Decoding their ids in one go is most of the gain over `summary`. */
+    summarizer(from: number, to: number): (match: number) => MatchSummary {
+        const { id, name, countryCode, teamIds, teamNames, kickoffs, home, away, states, idWidth } = this;
+        const goals = this.sidesOf(GOALS);
+        const ids = asciiText(this.matchIds, from * idWidth, to * idWidth);
+        const isPadded = ids.includes(' ');
+        return (match) => {
+            // Hermes makes an object of constants in one step, and fills that twice as fast as it adds properties one by one.
+            const summary: MatchSummary = {
+                id: '',
+                leagueId: '',
+                leagueName: '',
+                countryCode: '',
+                kickoff: 0,
+                timeKnown: true,
+                home: '',
+                away: '',
+                homeId: '',
+                awayId: '',
+                status: 'scheduled',
                 minute: null,
-                homeGoals: figureOrNull(goals[2 * match]),
-                awayGoals: figureOrNull(goals[2 * match + 1]),
+                homeGoals: null,
+                awayGoals: null,
             };
-            if (extraTime[2 * match] >= 0 || shootOut[2 * match] >= 0) summaries[match - from].ending = this.endingOf(match);
-        }
-        return summaries;
+            const state = states[match];
+            const hosts = home[match];
+            const visitors = away[match];
+            const idAt = (match - from) * idWidth;
+            const paddedId = ids.slice(idAt, idAt + idWidth);
+            summary.id = isPadded ? paddedId.trimEnd() : paddedId;
+            summary.leagueId = id;
+            summary.leagueName = name;
+            summary.countryCode = countryCode;
+            summary.kickoff = kickoffs[match] * MINUTE;
+            summary.timeKnown = (state & TIME_KNOWN) !== 0;
+            summary.home = teamNames[hosts];
+            summary.away = teamNames[visitors];
+            summary.homeId = teamIds[hosts];
+            summary.awayId = teamIds[visitors];
+            summary.status = MATCH_STATUSES[state & STATUS_BITS];
+            if (goals[2 * match] >= 0) summary.homeGoals = goals[2 * match];
+            if (goals[2 * match + 1] >= 0) summary.awayGoals = goals[2 * match + 1];
+            if (state & HAS_ENDING) summary.ending = this.endingOf(match);
+            return summary;
+        };
     }
 
     /** The match as one of its teams sees it. */
     teamFigures(match: number, venue: 'home' | 'away'): TeamFigures {
         const side = 2 * match + (venue === 'home' ? 0 : 1);
         const view = {} as TeamFigures;
-        TEAM_FIGURES.forEach(
-            (figure, position) => (view[figure] = figureOrNull(this.figures[position >> 1][side ^ (position & 1)]))
-        );
+        TEAM_FIGURES.forEach((figure, position) => (view[figure] = figureOrNull(this.sidesOf(position >> 1)[side ^ (position & 1)])));
         return view;
     }
 
     /** Whether some team had all of these in some finished match. */
     hasFigures(wanted: number): boolean {
-        return this.head.figureSets.some((set) => (set & wanted) === wanted);
+        return (this.figuresHeld & wanted) === wanted && this.details.figureSets.some((set) => (set & wanted) === wanted);
+    }
+
+    private endingOf(match: number): MatchEnding | undefined {
+        const { goalsForAET, goalsAgainstAET, shootOutFor, shootOutAgainst } = this.teamFigures(match, 'home');
+        return endingOf({ homeGoalsAET: goalsForAET, awayGoalsAET: goalsAgainstAET, homeShootOut: shootOutFor, awayShootOut: shootOutAgainst });
+    }
+
+    private get details(): LeagueDetails {
+        return this.text(SECTIONS.details);
+    }
+
+    private get matchIds(): Uint8Array {
+        return this.sections.view(SECTIONS.matchIds, Uint8Array);
+    }
+
+    private text<Value>(section: number): Value {
+        return (this.opened[section] ??= jsonValue(this.sections.view(section, Uint8Array))) as Value;
     }
 }
 
