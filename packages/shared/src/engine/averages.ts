@@ -45,7 +45,11 @@ export class SeasonAverages {
     }
 
     /** Averages the lists of a kind from `first` up to `end`. */
-    private averager(league: StoredLeague, measureKey: MatchMeasureKey, stage?: number): (kind: ListKind, first: number, end: number) => Average | null {
+    private averager(
+        league: StoredLeague,
+        measureKey: MatchMeasureKey,
+        stage?: number
+    ): (kind: ListKind, first: number, end: number) => Average | null {
         const measure = MEASURES[measureKey];
         const { figures, totalsIn } = this.scorers.get(measureKey, () => scorerOf(measure));
         if ((league.figuresHeld & figures) !== figures) return () => null;

@@ -57,7 +57,8 @@ export class Evaluation {
             if (!isValidCriterion(criterion)) return new Int32Array(0);
             const [least, most] = rangeOf(criterion.comparator, criterion.threshold);
             if (criterion.subject === 'both') {
-                for (const part of partsOf(criterion)) remaining = within(remaining, this.valuesOfPart(part, remaining, candidates), least, most);
+                for (const part of partsOf(criterion))
+                    remaining = within(remaining, this.valuesOfPart(part, remaining, candidates), least, most);
             } else {
                 remaining = within(remaining, this.valuesOfValid(criterion, remaining, candidates), least, most);
             }
@@ -108,7 +109,8 @@ export class Evaluation {
         const { fixtures } = this;
         const measure = findMeasure(part.criterion.measureKey)!;
         if (positions.length === 0) return;
-        if (measure.kind === 'table') return readTableValues(part.subject as TeamSide, measure, fixtures, this.tables, positions, values);
+        if (measure.kind === 'table')
+            return readTableValues(part.subject as TeamSide, measure, fixtures, this.tables, positions, values);
 
         const seasonTotals = this.seasonTotals.get(scorerKeyOf(part.criterion), () => new Map());
         readMatchValues(part, measure, fixtures, { histories: this.histories.of(part), seasonTotals }, positions, values);

@@ -42,7 +42,12 @@ export function periodOf(league: StoredLeague, since: number, until: number): Pe
 }
 
 /** Those of the periods' matches whose status is wanted. */
-export function listFixtures(context: DayContext, periods: Period[], isWanted: (status: MatchStatus) => boolean, isPast: boolean): FixtureColumns {
+export function listFixtures(
+    context: DayContext,
+    periods: Period[],
+    isWanted: (status: MatchStatus) => boolean,
+    isPast: boolean
+): FixtureColumns {
     const wanted = MATCH_STATUSES.reduce((bits, status, number) => bits | (Number(isWanted(status)) << number), 0);
     const room = periods.reduce((count, { from, to }) => count + to - from, 0);
     const matches = new Uint16Array(room);
@@ -91,7 +96,11 @@ export function allPositions({ matches: { length } }: FixtureColumns): Positions
  * Calls `visit` for each league that has some of the positions. It is given the place in `positions` of the league's first,
  * reads on while the positions are below the range's `end`, and returns the place where it stopped.
  */
-export function forEachRange({ ranges }: FixtureColumns, positions: Positions, visit: (range: LeagueRange, next: number) => number): void {
+export function forEachRange(
+    { ranges }: FixtureColumns,
+    positions: Positions,
+    visit: (range: LeagueRange, next: number) => number
+): void {
     for (let next = 0, number = 0, { length } = positions; next < length; number++) {
         const range = ranges[number];
         if (positions[next] < range.end) next = visit(range, next);

@@ -70,7 +70,9 @@ export class FootballIndex {
         const matching = evaluation.matching(query.criteria, upcoming.candidates(query, now));
         return query.criteria.map((criterion) => {
             const [home, away] = evaluation.partValuesOf(criterion, matching).map((values) => valuesAt(matching, values));
-            return away ? { values: valuesAt(matching, evaluation.valuesOf(criterion, matching)), teams: { home, away } } : { values: home, teams: null };
+            return away
+                ? { values: valuesAt(matching, evaluation.valuesOf(criterion, matching)), teams: { home, away } }
+                : { values: home, teams: null };
         });
     }
 
@@ -78,7 +80,9 @@ export class FootballIndex {
     countAlone(query: FilterQuery, now: number): (number | null)[] {
         const upcoming = this.upcoming(now);
         const candidates = upcoming.candidates(query, now);
-        return query.criteria.map((criterion) => (isValidCriterion(criterion) ? upcoming.evaluation.matching([criterion], candidates).length : null));
+        return query.criteria.map((criterion) =>
+            isValidCriterion(criterion) ? upcoming.evaluation.matching([criterion], candidates).length : null
+        );
     }
 
     /** The candidates that did not match, nearest first. */
@@ -146,13 +150,16 @@ export class FootballIndex {
     leaguesWithData(measureKey: MeasureKey): number {
         const measure: Measure = MEASURES[measureKey];
         const figures = measure.kind === 'table' ? null : figureSetOf(measure.needs);
-        return this.leagues.filter((league) => (figures ? league.hasFigures(figures) : league.hasTable || league.kind === 'cup')).length;
+        return this.leagues.filter((league) => (figures ? league.hasFigures(figures) : league.hasTable || league.kind === 'cup'))
+            .length;
     }
 
     private find(matchId: string, now: number, leagueId?: string): FoundMatch | null {
         const upcoming = this.upcoming(now);
         const position = upcoming.positionOf(matchId);
-        return position < 0 ? this.search(matchId, leagueId) : { ...upcoming.fixtureAt(position), summary: upcoming.summaryAt(position) };
+        return position < 0
+            ? this.search(matchId, leagueId)
+            : { ...upcoming.fixtureAt(position), summary: upcoming.summaryAt(position) };
     }
 
     private search(matchId: string, leagueId?: string): FoundMatch | null {

@@ -2,7 +2,15 @@ import { MAX_DAYS_BACK, type FilterQuery } from '../filters';
 import { DAY, type MatchSummary } from '../football';
 import type { DayContext } from './context';
 import { Evaluation } from './evaluation';
-import { allPositions, forEachRange, listFixtures, periodOf, type FixtureColumns, type Period, type Positions } from './fixtureColumns';
+import {
+    allPositions,
+    forEachRange,
+    listFixtures,
+    periodOf,
+    type FixtureColumns,
+    type Period,
+    type Positions,
+} from './fixtureColumns';
 import { OutcomeCounter, outcomeScorers } from './outcomeTally';
 import type { LookBackSteps } from './types';
 import { isChosenBy } from './upcomingFixtures';

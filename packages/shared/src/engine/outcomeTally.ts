@@ -45,7 +45,8 @@ export class OutcomeCounter {
             const end = this.countScorelines(fixtures, range, positions, first, list.sides);
             for (let outcome = OF_SCORE; outcome < OUTCOMES.length; outcome++) {
                 const { figures, totalsIn } = this.scorers[outcome];
-                this.totals[outcome] += (league.figuresHeld & figures) === figures ? totalsIn(league, list)(first, end) : (end - first) * NO_DATA;
+                this.totals[outcome] +=
+                    (league.figuresHeld & figures) === figures ? totalsIn(league, list)(first, end) : (end - first) * NO_DATA;
             }
             return end;
         });
@@ -54,7 +55,9 @@ export class OutcomeCounter {
     tally(): OutcomeTally {
         const { matches, scorelineCounts } = this;
         const totals = [...this.totals];
-        this.scorelineScores.forEach((scores, scoreline) => scores.forEach((score, outcome) => (totals[outcome] += score * scorelineCounts[scoreline])));
+        this.scorelineScores.forEach((scores, scoreline) =>
+            scores.forEach((score, outcome) => (totals[outcome] += score * scorelineCounts[scoreline]))
+        );
         const averages = OUTCOMES.map((outcome, position) => {
             const [measure, counted] = DEFINITIONS[outcome];
             return [outcome, averageOf(totals[position], matches, aggregateOf(counted ? 'share' : 'avg', measure))];
@@ -63,7 +66,13 @@ export class OutcomeCounter {
     }
 
     /** Also writes each match's home side into `sides`. */
-    private countScorelines({ matches }: FixtureColumns, { league, end }: LeagueRange, positions: Positions, next: number, sides: Uint16Array): number {
+    private countScorelines(
+        { matches }: FixtureColumns,
+        { league, end }: LeagueRange,
+        positions: Positions,
+        next: number,
+        sides: Uint16Array
+    ): number {
         const { scorelineCounts, scorelineScores, totals } = this;
         const goals = league.sidesOf(0);
         const learn = (scoreline: number, side: number): void => {

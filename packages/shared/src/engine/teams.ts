@@ -12,7 +12,9 @@ import { ownLeagueOf } from './values/tables';
 const summariesOf = (history: History): MatchSummary[] => mapHistory(history, (league, side) => league.summary(side >> 1));
 
 export function findTeam(leagues: readonly StoredLeague[], id: string): TeamInfo | null {
-    const memberships = leagues.map((league) => ({ league, number: league.teamIds.indexOf(id) })).filter(({ number }) => number >= 0);
+    const memberships = leagues
+        .map((league) => ({ league, number: league.teamIds.indexOf(id) }))
+        .filter(({ number }) => number >= 0);
     const own = ownLeagueOf(memberships) ?? memberships[0];
     return own ? { id, name: own.league.teamNames[own.number], leagueId: own.league.id } : null;
 }
@@ -22,7 +24,11 @@ export function teamMatches({ clubs }: DayContext, id: string, now: number): Tea
     if (!club) return { results: [], fixtures: [] };
     const fixtures = club.memberships
         .map((membership) => matchesOfTeam(membership, 'all'))
-        .flatMap(({ league, includes }) => awaitingMatches(league).filter(includes).map((match) => league.summary(match)))
+        .flatMap(({ league, includes }) =>
+            awaitingMatches(league)
+                .filter(includes)
+                .map((match) => league.summary(match))
+        )
         .filter((match) => !isOverdue(match, now))
         .sort((one, other) => one.kickoff - other.kickoff);
     return { results: summariesOf(clubs.historyOf(club, 'all')), fixtures };

@@ -3,7 +3,16 @@ import { DAY, MINUTE, type MatchSummary, type StoredLeague } from '../football';
 import { TIME_KNOWN } from '../football/layout';
 import type { DayContext } from './context';
 import { Evaluation } from './evaluation';
-import { allPositions, forEachRange, listFixtures, periodOf, type Fixture, type FixtureColumns, type LeagueRange, type Positions } from './fixtureColumns';
+import {
+    allPositions,
+    forEachRange,
+    listFixtures,
+    periodOf,
+    type Fixture,
+    type FixtureColumns,
+    type LeagueRange,
+    type Positions,
+} from './fixtureColumns';
 import { awaitsResult, isOverdue } from './fixtures';
 
 export const latestKickoff = ({ daysAhead }: FilterQuery, now: number): number => now + Math.min(daysAhead, MAX_DAYS_AHEAD) * DAY;
@@ -104,7 +113,8 @@ export class UpcomingFixtures {
             let position = start;
             for (; position < end && kickoffs[matches[position]] < thisMinute; position++) {
                 const match = matches[position];
-                if (!isOverdue({ kickoff: kickoffs[match] * MINUTE, timeKnown: (states[match] & TIME_KNOWN) !== 0 }, now)) kept[count++] = position;
+                if (!isOverdue({ kickoff: kickoffs[match] * MINUTE, timeKnown: (states[match] & TIME_KNOWN) !== 0 }, now))
+                    kept[count++] = position;
             }
             while (end > position && kickoffs[matches[end - 1]] > lastMinute) end--;
             while (position < end) kept[count++] = position++;

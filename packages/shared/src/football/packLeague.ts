@@ -68,7 +68,17 @@ export function packLeague(snapshot: Snapshot): Uint8Array<ArrayBuffer> {
     const { id, name, countryCode, kind } = league;
 
     const sections: Record<Exclude<keyof typeof SECTIONS, 'figures'>, ArrayBufferView> = {
-        head: jsonBytes([LAYOUT_VERSION, sample, id, name, countryCode, kind, teams.length, idWidth, figuresHeld] satisfies LeagueHead),
+        head: jsonBytes([
+            LAYOUT_VERSION,
+            sample,
+            id,
+            name,
+            countryCode,
+            kind,
+            teams.length,
+            idWidth,
+            figuresHeld,
+        ] satisfies LeagueHead),
         kickoffs: new Int32Array(matches.kickoff),
         home: new Uint16Array(matches.home),
         away: new Uint16Array(matches.away),

@@ -97,7 +97,9 @@ export function previousMeetingsOf({ matches, teams }: Snapshot, order: number[]
 export function seasonStartsOf({ matches: { season, kickoff }, seasons }: Snapshot): Int16Array {
     return Int16Array.from(seasons, (_, number) => {
         const [first, last] = [season.indexOf(number), season.lastIndexOf(number)];
-        const isInRow = season.every((of, match) => of === number || kickoff[match] < kickoff[first] || kickoff[match] > kickoff[last]);
+        const isInRow = season.every(
+            (of, match) => of === number || kickoff[match] < kickoff[first] || kickoff[match] > kickoff[last]
+        );
         return isInRow ? first : MISSING;
     });
 }

@@ -18,7 +18,15 @@ import type { SideLists } from './sideLists';
 import { standingsOf, type PlayerColumns, type SnapshotLeague } from './snapshot';
 import type { Stage } from './stages';
 import { MINUTE } from './time';
-import { endingOf, MATCH_STATUSES, type MatchEnding, type MatchStatus, type MatchSummary, type Referee, type Standing } from './types';
+import {
+    endingOf,
+    MATCH_STATUSES,
+    type MatchEnding,
+    type MatchStatus,
+    type MatchSummary,
+    type Referee,
+    type Standing,
+} from './types';
 
 type Sides = Int8Array | Int16Array;
 
@@ -315,7 +323,9 @@ export class StoredLeague {
     teamFigures(match: number, venue: 'home' | 'away'): TeamFigures {
         const side = 2 * match + (venue === 'home' ? 0 : 1);
         const view = {} as TeamFigures;
-        TEAM_FIGURES.forEach((figure, position) => (view[figure] = figureOrNull(this.sidesOf(position >> 1)[side ^ (position & 1)])));
+        TEAM_FIGURES.forEach(
+            (figure, position) => (view[figure] = figureOrNull(this.sidesOf(position >> 1)[side ^ (position & 1)]))
+        );
         return view;
     }
 
@@ -326,7 +336,12 @@ export class StoredLeague {
 
     private endingOf(match: number): MatchEnding | undefined {
         const { goalsForAET, goalsAgainstAET, shootOutFor, shootOutAgainst } = this.teamFigures(match, 'home');
-        return endingOf({ homeGoalsAET: goalsForAET, awayGoalsAET: goalsAgainstAET, homeShootOut: shootOutFor, awayShootOut: shootOutAgainst });
+        return endingOf({
+            homeGoalsAET: goalsForAET,
+            awayGoalsAET: goalsAgainstAET,
+            homeShootOut: shootOutFor,
+            awayShootOut: shootOutAgainst,
+        });
     }
 
     private get details(): LeagueDetails {

@@ -97,7 +97,10 @@ function describeTallies({ found, all }: LookBack): string {
 }
 
 function describeEnding({ ending }: MatchSummary): string {
-    const notes = [ending?.extraTime && `${ending.extraTime.join('-')} aet`, ending?.shootOut && `${ending.shootOut.join('-')} pens`];
+    const notes = [
+        ending?.extraTime && `${ending.extraTime.join('-')} aet`,
+        ending?.shootOut && `${ending.shootOut.join('-')} pens`,
+    ];
     return ending ? ` (${notes.filter(Boolean).join(', ')})` : '';
 }
 
@@ -127,7 +130,11 @@ function describeCriterion(criterion: Criterion): string {
 
     const condition = hasMatchCondition(criterion) ? ` ${SIGNS[perMatchComparator]} ${perMatchValue}` : '';
     const what = mode === 'streak' ? measureKey : `${mode} of ${measureKey}${condition}`;
-    const matches = { all: `in the last ${window}`, competition: `in the last ${window} of this competition`, season: 'this season' };
+    const matches = {
+        all: `in the last ${window}`,
+        competition: `in the last ${window} of this competition`,
+        season: 'this season',
+    };
     return `${what} ${matches[scopeOf(criterion)]}${VENUES[venue]}`;
 }
 
@@ -155,7 +162,10 @@ function describeTable({ row, comparedTo, latestResult }: TableProof): string[] 
     return [
         ...[row, comparedTo?.row ?? []]
             .flat()
-            .map(({ position, team, played, points, goalDiff }) => `${position}. ${team}: played ${played}, points ${points}, goal difference ${goalDiff}`),
+            .map(
+                ({ position, team, played, points, goalDiff }) =>
+                    `${position}. ${team}: played ${played}, points ${points}, goal difference ${goalDiff}`
+            ),
         ...(latestResult === null ? [] : [`Table after the results of ${dateOf(latestResult)}`]),
     ];
 }

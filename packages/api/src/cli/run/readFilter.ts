@@ -18,9 +18,21 @@ const LINK_PROBLEMS = {
     needsLeagues: 'The link leaves out every league that the database has.',
 };
 
-/** The filter of a share link or a JSON file. A link may name the leagues left out, so it needs to know them all. */
-export async function readFilter(source: string, allLeagueIds: readonly string[]): Promise<NamedFilter> {
-    const filter = LINK.test(source) ? fromLink(source, allLeagueIds) : await fromFile(source);
+/**
+ * Reads a share link or a JSON file, and refuses what it can before the database is opened.
+ * A link may name the leagues left out, so the filter itself waits for the ids of them all.
+ */
+export async function readFilter(source: string): Promise<(allLeagueIds: readonly string[]) => NamedFilter> {
+    if (!LINK.test(source)) {
+        const filter = runnable(await fromFile(source));
+        return () => filter;
+    }
+    const filterFor = (allLeagueIds: readonly string[]): NamedFilter => runnable(fromLink(source, allLeagueIds));
+    if (decodeFilterLink(source).status !== 'needsLeagues') filterFor([]);
+    return filterFor;
+}
+
+function runnable(filter: NamedFilter): NamedFilter {
     const problems = validateFilter(filter);
     if (problems.length > 0) throw invalidFilter(problems.map(describeProblem));
     return filter;

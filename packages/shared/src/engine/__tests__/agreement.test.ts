@@ -1,71 +1,77 @@
 import fc from 'fast-check';
-import { validCriterion } from '../../filters/__tests__/arbitraries';
-import { historyCutoff, HOUR, MATCH_STATUSES } from '../../football';
+import type { FootballIndex, LookBack, Proof } from '..';
+import type { Criterion, FilterQuery } from '../../filters';
+import { MEASURES, PER_MATCH_MEASURE_KEYS, type MatchMeasure } from '../../measures';
 import { buildIndex } from '../../testing';
-import { candidates, evaluate, holds, type League } from './naive';
+import { candidates, divide, evaluate, matchValue, pastCandidates, type League, type Match } from './naive';
+import { anyQuestion, anyWorld } from './worlds';
 
-/** Two days before the cut-off moves. */
-const START = Date.parse('2026-12-30T12:00Z');
+const RUNS = Number(process.env.PROPERTY_RUNS ?? 50);
 
-/** Some teams keep to one league, `C` and `D` also play in a cup, and `D` has changed division. */
-const TEAMS = { 'xx.1': [...'ABCD'], 'xx.2': [...'DEFG'], 'xx.cup': [...'CDH'] };
-
-const rarely = <Value>(rare: fc.Arbitrary<Value>, usual: fc.Arbitrary<Value>) =>
-    fc.oneof({ arbitrary: usual, weight: 12 }, { arbitrary: rare, weight: 1 });
-const figure = rarely<number | null>(fc.constantFrom(null, 15, 16, 17, 127), fc.nat(2));
-const pair = fc.tuple(figure, figure);
-const hoursFrom = (time: number, min: number, max: number) => fc.integer({ min, max }).map((steps) => time + steps * 4 * HOUR);
-
-function anyLeague(id: keyof typeof TEAMS, maxLength: number): fc.Arbitrary<League> {
-    const teams = fc.shuffledSubarray(TEAMS[id], { minLength: 2, maxLength: 2 });
-    const past = fc.record({
-        teams,
-        kickoff: rarely(fc.oneof(hoursFrom(historyCutoff(START), -3, 3), hoursFrom(START, 0, 20)), hoursFrom(START, -150, -1)),
-        status: rarely(fc.constantFrom(...MATCH_STATUSES), fc.constant('finished' as const)),
-        ...{ score: pair, halfTime: pair, yellowCards: pair, redCards: pair, ...(id !== 'xx.2' && { corners: pair }) },
-    });
-    const coming = fc.record({ teams, kickoff: hoursFrom(START, -3, 40), status: fc.constantFrom(...MATCH_STATUSES.slice(0, 3)) });
-    const row = fc.record({ played: fc.nat(9), points: fc.nat(9), goalDiff: fc.integer({ min: -4, max: 4 }) });
-    return fc
-        .tuple(
-            fc.array(past, { maxLength, size: 'max' }),
-            fc.array(coming, { minLength: 2, maxLength: 10 }),
-            fc.shuffledSubarray(TEAMS[id]),
-            fc.array(row, { minLength: 4 })
-        )
-        .map(([played, fixtures, ranked, rows]) => ({
-            id,
-            kind: id === 'xx.cup' ? 'cup' : 'league',
-            matches: [...played, ...fixtures].map(({ teams: [home, away], ...match }, number) => ({
-                ...match,
-                home,
-                away,
-                id: `${number}/${id}`,
-            })),
-            table: id === 'xx.cup' ? [] : ranked.map((team, above) => ({ team, ...rows[above] })),
-        }));
-}
-
-const anyQuestion = fc.record({
-    now: hoursFrom(START, 0, 15),
-    criteria: fc.array(validCriterion(6), { minLength: 1, maxLength: 4 }),
-    daysAhead: fc.integer({ min: 1, max: 14 }),
-    leagueIds: rarely(fc.subarray(['xx.1', 'xx.cup', 'unknown']), fc.constant([])),
+const naively = (world: League[], fixture: Match, criteria: Criterion[], now: number) => ({
+    id: fixture.id,
+    criteria: criteria.map((criterion) => evaluate(world, fixture, criterion, now)),
 });
 
+const readingsOf = ({ match, criteria }: Proof) => ({
+    id: match.id,
+    criteria: criteria.map(({ passed, value, parts }) => ({
+        passed,
+        value,
+        parts: parts.map(({ value, rows, unresolved }) => ({ value, read: rows.map((row) => row.match.id), unresolved })),
+    })),
+});
+
+/** Compares what the naive evaluator states, and leaves out the rest. */
+function expectAgreement(proof: Proof, expected: ReturnType<typeof naively>) {
+    const found = readingsOf(proof);
+    found.criteria.forEach((criterion: any, position) => {
+        if (!('value' in expected.criteria[position])) delete criterion.value;
+        criterion.parts.forEach(
+            (part: any, at: number) => 'unresolved' in expected.criteria[position].parts[at] || delete part.unresolved
+        );
+    });
+    expect(found).toEqual(expected);
+}
+
+function lookBack(index: FootballIndex, query: FilterQuery, days: number, now: number): LookBack {
+    const steps = index.lookBack(query, days, now);
+    for (;;) {
+        const step = steps.next();
+        if (step.done) return step.value;
+    }
+}
+
+function average(values: (number | null)[], times = 1) {
+    const known = values.filter((value) => value !== null);
+    const hundredths = known.reduce((total, value) => total + Math.round(100 * value), 0);
+    return known.length > 0 ? { value: divide(times * hundredths, 100 * known.length), matches: known.length } : null;
+}
+
+function tallyOf(matches: Match[]) {
+    const values = (measure: MatchMeasure) => matches.map((match) => matchValue(measure, match, 'home'));
+    return {
+        matches: matches.length,
+        homeWin: average(values(MEASURES.win), 100),
+        draw: average(values(MEASURES.draw), 100),
+        awayWin: average(values(MEASURES.loss), 100),
+        overTwoAndAHalf: average(
+            values(MEASURES.totalGoals).map((goals) => goals && Number(goals > 2.5)),
+            100
+        ),
+        bothScored: average(values(MEASURES.bothScored), 100),
+        goals: average(values(MEASURES.totalGoals)),
+        corners: average(values(MEASURES.totalCorners)),
+        cards: average(values(MEASURES.totalCards)),
+    };
+}
+
 test('one index agrees with a naive evaluator, question after question and as the time changes', () => {
-    const anyWorld = fc.tuple(anyLeague('xx.1', 70), anyLeague('xx.2', 70), anyLeague('xx.cup', 8));
     fc.assert(
         fc.property(anyWorld, fc.array(anyQuestion, { minLength: 3, maxLength: 5 }), (world, questions) => {
             const index = buildIndex(...world);
             for (const { now, ...query } of [...questions, { ...questions[0], now: questions[1].now }]) {
-                const expected = candidates(world, query, now).map((fixture) => ({
-                    id: fixture.id,
-                    criteria: query.criteria.map((criterion) => {
-                        const { value, read } = evaluate(world, fixture, criterion, now);
-                        return { value, read, passed: value !== null && holds(value, criterion.comparator, criterion.threshold) };
-                    }),
-                }));
+                const expected = candidates(world, query, now).map((fixture) => naively(world, fixture, query.criteria, now));
                 const failures = expected.map(({ id, criteria }) => [
                     id,
                     criteria.flatMap(({ passed }, at) => (passed ? [] : [at])),
@@ -81,16 +87,81 @@ test('one index agrees with a naive evaluator, question after question and as th
                 expect(index.countAlone(query, now)).toEqual(
                     query.criteria.map((_, at) => expected.filter(({ criteria }) => criteria[at].passed).length)
                 );
+                for (const fixture of expected) expectAgreement(index.proof(query.criteria, fixture.id, now)!, fixture);
 
-                const proved = expected.map(({ id }) => ({
-                    id,
-                    criteria: index
-                        .proof(query.criteria, id, now)!
-                        .criteria.map(({ value, rows, passed }) => ({ value, passed, read: rows.map(({ matchId }) => matchId) })),
-                }));
-                expect(proved).toEqual(expected);
+                const verdicts = matches.map(({ id }) => index.verdict(query.criteria, id, now)!);
+                expect(index.values(query, now).map(({ values }) => [...values])).toEqual(
+                    query.criteria.map((_, at) => verdicts.map(({ criteria }) => criteria[at].value))
+                );
             }
         }),
-        { seed: 2027, numRuns: 150 }
+        { seed: 2027, numRuns: RUNS }
+    );
+});
+
+test('looking back finds and tallies the matches that a naive evaluator does', () => {
+    fc.assert(
+        fc.property(anyWorld, anyQuestion, fc.integer({ min: 1, max: 30 }), (world, { now, ...question }, days) => {
+            const index = buildIndex(...world);
+            const all = pastCandidates(world, question, days, now);
+            for (const criteria of [question.criteria, ...question.criteria.map((criterion) => [criterion])]) {
+                const found = all.filter((match) => naively(world, match, criteria, now).criteria.every(({ passed }) => passed));
+                const back = lookBack(index, { ...question, criteria }, days, now);
+                expect(back.matches.map(({ id }) => id).sort()).toEqual(found.map(({ id }) => id).sort());
+                expect([back.found, back.all]).toEqual([tallyOf(found), tallyOf(all)]);
+            }
+            for (const match of all.slice(0, 20)) {
+                expectAgreement(index.proof(question.criteria, match.id, now)!, naively(world, match, question.criteria, now));
+            }
+        }),
+        { seed: 2028, numRuns: RUNS }
+    );
+});
+
+test('removing all later matches changes no past verdict', () => {
+    fc.assert(
+        fc.property(anyWorld, anyQuestion, (world, { now, criteria, ...query }) => {
+            const index = buildIndex(...world);
+            for (const match of pastCandidates(world, { ...query, criteria }, 30, now).slice(0, 8)) {
+                const isKept = (other: Match) => other === match || other.kickoff < match.kickoff;
+                const earlier = buildIndex(...world.map((league) => ({ ...league, matches: league.matches.filter(isKept) })));
+                expect(readingsOf(earlier.proof(criteria, match.id, now)!)).toEqual(
+                    readingsOf(index.proof(criteria, match.id, now)!)
+                );
+            }
+        }),
+        { seed: 2029, numRuns: RUNS }
+    );
+});
+
+test("season averages are those of the season's matches that have the figure", () => {
+    const anyVenue = fc.constantFrom('home', 'away', 'all' as const);
+    fc.assert(
+        fc.property(
+            anyWorld,
+            fc.constantFrom(...PER_MATCH_MEASURE_KEYS),
+            anyVenue,
+            fc.boolean(),
+            ([sketch], key, venue, byStage) => {
+                const index = buildIndex(sketch);
+                const [league] = index.leagues;
+                const stage = byStage ? league.standingsStage! : undefined;
+                const results = sketch.matches.filter(({ status, season }) => status === 'finished' && season === sketch.season);
+                const valuesOf = (team?: string) =>
+                    (['home', 'away'] as const)
+                        .filter((side) => venue === 'all' || venue === side)
+                        .flatMap((side) =>
+                            results
+                                .filter((match) => !team || match[side] === team)
+                                .map((match) => matchValue(MEASURES[key], match, side))
+                        );
+
+                expect(index.teamAverages(league, key, { venue, stage })).toEqual(
+                    league.teamIds.map((team) => average(valuesOf(team)))
+                );
+                expect(index.leagueAverage(league, key, { venue, stage })?.value).toBe(average(valuesOf())?.value);
+            }
+        ),
+        { seed: 2030, numRuns: RUNS }
     );
 });

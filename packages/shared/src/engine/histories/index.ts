@@ -24,7 +24,9 @@ export class Histories {
 
     of({ subject, venue, scope }: MatchChoice): HistoryColumns {
         const key = subject + venue + scope;
-        const columns = this.known.get(key) ?? FAMILIES[subject].historiesOf(this.fixtures, { subject, venue, scope }, (choice) => this.of(choice));
+        const columns =
+            this.known.get(key) ??
+            FAMILIES[subject].historiesOf(this.fixtures, { subject, venue, scope }, (choice) => this.of(choice));
         this.known.set(key, columns);
         return columns;
     }

@@ -41,7 +41,13 @@ function doubled({ sides, scorelines }: SideList): SideList {
     return list;
 }
 
-function gatherRange(gathered: Gathered, columns: HistoryColumns, fixtures: FixtureColumns, range: LeagueRange, choice: MatchChoice): void {
+function gatherRange(
+    gathered: Gathered,
+    columns: HistoryColumns,
+    fixtures: FixtureColumns,
+    range: LeagueRange,
+    choice: MatchChoice
+): void {
     const { league, end } = range;
     const { matches, sideLimits } = fixtures;
     const { from, to } = columns;
@@ -59,7 +65,11 @@ function gatherRange(gathered: Gathered, columns: HistoryColumns, fixtures: Fixt
         const sideLimit = sideLimits[position];
         from[position] = length;
         // A link is to the earlier match's side of this match's home team, so following it from the away side swaps it.
-        for (let side = previousMeetings[match]; (side | 1) !== noMeeting && side >= oldestSide; side = previousMeetings[side >> 1] ^ (side & 1)) {
+        for (
+            let side = previousMeetings[match];
+            (side | 1) !== noMeeting && side >= oldestSide;
+            side = previousMeetings[side >> 1] ^ (side & 1)
+        ) {
             if (side >= sideLimit || (side & 1) === otherVenue || (seasons && seasons[side >> 1] !== seasons[match])) continue;
             if (length === sides.length) ({ sides, scorelines } = gathered.list = doubled(gathered.list));
             sides[length] = side;
@@ -75,7 +85,11 @@ function meetingsIn({ league, number, opponent }: Pairing, venue: MatchChoice['v
     return keepMatches(played, (match) => league.home[match] === opponent || league.away[match] === opponent);
 }
 
-function withOtherLeagues(own: HistoryColumns, { context, ranges, matches }: FixtureColumns, { venue }: MatchChoice): HistoryColumns {
+function withOtherLeagues(
+    own: HistoryColumns,
+    { context, ranges, matches }: FixtureColumns,
+    { venue }: MatchChoice
+): HistoryColumns {
     const columns = { ...own, from: own.from.slice(), to: own.to.slice(), older: new Map() };
     function addAt(position: number, league: StoredLeague, match: number): void {
         const [from, to] = [own.from[position], own.to[position]];

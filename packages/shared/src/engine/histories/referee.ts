@@ -8,7 +8,12 @@ export const namesReferee = ({ league, match }: Fixture): boolean => league.refe
 /** The matches of the fixture's referee, from the home side. */
 export const refereeFamily: HistoryFamily = {
     historiesOf: (fixtures, choice, others) =>
-        storedHistories(fixtures, choice, { kind: 'referee', numbersIn: (league) => league.matchReferees, participants: fixtures.context.referees }, others),
+        storedHistories(
+            fixtures,
+            choice,
+            { kind: 'referee', numbersIn: (league) => league.matchReferees, participants: fixtures.context.referees },
+            others
+        ),
     matchesOf: ({ referees }, fixture) =>
         (namesReferee(fixture) ? referees.of(fixture.league, fixture.league.refereeOf(fixture.match)).memberships : []).map(
             ({ league, number }) => ({ league, includes: (match) => league.refereeOf(match) === number })

@@ -56,7 +56,8 @@ function fillRange(columns: HistoryColumns, fixtures: FixtureColumns, range: Lea
         const end = starts[list + 1];
         let from = latestFroms[list] || starts[list];
         while (from < end && sides[from] >= sideLimit) from++;
-        const to = sides[end - 1] >= oldestSide ? end : latestTos[list] || (latestTos[list] = firstBelow(sides, from, end, oldestSide));
+        const to =
+            sides[end - 1] >= oldestSide ? end : latestTos[list] || (latestTos[list] = firstBelow(sides, from, end, oldestSide));
         froms[position] = latestFroms[list] = from;
         tos[position] = to > from ? to : from;
         if (listNumbers) listNumbers[position] = list;
@@ -69,10 +70,18 @@ function keepSeason(columns: HistoryColumns, position: number, league: StoredLea
     const { from, to, older } = columns;
     const whole = { league, list: league.lists, from: from[position], to: to[position], older: null };
     to[position] = from[position];
-    older.set(position, keepMatches(whole, (match) => league.seasonOf(match) === league.seasonOf(fixture)));
+    older.set(
+        position,
+        keepMatches(whole, (match) => league.seasonOf(match) === league.seasonOf(fixture))
+    );
 }
 
-function withOtherLeagues(own: HistoryColumns, fixtures: FixtureColumns, subject: StoredSubject, participants: Participants): HistoryColumns {
+function withOtherLeagues(
+    own: HistoryColumns,
+    fixtures: FixtureColumns,
+    subject: StoredSubject,
+    participants: Participants
+): HistoryColumns {
     const columns = { ...own, from: own.from.slice(), to: own.to.slice(), older: new Map() };
     const { matches } = fixtures;
     for (const { league, start, end } of fixtures.ranges) {
@@ -82,7 +91,13 @@ function withOtherLeagues(own: HistoryColumns, fixtures: FixtureColumns, subject
         for (let position = start; position < end; position++) {
             const match = matches[position];
             const participant = shared[numbers[match]];
-            if (participant) setHistory(columns, position, league, before(participants.historyOf(participant, subject.kind), league.kickoffs[match]));
+            if (participant)
+                setHistory(
+                    columns,
+                    position,
+                    league,
+                    before(participants.historyOf(participant, subject.kind), league.kickoffs[match])
+                );
         }
     }
     return columns;

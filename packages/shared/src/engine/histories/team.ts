@@ -7,7 +7,8 @@ import type { HistoryFamily, MatchesInLeague } from './types';
 export function matchesOfTeam({ league, number }: Membership, venue: MatchChoice['venue']): MatchesInLeague {
     return {
         league,
-        includes: (match) => (venue !== 'away' && league.home[match] === number) || (venue !== 'home' && league.away[match] === number),
+        includes: (match) =>
+            (venue !== 'away' && league.home[match] === number) || (venue !== 'home' && league.away[match] === number),
     };
 }
 
@@ -15,7 +16,12 @@ export function matchesOfTeam({ league, number }: Membership, venue: MatchChoice
 export function teamFamily(side: TeamSide): HistoryFamily {
     return {
         historiesOf: (fixtures, choice, others) =>
-            storedHistories(fixtures, choice, { kind: choice.venue, numbersIn: (league) => league[side], participants: fixtures.context.clubs }, others),
+            storedHistories(
+                fixtures,
+                choice,
+                { kind: choice.venue, numbersIn: (league) => league[side], participants: fixtures.context.clubs },
+                others
+            ),
         matchesOf: ({ clubs }, { league, match }, { venue }) =>
             clubs.of(league, league[side][match]).memberships.map((membership) => matchesOfTeam(membership, venue)),
         nameOf: ({ league, match }) => league.teamNames[league[side][match]],

@@ -24,7 +24,9 @@ interface JudgedCriterion {
 function findingsOf(question: Question, part: Part, value: number | null): PartFindings {
     const measure = findMeasure(part.criterion.measureKey);
     if (!measure || !isValidCriterion(part.criterion)) return { ...NOTHING_READ, missing: 'invalidCriterion' };
-    return measure.kind === 'table' ? tableFindings(question, part.subject as TeamSide, measure, value) : matchFindings(question, part, measure, value);
+    return measure.kind === 'table'
+        ? tableFindings(question, part.subject as TeamSide, measure, value)
+        : matchFindings(question, part, measure, value);
 }
 
 /** The values and the verdict come from the evaluation that runs filters. The findings only explain them. */
@@ -39,7 +41,17 @@ function judge(question: Question, criterion: Criterion): JudgedCriterion {
         const { missing, available, skipped, fillsWindow, unresolvedInStreak, unresolvedMatches } = findings[position];
         const value = values[position];
         const passed = joinsTwoTeams(subject) ? null : value !== null && satisfies(value, comparator, threshold);
-        return { subject: part.subject, value, missing, passed, available, skipped, fillsWindow, unresolved: unresolvedMatches.length, unresolvedInStreak };
+        return {
+            subject: part.subject,
+            value,
+            missing,
+            passed,
+            available,
+            skipped,
+            fillsWindow,
+            unresolved: unresolvedMatches.length,
+            unresolvedInStreak,
+        };
     }
 
     const passed = evaluation.matching([criterion], ONLY).length > 0;

@@ -105,7 +105,11 @@ export function matchFindings(question: Question, part: Part, measure: MatchMeas
             goalsAgainst: atHome ? match.awayGoals : match.homeGoals,
             figures: read === null ? [] : figuresBehind(examinedMatch, measure),
             value: read,
-            met: read !== null && (isStreak || hasMatchCondition(criterion) ? score === 1 && isInRun : wouldPass(read, criterion, scope === 'season' ? used.length : criterion.window)),
+            met:
+                read !== null &&
+                (isStreak || hasMatchCondition(criterion)
+                    ? score === 1 && isInRun
+                    : wouldPass(read, criterion, scope === 'season' ? used.length : criterion.window)),
             endedStreak: examinedMatch === endOfStreak,
         };
     }
@@ -116,7 +120,10 @@ export function matchFindings(question: Question, part: Part, measure: MatchMeas
         skipped: examined.length - used.length,
         fillsWindow: isStreak && value === criterion.window && scope !== 'season' && !isStreakWithinWindow(criterion),
         unresolvedMatches,
-        unresolvedInStreak: isStreak && value ? unresolvedMatches.filter(({ kickoff }) => !endOfStreak || kickoff > kickoffOf(endOfStreak)).length : 0,
+        unresolvedInStreak:
+            isStreak && value
+                ? unresolvedMatches.filter(({ kickoff }) => !endOfStreak || kickoff > kickoffOf(endOfStreak)).length
+                : 0,
         evidence: () => ({
             rows: examined.map(rowOf),
             calculation: value === null ? null : calculationOf(criterion, measure, used, value),

@@ -19,14 +19,16 @@ const stageOf = ({ league, tables }: TableEntry): number => tables.past?.stage ?
 /** Whether a match has a team of the entry's own table, which leaves out the other groups' matches. */
 function isOfTable(entry: TableEntry, match: number): boolean {
     const { home, away } = entry.league;
-    return [home[match], away[match]].some((team) => cellOf(entry, TABLE_COLUMNS.table, team) === cellOf(entry, TABLE_COLUMNS.table));
+    return [home[match], away[match]].some(
+        (team) => cellOf(entry, TABLE_COLUMNS.table, team) === cellOf(entry, TABLE_COLUMNS.table)
+    );
 }
 
 function unresolvedOf(entry: TableEntry, now: number): MatchSummary[] {
     const { league, tables } = entry;
     const stage = stageOf(entry);
     const includes = (match: number): boolean =>
-        (league.stageOf(match) === stage || league.stageOf(match) === league.stages[stage].carries?.stage) && isOfTable(entry, match);
+        (league.stageOf(match) === stage || league.stageOf(match) === league.stages[stage].carries) && isOfTable(entry, match);
     return unresolvedAmong([{ league, includes }], 0, tables.past?.until ?? now, (match) => isOverdue(match, now));
 }
 
@@ -47,9 +49,10 @@ function proveTable(entry: TableEntry, { formula }: TableMeasure): TableProof {
     const { league, team, opponent } = entry;
     const stage = league.stages[stageOf(entry)];
     const table = (entry.tables.past ?? stage).tables[cellOf(entry, TABLE_COLUMNS.table) - 1];
-    const rows = standingsOf([table], league.id, league.teamIds).map(
-        (standing, above): TableRow => ({ ...standing, team: league.teamNames[table.rows[above].team] })
-    );
+    const rows = standingsOf([table], league.id, league.teamIds).map((standing, above): TableRow => ({
+        ...standing,
+        team: league.teamNames[table.rows[above].team],
+    }));
     const rowOf = (wanted: number): TableRow | undefined => rows[table.rows.findIndex((row) => row.team === wanted)];
     const role = roleOf([formula.left, formula.right]);
     const compared = role && { leader: rows[0], last: rows[rows.length - 1], opponent: rowOf(opponent) }[role];
@@ -73,7 +76,12 @@ function calculationOf({ tables, team, opponent }: TableEntry, { formula }: Tabl
     return { left, operator: formula.operator === 'gap' ? 'minus' : formula.operator, right, result };
 }
 
-export function tableFindings({ fixture, evaluation, now }: Question, side: TeamSide, measure: TableMeasure, value: number | null): PartFindings {
+export function tableFindings(
+    { fixture, evaluation, now }: Question,
+    side: TeamSide,
+    measure: TableMeasure,
+    value: number | null
+): PartFindings {
     const entry = evaluation.tables.entryOf(fixture, side);
     if (!entry || cellOf(entry, TABLE_COLUMNS.table) === 0) return { ...NOTHING_READ, missing: 'noTable' };
 
@@ -83,6 +91,10 @@ export function tableFindings({ fixture, evaluation, now }: Question, side: Team
         missing: value === null ? whyMissing : null,
         available: Number(value !== null),
         unresolvedMatches: unresolvedOf(entry, now),
-        evidence: () => ({ rows: [], calculation: value === null ? null : calculationOf(entry, measure, value), table: proveTable(entry, measure) }),
+        evidence: () => ({
+            rows: [],
+            calculation: value === null ? null : calculationOf(entry, measure, value),
+            table: proveTable(entry, measure),
+        }),
     };
 }

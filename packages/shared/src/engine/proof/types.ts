@@ -11,7 +11,10 @@ export interface Question {
 }
 
 /** What a part read. Its evidence is put together only when a proof is opened. */
-export interface PartFindings extends Pick<PartVerdict, 'missing' | 'available' | 'skipped' | 'fillsWindow' | 'unresolvedInStreak'> {
+export interface PartFindings extends Pick<
+    PartVerdict,
+    'missing' | 'available' | 'skipped' | 'fillsWindow' | 'unresolvedInStreak'
+> {
     unresolvedMatches: MatchSummary[];
     evidence(): Pick<PartProof, 'rows' | 'calculation' | 'table'>;
 }

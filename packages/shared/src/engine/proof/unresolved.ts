@@ -18,12 +18,19 @@ export function awaitingMatches(league: StoredLeague): number[] {
 }
 
 /** Those of the matches from `since` up to `until` that have no result though `isDue` says that they should, newest first. */
-export function unresolvedAmong(sources: MatchesInLeague[], since: number, until: number, isDue: (match: MatchSummary) => boolean): MatchSummary[] {
+export function unresolvedAmong(
+    sources: MatchesInLeague[],
+    since: number,
+    until: number,
+    isDue: (match: MatchSummary) => boolean
+): MatchSummary[] {
     const [first, last] = [since / MINUTE, until / MINUTE];
     return sources
         .flatMap(({ league, includes }) => {
             const { kickoffs } = league;
-            const inPeriod = awaitingMatches(league).filter((match) => kickoffs[match] < last && kickoffs[match] >= first && includes(match));
+            const inPeriod = awaitingMatches(league).filter(
+                (match) => kickoffs[match] < last && kickoffs[match] >= first && includes(match)
+            );
             return inPeriod.map((match) => league.summary(match));
         })
         .filter(isDue)

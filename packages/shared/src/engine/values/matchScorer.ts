@@ -48,7 +48,8 @@ function overScorelines(scoreOf: ScoreOf): TotalsIn {
     function learnTwo(league: StoredLeague, list: SideList, pair: number): number {
         const score = learnOne(league, list, 2 * pair) + learnOne(league, list, 2 * pair + 1);
         const { scorelines, scorelinePairs } = list;
-        if (scorelines[2 * pair] !== ODD_SCORELINE && scorelines[2 * pair + 1] !== ODD_SCORELINE) ofTwo[scorelinePairs[pair]] = score;
+        if (scorelines[2 * pair] !== ODD_SCORELINE && scorelines[2 * pair + 1] !== ODD_SCORELINE)
+            ofTwo[scorelinePairs[pair]] = score;
         return score;
     }
 
@@ -60,7 +61,8 @@ function overScorelines(scoreOf: ScoreOf): TotalsIn {
             let total = (from - to) * BIAS;
             if (from & 1) total += ofOne[scorelines[from]] || learnOne(league, list, from);
             if (to & 1) total += ofOne[scorelines[to - 1]] || learnOne(league, list, to - 1);
-            for (let pair = (from + 1) >> 1, end = to >> 1; pair < end; pair++) total += scores[pairs[pair]] || learnTwo(league, list, pair);
+            for (let pair = (from + 1) >> 1, end = to >> 1; pair < end; pair++)
+                total += scores[pairs[pair]] || learnTwo(league, list, pair);
             return total;
         };
     };
@@ -105,7 +107,10 @@ function overTwoFigures(scoreOf: ScoreOf, one: number, other: number): TotalsIn 
                 const first = firsts[match];
                 const second = seconds[match];
                 const key = 2 * first + 32 * second + (side & 1);
-                total += (first | second) & overflow ? scoreOf(league, side) + BIAS : scores[key] || (scores[key] = scoreOf(league, side) + BIAS);
+                total +=
+                    (first | second) & overflow
+                        ? scoreOf(league, side) + BIAS
+                        : scores[key] || (scores[key] = scoreOf(league, side) + BIAS);
             }
             return total;
         };
@@ -172,5 +177,7 @@ export function scorerKeyOf(criterion: Criterion): string {
 
 export function scorerFor({ scorers }: DayContext, criterion: Criterion, measure: MatchMeasure): MatchScorer {
     const { perMatchComparator = 'eq', perMatchValue = 1 } = criterion;
-    return scorers.get(scorerKeyOf(criterion), () => scorerOf(measure, hasMatchCondition(criterion) ? rangeOf(perMatchComparator, perMatchValue) : undefined));
+    return scorers.get(scorerKeyOf(criterion), () =>
+        scorerOf(measure, hasMatchCondition(criterion) ? rangeOf(perMatchComparator, perMatchValue) : undefined)
+    );
 }

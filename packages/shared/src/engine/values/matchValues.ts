@@ -66,7 +66,12 @@ function seasonReader(job: Job, seasonTotals: SeasonTotals): RangeReader {
             const slot = 2 * listNumbers[position];
             const knownFrom = known[slot] - 1;
             const carries = knownFrom >= from && knownFrom < to;
-            const total = carries && knownFrom === from ? known[slot + 1] : carries ? known[slot + 1] + rangeTotal(from, knownFrom) : rangeTotal(from, to);
+            const total =
+                carries && knownFrom === from
+                    ? known[slot + 1]
+                    : carries
+                      ? known[slot + 1] + rangeTotal(from, knownFrom)
+                      : rangeTotal(from, to);
             if (knownFrom !== from && from < to) {
                 known[slot] = from + 1;
                 known[slot + 1] = total;
@@ -74,7 +79,8 @@ function seasonReader(job: Job, seasonTotals: SeasonTotals): RangeReader {
 
             const gaps = total < gapless ? 0 : gapsIn(total);
             const count = to - from - gaps;
-            if (total !== latestTotal || count !== latestCount) value = count < window ? NaN : aggregate(total - gaps * NO_DATA, count);
+            if (total !== latestTotal || count !== latestCount)
+                value = count < window ? NaN : aggregate(total - gaps * NO_DATA, count);
             latestTotal = total;
             latestCount = count;
             values[position] = from < to ? value : walkAt(position, rangeTotal);
@@ -85,7 +91,8 @@ function seasonReader(job: Job, seasonTotals: SeasonTotals): RangeReader {
 
 function walkingReader({ positions, values, walkAt }: Job): RangeReader {
     return ({ end }, next, rangeTotal) => {
-        for (let position = positions[next]; position < end; position = positions[++next]) values[position] = walkAt(position, rangeTotal);
+        for (let position = positions[next]; position < end; position = positions[++next])
+            values[position] = walkAt(position, rangeTotal);
         return next;
     };
 }

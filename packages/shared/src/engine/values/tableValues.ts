@@ -9,13 +9,15 @@ type TableReader = (rows: Int32Array, team: number, opponent: number) => number;
 
 const OPPONENT_COLUMNS = { opponentPosition: TABLE_COLUMNS.position, opponentPoints: TABLE_COLUMNS.points };
 
-export const readsOpponent = (operand?: TableOperand): operand is keyof typeof OPPONENT_COLUMNS => operand !== undefined && operand in OPPONENT_COLUMNS;
+export const readsOpponent = (operand?: TableOperand): operand is keyof typeof OPPONENT_COLUMNS =>
+    operand !== undefined && operand in OPPONENT_COLUMNS;
 
 export function operandReader(operand: TableOperand): TableReader {
     const rowLength = TABLE_ROW_LENGTH;
     if (readsOpponent(operand)) {
         const column = OPPONENT_COLUMNS[operand];
-        return (rows, team, opponent) => (opponent >= 0 && rows[opponent * rowLength] === rows[team * rowLength] ? rows[opponent * rowLength + column] : NaN);
+        return (rows, team, opponent) =>
+            opponent >= 0 && rows[opponent * rowLength] === rows[team * rowLength] ? rows[opponent * rowLength + column] : NaN;
     }
     const column = TABLE_COLUMNS[operand];
     return (rows, team) => rows[team * rowLength + column];
@@ -28,7 +30,10 @@ function valueReader({ formula: { operator, left, right }, fromSeasonStart }: Ta
     const mustHave = fromSeasonStart ? TABLE_COLUMNS.table : TABLE_COLUMNS.played;
     const rowLength = TABLE_ROW_LENGTH;
     const read: TableReader =
-        operator === 'itself' ? readLeft : (rows, team, opponent) => applyTableFormula(operator, readLeft(rows, team, opponent), readRight(rows, team, opponent));
+        operator === 'itself'
+            ? readLeft
+            : (rows, team, opponent) =>
+                  applyTableFormula(operator, readLeft(rows, team, opponent), readRight(rows, team, opponent));
     return (rows, team, opponent) => (rows[team * rowLength + mustHave] > 0 ? read(rows, team, opponent) : NaN);
 }
 
@@ -62,5 +67,7 @@ export function readTableValues(
         return next;
     }
 
-    forEachRange(fixtures, positions, (range, next) => (isPast || range.league.kind === 'cup' ? inAnyTable : inCurrentTable)(range, next));
+    forEachRange(fixtures, positions, (range, next) =>
+        (isPast || range.league.kind === 'cup' ? inAnyTable : inCurrentTable)(range, next)
+    );
 }

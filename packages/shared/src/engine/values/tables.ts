@@ -31,7 +31,8 @@ interface OwnLeague extends Membership {
     match: number;
 }
 
-const latestMatch = ({ league, number }: Membership): number => Math.max(league.home.lastIndexOf(number), league.away.lastIndexOf(number));
+const latestMatch = ({ league, number }: Membership): number =>
+    Math.max(league.home.lastIndexOf(number), league.away.lastIndexOf(number));
 
 function latestResultBefore({ league, number }: Membership, time: number): number {
     const history = before(storedHistory(league, firstListOf('all', league.teamCount) + number, 0), time / MINUTE);
@@ -45,7 +46,10 @@ export function ownLeagueOf(memberships: Membership[], time?: number): OwnLeague
         .filter(({ league }) => league.kind === 'league')
         .map((each) => ({ ...each, match: time === undefined ? latestMatch(each) : latestResultBefore(each, time) }))
         .filter(({ match }) => time === undefined || match >= 0)
-        .reduce<OwnLeague | undefined>((latest, each) => (latest && kickoffOf(latest) >= kickoffOf(each) ? latest : each), undefined);
+        .reduce<OwnLeague | undefined>(
+            (latest, each) => (latest && kickoffOf(latest) >= kickoffOf(each) ? latest : each),
+            undefined
+        );
 }
 
 /** Finds the tables that some fixtures read: the current ones, or those at the start of each past fixture's day, UTC. */
@@ -68,7 +72,9 @@ export class TableFinder {
         const own = ownLeagueOf(clubs.of(league, team).memberships, time);
         const rival = ownLeagueOf(clubs.of(league, opponent).memberships, time);
         const tables = own && this.tablesOf(own.league, own.match, time);
-        return tables ? { league: own.league, tables, team: own.number, opponent: rival?.league === own.league ? rival.number : NOBODY } : null;
+        return tables
+            ? { league: own.league, tables, team: own.number, opponent: rival?.league === own.league ? rival.number : NOBODY }
+            : null;
     }
 
     private tablesOf(league: StoredLeague, match: number, time?: number): Tables | null {
@@ -80,7 +86,10 @@ export class TableFinder {
         let tables = byDay.get(time + season);
         if (tables === undefined) {
             const found = history.at(season, time);
-            tables = found && { rows: tableRowsOf(found.tables, league.teamCount), past: { stage: found.stage, tables: found.tables, until: time } };
+            tables = found && {
+                rows: tableRowsOf(found.tables, league.teamCount),
+                past: { stage: found.stage, tables: found.tables, until: time },
+            };
             byDay.set(time + season, tables);
         }
         return tables;
