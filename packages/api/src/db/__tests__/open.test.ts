@@ -10,12 +10,12 @@ const lockedBy = (owner: string) => temporaryFolder({ 'lock/held': '', 'lock-own
 it('keeps an embedded database to one opener, and its data for the next, also after a first start was cut short', async () => {
     const folder = temporaryFolder({ 'postgres.new/PG_VERSION': 'half-made' });
     const first = await openDatabase(folder);
-    await first.query(`INSERT INTO league_revisions (league_id, revision) VALUES ('eng.1', 7)`);
+    await first.query(`INSERT INTO accounts (email, password_hash) VALUES ('fan@example.com', '')`);
     await expect(openDatabase(folder)).rejects.toThrow(DatabaseInUseError);
     await first.close();
 
     const second = await openDatabase(folder);
-    expect(await second.query('SELECT revision FROM league_revisions')).toEqual([{ revision: 7 }]);
+    expect(await second.query('SELECT email FROM accounts')).toEqual([{ email: 'fan@example.com' }]);
     await second.close();
 });
 

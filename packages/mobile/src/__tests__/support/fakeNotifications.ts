@@ -14,6 +14,8 @@ const untouched = () => ({
     channels: new Set<string>(),
     showsInFront: false,
     scheduled: new Map<string, Request>(),
+    /** Still listed as scheduled, but with no alarm behind them. */
+    disarmed: new Set<string>(),
     /** The title of each notification that the user has seen, in order. */
     shown: [] as string[],
 });
@@ -32,9 +34,12 @@ export const phone = {
     ...untouched(),
     reset: () => void Object.assign(phone, untouched()),
     scheduledTimes: () => [...phone.scheduled.values()].map(timeOf),
+    /** Android clears the alarms, and expo-notifications keeps its list. */
+    forceStop: () => void (phone.disarmed = new Set(phone.scheduled.keys())),
     /** Shows what is scheduled up to this time. */
     reach(time: number) {
         for (const request of [...phone.scheduled.values()].filter((request) => timeOf(request)! <= time)) {
+            if (phone.disarmed.has(request.identifier)) continue;
             phone.scheduled.delete(request.identifier);
             show(request);
         }
@@ -60,6 +65,7 @@ export const fakeNotificationsModule = {
     },
     async scheduleNotificationAsync(request: Request) {
         const hasRoom = Platform.OS !== 'ios' || phone.scheduled.size < IOS_LIMIT || phone.scheduled.has(request.identifier);
+        phone.disarmed.delete(request.identifier);
         if (timeOf(request) === null) show(request);
         else if (hasRoom) phone.scheduled.set(request.identifier, request);
         return request.identifier;

@@ -8,7 +8,7 @@ import { TEST_NOW } from './testServices';
 const FEED_TOKEN = 'token-of-the-feed';
 
 // The phone presets have no network of their own, so requests leave through axios's adapter for Node.
-const nodeAdapter = (require('axios/dist/node/axios.cjs') as AxiosStatic).getAdapter('http');
+export const nodeAdapter = (require('axios/dist/node/axios.cjs') as AxiosStatic).getAdapter('http');
 
 /** The real backend in a process of its own, with an empty database, for the tests of one file. */
 export function realBackend() {
@@ -28,6 +28,7 @@ export function realBackend() {
 
     return {
         connect,
+        address: () => server.url,
         /** Gives the matches' ids. */
         async feed(...matches: object[]): Promise<string[]> {
             const headers = { Authorization: `Bearer ${FEED_TOKEN}` };

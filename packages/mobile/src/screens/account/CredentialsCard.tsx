@@ -98,7 +98,7 @@ export function CredentialsCard({ onSignedIn }: { onSignedIn(): void }): ReactEl
             {shown.password && <InlineNote tone="fail" message={t(`account.problems.${shown.password}`, LIMITS)} />}
             {!shown.password && way === 'signUp' && <MutedText>{t('account.passwordHint', LIMITS)}</MutedText>}
             {failure && <InlineNote tone="fail" message={failure} />}
-            <ActionButton label={t(`account.${way}`)} busy={busy} onPress={submit} />
+            <ActionButton label={t(`account.${way}`)} busy={busy} onPress={() => void submit()} />
         </Panel>
     );
 }

@@ -1,10 +1,10 @@
-import { encodeFilterLink, payloadOfLink, TEMPLATES } from '@football-filter/shared';
+import { DAY, encodeFilterLink, payloadOfLink, TEMPLATES } from '@football-filter/shared';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { someLeagues } from '@/__tests__/support/someLeagues';
-import { createTestServices } from '@/__tests__/support/testServices';
+import { createTestServices, TEST_NOW } from '@/__tests__/support/testServices';
 import { BackendFailure } from '@/services/http';
-import { resyncLeague } from '@/state/sync';
+import { resyncLeague, syncLeagues } from '@/state/sync';
 
 const IDS = ['de.1', 'es.1', 'es.2', 'tr.1'] as const;
 const snapshots = someLeagues({}, [...IDS]);
@@ -47,10 +47,10 @@ it('lists the own country first, and searches without case or accents', async ()
         'Segunda División, Spain, Downloaded',
         'Bundesliga, Germany, Downloaded',
     ]);
-    await fireEvent.changeText(screen.getByLabelText('Search leagues or countries'), 'SUPER');
+    await fireEvent.changeText(screen.getByLabelText('Search leagues or teams'), 'SUPER');
     expect(leagueRows()).toEqual([expect.stringMatching(/^Süper Lig/)]);
-    await fireEvent.changeText(screen.getByLabelText('Search leagues or countries'), 'atlantis');
-    expect(screen.getByText('No league found')).toBeOnTheScreen();
+    await fireEvent.changeText(screen.getByLabelText('Search leagues or teams'), 'atlantis');
+    expect(screen.getByText('No league or team found')).toBeOnTheScreen();
 });
 
 it('shows why a league failed, and retries it by hand', async () => {
@@ -58,12 +58,12 @@ it('shows why a league failed, and retries it by hand', async () => {
     const { store } = await renderApp('/competitions', services);
     services.backend.failure = new BackendFailure('timeout');
     await act(() => store.dispatch(resyncLeague('es.1')));
-    expect(screen.getByText('2026/27 · Failed')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /La Liga, Spain, Failed/ })).toBeOnTheScreen();
     expect(screen.getByText(/^The server took too long\. Next try/)).toBeOnTheScreen();
 
     services.backend.failure = null;
     await fireEvent.press(screen.getByRole('button', { name: 'Retry La Liga, Spain' }));
-    expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+    expect(await screen.findByText('Synced')).toBeOnTheScreen();
 });
 
 it('says how old its data is when the backend is down, and when offline', async () => {
@@ -75,4 +75,44 @@ it('says how old its data is when the backend is down, and when offline', async 
     await act(async () => services.network.setOnline(false));
     expect(screen.getByText(/^Offline – data from \d Jan/)).toBeOnTheScreen();
     expect(leagueRows()).toHaveLength(4);
+});
+
+it('gives the age of the data held, with a warning, when one league fails in the daily sync', async () => {
+    let now = TEST_NOW;
+    const services = createTestServices({ snapshots, clock: () => now });
+    const { store } = await renderApp('/settings', services);
+    const { backend } = services;
+    const answer = backend.snapshot.bind(backend);
+    backend.snapshots = someLeagues({ goals: 2 }, [...IDS]);
+    backend.snapshot = (id, ...rest) => (id === 'es.1' ? Promise.reject(new BackendFailure('refused', 'internal')) : answer(id, ...rest));
+    now += 2 * DAY;
+    await act(() => store.dispatch(syncLeagues()));
+
+    expect(screen.getByText(/^1 league could not be updated – data from 6 Jan/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Last updated: 6 Jan/)).toBeOnTheScreen();
+    await act(async () => services.network.setOnline(false));
+    expect(screen.getByText(/^Offline – data from 6 Jan/)).toBeOnTheScreen();
+});
+
+it('offers another address on a first run that cannot reach its server, and keeps only one that answers', async () => {
+    const services = createTestServices({ firstRun: true, snapshots });
+    const check = jest.spyOn(services.server, 'check').mockRejectedValueOnce(new BackendFailure('garbled')).mockResolvedValue();
+    services.backend.failure = new BackendFailure('unreachable');
+    await renderApp('/', services);
+    await fireEvent.press(await screen.findByRole('button', { name: 'Change server' }));
+    async function connectTo(typed: string) {
+        await fireEvent.changeText(screen.getByLabelText('Server address'), typed);
+        await fireEvent.press(screen.getByRole('button', { name: 'Connect' }));
+    }
+
+    await connectTo('my server');
+    expect(screen.getByText(/^Enter an address/)).toBeOnTheScreen();
+    await connectTo('wrong.example');
+    expect(screen.getByText(/not a server for this app/)).toBeOnTheScreen();
+    expect(services.server.address).toBe(services.server.builtInAddress);
+
+    services.backend.failure = null;
+    await connectTo(' football.example/ ');
+    expect(await screen.findByText('4 of 4 leagues downloaded')).toBeOnTheScreen();
+    expect(check.mock.calls).toEqual([['https://wrong.example'], ['https://football.example']]);
 });

@@ -13,7 +13,7 @@ import { BackendFailure } from '@/services/http';
 const BELL = 'Notify me about Alder vs Birch';
 
 const pass = (time: number) => act(() => jest.advanceTimersByTimeAsync(time));
-const press = (name: string) => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
+const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function openWith(matches: MatchSummary[], url = '/starred') {
     for (const match of matches) await favouriteStorage.write({ match, starredAt: TEST_NOW, notify: false });
@@ -55,14 +55,14 @@ it('unstars without a swipe, and can undo it', async () => {
     expect(await favouriteStorage.readAll()).toMatchObject([{ match: WON }]);
 });
 
-it('polls each minute for live matches alone, and only while it is in front and online', async () => {
+it('asks about every favourite each minute, and only while it is in front and online', async () => {
     const listeners = new Set<(state: AppStateStatus) => void>();
     jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
         listeners.add(listener);
         return { remove: () => listeners.delete(listener) };
     });
     const moveApp = (state: AppStateStatus) =>
-        await act(async () => {
+        act(async () => {
             AppState.currentState = state;
             [...listeners].forEach((listener) => listener(state));
         });
@@ -75,7 +75,7 @@ it('polls each minute for live matches alone, and only while it is in front and 
 
     expect(screen.getByText('12′')).toBeTruthy();
     backend.liveStates[0] = { ...backend.liveStates[0], minute: 13 };
-    expect(await callsInAMinute()).toEqual(['live alder-birch']);
+    expect(await callsInAMinute()).toEqual(['live alder-birch,later']);
     expect(screen.getByText('13′')).toBeTruthy();
 
     await act(async () => network.setOnline(false));
@@ -92,7 +92,47 @@ it('polls each minute for live matches alone, and only while it is in front and 
     expect(await callsInAMinute()).toEqual([]);
 });
 
+it('says “Awaiting result”, and no minute, of a live match whose updates stopped hours ago', async () => {
+    await openWith([matchWith({ ...IN_PLAY, kickoff: TEST_NOW - 2 * DAY })]);
+    expect(screen.getByText('Awaiting result')).toBeTruthy();
+    expect(screen.queryByText(/^(12′|Live)$/)).toBeNull();
+});
+
+it('shows a change to a match that is a week away, while it is left open', async () => {
+    const later = matchWith({ kickoff: TEST_NOW + 7 * DAY });
+    const { backend } = await openWith([later]);
+    backend.liveStates = [{ ...later, status: 'postponed' }];
+    await pass(MINUTE);
+    expect(screen.getByText('Postponed')).toBeTruthy();
+});
+
+it('hides the minute, and says why, while the backend does not answer', async () => {
+    const { backend } = await openWith([matchWith({ ...IN_PLAY, kickoff: TEST_NOW })]);
+    const notice = /^Live scores are not coming through/;
+    backend.failure = new BackendFailure('refused', 'unavailable');
+    await pass(MINUTE);
+    expect(screen.queryByText('12′')).toBeNull();
+    expect(screen.getByText(notice)).toBeTruthy();
+
+    backend.failure = null;
+    await pass(MINUTE);
+    expect(screen.getByText('12′')).toBeTruthy();
+    expect(screen.queryByText(notice)).toBeNull();
+});
+
 describe('the bell', () => {
+    it('leaves the user where they went during a slow sign-in', async () => {
+        const { signIn } = await openWith([matchWith()]);
+        signIn.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 5000, 'token')));
+        await press(BELL);
+        await press('Sign in');
+        await signInAs('fan@example.com');
+        await act(async () => router.dismissTo('/settings'));
+        await pass(5000);
+        expect(screen).toHavePathname('/settings');
+        expect(phone.scheduledTimes()).toEqual([matchWith().kickoff]);
+    });
+
     async function tapBellAndSignIn() {
         await openWith([matchWith()]);
         await press(BELL);
@@ -115,7 +155,7 @@ describe('the bell', () => {
         expect(screen.getByText('Notifications are blocked for this app.')).toBeTruthy();
         const [note, bell] = screen.getAllByRole('button', { name: 'Enable in system settings' });
         await fireEvent.press(note);
-        await act(async () => void fireEvent.press(bell));
+        await fireEvent.press(bell);
         await press('Open settings');
         expect(Linking.openSettings).toHaveBeenCalledTimes(2);
         expect(phone.scheduledTimes()).toEqual([]);

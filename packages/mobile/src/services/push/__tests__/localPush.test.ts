@@ -62,11 +62,29 @@ it('announces a rearranged match anew, but not one that is running late', async 
     expect(phone.scheduledTimes()).toEqual([KICKOFF + DAY]);
 });
 
-it('shows a kick-off once where the system is late with it', async () => {
+it('takes back a kick-off that the system is an hour late with', async () => {
+    await learn();
+    now = KICKOFF + HOUR;
+    await learn();
+    reach(now);
+    expect(phone.shown).toEqual([]);
+});
+
+it('announces no kick-off of a match that has been “live” for a day', async () => {
+    await learn({ ...IN_PLAY, kickoff: now - DAY });
+    expect(phone.shown).toEqual([]);
+});
+
+it('tells how a match ended after extra time', async () => {
+    await learn({ ...WON, homeGoals: 1, ending: { extraTime: [2, 1], shootOut: null } });
+    expect(phone.shown).toEqual([`${FULL_TIME_TEXT} (aet)`]);
+});
+
+it('shows a kick-off itself, and once, where the system is late with it', async () => {
     await learn();
     now = KICKOFF + MINUTE;
     await learn();
-    expect(phone.scheduledTimes()).toEqual([KICKOFF]);
+    expect(phone.shown).toEqual([KICKOFF_TEXT]);
     await learn(IN_PLAY);
     reach(KICKOFF + 2 * MINUTE);
     expect(phone.shown).toEqual([KICKOFF_TEXT]);

@@ -150,7 +150,7 @@ describe('with the backend', () => {
 
     it('notices a session that has ended, and rings again after the next sign-in', async () => {
         const { app, credentials } = await followMatch('backend');
-        await app.services.accounts.signOut(app.services.session.token!);
+        await app.services.accounts.signOut(app.services.session.token!, app.services.server.address);
         await app.dispatch(exchangeWithBackend());
         expect(app.getState().account).toMatchObject({ email: null, expired: true });
         expect(phone.scheduled.size).toBe(0);
