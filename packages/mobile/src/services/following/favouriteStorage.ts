@@ -19,6 +19,7 @@ const favouriteSchema = z.object({
         countryCode: z.string(),
         home: z.string(),
         away: z.string(),
+        kickoff: z.number(),
         homeId: z.string().optional(),
         awayId: z.string().optional(),
     }),

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MAX_LIVE_IDS, MINUTE, SECOND } from '@football-filter/shared';
 import { someLeague, someLeagues } from '@/__tests__/support/someLeagues';
 import { createFootballClient } from '@/services/footballClient';
-import { createHttp, setTokenSource } from '@/services/http';
+import { createHttp, sendTokens } from '@/services/http';
 import { refreshLeagues, resyncLeague } from '..';
 import { FaultyServer, refuse, sendJson, sendPage, type Misbehaviour } from './support/faultyServer';
 import { TestPhone } from './support/testPhone';
@@ -13,13 +13,14 @@ const LIST = '/leagues';
 const SPAIN = '/leagues/es.1/snapshot';
 
 let server: FaultyServer;
+let http: ReturnType<typeof createHttp>;
 let phone: TestPhone;
 /** Only a path that is set to hang gets a short time-out, so that a slow machine fails nothing else. */
 const hang: Misbehaviour = () => {};
 
 beforeEach(async () => {
     server = new FaultyServer();
-    const http = createHttp(await server.listen());
+    http = createHttp(await server.listen());
     http.defaults.proxy = false;
     http.interceptors.request.use((request) => (server.faults[request.url!] === hang ? { ...request, timeout: 50 } : request));
     phone = new TestPhone(createFootballClient(http));
@@ -146,9 +147,10 @@ it('makes one request where nothing has changed', async () => {
 
 it('sends the session’s token while there is one', async () => {
     server.requests.length = 0;
-    setTokenSource(() => 'secret');
+    let token: string | null = 'secret';
+    sendTokens(http, () => token);
     await phone.backend.leagues();
-    setTokenSource(() => null);
+    token = null;
     await phone.backend.leagues();
     expect(server.requests.map(({ headers }) => headers.authorization)).toEqual(['Bearer secret', undefined]);
 });
