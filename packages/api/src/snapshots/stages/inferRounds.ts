@@ -4,12 +4,14 @@ import { groupBy } from '../../utils/collections';
 import type { LeagueMatch } from '../leagueSource';
 import { opponentsOf } from './teamsOf';
 
-/** With fewer teams than any league with a format has, the data is partial and the format says nothing. */
-const FEWEST_TEAMS = 10;
+/** With fewer teams than this, the data is likely partial, and nothing is inferred from it. */
+const FEWEST_TEAMS = 8;
 /** A team with under this share of the usual number of matches is no member of the league. */
 const MEMBER_SHARE = 1 / 8;
 /** In the last rounds it is a lower division's guest in a play-off. Before them it is a misspelt member, whose match counts. */
 const GUEST_ROUNDS = 2;
+/** When so many teams have stopped while others play on, it is not for a postponement. */
+const STOPPED_SHARE = 1 / 4;
 
 const { championshipGroup, promotionGroup, europeanPlacesGroup, placementGroup, relegationGroup } = STAGE_NAMES;
 const SECTION_NAMES = new Set<string | null>([
@@ -32,13 +34,12 @@ export interface Round {
 
 /** Sorts a season's matches into its stages, with what the format implies and the source left unnamed. */
 export function inferRounds(matches: LeagueMatch[], format: SeasonFormat | undefined): Round[] {
-    const isFullLeague = membersOf(matches).size >= FEWEST_TEAMS;
-    const tournaments = isFullLeague ? format?.tournaments : undefined;
+    const tournaments = membersOf(matches).size >= FEWEST_TEAMS ? format?.tournaments : undefined;
     const nameOf = ({ stage, kickoff }: LeagueMatch): string | null =>
         tournaments && !tournaments.includes(stage ?? '') ? tournaments[Math.floor(new Date(kickoff).getUTCMonth() / 6)] : stage;
 
     const rounds = [...groupBy(matches, nameOf)].map(([name, all]) => {
-        const late = isFullLeague ? findLateMatches(all, format) : new Set();
+        const late = findLateMatches(all, format);
         return { name, matches: all.filter((match) => !late.has(match)), afterwards: all.filter((match) => late.has(match)) };
     });
     // A match that was brought forward does not move its stage.
@@ -46,22 +47,29 @@ export function inferRounds(matches: LeagueMatch[], format: SeasonFormat | undef
     return rounds.filter((round) => round.matches.length > 0).sort((one, other) => middle(one) - middle(other));
 }
 
-function membersOf(matches: LeagueMatch[]): Set<string> {
-    const opponents = [...opponentsOf(matches)];
-    const counts = opponents.map(([, { length }]) => length).sort((one, other) => one - other);
-    const usual = counts[counts.length >> 1];
-    return new Set(opponents.filter(([, { length }]) => length >= usual * MEMBER_SHARE).map(([teamId]) => teamId));
+/** The league's own teams, each with its number of matches, fewest first. */
+function membersOf(matches: LeagueMatch[]): Map<string, number> {
+    const counts = [...opponentsOf(matches)].map(([teamId, { length }]) => [teamId, length] as const).sort((one, other) => one[1] - other[1]);
+    return new Map(counts.filter(([, count]) => count >= counts[counts.length >> 1][1] * MEMBER_SHARE));
+}
+
+/** With no format to go by, a regular season has ended where many teams stop after whole round robins and others play on. */
+function evidentLength(counts: number[]): number | undefined {
+    const [fewest, most] = [counts[0], counts.at(-1)!];
+    const manyStopped = counts.lastIndexOf(fewest) + 1 >= counts.length * STOPPED_SHARE;
+    return fewest % (counts.length - 1) === 0 && manyStopped && most >= fewest + 2 ? fewest : undefined;
 }
 
 /** The matches of a guest, or of a team that has played its regular season out. Only results count, since a fixture may be stale. */
 function findLateMatches(matches: LeagueMatch[], format: SeasonFormat | undefined): Set<LeagueMatch> {
     const members = membersOf(matches);
-    const regular = format?.matchesPerTeam?.(members.size);
-    const lastRounds = (regular ?? 2 * (members.size - 1)) - GUEST_ROUNDS;
-    const played = new Map([...members].map((teamId) => [teamId, 0]));
+    const counts = [...members.values()];
     const late = new Set<LeagueMatch>();
     if (members.size < FEWEST_TEAMS) return late;
 
+    const regular = format?.matchesPerTeam?.(members.size) ?? evidentLength(counts);
+    const lastRounds = (regular ?? Math.max(2 * (members.size - 1), counts[counts.length >> 1])) - GUEST_ROUNDS;
+    const played = new Map([...members.keys()].map((teamId) => [teamId, 0]));
     for (const match of matches) {
         const memberIds = [match.home, match.away].filter((teamId) => members.has(teamId));
         const hasGuest = memberIds.length < 2 && Math.max(...played.values()) >= lastRounds;
