@@ -1,6 +1,12 @@
 import type { TableFigures } from './types';
 
-export const TIE_BREAKS = ['goalDifference', 'wins', 'headToHead', 'goalDifferenceThenHeadToHead'] as const;
+export const TIE_BREAKS = [
+    'goalDifference',
+    'wins',
+    'headToHead',
+    'goalDifferenceThenHeadToHead',
+    'goalDifferenceThenAway',
+] as const;
 export type TieBreak = (typeof TIE_BREAKS)[number];
 
 /** The stage and section names that the backend words itself, so that the app can translate them. Any other is a source's own. */

@@ -41,9 +41,21 @@ const byPointsAndGoalDiff: Order<MeetingsRecord | TeamRecord> = (one, other) =>
 const byWhatIsLeft: Order<TeamRecord> = (one, other) =>
     other.goalDiff - one.goalDiff || other.goalsFor - one.goalsFor || one.nameOrder - other.nameOrder;
 
+const awayGoals = ({ results }: TeamRecord): number => results.reduce((sum, { away, scored }) => sum + (away ? scored : 0), 0);
+const awayWins = ({ results }: TeamRecord): number =>
+    results.filter(({ away, scored, conceded }) => away && scored > conceded).length;
+
 const TIE_BREAKERS: Record<TieBreak, TieBreaker> = {
     goalDifference: { overall: byPoints },
     wins: { overall: (one, other) => other.points - one.points || other.won - one.won },
+    goalDifferenceThenAway: {
+        overall: (one, other) =>
+            byPointsAndGoalDiff(one, other) ||
+            other.goalsFor - one.goalsFor ||
+            awayGoals(other) - awayGoals(one) ||
+            other.won - one.won ||
+            awayWins(other) - awayWins(one),
+    },
     headToHead: { overall: byPoints, amongTied: { meetings: 2, order: byPointsAndGoalDiff } },
     goalDifferenceThenHeadToHead: {
         overall: byPointsAndGoalDiff,

@@ -92,7 +92,12 @@ export class StageList {
             });
             if (round !== full.at(-1) || !hasMainStage) continue;
             const named = all.filter(({ name }) => isSectionName(name)).flatMap(({ matches }) => matches);
-            this.addSplit(records, inOrder([...round.afterwards, ...named]));
+            // Some leagues call the groups of their split play-offs.
+            const end = round.matches.at(-1)!.kickoff;
+            const playOffs = records.matches.filter(
+                ({ playOff, status, kickoff }) => playOff && status !== 'cancelled' && kickoff > end
+            );
+            this.addSplit(records, inOrder([...round.afterwards, ...named, ...(records.format?.split ? playOffs : [])]));
         }
         this.setHandovers(first, mostTeams);
     }
@@ -167,8 +172,9 @@ export class StageList {
             .flatMap(({ rows }) => rows.map(({ team }) => ({ team, points: pointsAdded(team) })))
             .filter(({ points }) => points !== 0)
             .sort((one, other) => one.team - other.team);
-        // A cup's league phase has too few meetings for them to separate teams.
-        const tieBreak = this.league.kind === 'cup' ? (tables.length > 1 ? 'headToHead' : 'goalDifference') : this.league.tieBreak;
+        // A cup's groups and league phase go by UEFA's rules.
+        const tieBreak =
+            this.league.kind === 'cup' ? (tables.length > 1 ? 'headToHead' : 'goalDifferenceThenAway') : this.league.tieBreak;
 
         const position = this.matches.push(matches) - 1;
         matches.forEach((match) => this.stageOf.set(match, position));

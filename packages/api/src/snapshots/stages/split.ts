@@ -29,8 +29,10 @@ function sectionsByFormat(ranking: string[], matches: LeagueMatch[], split: Sect
         const places = together.map((id) => ranking.indexOf(id)).sort((one, other) => one - other);
         return byPlace[places[places.length >> 1]];
     };
-    const members = groupBy(ranking, sectionOf);
-    return split.flatMap((section) => (members.has(section) ? { ...section, teamIds: members.get(section)! } : []));
+    const asTheyMet = groupBy(ranking, sectionOf);
+    const fits = split.every((section) => asTheyMet.get(section)?.length === section.size);
+    const members = fits ? asTheyMet : groupBy(ranking, (teamId) => byPlace[ranking.indexOf(teamId)]);
+    return split.map((section) => ({ ...section, teamIds: members.get(section)! }));
 }
 
 /** A team with no match yet is in the section that surrounds it in the table, or else in a nameless one with its neighbours. */
