@@ -1,22 +1,25 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from '@/components/common';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { tabular, useAppTheme } from '@/styles';
+import { fillColor, Text } from '../common';
+
+const SIZE = 16;
 
 /** A criterion's number. It is the same in the builder, over the results and in the proof. */
 export function CriterionBadge({ position }: { position: number }): ReactElement {
     const { colors } = useAppTheme();
-    const { fontScale } = useWindowDimensions();
+    const side = SIZE * useWindowDimensions().fontScale;
     return (
-        <View style={[styles.badge, { backgroundColor: colors.primary, minWidth: 16 * fontScale }]}>
-            <Text variant="labelSmall" style={[styles.number, { color: colors.onPrimary }]}>
-                {position + 1}
-            </Text>
-        </View>
+        <Text
+            variant="labelSmall"
+            color={colors.onPrimary}
+            style={[styles.badge, fillColor(colors.primary), { minWidth: side, borderRadius: side / 2 }]}
+        >
+            {position + 1}
+        </Text>
     );
 }
 
 const styles = StyleSheet.create({
-    badge: { paddingHorizontal: 2, borderRadius: 999 },
-    number: { ...tabular, fontSize: 10, textAlign: 'center' },
+    badge: { ...tabular, paddingHorizontal: 2, fontSize: 10, lineHeight: SIZE, textAlign: 'center', overflow: 'hidden' },
 });

@@ -6,29 +6,32 @@ import { selectOpenedFilter } from '@/state/results';
 import { EmptyNotice, Page, ScreenTitle } from '../common';
 import { useFrozenRun, type FrozenRun } from './useFrozenRun';
 
+/** A screen that has no filter to show, with the way to one. */
+export function NoFilter({ title, reason }: { title: string; reason: string }): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <Page>
+            <ScreenTitle title={title} />
+            <EmptyNotice
+                icon="filter-outline"
+                title={reason}
+                action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}
+            />
+        </Page>
+    );
+}
+
 interface RunGateProps {
     /** The screen's title until there is a run to show. */
     title: string;
     children(run: FrozenRun): ReactElement;
 }
 
-/** Shows a screen of the held run, or the way to start one. */
+/** Shows a screen of the opened filter's run. */
 export function RunGate({ title, children }: RunGateProps): ReactElement {
     const { t } = useTranslation();
     const filter = useAppSelector(selectOpenedFilter);
     const run = useFrozenRun();
     if (run) return children(run);
-
-    return (
-        <Page>
-            <ScreenTitle title={title} />
-            {!filter && (
-                <EmptyNotice
-                    icon="filter-outline"
-                    title={t('results.noFilter')}
-                    action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}
-                />
-            )}
-        </Page>
-    );
+    return filter ? <ScreenTitle title={title} /> : <NoFilter title={title} reason={t('results.noFilter')} />;
 }

@@ -1,74 +1,99 @@
-import type { Criterion, Proof } from '@football-filter/shared';
+import { isInPlay, type Proof, type TeamSide } from '@football-filter/shared';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
-import { MutedText, Panel, Text, useIsCramped } from '@/components/common';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { fillColor, Icon, MutedText, Panel, Tappable, Text } from '@/components/common';
 import { StarToggle } from '@/components/favourites/StarToggle';
-import { MatchRow } from '@/components/matches/MatchRow';
-import { useFormats } from '@/hooks/useFormats';
+import { clockText, shownScore } from '@/components/matches/matchText';
+import { openMatch, openTeam } from '@/components/matches/openPages';
 import { useLiveMatch } from '@/hooks/useLiveMatch';
 import { useLivePolling } from '@/hooks/useLivePolling';
-import { space, useAppTheme } from '@/styles';
-import { FailedCriterion } from './FailedCriterion';
+import { flagOf } from '@/i18n/countries';
+import { LARGE_TEXT, MODEST_SCALE, radius, space, strong, tabular, TOUCH_TARGET, useAppTheme } from '@/styles';
+import type { ProofWords } from './proofWords';
 
-interface FixtureVerdictProps {
-    proof: Proof;
-    criteria: readonly Criterion[];
-    onShow(position: number): void;
+function verdictText({ t }: ProofWords, { passed, criteria }: Proof): string {
+    const total = criteria.length;
+    if (passed) return t('proof.meets', { count: total });
+    const failed = criteria.filter((criterion) => !criterion.passed).length;
+    return total === 1 ? t('proof.failsOnly') : t('proof.fails', { count: failed, total });
 }
 
 /** The fixture, and whether it meets the filter as a whole. */
-export function FixtureVerdict({ proof, criteria, onShow }: FixtureVerdictProps): ReactElement {
+export function FixtureVerdict({ proof, words }: { proof: Proof; words: ProofWords }): ReactElement {
     const { match, passed } = proof;
-    const { t } = useTranslation();
-    const formats = useFormats();
-    const { fill, text } = useAppTheme().tints[passed ? 'pass' : 'fail'];
-    const cramped = useIsCramped();
+    const { t, formats } = words;
+    const { colors, tints } = useAppTheme();
+    const { fill, text } = tints[passed ? 'pass' : 'fail'];
+    const large = useWindowDimensions().fontScale > LARGE_TEXT;
     const live = useLiveMatch(match);
     useLivePolling(useMemo(() => [match], [match]));
 
-    const total = criteria.length;
-    const failed = proof.criteria.flatMap((evidence, position) => (evidence.passed ? [] : [position]));
-    const failure = total === 1 ? t('proof.failsOnly') : t('proof.fails', { count: failed.length, total });
+    const score = shownScore(live);
+    const clock = clockText(t, formats, live);
+    const inPlay = isInPlay(live.status);
+
+    function team(side: TeamSide): ReactElement {
+        const id = match[`${side}Id`];
+        return (
+            <Tappable role="link" onPress={() => (id ? openTeam(id) : openMatch(match))} style={[styles.team, !large && styles.rest]}>
+                <Text {...MODEST_SCALE} style={[styles.name, large ? styles.centred : side === 'home' && styles.towardsMiddle]}>
+                    {match[side]}
+                </Text>
+            </Tappable>
+        );
+    }
 
     return (
-        <Panel style={styles.panel}>
-            <View style={styles.details}>
-                <MutedText variant="labelMedium">{`${match.leagueName} · ${formats.country(match.countryCode)}`}</MutedText>
-                <MutedText variant="labelMedium">{formats.day(match)}</MutedText>
+        <Panel testID="proof-fixture" style={styles.panel}>
+            <MutedText style={styles.league}>
+                {`${flagOf(match.countryCode)} ${match.leagueName} · ${formats.country(match.countryCode)}`}
+            </MutedText>
+            <View style={!large && styles.teams}>
+                {team('home')}
+                <Tappable role="link" onPress={() => openMatch(match)} style={styles.middle}>
+                    <Text {...MODEST_SCALE} style={styles.score}>
+                        {score ? score.join('–') : clock}
+                    </Text>
+                    <Text
+                        color={inPlay ? tints.live.text : colors.onSurfaceVariant}
+                        style={[styles.when, inPlay && [styles.pill, fillColor(tints.live.fill)]]}
+                    >
+                        {inPlay ? clock : [score && clock, formats.day(live)].filter(Boolean).join(' · ')}
+                    </Text>
+                </Tappable>
+                {team('away')}
             </View>
-            <MatchRow match={live} narrow={cramped} trailing={<StarToggle match={live} />} />
-            <View style={[styles.verdict, { backgroundColor: fill }]}>
+            <View style={[styles.verdict, fillColor(fill)]}>
                 <Icon source={passed ? 'check-circle' : 'close-circle'} size={20} color={text} />
-                <Text role="heading" variant="titleSmall" style={[styles.words, { color: text }]}>
-                    {passed ? t('proof.meets', { count: total }) : failure}
-                </Text>
+                <View style={styles.words}>
+                    <Text role="heading" variant="titleSmall" color={text}>
+                        {verdictText(words, proof)}
+                    </Text>
+                    {match.status === 'finished' && (
+                        <Text variant="bodySmall" color={text}>
+                            {t('proof.asItStood')}
+                        </Text>
+                    )}
+                </View>
+                <StarToggle match={live} />
             </View>
-            {total > 1 &&
-                failed.map((position) => (
-                    <FailedCriterion
-                        key={position}
-                        position={position}
-                        criterion={criteria[position]}
-                        evidence={proof.criteria[position]}
-                        onPress={() => onShow(position)}
-                    />
-                ))}
         </Panel>
     );
 }
 
 const styles = StyleSheet.create({
     panel: { padding: 0, gap: 0 },
-    details: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'space-between',
-        columnGap: space.m,
-        paddingHorizontal: space.page,
-        paddingTop: space.m,
-    },
-    verdict: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.page, paddingVertical: 10 },
-    words: { flex: 1 },
+    league: { paddingHorizontal: space.m, paddingTop: space.s, textAlign: 'center' },
+    teams: { flexDirection: 'row', alignItems: 'center', paddingBottom: space.xs },
+    rest: { flex: 1 },
+    team: { justifyContent: 'center', minHeight: TOUCH_TARGET, paddingHorizontal: space.s },
+    name: { ...strong, fontSize: 15, lineHeight: 19 },
+    centred: { textAlign: 'center' },
+    towardsMiddle: { textAlign: 'right' },
+    middle: { alignItems: 'center', justifyContent: 'center', minWidth: 72, minHeight: 48, paddingHorizontal: space.xs },
+    score: { ...strong, ...tabular, fontSize: 20, lineHeight: 26 },
+    when: { fontSize: 11, lineHeight: 16, textAlign: 'center' },
+    pill: { ...strong, minWidth: 36, borderRadius: radius.chip, overflow: 'hidden' },
+    verdict: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingLeft: space.m },
+    words: { flex: 1, paddingVertical: space.xs },
 });

@@ -1,53 +1,78 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
-import { Disclaimer, EmptyNotice, Page, ScreenTitle } from '@/components/common';
-import { MissingLeaguesNote } from '@/components/runs/MissingLeaguesNote';
-import { useNewerData, type FrozenRun } from '@/components/runs/useFrozenRun';
-import { space } from '@/styles';
-import { CriterionEvidence } from './CriterionEvidence';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewInstance } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Disclaimer, EmptyNotice, ScreenTitle } from '@/components/common';
+import { AwaitingLeagues, LeagueGapsNote } from '@/components/runs/MissingLeaguesNote';
+import { NewerAnswerOffer } from '@/components/runs/NewerAnswerOffer';
+import type { FrozenRun } from '@/components/runs/useFrozenRun';
+import { useAppSelector } from '@/state/hooks';
+import { selectProofOrder } from '@/state/results';
+import { centredColumn, space } from '@/styles';
 import { FixtureVerdict } from './FixtureVerdict';
+import { ProofCards } from './ProofCards';
+import { ProofStepper, STEPPER_HEIGHT } from './ProofStepper';
+import { useProofWords } from './proofWords';
 
-export function ProofPage({ run, matchId }: { run: FrozenRun; matchId: string }): ReactElement {
-    const { t } = useTranslation();
-    const { index, at } = run;
-    const { criteria } = run.filter;
+interface ProofPageProps {
+    run: FrozenRun;
+    matchId: string;
+    /** Whether the run is the opened one, whose list the proof steps through and keeps in step with. */
+    ofOpenedRun?: boolean;
+}
+
+export function ProofPage({ run, matchId, ofOpenedRun }: ProofPageProps): ReactElement {
+    const { index, at, gaps, filter } = run;
+    const { criteria } = filter;
+    const words = useProofWords();
+    const { t } = words;
+    const { bottom } = useSafeAreaInsets();
     const proof = useMemo(() => index.proof(criteria, matchId, at), [index, criteria, matchId, at]);
-    useNewerData(run, proof === null);
-    // The first criterion fills the screen, so the others can follow a moment later.
-    const shown = useDeferredValue(criteria.length, 1);
 
-    const page = useRef<ScrollView>(null);
-    const tops = useRef<number[]>([]);
-    const scrollTo = (position: number): void => page.current?.scrollTo({ y: tops.current[position] - space.page });
+    const order = useAppSelector(selectProofOrder);
+    const place = ofOpenedRun && order.length > 1 ? order.indexOf(matchId) : -1;
+    const page = useRef<ScrollViewInstance>(null);
+    function step(id: string): void {
+        router.setParams({ id });
+        page.current?.scrollTo({ y: 0, animated: false });
+    }
+
+    const notFound = (): ReactElement =>
+        gaps ? (
+            <AwaitingLeagues />
+        ) : (
+            <EmptyNotice
+                icon="calendar-question"
+                title={t('proof.unknownMatch')}
+                action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}
+            />
+        );
 
     return (
-        <Page ref={page}>
-            <ScreenTitle title={t('proof.title')} />
-            <MissingLeaguesNote count={run.missingLeagues} />
-            {proof ? (
-                <>
-                    <FixtureVerdict proof={proof} criteria={criteria} onShow={scrollTo} />
-                    {proof.criteria.slice(0, shown).map((evidence, position) => (
-                        <View key={position} onLayout={({ nativeEvent }) => (tops.current[position] = nativeEvent.layout.y)}>
-                            <CriterionEvidence
-                                index={index}
-                                position={criteria.length > 1 ? position : undefined}
-                                criterion={criteria[position]}
-                                evidence={evidence}
-                            />
-                        </View>
-                    ))}
-                    <Disclaimer />
-                </>
-            ) : (
-                <EmptyNotice
-                    icon="calendar-question"
-                    title={t('proof.unknownMatch')}
-                    action={{ label: t('proof.toResults'), onPress: () => router.dismissTo('/results') }}
-                />
-            )}
-        </Page>
+        <>
+            <ScreenTitle title={filter.name ? t('proof.titleOf', { name: filter.name }) : t('proof.title')} />
+            <ScrollView
+                ref={page}
+                tabIndex={0}
+                contentContainerStyle={[styles.page, { paddingBottom: space.section + (place < 0 ? bottom : 0) }]}
+            >
+                {proof ? (
+                    <>
+                        <FixtureVerdict proof={proof} words={words} />
+                        <LeagueGapsNote gaps={gaps} ofHistory />
+                        <ProofCards criteria={criteria} proof={proof} words={words} />
+                        <Disclaimer />
+                    </>
+                ) : (
+                    notFound()
+                )}
+            </ScrollView>
+            {place >= 0 && <ProofStepper order={order} place={place} words={words} onStep={step} />}
+            {ofOpenedRun && <NewerAnswerOffer run={run} showsNothing={!proof} ignoresClock above={place < 0 ? 0 : STEPPER_HEIGHT} />}
+        </>
     );
 }
+
+const styles = StyleSheet.create({
+    page: { ...centredColumn, flexGrow: 1, gap: space.s, paddingHorizontal: space.page, paddingTop: space.m },
+});

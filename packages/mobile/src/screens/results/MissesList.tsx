@@ -1,77 +1,75 @@
-import { searchAmong, type MatchSummary } from '@football-filter/shared';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import type { MatchSummary } from '@football-filter/shared';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyNotice, FoundList, MutedText, ScreenTitle, SearchField } from '@/components/common';
-import { MissingLeaguesNote } from '@/components/runs/MissingLeaguesNote';
-import { ResultsRefresher } from '@/components/runs/ResultsRefresher';
+import { EmptyNotice, FoundList, ScreenTitle, SearchField } from '@/components/common';
+import { searchMatches } from '@/components/matches/searchMatches';
+import { FixtureRow } from '@/components/runs/FixtureRow';
+import { AwaitingLeagues, lacksFixtures, LeagueGapsNote } from '@/components/runs/MissingLeaguesNote';
+import { RunHeadline } from '@/components/runs/RunHeadline';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
+import { useListPadding } from '@/components/runs/useListPadding';
+import { useRowContext } from '@/components/runs/useRowContext';
 import { useFormats } from '@/hooks/useFormats';
 import { centredColumn, space } from '@/styles';
-import { CriteriaKey } from './CriteriaKey';
-import { FixtureRow } from './FixtureRow';
-import { RowCaption } from './ListHeadings';
-import { useListPadding } from './useListPadding';
-import { useRowReader } from './useRowReader';
+import { ResultsRefresher } from './ResultsRefresher';
+import { useRefresh } from './useRefresh';
 
-export function MissesList({ run }: { run: FrozenRun }): ReactElement {
+const idOf = ({ id }: MatchSummary): string => id;
+
+export const MissesList = memo(function MissesList({ run }: { run: FrozenRun }): ReactElement {
     const { t } = useTranslation();
-    const { country, day, number } = useFormats();
+    const formats = useFormats();
     const [search, setSearch] = useState('');
     const padding = useListPadding();
-    const reader = useRowReader(run);
+    const refresh = useRefresh();
 
     const misses = useMemo(() => run.index.misses(run.filter, run.at).map(({ match }) => match), [run]);
-    const find = useMemo(() => searchAmong(misses, ({ home, away }) => `${home} ${away}`), [misses]);
-    const found = find(search);
+    const find = useMemo(() => searchMatches(misses, (match) => match, formats), [misses, formats]);
+    const found = useMemo(() => find(search), [find, search]);
+    const context = useRowContext(run, { kind: 'misses', shown: found, withDay: true, withLeague: true });
+    const renderItem = useCallback(({ item }: { item: MatchSummary }) => <FixtureRow match={item} context={context} />, [context]);
 
-    const renderItem = useCallback(
-        ({ item }: { item: MatchSummary }) => (
-            <>
-                <RowCaption text={`${day(item)} · ${item.leagueName} · ${country(item.countryCode)}`} />
-                <FixtureRow match={item} reader={reader} />
-            </>
+    const intro = useMemo(
+        () => (
+            <View style={styles.intro}>
+                <RunHeadline title={t('results.misses.order')} criteria={run.filter.criteria} />
+                <LeagueGapsNote gaps={run.gaps} />
+            </View>
         ),
-        [country, day, reader]
+        [run, t]
     );
+
+    function nothing(): ReactElement {
+        if (misses.length > 0) {
+            return <EmptyNotice icon="magnify" title={t('results.notFound.title')} message={t('results.notFound.inResults')} />;
+        }
+        return lacksFixtures(run.gaps) ? <AwaitingLeagues /> : <EmptyNotice icon="check-all" title={t('results.misses.none')} />;
+    }
 
     return (
         <>
-            <ScreenTitle title={t('results.misses.title', { total: number(misses.length) })} />
+            <ScreenTitle title={t('results.misses.title', { total: formats.number(misses.length) })} />
             <View style={styles.search}>
-                <SearchField label={t('results.misses.search')} value={search} onChange={setSearch} />
+                <SearchField label={t('results.search')} value={search} onChange={setSearch} />
             </View>
             <FoundList
+                tallRows
                 search={search}
                 data={found}
-                keyExtractor={({ id }) => id}
+                keyExtractor={idOf}
                 renderItem={renderItem}
                 contentContainerStyle={padding}
-                ListHeaderComponent={
-                    <View style={styles.intro}>
-                        <MissingLeaguesNote count={run.missingLeagues} />
-                        {search === '' && <CriteriaKey criteria={run.filter.criteria} />}
-                        {found.length > 0 && <MutedText>{t('results.misses.order')}</MutedText>}
-                    </View>
-                }
-                ListEmptyComponent={
-                    misses.length === 0 ? (
-                        <EmptyNotice icon="check-all" title={t('results.misses.none')} />
-                    ) : (
-                        <EmptyNotice
-                            icon="magnify"
-                            title={t('results.misses.notFound')}
-                            message={t('results.misses.notFoundHint')}
-                        />
-                    )
-                }
+                ListHeaderComponent={found.length > 0 ? intro : null}
+                ListEmptyComponent={nothing()}
+                {...refresh}
             />
             <ResultsRefresher run={run} matches={misses} />
         </>
     );
-}
+});
 
 const styles = StyleSheet.create({
-    search: { ...centredColumn, paddingHorizontal: space.page, paddingVertical: space.m },
-    intro: { gap: space.m, paddingHorizontal: space.page, paddingBottom: space.s },
+    search: { ...centredColumn, paddingHorizontal: space.page, paddingTop: space.m, paddingBottom: space.xs },
+    intro: { gap: space.xs, paddingHorizontal: space.page, paddingBottom: space.xs },
 });

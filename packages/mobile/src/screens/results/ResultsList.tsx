@@ -1,72 +1,100 @@
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyNotice, LongList, ScreenTitle } from '@/components/common';
-import { ResultsRefresher } from '@/components/runs/ResultsRefresher';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, FoundList, SearchField } from '@/components/common';
+import { DayHeading } from '@/components/runs/DayHeading';
+import { calendarDayAt } from '@/components/runs/days';
+import { FixtureRow } from '@/components/runs/FixtureRow';
+import { HEADS_ITEM, keyOfItem, STICKY_HEADS, typeOfItem } from '@/components/runs/listItems';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
-import { useFormats } from '@/hooks/useFormats';
-import { useAppSelector } from '@/state/hooks';
-import { selectRegion } from '@/state/preferences/preferencesSlice';
-import { FixtureRow } from './FixtureRow';
-import { LeagueHeading, RowCaption } from './ListHeadings';
-import { resultItems, type ResultItem } from './resultItems';
+import { useListPadding } from '@/components/runs/useListPadding';
+import { useRowContext } from '@/components/runs/useRowContext';
+import { space } from '@/styles';
+import type { ResultItem } from './arrangement';
+import { DayChips } from './DayChips';
+import { LeagueHeading } from './LeagueHeading';
+import { NoResults } from './NoResults';
+import { ResultsHeader } from './ResultsHeader';
+import { ResultsRefresher } from './ResultsRefresher';
 import { RunSummary } from './RunSummary';
+import { SortBar } from './SortBar';
 import { useEditAction } from './useEditAction';
-import { useListPadding } from './useListPadding';
-import { useRowReader } from './useRowReader';
-import { useValueColumn } from './useValueColumn';
+import { useNewFixtures } from './useNewFixtures';
+import { useRefresh } from './useRefresh';
+import { useResultsView } from './useResultsView';
 
 export const ResultsList = memo(function ResultsList({ run }: { run: FrozenRun }): ReactElement {
     const { t } = useTranslation();
-    const { country: countryName, day } = useFormats();
-    const region = useAppSelector(selectRegion);
     const { filter, index, at } = run;
     const padding = useListPadding();
-    const reader = useRowReader(run);
-    const column = useValueColumn(filter.criteria);
     const edit = useEditAction(filter);
+    const refresh = useRefresh();
 
     const outcome = useMemo(() => index.run(filter, at), [index, filter, at]);
-    const items = useMemo(() => {
-        const leagues = index.leagues.map(({ league }) => league);
-        return resultItems(outcome.matches, leagues, { region, countryName });
-    }, [index, outcome, region, countryName]);
+    const newIds = useNewFixtures(run, outcome);
+    const newCount = useMemo(() => newIds.size && outcome.matches.filter(({ id }) => newIds.has(id)).length, [newIds, outcome]);
+    const view = useResultsView(run, outcome);
+    const { day, days, search, sort, folded, items, shown, change } = view;
+    const data = useMemo(() => (items.length > 0 ? [HEADS_ITEM, ...items] : []), [items]);
+    const context = useRowContext(run, {
+        kind: 'results',
+        shown,
+        withDay: day === null && sort.by !== 'time',
+        withLeague: sort.by !== 'league',
+        sortedBy: sort.by === 'value' ? sort.position : undefined,
+    });
 
-    const renderItem = useCallback(
-        ({ item }: { item: ResultItem }) => {
-            if (item.type === 'league') return <LeagueHeading name={item.name} country={item.country} count={item.count} />;
-            const { match, previous } = item;
-            const beginsDay = !previous || day(previous) !== day(match);
-            return (
-                <>
-                    {beginsDay && <RowCaption text={day(match)} column={column} />}
-                    <FixtureRow match={match} reader={reader} inColumn={column !== null} />
-                </>
-            );
-        },
-        [column, day, reader]
+    function toggleLeague(leagueId: string): void {
+        change({ folded: new Set(folded.has(leagueId) ? [...folded].filter((id) => id !== leagueId) : [...folded, leagueId]) });
+    }
+
+    function renderItem({ item }: { item: ResultItem | typeof HEADS_ITEM }): ReactElement {
+        if (item.type === 'match') return <FixtureRow match={item.match} context={context} isNew={newIds.has(item.key)} />;
+        if (item.type === 'league') return <LeagueHeading item={item} context={context} onToggle={toggleLeague} />;
+        if (item.type === 'day') return <DayHeading day={item.day} count={item.count} />;
+        return <SortBar criteria={filter.criteria} columns={context.layout.columns} view={view} />;
+    }
+
+    const hasMatches = outcome.matches.length > 0;
+    const controls = (
+        <View style={styles.controls}>
+            <RunSummary run={run} outcome={outcome} newCount={newCount} />
+            <View style={styles.tools}>
+                {hasMatches && (
+                    <View style={styles.search}>
+                        <SearchField label={t('results.search')} value={search} onChange={(text) => change({ search: text })} />
+                    </View>
+                )}
+                <ActionButton mode="tonal" icon="history" label={t('lookBack.title')} onPress={() => router.navigate('/look-back')} />
+            </View>
+            {hasMatches && <DayChips days={days} day={day} today={calendarDayAt(at)} change={change} />}
+        </View>
     );
 
     return (
         <>
-            <ScreenTitle title={filter.name || t('results.title')} action={edit} />
-            <LongList
+            <ResultsHeader run={run} shown={shown} edit={edit} onRefresh={refresh.onRefresh} />
+            <FoundList
                 testID="results"
-                data={items}
-                keyExtractor={({ key }) => key}
-                getItemType={({ type }) => type}
+                search={JSON.stringify([day, search, sort])}
+                data={data}
+                keyExtractor={keyOfItem}
+                getItemType={typeOfItem}
                 renderItem={renderItem}
+                stickyHeaderIndices={STICKY_HEADS}
                 contentContainerStyle={padding}
-                ListHeaderComponent={<RunSummary run={run} outcome={outcome} />}
-                ListEmptyComponent={
-                    <EmptyNotice
-                        icon={outcome.candidateCount > 0 ? 'filter-remove-outline' : 'calendar-blank-outline'}
-                        title={t('results.empty.title')}
-                        message={t(outcome.candidateCount > 0 ? 'results.empty.tooStrict' : 'results.empty.noFixtures')}
-                        action={edit}
-                    />
-                }
+                ListHeaderComponent={controls}
+                ListEmptyComponent={<NoResults run={run} outcome={outcome} view={view} edit={edit} />}
+                {...refresh}
             />
             <ResultsRefresher run={run} matches={outcome.matches} />
         </>
     );
+});
+
+const styles = StyleSheet.create({
+    controls: { gap: space.xs, paddingHorizontal: space.page, paddingVertical: space.xs },
+    tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+    search: { flexGrow: 1, flexBasis: 150 },
 });

@@ -1,54 +1,89 @@
-import { namedFilterSchema, TEMPLATES, type FootballIndex } from '@football-filter/shared';
+import { namedFilterSchema, type FilterQuery, type FootballIndex, type MatchSummary } from '@football-filter/shared';
 import { z } from 'zod';
 import { readStored, writeStored } from '@/services/storage';
-import { selectSavedFiltersById } from '../filters/filtersSlice';
-import { recordLastCount } from '../filters/filterThunks';
-import { sameQuery } from '../filters/sameQuery';
+import { recordRun } from '../filters/filterThunks';
 import type { AppThunk } from '../store';
-import { selectMissingCount } from '../sync';
-import { resultsSlice, type OpenedFilter, type RunStamp } from './resultsSlice';
+import { refreshLeagues, selectListedLeagues } from '../sync';
+import { findLeagueGaps } from './leagueGaps';
+import { resultsSlice, selectOpenedFilter, type OpenedFilter, type RunStamp } from './resultsSlice';
 
 const STORAGE_KEY = 'openedFilter';
 const openedFilterSchema = namedFilterSchema.extend({ id: z.string().optional() });
 
-const { resultsChanged } = resultsSlice.actions;
+const { runChanged } = resultsSlice.actions;
 
 /** Match data stays out of the store, so the leagues that a run read are kept beside its stamp. */
 const indexes = new WeakMap<RunStamp, FootballIndex>();
 
 export const indexAt = (stamp: RunStamp): FootballIndex | undefined => indexes.get(stamp);
 
-/** Runs the filter on the leagues as they are now. The count goes to the filter's card, unless the two have come to differ. */
-export const runFilter =
-    (filter: OpenedFilter): AppThunk<void> =>
-    (dispatch, getState, { clock, football }) => {
+const takeStamp =
+    (query: FilterQuery): AppThunk<RunStamp> =>
+    (_dispatch, getState, { clock, football }) => {
         football.announce();
         const index = football.announced();
-        const stamp = { at: clock(), missingLeagues: selectMissingCount(getState()) };
+        const stamp = { at: clock(), gaps: findLeagueGaps(index, selectListedLeagues(getState()), query) };
         indexes.set(stamp, index);
-        dispatch(resultsChanged({ filter, stamp }));
-
-        const { id } = filter;
-        if (id === undefined) return;
-        const onCard = TEMPLATES.find(({ key }) => key === id) ?? selectSavedFiltersById(getState())[id];
-        if (onCard && sameQuery(onCard, filter)) void dispatch(recordLastCount(id, index.run(filter, stamp.at).matches.length));
+        return stamp;
     };
 
-/** Dispatched before going to `/results`. The filter is stored only so that a reload finds it, which is not worth an error. */
-export const openResults =
-    ({ id, name, criteria, daysAhead, leagueIds }: OpenedFilter): AppThunk<void> =>
+/** The filter is stored only so that a restart finds it, which is not worth an error. */
+function remember({ id, name, criteria, daysAhead, leagueIds }: OpenedFilter): OpenedFilter {
+    const filter = { id, name, criteria, daysAhead, leagueIds };
+    writeStored(STORAGE_KEY, filter).catch(() => undefined);
+    return filter;
+}
+
+/** A count goes to the filter's card only once every league has had its say. */
+const countRun =
+    (query: FilterQuery, stamp: RunStamp): AppThunk<void> =>
     (dispatch) => {
-        const filter = { id, name, criteria, daysAhead, leagueIds };
-        dispatch(runFilter(filter));
-        writeStored(STORAGE_KEY, filter).catch(() => undefined);
+        const index = indexAt(stamp);
+        if (index && !stamp.gaps) void dispatch(recordRun(query, index.run(query, stamp.at).matches.length));
     };
 
+/** Holds a filter with the leagues as they are now, for the screens that follow. */
 export const openFilter =
-    (filter: OpenedFilter): AppThunk<void> =>
+    (filter: OpenedFilter): AppThunk<RunStamp> =>
     (dispatch) => {
-        dispatch(resultsChanged({ filter, stamp: null }));
+        const stamp = dispatch(takeStamp(filter));
+        dispatch(runChanged({ filter: remember(filter), stamp, proofOrder: [] }));
+        return stamp;
     };
+
+/** Dispatched before going to `/results`. */
+export const openResults =
+    (filter: OpenedFilter): AppThunk<void> =>
+    (dispatch) =>
+        dispatch(countRun(filter, dispatch(openFilter(filter))));
+
+/** Runs the opened filter on the leagues as they are now. */
+export const renewRun = (): AppThunk<void> => (dispatch, getState) => {
+    const filter = selectOpenedFilter(getState());
+    if (!filter) return;
+    const stamp = dispatch(takeStamp(filter));
+    dispatch(runChanged({ stamp }));
+    dispatch(countRun(filter, stamp));
+};
+
+/** Asks the backend for newer leagues first. Where it does not answer, the run still catches up with the clock. */
+export const refreshRun = (): AppThunk => async (dispatch) => {
+    await dispatch(refreshLeagues());
+    dispatch(renewRun());
+};
+
+/** The opened filter has been saved. It asks what it did, so its run stands. */
+export const adoptSavedFilter =
+    (saved: OpenedFilter): AppThunk<void> =>
+    (dispatch) =>
+        void dispatch(runChanged({ filter: remember(saved) }));
+
+/** The ids are frozen, so that the store does not walk through thousands of them. */
+export const chooseProofOrder =
+    (matches: readonly MatchSummary[]): AppThunk<void> =>
+    (dispatch) =>
+        void dispatch(runChanged({ proofOrder: Object.freeze(matches.map(({ id }) => id)) }));
 
 export const restoreResults = (): AppThunk => async (dispatch) => {
-    dispatch(resultsChanged({ filter: await readStored(STORAGE_KEY, openedFilterSchema), stamp: null }));
+    dispatch(runChanged({ filter: await readStored(STORAGE_KEY, openedFilterSchema), stamp: null }));
 };

@@ -1,0 +1,72 @@
+import type { Criterion } from '@football-filter/shared';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCriterionWording } from '@/i18n/describeCriterion';
+import { regular, space, strong, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { fillColor, lineColor, Tappable, Text } from '../common';
+import type { ValueColumn } from './useRowLayout';
+
+interface ColumnHeadsProps {
+    criteria: readonly Criterion[];
+    columns: ValueColumn[] | null;
+    /** Over the teams, and over the stars. A list with no stars leaves `trailing` out. */
+    leading: ReactNode;
+    trailing?: ReactNode;
+    sortedBy?: { position: number; descending: boolean };
+    onSort?(positions: number[]): void;
+}
+
+/** Names the columns of a list, each by its criteria's numbers and their quantity. */
+export function ColumnHeads({ criteria, columns, leading, trailing, sortedBy, onSort }: ColumnHeadsProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const wording = useCriterionWording();
+
+    function head({ positions, width }: ValueColumn): ReactElement {
+        const name = wording.quantity(criteria[positions[0]]);
+        const isSorted = !!sortedBy && positions.includes(sortedBy.position);
+        const arrow = sortedBy?.descending ? '↓' : '↑';
+        const numbers = positions.map((at) => `${criteria.length > 1 ? at + 1 : ''}${at === sortedBy?.position ? arrow : ''}`);
+        const words = (
+            <Text numberOfLines={4} color={isSorted ? colors.onSurface : colors.onSurfaceVariant} style={styles.name}>
+                {numbers[0] !== '' && <Text color={colors.primary} style={styles.numbers}>{`${numbers.join(' · ')}\n`}</Text>}
+                {name}
+            </Text>
+        );
+        const style = [styles.head, { width }];
+        return onSort ? (
+            <Tappable
+                key={positions[0]}
+                role="button"
+                aria-label={t('results.sort.byColumn', { name })}
+                onPress={() => onSort(positions)}
+                style={style}
+            >
+                {words}
+            </Tappable>
+        ) : (
+            <View key={positions[0]} style={style}>
+                {words}
+            </View>
+        );
+    }
+
+    return (
+        <View style={[styles.heads, fillColor(colors.surface), lineColor(colors.outlineVariant)]}>
+            <View style={styles.leading}>{leading}</View>
+            {columns?.map(head)}
+            <View style={trailing === undefined ? styles.margin : styles.trailing}>{trailing}</View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    heads: { flexDirection: 'row', minHeight: TOUCH_TARGET, borderTopWidth: StyleSheet.hairlineWidth, borderBottomWidth: 1 },
+    leading: { flex: 1, justifyContent: 'center', paddingLeft: space.page },
+    head: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: 3, paddingHorizontal: 1 },
+    name: { ...regular, fontSize: 10, lineHeight: 11, textAlign: 'center' },
+    numbers: { ...strong, fontSize: 10, lineHeight: 12 },
+    trailing: { width: TOUCH_TARGET, justifyContent: 'center' },
+    margin: { width: space.m },
+});
