@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormats } from '@/hooks/useFormats';
 import { space, tabular, useAppTheme } from '@/styles';
 import { fillColor, MutedText, Text } from '../common';
-import { dateOf } from './days';
+import { dateOf } from '@/i18n/calendarDays';
 
 export function DayHeading({ day, count }: { day: number; count: number }): ReactElement {
     const formats = useFormats();

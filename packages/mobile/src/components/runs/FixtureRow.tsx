@@ -9,7 +9,6 @@ import { radius, regular, space, strong, tabular, TOUCH_TARGET, type AppTheme } 
 import { fillColor, lineColor, Tappable, textColor } from '../common';
 import { StarToggle } from '../favourites/StarToggle';
 import { clockText, shownScore, spokenMatch } from '../matches/matchText';
-import { calendarDay } from './days';
 import { LINE_HEIGHT, valueColumns, valueLines } from './rowValues';
 import type { RowLayout } from './useRowLayout';
 import type { RowReader } from './useRowReader';
@@ -44,7 +43,7 @@ function clock({ match, context, isNew }: FixtureRowProps, live: MatchSummary): 
     const { colors, tints } = theme;
     const isAhead = live.status === 'scheduled';
     // A fixture that has been moved says so, rather than show its new time under its old day.
-    const showsDay = isAhead && (withDay || calendarDay(live) !== calendarDay(match));
+    const showsDay = isAhead && (withDay || formats.calendarDay(live) !== formats.calendarDay(match));
     const look = isInPlay(live.status)
         ? [styles.pill, fillColor(tints.live.fill), textColor(tints.live.text)]
         : textColor(isAhead ? colors.onSurface : colors.onSurfaceVariant);

@@ -4,18 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFootballIndex } from '@/hooks/useFootball';
+import { useFormats } from '@/hooks/useFormats';
 import { useNow } from '@/hooks/useNow';
+import type { Formats } from '@/i18n/formats';
 import { useAppDispatch } from '@/state/hooks';
 import { renewRun } from '@/state/results';
 import { space, TOUCH_TARGET } from '@/styles';
 import { ActionButton } from '../common';
-import { calendarDayAt } from './days';
 import type { FrozenRun } from './useFrozenRun';
 
 /** Whether time has let other fixtures in or out, or turned "Today" into yesterday. */
-function hasAged({ filter, index, at }: FrozenRun, now: number): boolean {
+function hasAged({ filter, index, at }: FrozenRun, now: number, { calendarDay }: Formats): boolean {
     if (now <= at) return false;
-    if (calendarDayAt(now) !== calendarDayAt(at)) return true;
+    const [dayThen, today] = [at, now].map((kickoff) => calendarDay({ kickoff, timeKnown: true }));
+    if (dayThen !== today) return true;
     const [then, current] = [at, now].map((time) => index.run(filter, time).matches);
     return then.length !== current.length || then.some(({ id }, row) => id !== current[row].id);
 }
@@ -36,11 +38,12 @@ export function NewerAnswerOffer({ run, showsNothing, ignoresClock, above = 0 }:
     const dispatch = useAppDispatch();
     const { bottom } = useSafeAreaInsets();
     const focused = useIsFocused();
+    const formats = useFormats();
     const now = useNow();
     const hasNewerData = useFootballIndex() !== run.index;
     const isStale = useMemo(
-        () => focused && (hasNewerData || (!ignoresClock && hasAged(run, now))),
-        [focused, hasNewerData, ignoresClock, run, now]
+        () => focused && (hasNewerData || (!ignoresClock && hasAged(run, now, formats))),
+        [focused, formats, hasNewerData, ignoresClock, run, now]
     );
 
     useEffect(() => {

@@ -1,5 +1,5 @@
 import type { MatchSummary } from '@football-filter/shared';
-import { calendarDay } from './days';
+import type { Formats } from '@/i18n/formats';
 
 // A list is flat, with its headings as rows, so that it keeps its position when rows update.
 
@@ -23,13 +23,9 @@ export interface DayItem {
 export const HEADS_ITEM = { type: 'heads', key: 'heads' } as const;
 export const STICKY_HEADS = [0];
 
-export const toMatchItem = (match: MatchSummary, row: number): MatchItem => ({
-    type: 'match',
-    key: match.id,
-    match,
-    row,
-    day: calendarDay(match),
-});
+export function toMatchItems(matches: readonly MatchSummary[], { calendarDay }: Formats): MatchItem[] {
+    return matches.map((match, row) => ({ type: 'match', key: match.id, match, row, day: calendarDay(match) }));
+}
 
 /** By day, then time. A match with no time comes last in its day. */
 export function compareKickoffs({ day: dayA, match: a }: MatchItem, { day: dayB, match: b }: MatchItem): number {

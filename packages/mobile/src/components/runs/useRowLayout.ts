@@ -5,7 +5,7 @@ import { useFormats } from '@/hooks/useFormats';
 import type { Formats } from '@/i18n/formats';
 import { COLUMN_WIDTH, LARGE_TEXT, space, TOUCH_TARGET } from '@/styles';
 import { groupCriteria } from './criterionGroups';
-import { dateOf } from './days';
+import { dateOf } from '@/i18n/calendarDays';
 import { isPercentage } from './useValueWording';
 
 /** Of a letter or digit in the clock's small type. */

@@ -11,7 +11,7 @@ import {
     HEADS_ITEM,
     keyOfItem,
     STICKY_HEADS,
-    toMatchItem,
+    toMatchItems,
     typeOfItem,
     withDayHeadings,
     type DayItem,
@@ -33,9 +33,6 @@ const AT_FIRST: LookBackRequest = { days: 30 };
 
 type Item = DayItem | MatchItem | typeof HEADS_ITEM;
 
-const newestFirst = (lookBack?: LookBack): MatchItem[] =>
-    lookBack?.matches.map(toMatchItem).sort((a, b) => compareKickoffs(b, a)) ?? [];
-
 /** The played matches that a filter would have found, and how they ended. */
 export const LookBackPage = memo(function LookBackPage({ run }: { run: FrozenRun }): ReactElement {
     const { t } = useTranslation();
@@ -47,7 +44,7 @@ export const LookBackPage = memo(function LookBackPage({ run }: { run: FrozenRun
     const state = useLookBackRun(run, request);
     const lookBack = state.status === 'done' ? state.lookBack : undefined;
 
-    const items = useMemo(() => newestFirst(lookBack), [lookBack]);
+    const items = useMemo(() => toMatchItems(lookBack?.matches ?? [], formats).sort((a, b) => compareKickoffs(b, a)), [formats, lookBack]);
     const data = useMemo((): Item[] => (items.length > 0 ? [HEADS_ITEM, ...withDayHeadings(items)] : []), [items]);
     const shown = useMemo(() => items.map(({ match }) => match), [items]);
     const context = useRowContext(run, { kind: 'played', shown, withDay: false, withLeague: true });

@@ -8,7 +8,7 @@ import { OutcomeChip, outcomeOf } from '@/components/matches/OutcomeChip';
 import type { Translation } from '@/i18n/locales';
 import { radius, regular, space, strong, tabular, TOUCH_TARGET, type AppTheme } from '@/styles';
 import { isOfATeam, type PartProps, type ProofWords } from './proofWords';
-import { readsYesNo } from './stripScale';
+import { readsYesNo } from './stripRules';
 
 export const SCORE_WIDTH = 84;
 export const VALUE_WIDTH = 46;

@@ -1,12 +1,12 @@
-import { modeOf, type MeasureKey, type ProofRow } from '@football-filter/shared';
+import { modeOf, type ProofRow } from '@football-filter/shared';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View, type TextStyle } from 'react-native';
 import { fillColor, lineColor, textColor } from '@/components/common';
 import { OutcomeChip, outcomeOf } from '@/components/matches/OutcomeChip';
-import { radius, regular, strong, tabular, useAppTheme } from '@/styles';
+import { MODEST_SCALE, radius, regular, strong, tabular, useAppTheme } from '@/styles';
 import { historyLines, keyOfLine, type HistoryLine } from './historyLines';
-import { isOfATeam, type PartProps } from './proofWords';
-import { perMatchLevel, readsYesNo, stripScale } from './stripScale';
+import type { PartProps } from './proofWords';
+import { perMatchLevel, readsYesNo, showsChips, showsOutcomes, stripScale } from './stripRules';
 
 const BAR_HEIGHT = 28;
 /** A zero still shows, as a sliver on the axis. */
@@ -14,24 +14,11 @@ const SLIVER = 2;
 const DIGIT_WIDTH = 6.5;
 const GAP = 3;
 const LARGEST_CHIP = 26;
+const CHIP_IN_TWO_LINES = 20;
 const MOST_IN_ONE_LINE = 7;
 /** A season may have more. The strip then shows the latest, and says so. */
 const MOST_CHIPS = 20;
 const MOST_BARS = 40;
-
-/** Measures that ask how matches ended, and so are best shown as W, D and L. */
-const OF_OUTCOMES = new Set<string>([
-    'win',
-    'draw',
-    'loss',
-    'points',
-    'winStreak',
-    'unbeatenStreak',
-    'drawStreak',
-    'noDrawStreak',
-    'lossStreak',
-    'winlessStreak',
-] satisfies MeasureKey[]);
 
 interface StripProps extends PartProps {
     width: number;
@@ -39,10 +26,11 @@ interface StripProps extends PartProps {
     alongside: readonly ProofRow[];
 }
 
-function Chips({ criterion, part, width, lines, asOutcomes }: StripProps & { lines: HistoryLine[]; asOutcomes: boolean }): ReactElement {
+function Chips({ criterion, width, lines, asOutcomes }: StripProps & { lines: HistoryLine[]; asOutcomes: boolean }): ReactElement {
     const { colors, tints } = useAppTheme();
+    const scale = Math.min(useWindowDimensions().fontScale, MODEST_SCALE.maxFontSizeMultiplier);
     const perLine = lines.length <= MOST_IN_ONE_LINE ? lines.length : Math.ceil(lines.length / 2);
-    const size = Math.min(lines.length > perLine ? 20 : LARGEST_CHIP, Math.floor((width + GAP) / perLine) - GAP);
+    const size = Math.min(scale * (lines.length > perLine ? CHIP_IN_TWO_LINES : LARGEST_CHIP), Math.floor((width + GAP) / perLine) - GAP);
     const box = [styles.chip, { width: size, fontSize: size * 0.55, lineHeight: size - 2 }];
     const outlined = [box, textColor(colors.onSurfaceVariant), lineColor(colors.outline)];
     const filled = (fill: string, ink: string): TextStyle[] => [...box, fillColor(fill), lineColor(fill), textColor(ink)];
@@ -50,9 +38,9 @@ function Chips({ criterion, part, width, lines, asOutcomes }: StripProps & { lin
     function chip(line: HistoryLine): ReactElement {
         const { row } = line;
         const key = keyOfLine(line);
-        const isCounted = !!row && (readsYesNo(criterion) ? row.value === 1 && (row.met || modeOf(criterion) !== 'streak') : true);
+        const isCounted = !!row && (modeOf(criterion) === 'streak' ? row.met : !readsYesNo(criterion) || row.value === 1);
         if (row && asOutcomes) {
-            return <OutcomeChip key={key} size={size} fixed outcome={outcomeOf(row.goalsFor, row.goalsAgainst)} faded={!isCounted} />;
+            return <OutcomeChip key={key} size={size / scale} outcome={outcomeOf(row.goalsFor, row.goalsAgainst)} faded={!isCounted} />;
         }
         const sign = !row ? '?' : row.value === null ? '–' : row.value ? '✓' : '×';
         const look = !row ? filled(tints.warning.fill, tints.warning.text) : isCounted ? filled(colors.primary, colors.onPrimary) : outlined;
@@ -111,8 +99,8 @@ function Bars({ criterion, part, words, width, alongside, rows }: StripProps & {
 export function MatchStrip(props: StripProps): ReactElement {
     const { criterion, part, words } = props;
     const { colors } = useAppTheme();
-    const asOutcomes = OF_OUTCOMES.has(criterion.measureKey) && isOfATeam(part);
-    const asChips = asOutcomes || readsYesNo(criterion);
+    const asOutcomes = showsOutcomes(criterion, part);
+    const asChips = showsChips(criterion, part);
     const most = asChips ? MOST_CHIPS : MOST_BARS;
     const rows = part.rows.slice(0, most);
     // Only in a streak does it matter where the matches without a result fall.

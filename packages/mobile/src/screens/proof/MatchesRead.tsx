@@ -56,7 +56,7 @@ export function MatchesRead({ label, ...props }: PartProps & { label: string }):
                 <ActionButton
                     mode="text"
                     icon="chevron-down"
-                    label={t('proof.table.more', { shown: Math.min(left, MORE_AT_ONCE), left: words.formats.number(left) })}
+                    label={t('proof.table.more', { left: words.formats.number(left) })}
                     onPress={() => setMost(most + MORE_AT_ONCE)}
                 />
             )}

@@ -6,6 +6,7 @@ import { MODEST_SCALE, space, strong, tabular, useAppTheme } from '@/styles';
 import { unresolvedWarning } from './explanations';
 import { MatchStrip } from './MatchStrip';
 import type { PartProps, ProofWords } from './proofWords';
+import { hasStrip } from './stripRules';
 import { TableStrip } from './TableStrip';
 
 interface ValueAgainstThresholdProps {
@@ -67,7 +68,7 @@ export function PartSummary({ stripWidth, alongside, upright, ...props }: PartSu
                     />
                 </View>
                 {part.table && <TableStrip table={part.table} words={words} width={stripWidth} />}
-                {part.available > 0 && part.rows.length > 0 && <MatchStrip {...props} width={stripWidth} alongside={alongside} />}
+                {hasStrip(part) && <MatchStrip {...props} width={stripWidth} alongside={alongside} />}
             </View>
             {warning && (
                 <Text color={tints.warning.text} style={styles.warning}>

@@ -8,9 +8,16 @@ import { space } from '@/styles';
 import { CriterionCard, type ProvedCriterion } from './CriterionCard';
 import { Evidence } from './Evidence';
 import type { ProofWords } from './proofWords';
+import { hasStrip, perMatchLevel, showsChips } from './stripRules';
 
 /** More cards than a phone shows at once. The others follow the first paint. */
 const FIRST_CARDS = 5;
+
+/** How to read the strips, as far as there are any. */
+function legendOf(proved: ProvedCriterion[], { t }: ProofWords): string {
+    const strips = proved.flatMap(({ criterion, proof }) => proof.parts.filter(hasStrip).map((part) => !showsChips(criterion, part) && perMatchLevel(criterion, part) !== null));
+    return [strips.length > 0 && t('proof.strip.order'), strips.includes(true) && t('proof.strip.level')].filter(Boolean).join(' ');
+}
 
 interface ProofCardsProps {
     criteria: readonly Criterion[];
@@ -61,7 +68,7 @@ export function ProofCards({ criteria, proof, words }: ProofCardsProps): ReactEl
         <>
             {(painted ? groups : groups.slice(0, FIRST_CARDS)).map(card)}
             <View style={styles.legend}>
-                <MutedText style={styles.hint}>{t('proof.strip.legend')}</MutedText>
+                <MutedText style={styles.hint}>{legendOf(groups.flat(), words)}</MutedText>
                 {folds && (
                     <ActionButton
                         mode="text"

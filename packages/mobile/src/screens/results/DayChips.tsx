@@ -1,7 +1,7 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/common';
-import { dateOf } from '@/components/runs/days';
+import { dateOf } from '@/i18n/calendarDays';
 import { useFormats } from '@/hooks/useFormats';
 import type { DayCount, ResultsView } from './useResultsView';
 
@@ -9,7 +9,8 @@ import type { DayCount, ResultsView } from './useResultsView';
 const FIRST_DAYS = 3;
 
 interface DayChipsProps extends Pick<ResultsView, 'days' | 'day' | 'change'> {
-    today: number;
+    /** When the filter was run. */
+    at: number;
 }
 
 const DayChip = memo(function DayChip(props: { day: number | null; label: string; count: string; selected: boolean } & Pick<ResultsView, 'change'>): ReactElement {
@@ -17,10 +18,11 @@ const DayChip = memo(function DayChip(props: { day: number | null; label: string
     return <Chip label={label} detail={count} selected={selected} onPress={() => change({ day })} />;
 });
 
-export const DayChips = memo(function DayChips({ days, day: chosen, today, change }: DayChipsProps): ReactElement {
+export const DayChips = memo(function DayChips({ days, day: chosen, at, change }: DayChipsProps): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
     const painted = useDeferredValue(true, false);
+    const today = formats.calendarDay({ kickoff: at, timeKnown: true });
     const total = days.reduce((sum, { count }) => sum + count, 0);
 
     function nameOf({ day }: DayCount): string {

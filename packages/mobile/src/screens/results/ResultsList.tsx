@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, FoundList, SearchField } from '@/components/common';
 import { DayHeading } from '@/components/runs/DayHeading';
-import { calendarDayAt } from '@/components/runs/days';
 import { FixtureRow } from '@/components/runs/FixtureRow';
 import { HEADS_ITEM, keyOfItem, STICKY_HEADS, typeOfItem } from '@/components/runs/listItems';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
@@ -68,7 +67,7 @@ export const ResultsList = memo(function ResultsList({ run }: { run: FrozenRun }
                 )}
                 <ActionButton mode="tonal" icon="history" label={t('lookBack.title')} onPress={() => router.navigate('/look-back')} />
             </View>
-            {hasMatches && <DayChips days={days} day={day} today={calendarDayAt(at)} change={change} />}
+            {hasMatches && <DayChips days={days} day={day} at={at} change={change} />}
         </View>
     );
 

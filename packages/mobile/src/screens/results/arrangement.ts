@@ -2,7 +2,6 @@ import type { Criterion, MatchSummary } from '@football-filter/shared';
 import {
     compareKickoffs,
     splitByKey,
-    toMatchItem,
     withDayHeadings,
     type DayItem,
     type MatchItem,
@@ -44,9 +43,9 @@ export function nextColumnSort(criteria: readonly Criterion[], positions: number
 }
 
 /** A run's matches with their leagues in the user's order. Within a league they stay by kick-off. */
-export function inLeagueOrder(matches: readonly MatchSummary[], places: ReadonlyMap<string, number>): MatchItem[] {
+export function inLeagueOrder(items: readonly MatchItem[], places: ReadonlyMap<string, number>): MatchItem[] {
     const placeOf = ([{ match }]: MatchItem[]): number => places.get(match.leagueId) ?? places.size;
-    return splitByKey(matches.map(toMatchItem), ({ match }) => match.leagueId)
+    return splitByKey(items, ({ match }) => match.leagueId)
         .sort((a, b) => placeOf(a) - placeOf(b))
         .flat();
 }

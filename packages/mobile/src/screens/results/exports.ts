@@ -9,7 +9,6 @@ import {
 } from '@football-filter/shared';
 import type { TFunction } from 'i18next';
 import { unparse } from 'papaparse';
-import { calendarDay } from '@/components/runs/days';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
 import type { RowReader } from '@/components/runs/useRowReader';
 import { isPercentage } from '@/components/runs/useValueWording';
@@ -51,7 +50,7 @@ export function listAsCsv(run: FrozenRun, matches: readonly MatchSummary[], { t,
     }
 
     const rowOf = (match: MatchSummary): string[] => [
-        new Date(calendarDay(match) * DAY).toISOString().split('T')[0],
+        new Date(formats.calendarDay(match) * DAY).toISOString().split('T')[0],
         match.timeKnown ? formats.time(match.kickoff) : t('match.timeUnknown'),
         formats.country(match.countryCode),
         match.leagueName,

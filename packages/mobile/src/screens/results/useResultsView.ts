@@ -1,6 +1,7 @@
 import type { CriterionValues, FilterRun, MatchSummary } from '@football-filter/shared';
 import { useMemo, useState } from 'react';
 import { searchMatches } from '@/components/matches/searchMatches';
+import { toMatchItems } from '@/components/runs/listItems';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
 import { useFormats } from '@/hooks/useFormats';
 import { useAppSelector } from '@/state/hooks';
@@ -43,7 +44,7 @@ export function useResultsView(run: FrozenRun, { matches }: FilterRun): ResultsV
     const [choices, setChoices] = useState(AT_FIRST);
     const { search, sort, folded } = choices;
 
-    const all = useMemo(() => inLeagueOrder(matches, places), [matches, places]);
+    const all = useMemo(() => inLeagueOrder(toMatchItems(matches, formats), places), [formats, matches, places]);
     const find = useMemo(() => searchMatches(all, ({ match }) => match, formats), [all, formats]);
     const found = useMemo(() => find(search), [find, search]);
     const valuesOf = useMemo(() => lazyValues(run), [run]);
