@@ -1,5 +1,6 @@
 import type { Kickoff } from '@football-filter/shared';
 import type { DeviceLocale } from '@/services/deviceLocale';
+import { calendarDayIn } from './calendarDays';
 import { countryName } from './countries';
 import type { Language } from './languages';
 
@@ -22,6 +23,8 @@ export interface Formats {
     shortDate(kickoff: Kickoff): string;
     /** `Wed 6 Jan, 15:00`, or the day alone where the time is unknown. */
     kickoff(kickoff: Kickoff): string;
+    /** The day that a kick-off is shown under, counted from 1970. */
+    calendarDay(kickoff: Kickoff): number;
     country(countryCode: string): string;
 }
 
@@ -82,6 +85,7 @@ export function createFormats(language: Language, device: DeviceLocale): Formats
         shortDay: (kickoff) => `${weekday(kickoff)} ${dayOfMonth(kickoff)}`,
         shortDate: kickoffFormat({ day: '2-digit', month: '2-digit', year: '2-digit' }),
         kickoff: kickoffFormat(DAY, { ...DAY, ...clock }),
+        calendarDay: calendarDayIn(device.timeZone),
         country: (countryCode) => countryName(countryCode, language),
     };
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '@/hooks/useFormats';
+import { dateOf } from '@/i18n/calendarDays';
 import { space, tabular, useAppTheme } from '@/styles';
 import { fillColor, MutedText, Text } from '../common';
-import { dateOf } from '@/i18n/calendarDays';
 
 export function DayHeading({ day, count }: { day: number; count: number }): ReactElement {
     const formats = useFormats();

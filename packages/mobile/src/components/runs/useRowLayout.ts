@@ -2,11 +2,11 @@ import { HOUR, type Criterion } from '@football-filter/shared';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useFormats } from '@/hooks/useFormats';
+import { dateOf } from '@/i18n/calendarDays';
 import type { Formats } from '@/i18n/formats';
+import { isPercentage } from '@/i18n/measureUnits';
 import { COLUMN_WIDTH, LARGE_TEXT, space, TOUCH_TARGET } from '@/styles';
 import { groupCriteria } from './criterionGroups';
-import { dateOf } from '@/i18n/calendarDays';
-import { isPercentage } from './useValueWording';
 
 /** Of a letter or digit in the clock's small type. */
 const LETTER_WIDTH = 6.4;

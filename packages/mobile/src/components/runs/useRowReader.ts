@@ -38,6 +38,14 @@ export type RowReader = (match: MatchSummary) => RowReading | null;
 
 const lineOf = (subject: PartSubject): RowCell['line'] => (subject === 'home' || subject === 'away' ? subject : 'between');
 
+function onceForEach(read: RowReader): RowReader {
+    const readings = new WeakMap<MatchSummary, RowReading | null>();
+    return (match) => {
+        if (!readings.has(match)) readings.set(match, read(match));
+        return readings.get(match) ?? null;
+    };
+}
+
 /** Words the rows of a run. What they have in common is worded once for the whole list. */
 export function useRowReader({ filter: { criteria }, index, at }: FrozenRun): RowReader {
     const { t } = useTranslation();
@@ -76,10 +84,6 @@ export function useRowReader({ filter: { criteria }, index, at }: FrozenRun): Ro
             return { passed, values, warning, spoken: [...said, warning].filter(Boolean).join(', ') };
         }
 
-        const readings = new WeakMap<MatchSummary, RowReading | null>();
-        return (match) => {
-            if (!readings.has(match)) readings.set(match, read(match));
-            return readings.get(match) ?? null;
-        };
+        return onceForEach(read);
     }, [at, criteria, index, t, valueWording, wording]);
 }

@@ -17,6 +17,7 @@ import { useFormats } from '@/hooks/useFormats';
 import { COMPARATOR_SIGNS } from '@/i18n/describeCriterion';
 import type { Formats } from '@/i18n/formats';
 import type { Translation } from '@/i18n/locales';
+import { isPercentage } from '@/i18n/measureUnits';
 
 export interface ValueWording {
     /** "4", "2.60" or "60%". */
@@ -52,16 +53,11 @@ function kindOfData({ measureKey }: Criterion): keyof Translation['results']['no
     return needed.map(({ name }) => KINDS_OF_DATA[name]).find(Boolean) ?? 'goals';
 }
 
-export function isPercentage(criterion: Criterion): boolean {
-    const unit = valueUnitOf(criterion);
-    return unit === 'percent' || unit === 'fraction';
-}
-
 /** Whether the value says in how many of the matches something happened. */
 export const isCountOfMatches = (criterion: Criterion): boolean =>
     valueUnitOf(criterion) === 'matches' && modeOf(criterion) !== 'streak';
 
-export function createValueWording(t: TFunction, formats: Formats): ValueWording {
+function createValueWording(t: TFunction, formats: Formats): ValueWording {
     function number(criterion: Criterion, value: number): string {
         if (isPercentage(criterion)) return formats.percent(toShownNumber(criterion, value));
         const hasDecimals = valueUnitOf(criterion) === 'measure' && !findMeasure(criterion.measureKey)?.whole;

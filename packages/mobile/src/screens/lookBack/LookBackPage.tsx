@@ -44,7 +44,10 @@ export const LookBackPage = memo(function LookBackPage({ run }: { run: FrozenRun
     const state = useLookBackRun(run, request);
     const lookBack = state.status === 'done' ? state.lookBack : undefined;
 
-    const items = useMemo(() => toMatchItems(lookBack?.matches ?? [], formats).sort((a, b) => compareKickoffs(b, a)), [formats, lookBack]);
+    const items = useMemo(
+        () => toMatchItems(lookBack?.matches ?? [], formats).sort((a, b) => compareKickoffs(b, a)),
+        [formats, lookBack]
+    );
     const data = useMemo((): Item[] => (items.length > 0 ? [HEADS_ITEM, ...withDayHeadings(items)] : []), [items]);
     const shown = useMemo(() => items.map(({ match }) => match), [items]);
     const context = useRowContext(run, { kind: 'played', shown, withDay: false, withLeague: true });
@@ -98,11 +101,19 @@ export const LookBackPage = memo(function LookBackPage({ run }: { run: FrozenRun
                     {answer(lookBack)}
                     {lookBack.found.matches > 0 && <OutcomeTallies lookBack={lookBack} />}
                     {lookBack.found.matches === 0 && lookBack.all.matches > 0 && (
-                        <EmptyNotice icon="filter-remove-outline" title={t('lookBack.noneFound')} message={t('lookBack.tryLonger')} />
+                        <EmptyNotice
+                            icon="filter-remove-outline"
+                            title={t('lookBack.noneFound')}
+                            message={t('lookBack.tryLonger')}
+                        />
                     )}
                 </View>
             )}
-            {lookBack && lookBack.found.matches > 0 && <Text variant="bodySmall" style={styles.method}>{t('lookBack.method')}</Text>}
+            {lookBack && lookBack.found.matches > 0 && (
+                <Text variant="bodySmall" style={styles.method}>
+                    {t('lookBack.method')}
+                </Text>
+            )}
         </View>
     );
 

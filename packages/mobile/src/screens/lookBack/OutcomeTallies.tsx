@@ -36,7 +36,9 @@ export const OutcomeTallies = memo(function OutcomeTallies({ lookBack: { found, 
             >
                 {average ? shown(average.value) : '–'}
                 {average && average.matches < tally.matches && (
-                    <MutedText style={styles.small}>{`\n${t('lookBack.outOf', { total: formats.number(average.matches) })}`}</MutedText>
+                    <MutedText
+                        style={styles.small}
+                    >{`\n${t('lookBack.outOf', { total: formats.number(average.matches) })}`}</MutedText>
                 )}
             </Text>
         );
@@ -54,9 +56,9 @@ export const OutcomeTallies = memo(function OutcomeTallies({ lookBack: { found, 
         );
     }
 
-    const heading = (name: 'found' | 'all', { matches }: OutcomeTally): ReactElement => (
+    const heading = (name: string, { matches }: OutcomeTally): ReactElement => (
         <Text role="columnheader" {...CAPPED} style={[figureStyle, styles.strong, styles.heading]}>
-            {t(`lookBack.${name}`)}
+            {name}
             <MutedText style={styles.small}>{`\n${formats.number(matches)}`}</MutedText>
         </Text>
     );
@@ -68,8 +70,8 @@ export const OutcomeTallies = memo(function OutcomeTallies({ lookBack: { found, 
                     <Text role="columnheader" variant="titleSmall" style={labelStyle}>
                         {t('lookBack.tally')}
                     </Text>
-                    {heading('found', found)}
-                    {heading('all', all)}
+                    {heading(t('lookBack.found'), found)}
+                    {heading(t('lookBack.all'), all)}
                 </View>
                 {OUTCOMES.map((outcome) => (
                     <View key={outcome} role="row" style={[styles.row, styles.ruled, lineColor(colors.outlineVariant)]}>

@@ -6,9 +6,7 @@ import type { FrozenRun } from '@/components/runs/useFrozenRun';
 const SLICE = 25;
 
 export type LookBackState =
-    | { status: 'working'; progress: number }
-    | { status: 'cancelled' }
-    | { status: 'done'; lookBack: LookBack };
+    { status: 'working'; progress: number } | { status: 'cancelled' } | { status: 'done'; lookBack: LookBack };
 
 /** One request to look back. Asking again makes a new object, even for the same days. */
 export interface LookBackRequest {

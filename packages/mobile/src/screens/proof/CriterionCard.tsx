@@ -56,7 +56,9 @@ export function CriterionCard({ group, words, folding, children }: CriterionCard
         <>
             {claimsOf(group).map((claim, line) => (
                 <View key={line} style={styles.claim}>
-                    {claim.positions.map((position) => position !== undefined && <CriterionBadge key={position} position={position} />)}
+                    {claim.positions.map(
+                        (position) => position !== undefined && <CriterionBadge key={position} position={position} />
+                    )}
                     <Text style={styles.sentence}>{words.wording.sentence(claim.criterion)}</Text>
                     {folding && line === 0 && (
                         <Icon source={folding.open ? 'chevron-up' : 'chevron-down'} size={18} color={colors.onSurfaceVariant} />

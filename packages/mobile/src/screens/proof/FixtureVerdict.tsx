@@ -35,7 +35,11 @@ export function FixtureVerdict({ proof, words }: { proof: Proof; words: ProofWor
     function team(side: TeamSide): ReactElement {
         const id = match[`${side}Id`];
         return (
-            <Tappable role="link" onPress={() => (id ? openTeam(id) : openMatch(match))} style={[styles.team, !large && styles.rest]}>
+            <Tappable
+                role="link"
+                onPress={() => (id ? openTeam(id) : openMatch(match))}
+                style={[styles.team, !large && styles.rest]}
+            >
                 <Text {...MODEST_SCALE} style={[styles.name, large ? styles.centred : side === 'home' && styles.towardsMiddle]}>
                     {match[side]}
                 </Text>
@@ -43,13 +47,14 @@ export function FixtureVerdict({ proof, words }: { proof: Proof; words: ProofWor
         );
     }
 
+    const [homeTeam, awayTeam] = [team('home'), team('away')];
     return (
         <Panel testID="proof-fixture" style={styles.panel}>
             <MutedText style={styles.league}>
                 {`${flagOf(match.countryCode)} ${match.leagueName} · ${formats.country(match.countryCode)}`}
             </MutedText>
             <View style={!large && styles.teams}>
-                {team('home')}
+                {homeTeam}
                 <Tappable role="link" onPress={() => openMatch(match)} style={styles.middle}>
                     <Text {...MODEST_SCALE} style={styles.score}>
                         {score ? score.join('–') : clock}
@@ -61,7 +66,7 @@ export function FixtureVerdict({ proof, words }: { proof: Proof; words: ProofWor
                         {inPlay ? clock : [score && clock, formats.day(live)].filter(Boolean).join(' · ')}
                     </Text>
                 </Tappable>
-                {team('away')}
+                {awayTeam}
             </View>
             <View style={[styles.verdict, fillColor(fill)]}>
                 <Icon source={passed ? 'check-circle' : 'close-circle'} size={20} color={text} />

@@ -72,7 +72,9 @@ export function HistoryRow({ criterion, part, words, row, theme: { colors, tints
                     onPress={() => (ofTeam && opponentId ? openTeam(opponentId) : openMatch(match))}
                     style={styles.names}
                 >
-                    <Text style={[styles.name, ink]}>{ofTeam ? opponent : t('match.teams', { home: match.home, away: match.away })}</Text>
+                    <Text style={[styles.name, ink]}>
+                        {ofTeam ? opponent : t('match.teams', { home: match.home, away: match.away })}
+                    </Text>
                     <Text style={[styles.detail, muted]}>{details.filter(Boolean).join(' · ')}</Text>
                     {extraTime && <Text style={[styles.detail, textColor(tints.warning.text)]}>{extraTime}</Text>}
                     {endedStreak && <Text style={[styles.detail, textColor(tints.fail.text)]}>{t('proof.table.endedStreak')}</Text>}

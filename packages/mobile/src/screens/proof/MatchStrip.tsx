@@ -30,7 +30,10 @@ function Chips({ criterion, width, lines, asOutcomes }: StripProps & { lines: Hi
     const { colors, tints } = useAppTheme();
     const scale = Math.min(useWindowDimensions().fontScale, MODEST_SCALE.maxFontSizeMultiplier);
     const perLine = lines.length <= MOST_IN_ONE_LINE ? lines.length : Math.ceil(lines.length / 2);
-    const size = Math.min(scale * (lines.length > perLine ? CHIP_IN_TWO_LINES : LARGEST_CHIP), Math.floor((width + GAP) / perLine) - GAP);
+    const size = Math.min(
+        scale * (lines.length > perLine ? CHIP_IN_TWO_LINES : LARGEST_CHIP),
+        Math.floor((width + GAP) / perLine) - GAP
+    );
     const box = [styles.chip, { width: size, fontSize: size * 0.55, lineHeight: size - 2 }];
     const outlined = [box, textColor(colors.onSurfaceVariant), lineColor(colors.outline)];
     const filled = (fill: string, ink: string): TextStyle[] => [...box, fillColor(fill), lineColor(fill), textColor(ink)];
@@ -40,10 +43,16 @@ function Chips({ criterion, width, lines, asOutcomes }: StripProps & { lines: Hi
         const key = keyOfLine(line);
         const isCounted = !!row && (modeOf(criterion) === 'streak' ? row.met : !readsYesNo(criterion) || row.value === 1);
         if (row && asOutcomes) {
-            return <OutcomeChip key={key} size={size / scale} outcome={outcomeOf(row.goalsFor, row.goalsAgainst)} faded={!isCounted} />;
+            return (
+                <OutcomeChip key={key} size={size / scale} outcome={outcomeOf(row.goalsFor, row.goalsAgainst)} faded={!isCounted} />
+            );
         }
         const sign = !row ? '?' : row.value === null ? '–' : row.value ? '✓' : '×';
-        const look = !row ? filled(tints.warning.fill, tints.warning.text) : isCounted ? filled(colors.primary, colors.onPrimary) : outlined;
+        const look = !row
+            ? filled(tints.warning.fill, tints.warning.text)
+            : isCounted
+              ? filled(colors.primary, colors.onPrimary)
+              : outlined;
         return (
             <Text key={key} allowFontScaling={false} style={look}>
                 {sign}
@@ -57,7 +66,10 @@ function Chips({ criterion, width, lines, asOutcomes }: StripProps & { lines: Hi
 function Bars({ criterion, part, words, width, alongside, rows }: StripProps & { rows: ProofRow[] }): ReactElement {
     const { colors, tints } = useAppTheme();
     const level = perMatchLevel(criterion, part);
-    const heightOf = stripScale([level ?? 0, ...[...rows, ...alongside.slice(0, MOST_BARS)].map(({ value }) => value ?? 0)], BAR_HEIGHT);
+    const heightOf = stripScale(
+        [level ?? 0, ...[...rows, ...alongside.slice(0, MOST_BARS)].map(({ value }) => value ?? 0)],
+        BAR_HEIGHT
+    );
     const captions = rows.map(({ value }) => (value === null ? '–' : words.formats.number(value)));
     const step = width / rows.length;
     const hasCaptions = captions.every(({ length }) => length * DIGIT_WIDTH <= step);

@@ -30,7 +30,9 @@ export function MatchesRead({ label, ...props }: PartProps & { label: string }):
             role="columnheader"
             variant="labelSmall"
             maxFontSizeMultiplier={MAX_CELL_SCALE}
-            style={width ? [width === VALUE_WIDTH && styles.centred, { width: width * scale }] : large ? styles.ownLine : styles.rest}
+            style={
+                width ? [width === VALUE_WIDTH && styles.centred, { width: width * scale }] : large ? styles.ownLine : styles.rest
+            }
         >
             {text}
         </MutedText>
@@ -65,7 +67,13 @@ export function MatchesRead({ label, ...props }: PartProps & { label: string }):
 }
 
 const styles = StyleSheet.create({
-    headings: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.s, paddingBottom: space.xs },
+    headings: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: space.s,
+        paddingBottom: space.xs,
+    },
     rest: { flex: 1 },
     ownLine: { width: '100%' },
     centred: { textAlign: 'center' },

@@ -15,7 +15,9 @@ const FIRST_CARDS = 5;
 
 /** How to read the strips, as far as there are any. */
 function legendOf(proved: ProvedCriterion[], { t }: ProofWords): string {
-    const strips = proved.flatMap(({ criterion, proof }) => proof.parts.filter(hasStrip).map((part) => !showsChips(criterion, part) && perMatchLevel(criterion, part) !== null));
+    const strips = proved.flatMap(({ criterion, proof }) =>
+        proof.parts.filter(hasStrip).map((part) => !showsChips(criterion, part) && perMatchLevel(criterion, part) !== null)
+    );
     return [strips.length > 0 && t('proof.strip.order'), strips.includes(true) && t('proof.strip.level')].filter(Boolean).join(' ');
 }
 
@@ -37,13 +39,11 @@ export function ProofCards({ criteria, proof, words }: ProofCardsProps): ReactEl
     const groups = useMemo(
         () =>
             groupCriteria(criteria).map((positions) =>
-                positions.map(
-                    (position): ProvedCriterion => ({
-                        position: criteria.length > 1 ? position : undefined,
-                        criterion: criteria[position],
-                        proof: proof.criteria[position],
-                    })
-                )
+                positions.map((position): ProvedCriterion => ({
+                    position: criteria.length > 1 ? position : undefined,
+                    criterion: criteria[position],
+                    proof: proof.criteria[position],
+                }))
             ),
         [criteria, proof]
     );
@@ -78,9 +78,7 @@ export function ProofCards({ criteria, proof, words }: ProofCardsProps): ReactEl
                     />
                 )}
             </View>
-            {!folds && painted && groups.length > 0 && (
-                <Panel style={styles.tables}>{tablesOf(groups.flat())}</Panel>
-            )}
+            {!folds && painted && groups.length > 0 && <Panel style={styles.tables}>{tablesOf(groups.flat())}</Panel>}
         </>
     );
 }

@@ -68,7 +68,9 @@ export function ProofPage({ run, matchId, ofOpenedRun }: ProofPageProps): ReactE
                 )}
             </ScrollView>
             {place >= 0 && <ProofStepper order={order} place={place} words={words} onStep={step} />}
-            {ofOpenedRun && <NewerAnswerOffer run={run} showsNothing={!proof} ignoresClock above={place < 0 ? 0 : STEPPER_HEIGHT} />}
+            {ofOpenedRun && (
+                <NewerAnswerOffer run={run} showsNothing={!proof} ignoresClock above={place < 0 ? 0 : STEPPER_HEIGHT} />
+            )}
         </>
     );
 }

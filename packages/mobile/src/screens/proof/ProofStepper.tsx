@@ -39,14 +39,15 @@ export function ProofStepper({ order, place, words: { t, formats }, onStep }: Pr
         );
     }
 
+    const [previous, next] = [step('previous'), step('next')];
     return (
         <View style={[styles.bar, fillColor(colors.surface), lineColor(colors.outlineVariant), { paddingBottom: bottom }]}>
             <View style={styles.steps}>
-                {step('previous')}
+                {previous}
                 <MutedText role="status" {...MODEST_SCALE} style={tabular}>
                     {t('proof.step.place', { place: formats.number(place + 1), total: formats.number(order.length) })}
                 </MutedText>
-                {step('next')}
+                {next}
             </View>
         </View>
     );

@@ -17,8 +17,16 @@ export function SavedFilterProof({ filterId, matchId }: { filterId: string; matc
     const index = useFootballIndex();
     const listed = useAppSelector(selectListedLeagues);
     const template = useTemplates().find(({ id }) => id === filterId);
-    const filter = useAppSelector((state) => Object.values(selectSavedFiltersById(state)).find(({ id }) => id === filterId)) ?? template;
-    const run = useMemo(() => filter && { filter, index, at, gaps: findLeagueGaps(index, listed, filter) }, [at, filter, index, listed]);
+    const filter =
+        useAppSelector((state) => Object.values(selectSavedFiltersById(state)).find(({ id }) => id === filterId)) ?? template;
+    const run = useMemo(
+        () => filter && { filter, index, at, gaps: findLeagueGaps(index, listed, filter) },
+        [at, filter, index, listed]
+    );
 
-    return run ? <ProofPage run={run} matchId={matchId} /> : <NoFilter title={t('proof.title')} reason={t('proof.unknownFilter')} />;
+    return run ? (
+        <ProofPage run={run} matchId={matchId} />
+    ) : (
+        <NoFilter title={t('proof.title')} reason={t('proof.unknownFilter')} />
+    );
 }

@@ -1,4 +1,12 @@
-import { findMeasure, hasMatchCondition, joinsTwoTeams, modeOf, type Criterion, type MeasureKey, type PartProof } from '@football-filter/shared';
+import {
+    findMeasure,
+    hasMatchCondition,
+    joinsTwoTeams,
+    modeOf,
+    type Criterion,
+    type MeasureKey,
+    type PartProof,
+} from '@football-filter/shared';
 import { isOfATeam } from './proofWords';
 
 /** Measures that ask how matches ended, and so are best shown as W, D and L. */
@@ -22,10 +30,12 @@ export function readsYesNo(criterion: Criterion): boolean {
 
 export const hasStrip = ({ available, rows }: PartProof): boolean => available > 0 && rows.length > 0;
 
-export const showsOutcomes = ({ measureKey }: Criterion, part: PartProof): boolean => OF_OUTCOMES.has(measureKey) && isOfATeam(part);
+export const showsOutcomes = ({ measureKey }: Criterion, part: PartProof): boolean =>
+    OF_OUTCOMES.has(measureKey) && isOfATeam(part);
 
 /** Amounts are bars, and all else is chips. */
-export const showsChips = (criterion: Criterion, part: PartProof): boolean => showsOutcomes(criterion, part) || readsYesNo(criterion);
+export const showsChips = (criterion: Criterion, part: PartProof): boolean =>
+    showsOutcomes(criterion, part) || readsYesNo(criterion);
 
 /**
  * The level that a single match is held against. For a sum, that is the pace which would reach the threshold.

@@ -1,8 +1,8 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/common';
-import { dateOf } from '@/i18n/calendarDays';
 import { useFormats } from '@/hooks/useFormats';
+import { dateOf } from '@/i18n/calendarDays';
 import type { DayCount, ResultsView } from './useResultsView';
 
 /** More than a phone shows at once. The others follow the first paint. */
@@ -13,7 +13,9 @@ interface DayChipsProps extends Pick<ResultsView, 'days' | 'day' | 'change'> {
     at: number;
 }
 
-const DayChip = memo(function DayChip(props: { day: number | null; label: string; count: string; selected: boolean } & Pick<ResultsView, 'change'>): ReactElement {
+const DayChip = memo(function DayChip(
+    props: { day: number | null; label: string; count: string; selected: boolean } & Pick<ResultsView, 'change'>
+): ReactElement {
     const { day, label, count, selected, change } = props;
     return <Chip label={label} detail={count} selected={selected} onPress={() => change({ day })} />;
 });

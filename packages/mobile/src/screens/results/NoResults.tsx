@@ -18,9 +18,7 @@ export function NoResults({ run, outcome: { matches, candidateCount }, view, edi
     const { t } = useTranslation();
     if (matches.length > 0) {
         const onOtherDay = view.days.some(({ count }) => count > 0);
-        const action = onOtherDay
-            ? { label: t('results.notFound.allDays'), onPress: () => view.change({ day: null }) }
-            : undefined;
+        const action = onOtherDay ? { label: t('results.notFound.allDays'), onPress: () => view.change({ day: null }) } : undefined;
         const message = t(onOtherDay ? 'results.notFound.otherDay' : 'results.notFound.inMisses');
         return <EmptyNotice icon="magnify" title={t('results.notFound.title')} message={message} action={action} />;
     }

@@ -65,7 +65,12 @@ export const ResultsList = memo(function ResultsList({ run }: { run: FrozenRun }
                         <SearchField label={t('results.search')} value={search} onChange={(text) => change({ search: text })} />
                     </View>
                 )}
-                <ActionButton mode="tonal" icon="history" label={t('lookBack.title')} onPress={() => router.navigate('/look-back')} />
+                <ActionButton
+                    mode="tonal"
+                    icon="history"
+                    label={t('lookBack.title')}
+                    onPress={() => router.navigate('/look-back')}
+                />
             </View>
             {hasMatches && <DayChips days={days} day={day} at={at} change={change} />}
         </View>

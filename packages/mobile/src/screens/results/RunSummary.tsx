@@ -41,7 +41,12 @@ export const RunSummary = memo(function RunSummary({ run, outcome, newCount }: R
     );
     return (
         <>
-            <RunHeadline title={matched} detail={details.filter(Boolean).join(' · ')} criteria={run.filter.criteria} aside={misses} />
+            <RunHeadline
+                title={matched}
+                detail={details.filter(Boolean).join(' · ')}
+                criteria={run.filter.criteria}
+                aside={misses}
+            />
             <LeagueGapsNote gaps={run.gaps} />
         </>
     );

@@ -1,11 +1,5 @@
 import type { Criterion, MatchSummary } from '@football-filter/shared';
-import {
-    compareKickoffs,
-    splitByKey,
-    withDayHeadings,
-    type DayItem,
-    type MatchItem,
-} from '@/components/runs/listItems';
+import { compareKickoffs, splitByKey, withDayHeadings, type DayItem, type MatchItem } from '@/components/runs/listItems';
 
 export interface ValueSort {
     by: 'value';
@@ -54,7 +48,13 @@ function withLeagueHeadings(items: readonly MatchItem[], folded: ReadonlySet<str
     return splitByKey(items, ({ match }) => match.leagueId).flatMap((section): ResultItem[] => {
         const [{ match }] = section;
         const isFolded = folded.has(match.leagueId);
-        const heading: LeagueItem = { type: 'league', key: `league:${match.leagueId}`, match, count: section.length, folded: isFolded };
+        const heading: LeagueItem = {
+            type: 'league',
+            key: `league:${match.leagueId}`,
+            match,
+            count: section.length,
+            folded: isFolded,
+        };
         return isFolded ? [heading] : [heading, ...section];
     });
 }

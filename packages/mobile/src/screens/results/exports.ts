@@ -11,9 +11,9 @@ import type { TFunction } from 'i18next';
 import { unparse } from 'papaparse';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
 import type { RowReader } from '@/components/runs/useRowReader';
-import { isPercentage } from '@/components/runs/useValueWording';
 import type { CriterionWording } from '@/i18n/describeCriterion';
 import type { Formats } from '@/i18n/formats';
+import { isPercentage } from '@/i18n/measureUnits';
 
 export interface ExportWording {
     t: TFunction;
@@ -36,7 +36,9 @@ export function listAsCsv(run: FrozenRun, matches: readonly MatchSummary[], { t,
 
     const valueHeadings = criteria.flatMap((criterion, position) => {
         const heading = `${position + 1}. ${wording.label(criterion)}`;
-        return hasValuePerTeam(criterion) ? [`${heading}: ${t('results.csv.home')}`, `${heading}: ${t('results.csv.away')}`] : heading;
+        return hasValuePerTeam(criterion)
+            ? [`${heading}: ${t('results.csv.home')}`, `${heading}: ${t('results.csv.away')}`]
+            : heading;
     });
 
     function valueCells({ value: whole, parts }: CriterionVerdict, position: number): string[] {
@@ -61,7 +63,9 @@ export function listAsCsv(run: FrozenRun, matches: readonly MatchSummary[], { t,
 
     const headings = (['date', 'time', 'country', 'league', 'home', 'away'] as const).map((name) => t(`results.csv.${name}`));
     const delimiter = decimalMark === ',' ? ';' : ',';
-    return BYTE_ORDER_MARK + unparse([[...headings, ...valueHeadings], ...matches.map(rowOf)], { delimiter, escapeFormulae: FORMULA });
+    return (
+        BYTE_ORDER_MARK + unparse([[...headings, ...valueHeadings], ...matches.map(rowOf)], { delimiter, escapeFormulae: FORMULA })
+    );
 }
 
 /** For a message: the criteria in words, then each match with its values. */
