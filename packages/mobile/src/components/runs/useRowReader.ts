@@ -73,7 +73,7 @@ export function useRowReader({ filter: { criteria }, index, at }: FrozenRun): Ro
         }
 
         function read(match: MatchSummary): RowReading | null {
-            const verdict = index.verdict(criteria, match.id, at);
+            const verdict = index.verdict(criteria, match.id, at, match.leagueId);
             if (!verdict) return null;
             const { passed, unresolved } = verdict;
             const values = verdict.criteria.flatMap((each, position) =>

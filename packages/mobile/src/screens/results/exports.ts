@@ -58,7 +58,7 @@ export function listAsCsv(run: FrozenRun, matches: readonly MatchSummary[], { t,
         match.leagueName,
         match.home,
         match.away,
-        ...(run.index.verdict(criteria, match.id, run.at)?.criteria.flatMap(valueCells) ?? []),
+        ...(run.index.verdict(criteria, match.id, run.at, match.leagueId)?.criteria.flatMap(valueCells) ?? []),
     ];
 
     const headings = (['date', 'time', 'country', 'league', 'home', 'away'] as const).map((name) => t(`results.csv.${name}`));
