@@ -1,4 +1,4 @@
-import type { League } from '@football-filter/shared';
+import type { ListedLeague } from '@football-filter/shared';
 import { countryName } from './countries';
 
 /** What fans type for the best-known competitions, the most followed first. */
@@ -36,7 +36,7 @@ const NICKNAMES: Partial<Record<string, readonly string[]>> = {
     'jp.1': ['J League'],
     'in.1': ['ISL'],
 };
-const BY_FAME = Object.keys(NICKNAMES);
+const FAME = new Map(Object.keys(NICKNAMES).map((leagueId, place) => [leagueId, place]));
 
 /** A country's other names, and the English adjective that goes before its leagues. */
 // prettier-ignore
@@ -54,12 +54,13 @@ const COUNTRY_WORDS: Partial<Record<string, string>> = {
 
 /** Lower is better known. It settles which of many a "Premier League" a search puts first. */
 export function fameOf(leagueId: string): number {
-    const place = BY_FAME.indexOf(leagueId);
-    return place < 0 ? BY_FAME.length : place;
+    return FAME.get(leagueId) ?? FAME.size;
 }
 
+type NamedLeague = Pick<ListedLeague, 'id' | 'name' | 'countryCode' | 'searchNames'>;
+
 /** All that people may type for a league. English names find it in any language. */
-export function leagueSearchNames({ id, name, countryCode }: Omit<League, 'season'>, country: string): string[] {
+export function leagueSearchNames({ id, name, countryCode, searchNames = [] }: NamedLeague, country: string): string[] {
     const countryWords = COUNTRY_WORDS[countryCode]?.split(',') ?? [];
-    return [name, ...(NICKNAMES[id] ?? []), country, countryName(countryCode, 'en'), ...countryWords];
+    return [name, ...(NICKNAMES[id] ?? []), ...searchNames, country, countryName(countryCode, 'en'), ...countryWords];
 }

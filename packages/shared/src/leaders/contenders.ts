@@ -30,7 +30,7 @@ type FindContenders<Of extends Board> = (
 /** The matches of a league that a board counts; `null` for none. A cup has no points to rank, even where it starts with groups. */
 function countedMatches(stored: StoredLeague, { measure, venue }: BoardQuery): SeasonMatches | null {
     if (!countsTableOnly(measure)) return { venue };
-    const stage = stored.league.kind === 'league' ? shownStage(stored) : null;
+    const stage = stored.kind === 'league' ? shownStage(stored) : null;
     return stage === null ? null : { venue, stage };
 }
 
@@ -95,8 +95,7 @@ const referees: FindContenders<'referees'> = (leagues, { measure }) => {
 const competitions: FindContenders<'leagues'> = (leagues, query, index) =>
     leagues.flatMap((stored) => {
         const { league } = stored;
-        // From both sides, each match would count twice.
-        const counted = countedMatches(stored, query.venue === 'all' ? { ...query, venue: 'home' } : query);
+        const counted = countedMatches(stored, query);
         const average = counted && index.leagueAverage(stored, query.measure, counted);
         return average ? { id: league.id, name: league.name, league, stage: stageNameOf(stored, counted), ...average } : [];
     });

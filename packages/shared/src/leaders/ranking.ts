@@ -39,7 +39,7 @@ function leastMatchesAmong(contenders: Contender[], { board, leagueId }: BoardQu
 
 /** The top 50. Equal values share a rank, and are listed by the size of their sample, then by name. */
 export function rankLeaders<Of extends Board>(index: FootballIndex, query: BoardQuery<Of>): Ranking {
-    const leagues = index.leagues.filter(({ league }) => !query.leagueId || league.id === query.leagueId);
+    const leagues = index.leagues.filter(({ id }) => !query.leagueId || id === query.leagueId);
     const everyone = CONTENDERS[query.board](leagues, query, index);
     const leastMatches = leastMatchesAmong(everyone, query);
     const contenders = onceEach(everyone, leastMatches);

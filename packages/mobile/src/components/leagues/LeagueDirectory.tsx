@@ -6,65 +6,70 @@ import { StyleSheet, View } from 'react-native';
 import type { CountryGroup } from '@/i18n/groupByCountry';
 import { centredColumn, space } from '@/styles';
 import { FoundList, Text, ToneChip } from '../common';
+import { countryLines, pinnedLines, teamLines, type DirectoryLine } from './directoryLines';
 import { LeagueListRow } from './LeagueListRow';
+import { TeamListRow, type FoundTeam } from './TeamListRow';
 
-type Country = CountryGroup<ListedLeague>;
+type ListParts = Pick<FlashListProps<DirectoryLine>, 'ListHeaderComponent' | 'ListEmptyComponent' | 'onRefresh'>;
 
-/** A country's heading, or one of its leagues. */
-interface Line {
-    country: Country;
-    league?: ListedLeague;
+interface LeagueDirectoryProps extends ListParts {
+    countries: CountryGroup<ListedLeague>[];
+    /** Without it, the rows only follow their downloads. */
+    browsing?: {
+        /** What the countries and teams were found by. */
+        search: string;
+        pinned: readonly ListedLeague[];
+        teams: readonly FoundTeam[];
+    };
 }
 
-interface LeagueDirectoryProps extends Pick<FlashListProps<Line>, 'ListHeaderComponent' | 'ListEmptyComponent' | 'onRefresh'> {
-    countries: Country[];
-    /** What the countries were found by. */
-    search?: string;
-    onOpen?(leagueId: string): void;
-}
+const keyOf = ({ id }: DirectoryLine): string => id;
+const typeOf = ({ type }: DirectoryLine): string => type;
 
-const keyOf = ({ country, league }: Line): string => (league ? `league ${league.id}` : country.countryCode);
-const typeOf = ({ league }: Line): string => (league ? 'league' : 'country');
-
-function CountryHeading({ country }: { country: Country }): ReactElement {
+function Heading({ title, flag, own }: Extract<DirectoryLine, { type: 'heading' }>): ReactElement {
     const { t } = useTranslation();
     return (
         <View style={styles.heading}>
+            {flag && (
+                <Text aria-hidden variant="titleMedium">
+                    {flag}
+                </Text>
+            )}
             <Text role="heading" variant="titleSmall" style={styles.name}>
-                {country.name}
+                {title}
             </Text>
-            {country.own && <ToneChip icon="map-marker" label={t('leagues.ownCountry')} />}
+            {own && <ToneChip icon="map-marker" label={t('leagues.ownCountry')} />}
         </View>
     );
 }
 
 /** Leagues by country. Each row follows its own download, so the list itself is still while they arrive. */
-export function LeagueDirectory({ countries, search = '', onOpen, ...list }: LeagueDirectoryProps): ReactElement {
-    const lines = useMemo(
-        () => countries.flatMap((country): Line[] => [{ country }, ...country.leagues.map((league) => ({ country, league }))]),
-        [countries]
-    );
+export function LeagueDirectory({ countries, browsing, ...list }: LeagueDirectoryProps): ReactElement {
+    const { t } = useTranslation();
+    const lines = useMemo(() => {
+        if (!browsing) return countryLines(countries);
+        if (browsing.search) return [...countryLines(countries), ...teamLines(t('leaders.boards.teams'), browsing.teams)];
+        return [
+            ...countryLines(countries.filter(({ own }) => own)),
+            ...pinnedLines(t('leagues.mine'), browsing.pinned),
+            ...countryLines(countries.filter(({ own }) => !own)),
+        ];
+    }, [countries, browsing, t]);
+
+    const downloadOnly = !browsing;
     const renderLine = useCallback(
-        ({ item: { country, league } }: { item: Line }) => (
+        ({ item: line }: { item: DirectoryLine }) => (
             <View style={styles.line}>
-                {league ? (
-                    <LeagueListRow
-                        league={league}
-                        country={country.name}
-                        first={league === country.leagues[0]}
-                        last={league === country.leagues[country.leagues.length - 1]}
-                        onOpen={onOpen}
-                    />
-                ) : (
-                    <CountryHeading country={country} />
-                )}
+                {line.type === 'heading' && <Heading {...line} />}
+                {line.type === 'league' && <LeagueListRow {...line} downloadOnly={downloadOnly} />}
+                {line.type === 'team' && <TeamListRow {...line} />}
             </View>
         ),
-        [onOpen]
+        [downloadOnly]
     );
     return (
         <FoundList
-            search={search}
+            search={browsing?.search ?? ''}
             {...list}
             data={lines}
             renderItem={renderLine}

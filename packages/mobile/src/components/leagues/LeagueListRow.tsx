@@ -2,77 +2,86 @@ import type { ListedLeague } from '@football-filter/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Icon, TouchableRipple } from 'react-native-paper';
+import { useLeague } from '@/hooks/useFootball';
 import { useFormats } from '@/hooks/useFormats';
+import { useServices } from '@/hooks/useServices';
+import { flagOf } from '@/i18n/countries';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
-import { resyncLeague, selectLeagueDownload, type LeagueDownload } from '@/state/sync';
-import { leagueRetryDelay, type RetryState } from '@/state/sync/retryState';
-import { space, strong, tabular, useAppTheme } from '@/styles';
-import { IconAction, MutedText, Text } from '../common';
-import { CardRow, type CardPlace } from './CardRow';
+import { resyncLeague, selectLeagueDownload } from '@/state/sync';
+import { space, useAppTheme, type AppTheme } from '@/styles';
+import { Icon, IconAction, MutedText, Tappable, Text } from '../common';
+import { openLeague } from '../matches/openPages';
+import { cardRowStyle, type CardPlace } from './cardRow';
+import { downloadProblem } from './downloadProblem';
+import { figuresText, freshnessText } from './freshness';
+import { usePin } from './usePin';
 
 interface LeagueListRowProps extends CardPlace {
     league: ListedLeague;
-    country: string;
-    onOpen?(leagueId: string): void;
+    /** Where no heading above it names its country. */
+    withCountry?: boolean;
+    /** On the first run, a row only follows its download, and leads nowhere. */
+    downloadOnly?: boolean;
 }
 
-function StateMark({ syncState }: Pick<LeagueDownload, 'syncState'>): ReactElement {
-    const { colors, tints } = useAppTheme();
-    if (syncState === 'downloading') return <ActivityIndicator aria-hidden size="small" color={colors.primary} />;
-    const { icon, color } = {
-        pending: { icon: 'clock-outline', color: colors.outline },
-        ready: { icon: 'check-circle', color: tints.pass.mark },
-        failed: { icon: 'alert-circle', color: tints.fail.mark },
-    }[syncState];
-    return <Icon source={icon} size={20} color={color} />;
-}
+const MARKS = {
+    pending: ({ colors }: AppTheme) => <Icon source="clock-outline" size={20} color={colors.outline} />,
+    downloading: ({ colors }: AppTheme) => <ActivityIndicator aria-hidden size={20} color={colors.primary} />,
+    ready: ({ tints }: AppTheme) => <Icon source="check-circle" size={20} color={tints.pass.mark} />,
+    failed: ({ tints }: AppTheme) => <Icon source="alert-circle" size={20} color={tints.fail.mark} />,
+};
 
-export const LeagueListRow = memo(function LeagueListRow({
-    league,
-    country,
-    first,
-    last,
-    onOpen,
-}: LeagueListRowProps): ReactElement {
+export const LeagueListRow = memo(function LeagueListRow(props: LeagueListRowProps): ReactElement {
+    const { league, withCountry, downloadOnly } = props;
     const { t } = useTranslation();
-    const { colors, tints } = useAppTheme();
-    const { moment } = useFormats();
+    const theme = useAppTheme();
+    const formats = useFormats();
     const dispatch = useAppDispatch();
-    const { syncState, retryState } = useAppSelector((state) => selectLeagueDownload(state, league.id));
+    const { clock } = useServices();
+    const download = useAppSelector((state) => selectLeagueDownload(state, league.id));
+    const stored = useLeague(league.id);
+    const pin = usePin(league);
 
-    const explain = (failure: RetryState): string =>
-        t('leagues.nextTry', { problem: t(`sync.faults.${failure.fault}`), time: moment(failure.at + leagueRetryDelay(failure)) });
-    const state = t(`leagues.states.${syncState}`);
-    const problem = syncState === 'failed' && retryState ? explain(retryState) : null;
-    const label = [league.name, country, state, problem].filter(Boolean).join(', ');
+    const { colors, tints } = theme;
+    const country = formats.country(league.countryCode);
+    const state = t(`leagues.states.${download.syncState}`);
+    const problem = downloadProblem(t, formats, download);
+    const details =
+        stored && !downloadOnly
+            ? `${freshnessText(t, formats, stored, clock())}\n${league.season} · ${figuresText(t, stored)}`
+            : `${league.season} · ${state}`;
 
     const content = (
-        <View style={styles.content}>
-            <View style={styles.mark}>
-                <StateMark syncState={syncState} />
-            </View>
+        <>
+            {MARKS[download.syncState](theme)}
             <View style={styles.words}>
-                <Text variant="bodyMedium" style={strong}>
-                    {league.name}
-                </Text>
-                <MutedText style={tabular}>{[league.season, state].join(' · ')}</MutedText>
-                {problem && <MutedText style={{ color: tints.fail.text }}>{problem}</MutedText>}
+                <Text variant="titleSmall">{withCountry ? `${flagOf(league.countryCode)} ${league.name}` : league.name}</Text>
+                <MutedText>{details}</MutedText>
+                {problem && (
+                    <Text variant="bodySmall" color={tints.fail.text}>
+                        {problem}
+                    </Text>
+                )}
             </View>
-            {onOpen && !problem && <Icon source="chevron-right" size={20} color={colors.outline} />}
-        </View>
+        </>
     );
 
     return (
-        <CardRow first={first} last={last}>
-            {onOpen ? (
-                <TouchableRipple role="button" aria-label={label} onPress={() => onOpen(league.id)} style={styles.words}>
-                    {content}
-                </TouchableRipple>
-            ) : (
-                <View accessible style={styles.words}>
+        <View style={cardRowStyle(props, colors)}>
+            {downloadOnly ? (
+                <View accessible style={styles.content}>
                     {content}
                 </View>
+            ) : (
+                <Tappable
+                    role="button"
+                    aria-label={[league.name, country, state, problem].filter(Boolean).join(', ')}
+                    accessibilityHint={details}
+                    onPress={() => openLeague(league.id)}
+                    style={styles.content}
+                >
+                    {content}
+                </Tappable>
             )}
             {problem && (
                 <IconAction
@@ -82,19 +91,12 @@ export const LeagueListRow = memo(function LeagueListRow({
                     onPress={() => void dispatch(resyncLeague(league.id))}
                 />
             )}
-        </CardRow>
+            {!downloadOnly && <IconAction {...pin} color={pin.pinned ? colors.primary : colors.outline} />}
+        </View>
     );
 });
 
 const styles = StyleSheet.create({
-    content: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.m,
-        paddingHorizontal: space.m,
-        paddingVertical: space.s,
-        minHeight: 52,
-    },
-    mark: { width: 20, alignItems: 'center' },
+    content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingLeft: space.m, paddingVertical: space.s },
     words: { flex: 1 },
 });

@@ -1,6 +1,7 @@
-import { DAY, figureSetOf, type Kickoff, type StoredLeague, type TeamFigure } from '@football-filter/shared';
+import { figureSetOf, type Kickoff, type StoredLeague, type TeamFigure } from '@football-filter/shared';
 import type { TFunction } from 'i18next';
 import type { Formats } from '@/i18n/formats';
+import { needsYear } from '@/i18n/matchText';
 import { latestResults, nextFixtures } from './leagueMatches';
 
 /** The figures that people choose a league by. Every league has goals. */
@@ -14,18 +15,16 @@ const NAMED_FIGURES = {
 } satisfies Record<string, TeamFigure>;
 const FIGURE_NAMES = Object.keys(NAMED_FIGURES) as (keyof typeof NAMED_FIGURES)[];
 
-/** Further from today than this, a date needs its year. */
-const HALF_A_YEAR = 180 * DAY;
+export const dayText = (formats: Formats, day: Kickoff, now: number): string =>
+    needsYear(day, now) ? formats.shortDate(day) : formats.day(day);
 
 /** "Last result Sun 3 Jan · next Sat 9 Jan". It describes what the phone holds, whatever the backend has by now. */
 export function freshnessText(t: TFunction, formats: Formats, league: StoredLeague, now: number): string {
-    const dateOf = (match: Kickoff): string =>
-        (Math.abs(match.kickoff - now) > HALF_A_YEAR ? formats.shortDate : formats.day)(match);
     const [latest] = latestResults(league, 1);
     const [next] = nextFixtures(league, now, 1);
     return [
-        latest ? t('leagues.freshness.latest', { date: dateOf(latest) }) : t('leagues.freshness.noResults'),
-        next ? t('leagues.freshness.next', { date: dateOf(next) }) : t('leagues.freshness.noFixtures'),
+        latest ? t('leagues.freshness.latest', { date: dayText(formats, latest, now) }) : t('leagues.freshness.noResults'),
+        next ? t('leagues.freshness.next', { date: dayText(formats, next, now) }) : t('leagues.freshness.noFixtures'),
     ].join(' · ');
 }
 

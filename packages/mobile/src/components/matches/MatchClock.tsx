@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Formats } from '@/i18n/formats';
 import { radius, space, tabular, useAppTheme } from '@/styles';
 import { MutedText, Text } from '../common';
-import { clockText } from './matchText';
+import { clockText } from '@/i18n/matchText';
 
 /** Room for "10:45 AM". */
 export const CLOCK_WIDTH = 62;

@@ -6,7 +6,7 @@ import { Tappable, Text } from '@/components/common';
 import { useFormats } from '@/hooks/useFormats';
 import { LARGE_TEXT, space, strong, tabular, useAppTheme } from '@/styles';
 import { MatchClock } from './MatchClock';
-import { shownScore, spokenMatch } from './matchText';
+import { shownScore, spokenMatch } from '@/i18n/matchText';
 import { openMatch } from './openPages';
 
 const TEAMS = ['home', 'away'] as const;

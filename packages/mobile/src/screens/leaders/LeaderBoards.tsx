@@ -1,88 +1,84 @@
-import {
-    BOARD_MEASURES,
-    BOARDS,
-    LEAST_MATCHES,
-    rankLeaders,
-    type Board,
-    type BoardMeasure,
-    type Leader,
-} from '@football-filter/shared';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { countsTableOnly, type Leader, type Ranking } from '@football-filter/shared';
+import type { TFunction } from 'i18next';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Disclaimer, EmptyNotice, FoundList, MutedText, Segments } from '@/components/common';
-import { useLeagues } from '@/hooks/useFootball';
-import { centredColumn, space } from '@/styles';
+import { Disclaimer, EmptyNotice, FoundList, MutedText } from '@/components/common';
+import { cardColumn } from '@/components/leagues/cardRow';
+import { UnavailableLeague } from '@/components/leagues/UnavailableLeague';
+import { MissingLeaguesNote } from '@/components/runs/MissingLeaguesNote';
+import { useLeague } from '@/hooks/useFootball';
+import { useAppSelector } from '@/state/hooks';
+import { selectMissingCount } from '@/state/sync';
+import { space } from '@/styles';
+import { BoardControls } from './BoardControls';
 import { LeaderRow } from './LeaderRow';
-import { LeagueChoice } from './LeagueChoice';
-import { MeasureChoice } from './MeasureChoice';
+import { useBoardQuery } from './useBoardQuery';
+import { useRanking } from './useRanking';
 
-const chooseLeague = (league: string): void => router.setParams({ league });
+const NOBODY: Leader[] = [];
 
-/** The league is part of the address, so that a league's profile can link here. */
+/** Which matches the board counts. */
+function basisOf(t: TFunction, { query, leastMatches }: Ranking): string {
+    if (query.board === 'players') return t('leaders.totals');
+    const counted = t(countsTableOnly(query.measure) ? 'leaders.tableMatches' : 'leaders.seasonMatches');
+    return leastMatches > 1 ? `${counted} ${t('leaders.leastMatches', { least: leastMatches })}` : counted;
+}
+
+function MissingLeagues(): ReactElement {
+    return <MissingLeaguesNote count={useAppSelector(selectMissingCount)} />;
+}
+
+function NobodyRanked({ ranking: { query } }: { ranking: Ranking }): ReactElement {
+    const { t } = useTranslation();
+    const league = useLeague(query.leagueId);
+    if (query.leagueId && !league) return <UnavailableLeague id={query.leagueId} />;
+    const isCupPoints = league?.kind === 'cup' && countsTableOnly(query.measure);
+    return (
+        <EmptyNotice
+            icon="trophy-outline"
+            title={t(isCupPoints ? 'leaders.cupPoints' : 'common.noData')}
+            message={t('leaders.empty')}
+        />
+    );
+}
+
 export function LeaderBoards(): ReactElement {
     const { t } = useTranslation();
-    const { league: leagueId = '' } = useLocalSearchParams<{ league?: string }>();
-    const [wantedBoard, setWantedBoard] = useState<Board>('teams');
-    const [wantedMeasure, setWantedMeasure] = useState<BoardMeasure>();
-    const leagues = useLeagues();
-
-    // One league has no rivals to be ranked among, so whichever of the two is chosen last undoes the other.
-    const board = leagueId && wantedBoard === 'leagues' ? 'teams' : wantedBoard;
-    const chooseBoard = (chosen: Board): void => {
-        if (leagueId && chosen === 'leagues') chooseLeague('');
-        setWantedBoard(chosen);
-    };
-    const measures: readonly BoardMeasure[] = BOARD_MEASURES[board];
-    const measure = measures.find((key) => key === wantedMeasure) ?? measures[0];
-    const basis = board === 'players' ? t('leaders.totals') : t('leaders.averages', { least: LEAST_MATCHES[board] });
-
-    const leaders = useMemo(() => {
-        const ranked = leagues.filter(({ league }) => !leagueId || league.id === leagueId);
-        return rankLeaders(ranked, board, measure);
-    }, [leagues, leagueId, board, measure]);
+    const [query, choose] = useBoardQuery();
+    const ranking = useRanking(query);
     const renderLeader = useCallback(
-        ({ item, index }: { item: Leader; index: number }) => (
-            <View style={styles.line}>
-                <LeaderRow leader={item} first={index === 0} last={index === leaders.length - 1} />
-            </View>
-        ),
-        [leaders]
+        ({ item, index }: { item: Leader; index: number }) =>
+            ranking && (
+                <LeaderRow leader={item} query={ranking.query} first={index === 0} last={index === ranking.leaders.length - 1} />
+            ),
+        [ranking]
     );
 
     return (
         <FoundList
-            search={leagueId}
+            search={query.leagueId}
             testID="leaders"
             tabIndex={0}
-            data={leaders}
+            data={ranking?.leaders ?? NOBODY}
             renderItem={renderLeader}
+            contentContainerStyle={styles.list}
             ListHeaderComponent={
-                <View style={[styles.line, styles.choices]}>
-                    <Segments
-                        label={t('common.tabs.leaders')}
-                        value={board}
-                        onChange={chooseBoard}
-                        options={BOARDS.map((value) => ({ value, label: t(`leaders.boards.${value}`) }))}
-                    />
-                    <View style={styles.pickers}>
-                        <MeasureChoice measures={measures} chosen={measure} basis={basis} onChoose={setWantedMeasure} />
-                        <LeagueChoice leagueId={leagueId} onChoose={chooseLeague} />
-                    </View>
-                    <MutedText>{basis}</MutedText>
+                <View style={styles.header}>
+                    <BoardControls query={query} onChoose={choose} />
+                    {!query.leagueId && <MissingLeagues />}
+                    {ranking && <MutedText>{basisOf(t, ranking)}</MutedText>}
                 </View>
             }
-            ListEmptyComponent={<EmptyNotice icon="trophy-outline" title={t('common.noData')} message={t('leaders.empty')} />}
-            ListFooterComponent={Disclaimer}
-            ListFooterComponentStyle={[styles.line, styles.foot]}
+            ListEmptyComponent={ranking && <NobodyRanked ranking={ranking} />}
+            ListFooterComponent={ranking && Disclaimer}
+            ListFooterComponentStyle={styles.foot}
         />
     );
 }
 
 const styles = StyleSheet.create({
-    line: { ...centredColumn, paddingHorizontal: space.page },
-    choices: { gap: space.m, paddingTop: space.page, paddingBottom: space.m },
-    pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-    foot: { paddingVertical: space.m },
+    list: { paddingHorizontal: space.page },
+    header: { ...cardColumn, gap: space.m, paddingTop: space.page, paddingBottom: space.m },
+    foot: { ...cardColumn, paddingVertical: space.m },
 });

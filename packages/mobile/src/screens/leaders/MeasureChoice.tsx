@@ -1,49 +1,48 @@
-import { isMeasureKey, type BoardMeasure } from '@football-filter/shared';
+import { BOARD_MEASURES, isMeasureKey, PER_MATCH_MEASURE_KEYS, type Board, type BoardMeasure } from '@football-filter/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { ChoiceRow, MutedText, PickerButton, PickerSheet, Text } from '@/components/common';
+import { ActionSheet, PickerButton } from '@/components/common';
+import { MeasurePicker } from '@/components/measures/MeasurePicker';
 import { useCriterionWording } from '@/i18n/describeCriterion';
 
 interface MeasureChoiceProps {
-    measures: readonly BoardMeasure[];
+    board: Board;
     chosen: BoardMeasure;
-    /** How the board counts them. */
-    basis: string;
     onChoose(measure: BoardMeasure): void;
 }
 
-export function MeasureChoice({ measures, chosen, basis, onChoose }: MeasureChoiceProps): ReactElement {
+/** Teams and leagues have every per-match measure to search among. Players and referees have a short menu. */
+export function MeasureChoice({ board, chosen, onChoose }: MeasureChoiceProps): ReactElement {
     const { t } = useTranslation();
     const wording = useCriterionWording();
     const [picking, setPicking] = useState(false);
-
+    const close = (): void => setPicking(false);
     const nameOf = (key: BoardMeasure): string =>
         isMeasureKey(key) ? wording.measureName(key) : t(`leaders.playerMeasures.${key}`);
-    const choose = (key: BoardMeasure): void => {
-        setPicking(false);
-        onChoose(key);
-    };
 
+    const sheet = (): ReactElement =>
+        board === 'players' || board === 'referees' ? (
+            <ActionSheet
+                title={t('leaders.measure')}
+                items={BOARD_MEASURES[board].map((key) => ({
+                    label: nameOf(key),
+                    selected: key === chosen,
+                    onPress: () => onChoose(key),
+                }))}
+                onClose={close}
+            />
+        ) : (
+            <MeasurePicker
+                measures={PER_MATCH_MEASURE_KEYS}
+                chosen={isMeasureKey(chosen) ? chosen : undefined}
+                onChoose={(key) => onChoose(key as BoardMeasure)}
+                onClose={close}
+            />
+        );
     return (
         <>
-            <PickerButton label={t('builder.measure')} value={nameOf(chosen)} onPress={() => setPicking(true)} />
-            {picking && (
-                <PickerSheet
-                    title={t('builder.measures.title')}
-                    controls={<MutedText>{basis}</MutedText>}
-                    onClose={() => setPicking(false)}
-                >
-                    <ScrollView>
-                        {measures.map((key) => (
-                            <ChoiceRow key={key} role="radio" checked={key === chosen} onPress={() => choose(key)}>
-                                <Text variant="titleSmall">{nameOf(key)}</Text>
-                                {isMeasureKey(key) && <MutedText>{wording.measureDefinition(key)}</MutedText>}
-                            </ChoiceRow>
-                        ))}
-                    </ScrollView>
-                </PickerSheet>
-            )}
+            <PickerButton label={t('leaders.measure')} value={nameOf(chosen)} onPress={() => setPicking(true)} />
+            {picking && sheet()}
         </>
     );
 }

@@ -1,8 +1,9 @@
-import { seasonAverage, type StoredLeague } from '@football-filter/shared';
-import type { ReactElement } from 'react';
+import type { StoredLeague } from '@football-filter/shared';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MutedText, Panel, Text } from '@/components/common';
+import { MutedText, Text } from '@/components/common';
+import { useFootballIndex } from '@/hooks/useFootball';
 import { useFormats } from '@/hooks/useFormats';
 import { space, tabular } from '@/styles';
 
@@ -11,27 +12,26 @@ const AVERAGED = ['totalGoals', 'totalCorners', 'totalCards'] as const;
 export function LeagueAverages({ league }: { league: StoredLeague }): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
+    const index = useFootballIndex();
+    const averages = useMemo(() => AVERAGED.map((measure) => index.leagueAverage(league, measure)), [index, league]);
     return (
-        <Panel>
-            {AVERAGED.map((measure) => {
-                const average = seasonAverage(league, measure);
-                return (
-                    <View key={measure} accessible style={styles.row}>
-                        <View style={styles.words}>
-                            <Text variant="bodyMedium">{t(`leagueProfile.${measure}`)}</Text>
-                            {average && <MutedText>{t('leagueProfile.sample', { count: average.matches })}</MutedText>}
-                        </View>
-                        <Text variant="titleMedium" style={tabular}>
-                            {average ? formats.average(average.value) : t('common.noData')}
-                        </Text>
-                    </View>
-                );
-            })}
-        </Panel>
+        <View style={styles.averages}>
+            {averages.map((average, at) => (
+                <View key={at} accessible style={styles.average}>
+                    <Text variant="titleMedium" style={tabular}>
+                        {average ? formats.average(average.value) : t('common.noData')}
+                    </Text>
+                    <MutedText>
+                        {t(`leagueProfile.${AVERAGED[at]}`)}
+                        {average && `\n${t('leagueProfile.sample', { count: average.matches })}`}
+                    </MutedText>
+                </View>
+            ))}
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-    words: { flex: 1 },
+    averages: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+    average: { flexGrow: 1 },
 });

@@ -1,50 +1,61 @@
-import { router } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import { shownStage, type StoredLeague } from '@football-filter/shared';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, EmptyNotice, MutedText, Page, ScreenTitle } from '@/components/common';
+import { Page, ScreenTitle, Segments } from '@/components/common';
+import { nextFixtures } from '@/components/leagues/leagueMatches';
+import { UnavailableLeague } from '@/components/leagues/UnavailableLeague';
+import { usePin } from '@/components/leagues/usePin';
 import { useLeague } from '@/hooks/useFootball';
-import { useFormats } from '@/hooks/useFormats';
+import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/state/hooks';
-import { selectListedLeagues } from '@/state/sync';
-import { LeagueAverages } from './LeagueAverages';
-import { LeagueMatches } from './LeagueMatches';
+import { selectListedLeague } from '@/state/leagues';
+import { LeagueFixtures, LeagueResults } from './LeagueMatches';
+import { LeagueOverview } from './LeagueOverview';
 import { LeagueStandings } from './LeagueStandings';
 
-const FIRST_ROWS = 10;
+const TABS = ['table', 'fixtures', 'results'] as const;
+type Tab = (typeof TABS)[number];
+
+function LeagueTabs({ league }: { league: StoredLeague }): ReactElement {
+    const { t } = useTranslation();
+    const { clock } = useServices();
+    const stage = shownStage(league);
+    const tabs = stage === null ? TABS.slice(1) : TABS;
+    const [chosen, setChosen] = useState<Tab>();
+    const firstWithContent = (): Tab => (stage === null && nextFixtures(league, clock(), 1).length === 0 ? 'results' : tabs[0]);
+    const tab = tabs.find((name) => name === chosen) ?? firstWithContent();
+    return (
+        <>
+            <Segments<Tab>
+                label={league.name}
+                value={tab}
+                onChange={setChosen}
+                options={tabs.map((value) => ({ value, label: t(`leagueProfile.tabs.${value}`) }))}
+            />
+            {tab === 'table' && stage !== null && <LeagueStandings league={league} openingStage={stage} />}
+            {tab === 'fixtures' && <LeagueFixtures league={league} />}
+            {tab === 'results' && <LeagueResults league={league} />}
+        </>
+    );
+}
 
 export function LeagueProfile({ id }: { id: string }): ReactElement {
     const { t } = useTranslation();
-    const formats = useFormats();
     const stored = useLeague(id);
-    const listed = useAppSelector(selectListedLeagues).find((league) => league.id === id);
-    // What starts below the screen's edge is built after the first paint.
-    const whole = useDeferredValue(true, false);
+    const listed = useAppSelector((state) => selectListedLeague(state, id));
+    const name = (stored?.league ?? listed)?.name;
+    const pin = usePin({ id, name: name ?? id });
+    const actions = useMemo(() => (name ? [pin] : []), [name, pin]);
     return (
         <Page>
-            <ScreenTitle title={(stored?.league ?? listed)?.name ?? t('common.tabs.leagues')} />
+            <ScreenTitle title={name ?? t('common.tabs.leagues')} actions={actions} />
             {stored ? (
                 <>
-                    <MutedText variant="bodyMedium">
-                        {[formats.country(stored.league.countryCode), stored.league.season].join(' · ')}
-                    </MutedText>
-                    <LeagueAverages league={stored} />
-                    <ActionButton
-                        mode="tonal"
-                        icon="podium"
-                        label={t('leagueProfile.leaders')}
-                        onPress={() => router.dismissTo({ pathname: '/leaders', params: { league: id } })}
-                    />
-                    {stored.league.kind === 'league' && (
-                        <LeagueStandings league={stored} mostRows={whole ? Infinity : FIRST_ROWS} />
-                    )}
-                    {whole && <LeagueMatches league={stored} />}
+                    <LeagueOverview league={stored} />
+                    <LeagueTabs league={stored} />
                 </>
             ) : (
-                <EmptyNotice
-                    icon="cloud-download-outline"
-                    title={t(listed ? 'leagueProfile.notDownloaded' : 'leagues.notFound.title')}
-                    action={{ label: t('leagueProfile.toLeagues'), onPress: () => router.dismissTo('/competitions') }}
-                />
+                <UnavailableLeague id={id} />
             )}
         </Page>
     );

@@ -1,29 +1,49 @@
-import type { StoredLeague } from '@football-filter/shared';
-import type { ReactElement } from 'react';
+import { seasonStages, type StoredLeague } from '@football-filter/shared';
+import { Fragment, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { MutedText, Panel, SectionHeading, StandingsTable } from '@/components/common';
-import { space } from '@/styles';
+import { Chip, ChipRow, MutedText, SectionHeading } from '@/components/common';
+import { stageName } from '@/components/leagues/stageName';
+import { TablePanel } from '@/components/leagues/TablePanel';
+import { tablesOfStage } from '@/components/leagues/tableRows';
 
-export function LeagueStandings({ league, mostRows }: { league: StoredLeague; mostRows: number }): ReactElement {
+/** As many as a phone's screen shows. The others are built after the first paint. */
+const FIRST_ROWS = 9;
+
+export function LeagueStandings({ league, openingStage }: { league: StoredLeague; openingStage: number }): ReactElement {
     const { t } = useTranslation();
-    const title = [t('leagueProfile.standings'), league.league.stage].filter(Boolean).join(' · ');
-    const rows = league.standings
-        .slice(0, mostRows)
-        .map((standing, place) => ({ ...standing, team: league.teamNames[league.ranking[place]] }));
+    const stages = seasonStages(league);
+    // A sync may move a stage's position, but not its name.
+    const [chosenName, setChosenName] = useState<string | null>();
+    const stage = stages.find((at) => league.stages[at].name === chosenName) ?? openingStage;
+    const tables = useMemo(() => tablesOfStage(t, league, stage), [t, league, stage]);
+    const painted = useDeferredValue(true, false);
+    const nameOf = (at: number): string => stageName(t, league.stages[at].name ?? t('leagueProfile.tabs.table'));
+
     return (
         <>
-            <SectionHeading title={title} />
-            <MutedText>{t(league.hasTable ? 'leagueProfile.computed' : 'common.noData')}</MutedText>
-            {league.hasTable && (
-                <Panel style={styles.table}>
-                    <StandingsTable label={title} rows={rows} />
-                </Panel>
+            {stages.length > 1 ? (
+                <ChipRow label={t('leagueProfile.stage')}>
+                    {stages.map((at) => (
+                        <Chip
+                            key={at}
+                            label={nameOf(at)}
+                            selected={at === stage}
+                            onPress={() => setChosenName(league.stages[at].name)}
+                        />
+                    ))}
+                </ChipRow>
+            ) : (
+                league.stages[stage].name && <SectionHeading title={nameOf(stage)} />
             )}
+            {tables.slice(0, painted ? Infinity : 2).map(({ title, published, rows }, at) => (
+                <Fragment key={title}>
+                    {title && <SectionHeading title={title} />}
+                    <TablePanel label={title ?? nameOf(stage)} rows={painted ? rows : rows.slice(0, FIRST_ROWS)} />
+                    {published !== tables[at + 1]?.published && (
+                        <MutedText>{t(published ? 'leagueProfile.published' : 'leagueProfile.computed')}</MutedText>
+                    )}
+                </Fragment>
+            ))}
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    table: { paddingVertical: space.xs, paddingHorizontal: space.m },
-});

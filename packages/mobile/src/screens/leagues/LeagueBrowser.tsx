@@ -1,18 +1,18 @@
-import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyNotice, IconAction, SearchField } from '@/components/common';
 import { LeagueDirectory } from '@/components/leagues/LeagueDirectory';
 import { NoLeaguesYet } from '@/components/leagues/NoLeaguesYet';
-import { OverallProgress } from '@/components/sync';
 import { useCountryGroups } from '@/hooks/useCountryGroups';
+import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { selectPinnedLeagues } from '@/state/leagues';
 import { refreshLeagues, selectIsOffline, selectListedLeagues } from '@/state/sync';
 import { centredColumn, space, useAppTheme } from '@/styles';
-
-const openLeague = (id: string): void => router.push(`/competition/${encodeURIComponent(id)}`);
+import { searchTeams } from './searchTeams';
+import { SyncSummary } from './SyncSummary';
 
 function RefreshAction(): ReactElement | null {
     const { t } = useTranslation();
@@ -29,25 +29,23 @@ function RefreshAction(): ReactElement | null {
     );
 }
 
-function Progress(): ReactElement {
-    return (
-        <View style={styles.progress}>
-            <OverallProgress />
-        </View>
-    );
-}
-
 const OPTIONS = { headerRight: () => <RefreshAction /> };
 
 export function LeagueBrowser(): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const hasLeagues = useAppSelector(selectListedLeagues).length > 0;
-    const [search, setSearch] = useState('');
+    const { football } = useServices();
+    const [typed, setTyped] = useState('');
+    // The field shows each letter at once, and the list follows.
+    const search = useDeferredValue(typed.trim());
     const countries = useCountryGroups(search);
+    const pinned = useAppSelector(selectPinnedLeagues);
+    const teams = useMemo(() => searchTeams(football.announced(), search), [football, search]);
+    const browsing = useMemo(() => ({ search, pinned, teams }), [search, pinned, teams]);
 
     const nothingFound = (
-        <EmptyNotice icon="magnify-close" title={t('leagues.notFound.title')} message={t('leagues.notFound.message')} />
+        <EmptyNotice icon="magnify-close" title={t('leagues.notFound.nothing')} message={t('leagues.notFound.message')} />
     );
 
     return (
@@ -55,15 +53,14 @@ export function LeagueBrowser(): ReactElement {
             <Tabs.Screen options={OPTIONS} />
             {hasLeagues && (
                 <View style={styles.search}>
-                    <SearchField label={t('leagues.search')} value={search} onChange={setSearch} />
+                    <SearchField label={t('leagues.searchAll')} value={typed} onChange={setTyped} />
                 </View>
             )}
             <LeagueDirectory
-                search={search}
                 countries={countries}
-                onOpen={openLeague}
+                browsing={browsing}
                 onRefresh={() => void dispatch(refreshLeagues())}
-                ListHeaderComponent={hasLeagues ? Progress : null}
+                ListHeaderComponent={hasLeagues && !search ? SyncSummary : null}
                 ListEmptyComponent={hasLeagues ? nothingFound : <NoLeaguesYet />}
             />
         </>
@@ -72,5 +69,4 @@ export function LeagueBrowser(): ReactElement {
 
 const styles = StyleSheet.create({
     search: { ...centredColumn, paddingHorizontal: space.page, paddingTop: space.m, paddingBottom: space.xs },
-    progress: { ...centredColumn, paddingHorizontal: space.page },
 });

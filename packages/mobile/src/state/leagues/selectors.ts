@@ -51,3 +51,12 @@ export const selectCountryGroups = createSelector(
     (countries, search, grouping, query): CountryGroup<ListedLeague>[] =>
         query ? groupInOrder(search(query), grouping) : countries
 );
+
+export const selectListedLeague = (state: RootState, leagueId: string): ListedLeague | undefined =>
+    selectListedLeagues(state).find(({ id }) => id === leagueId);
+
+/** The kick-off of the newest result in any listed league. */
+export const selectNewestResult = createSelector(
+    [selectListedLeagues],
+    (leagues) => leagues.reduce((newest, { latestResult }) => Math.max(newest, latestResult ?? 0), 0) || null
+);
