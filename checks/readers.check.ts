@@ -19,6 +19,7 @@ const leagueCount = (matches: MatchRecord[]): number => new Set(matches.map(({ l
 const REFUSALS: Record<string, RegExp> = {
     'not-data/error-page.csv': /web page/,
     'not-data/quota-reached.json': /You have reached the request limit/,
+    'football-data/old/D1-2000-01.csv': /--encoding/,
     'football-data/old/E0-2004-05.csv': /--encoding/,
 };
 

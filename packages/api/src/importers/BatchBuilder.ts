@@ -26,6 +26,8 @@ const MAX_REMARKS = 100_000;
 /** One file on its way to becoming a batch. It sees to it that a line ends as a record or as a remark. */
 export class BatchBuilder {
     readonly batch: Batch;
+    /** Whether the competitions are what the file is about, and not just named on the way to its matches. */
+    listsCompetitions = false;
     private readonly leagues = new Map<string, CatalogueLeague>();
     private currentLine = 1;
 
@@ -82,22 +84,14 @@ export class BatchBuilder {
 
     /** A few bad lines do not cost a file its good ones, but a file with only bad ones is refused. */
     finish(): Batch {
-        const { matches, statistics, remarks } = this.batch;
+        const { matches, statistics, standings, players, deductions, aliases, remarks } = this.batch;
+        const isEmpty = [matches, statistics, standings, players, deductions, aliases].every(({ length }) => length === 0);
         remarks.sort((a, b) => a.line - b.line);
-        if (remarks.some(({ skipped }) => skipped) && !this.hasRecords()) {
+        if (isEmpty && !this.listsCompetitions && remarks.some(({ skipped }) => skipped)) {
             throw new UnreadableFile(`${remarks[0].reason}; and no other line can be read`, remarks[0].line);
         }
         this.batch.figuresRead = labelsOfFiguresIn([...matches, ...statistics.map(({ figures }) => figures)]);
         return this.batch;
-    }
-
-    private hasRecords(): boolean {
-        const { competitions, matches, statistics, standings, players, deductions, aliases, remarks } = this.batch;
-        const skipped = new Set(remarks.map(({ line }) => line));
-        const isListOfCompetitions = competitions.some(({ line }) => !skipped.has(line));
-        return (
-            isListOfCompetitions || [matches, statistics, standings, players, deductions, aliases].some(({ length }) => length > 0)
-        );
     }
 }
 

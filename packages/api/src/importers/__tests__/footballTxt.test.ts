@@ -27,7 +27,7 @@ const oneMatch = (line: string) => under('DFB Pokal 2025/26', 'Sat Aug 16', line
 describe('Football.TXT', () => {
     it('follows rounds, dates and times down the file', () => {
         const batch = read(SEASON);
-        expect(batch.source).toBe('openfootball');
+        expect(batch.kind).toBe('openfootball');
         expect(
             batch.matches.map((match) => [
                 match.line,

@@ -183,6 +183,12 @@ describe('API-Football', () => {
         expect(batch.competitions).toMatchObject([{ leagueId: 'wal.vase', kind: 'cup', seasonKind: 'split' }]);
     });
 
+    it('reads a list of fixtures that was saved without the rest of its reply', () => {
+        const saved = fixture('NS', {}, { date: '2026-03-14 15:00:00+0100', league: { round: 'Regular Season – 3' } });
+        expect(readJson([saved]).matches).toEqual([matchOf('NS')]);
+        expect(readJson({ response: [saved] }).matches).toEqual([matchOf('NS')]);
+    });
+
     it('takes an empty reply, and refuses one about something else', () => {
         expect(readJson(reply('fixtures', [])).matches).toEqual([]);
         expect(() => readJson(reply('odds', [{}]))).toThrow('"odds" is not read');

@@ -56,7 +56,7 @@ describe('FootyStats', () => {
                 'date_GMT,status,home_team_name,away_team_name,referee,home_team_goal_count,away_team_goal_count,home_team_goal_timings,' +
                     'away_team_goal_timings,home_team_corner_count,away_team_corner_count,team_a_xg,team_b_xg',
                 `Jul 11 2020 - 7:00pm,complete,Leeds,Hull,N/A,1,1,"45'2","90'1",-1,-1,1.25,0.80`,
-                'Jul 18 2020 - 11:30am,incomplete,Hull,Leeds,N/A,0,0,,,0,0,0.00,0.00',
+                'Jul 18 2020 – 11:30am,incomplete,Hull,Leeds,N/A,0,0,,,0,0,0.00,0.00',
             ],
             { path: 'england-championship-matches-2019-to-2020-stats.csv', timezone: 'Asia/Tokyo' }
         );

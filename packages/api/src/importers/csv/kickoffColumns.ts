@@ -10,7 +10,7 @@ import { isBlank, orMissing } from '../fields/figures';
 import { kickoffOf, readTime } from '../fields/kickoff';
 import type { Header, Row } from './table';
 
-const DATE_THEN_TIME = /^(.{5,40}?)(?:T|,?\s(?:- |at )?)(\d\d?(?:[:h]\d\d|\.\d\d$| ?[ap]m).{0,40})$/i;
+const DATE_THEN_TIME = /^(.{5,40}?)(?:T|,?\s(?:[-–—] |at )?)(\d\d?(?:[:h]\d\d|\.\d\d$| ?[ap]m).{0,40})$/i;
 const MIDNIGHT = /^(0?0:00(:00(\.0+)?)?|12:00(:00)? AM)(?<zone>Z|\+00:00)?$/;
 
 /** A date cell's two parts. A spreadsheet writes the time as the fraction of a day number. */

@@ -1,9 +1,9 @@
 import { basename } from 'node:path';
-import { type CatalogueLeague, countryNamed } from '../../catalogue';
+import type { CatalogueLeague } from '../../catalogue';
 import type { BatchBuilder } from '../BatchBuilder';
 import { quoted, UnreadableLine } from '../errors';
 import { isBlank, readOptionalFigure, wholeNumber } from '../fields/figures';
-import { readName, readTeamName } from '../fields/names';
+import { readCountry, readName, readTeamName } from '../fields/names';
 import { readSeason, seasonLabel, seasonOfPath, seasonWithin } from '../fields/seasons';
 import { csvReader } from './csvReader';
 import { leagueFinder } from './leagueColumn';
@@ -83,8 +83,7 @@ function readAliases(rows: Row[], builder: BatchBuilder): void {
                 .filter((alias) => alias.trim() !== '');
             if (written.length === 0) throw new UnreadableLine('the alias is missing');
             const aliases = written.map((alias) => readName(alias.trim(), 'alias'));
-            const countryCode = row.get('country') === '' ? leagueOf(row).countryCode : countryNamed(row.get('country'));
-            if (!countryCode) throw new UnreadableLine(`the country ${quoted(row.get('country'))} is unknown`);
+            const countryCode = row.get('country') === '' ? leagueOf(row).countryCode : readCountry(row.get('country'));
             builder.batch.aliases.push({ line: row.line, countryCode, name, aliases });
         });
     }

@@ -44,8 +44,8 @@ export function readMatches(rows: Row[], builder: BatchBuilder, header: Header, 
             const kickoff = kickoffOf(row, league, note);
             const outcome = outcomeOf(row, note);
             // Only a knockout tie has extra time, though many files call a play-off by the name of its stage or group.
-            const round =
-                outcome.homeGoalsAET !== null && outcome.homeShootOut === null ? PLAY_OFF : readRound(roundText(row), league);
+            const wasDecidedInExtraTime = Boolean(outcome.homeGoalsAET || outcome.awayGoalsAET) && outcome.homeShootOut === null;
+            const round = wasDecidedInExtraTime ? PLAY_OFF : readRound(roundText(row), league);
             const referee = isBlank(row.get('referee')) ? null : orMissing(() => readName(row.get('referee'), 'referee'), note);
             const match = Object.assign(outcome, kickoff, round, { line: row.line, home, away, referee });
             matches.add(league, dialect.season ?? seasonOf(row, league, dialect, note), match, () => monthFirstDayOf(row));

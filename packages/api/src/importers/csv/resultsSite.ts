@@ -1,10 +1,9 @@
-import { type CatalogueLeague, countryNamed } from '../../catalogue';
+import type { CatalogueLeague } from '../../catalogue';
 import { memoize } from '../../utils/memoize';
 import type { BatchBuilder } from '../BatchBuilder';
-import { quoted, UnreadableLine } from '../errors';
 import { isBlank } from '../fields/figures';
 import { unlessOverruled } from '../fields/leagues';
-import { readName } from '../fields/names';
+import { readCountry, readName } from '../fields/names';
 import { seasonWithin } from '../fields/seasons';
 import { csvReader } from './csvReader';
 import { readMatches } from './matches';
@@ -30,9 +29,7 @@ export const resultsSite = csvReader({
 function leagueFinder(builder: BatchBuilder): (row: Row) => CatalogueLeague {
     const leagueOf = memoize((cells) => {
         const [country, title, rank, season] = cells.split('\0');
-        const countryCode = countryNamed(country);
-        if (!countryCode) throw new UnreadableLine(`the country ${quoted(country)} is unknown`);
-
+        const countryCode = readCountry(country);
         const name = readName(title.replace(SEASON_AT_THE_END, ''), 'league');
         const tier = /\D (\d)$/.exec(rank)?.[1];
         const league = builder.leagueNamed({

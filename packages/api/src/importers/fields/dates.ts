@@ -43,7 +43,7 @@ export function fullYear(digits: string): number {
 export function dateOrderOf(dates: Iterable<string>): DateOrder | undefined {
     let lead = 0;
     for (const date of dates) {
-        const [, first, second] = /^(?:[a-z]{3,9},? )?(\d\d?)[-./](\d\d?)[-./]\d/i.exec(date) ?? [];
+        const [, first, second] = /^(?:[a-z]{3,9},? )?(\d\d?)[./\p{Pd}](\d\d?)[./\p{Pd}]\d/iu.exec(date) ?? [];
         lead += Number(Number(second) > 12) - Number(Number(first) > 12);
     }
     if (lead === 0) return undefined;
@@ -52,7 +52,7 @@ export function dateOrderOf(dates: Iterable<string>): DateOrder | undefined {
 
 /** `14/08/10`, `08.11.2026`, `2025-08-15`, `20250815`, `15-Aug-25`, `Sat Aug/16`, `06.12.` or a spreadsheet's day number. */
 export function dateWritten(text: string, order: DateOrder = 'dayFirst'): WrittenDate | undefined {
-    if (text.length > LONGEST_DATE || /[^\p{L}\d\s,./-]/u.test(text)) return undefined;
+    if (text.length > LONGEST_DATE || /[^\p{L}\d\s,./\p{Pd}]/u.test(text)) return undefined;
     if (/^[1-6]\d{4}$/.test(text)) {
         const date = new Date(SPREADSHEET_EPOCH + Number(text) * DAY);
         return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, day: date.getUTCDate() };

@@ -41,3 +41,9 @@ export function readTaggedTeam(text: string, role: string, league: CatalogueLeag
     const countryCode = tag && (league.countryCode === INTERNATIONAL || tag === tag.toUpperCase()) && countryNamed(tag);
     return countryCode ? { name: readTeamName(untagged, role), countryCode } : { name };
 }
+
+export function readCountry(name: string): string {
+    const countryCode = countryNamed(name);
+    if (countryCode) return countryCode;
+    throw new UnreadableLine(name === '' ? 'the country is missing' : `the country ${quoted(name)} is unknown`);
+}

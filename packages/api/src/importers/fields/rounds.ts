@@ -56,7 +56,12 @@ export function readRound(text: string, league: Pick<CatalogueLeague, 'kind' | '
 }
 
 const roundOf = memoize((text): Round => {
-    const heading = trimmed(text.slice(0, 200).replace(/[\s\p{C}]+/gu, ' '));
+    const heading = trimmed(
+        text
+            .slice(0, 200)
+            .replace(/[\s\p{C}]+/gu, ' ')
+            .replace(/\p{Pd}/gu, '-')
+    );
     if (KNOCKOUT.test(heading) || DECIDER.test(heading)) return PLAY_OFF;
 
     const [group, rest] = splitOffGroup(heading.replace(MATCHDAY, ''));

@@ -3,13 +3,14 @@ import type { ProviderId, TeamName } from '../../ingest/records';
 import type { BatchBuilder, Note } from '../BatchBuilder';
 import { UnreadableLine } from '../errors';
 import { kickoffOf } from '../fields/kickoff';
+import { readCountry } from '../fields/names';
 import { type Outcome, outcome, readOutcome } from '../fields/outcome';
 import { readRound } from '../fields/rounds';
 import { figuresOf, type Score } from '../fields/scores';
 import { seasonBetween } from '../fields/seasons';
 import { MatchList } from '../MatchList';
 import type { Reader } from '../Reader';
-import { eachEntry, entries, instant, providerName, providerReferee, providerTeam, readCountry, scorePair } from './replies';
+import { eachEntry, entries, instant, providerName, providerReferee, providerTeam, scorePair } from './replies';
 
 const team = z.object({ id: z.int().nullable(), name: z.string().nullable() });
 

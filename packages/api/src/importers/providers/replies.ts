@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { countryNamed } from '../../catalogue';
 import type { ProviderId, TeamName } from '../../ingest/records';
 import type { BatchBuilder, Note } from '../BatchBuilder';
 import { quoted, UnreadableFile, UnreadableLine } from '../errors';
@@ -10,7 +9,7 @@ import { checkLimit } from '../limits';
 /** A list whose entries are each checked by themselves, so that a bad one costs no other. */
 export const entries = z.custom<unknown[]>(Array.isArray);
 
-export const goals = z.int().min(0).max(99).nullish();
+const goals = z.int().min(0).max(99).nullish();
 
 /** A score as both providers write it. */
 export const scorePair = z
@@ -20,7 +19,12 @@ export const scorePair = z
         typeof score?.home === 'number' && typeof score.away === 'number' ? [score.home, score.away] : undefined
     );
 
-export const instant = z.iso.datetime({ offset: true }).transform(Date.parse);
+/** A time with its offset. Programs that pass a reply on may write a space for the `T`, or the offset without its colon. */
+export const instant = z
+    .string()
+    .regex(/^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/)
+    .transform(Date.parse)
+    .pipe(z.number());
 
 /** Reads each entry of a reply as a line of its own, numbered from 1. */
 export function eachEntry<Entry>(
@@ -54,10 +58,4 @@ export function providerTeam(providerId: ProviderId, name: string): TeamName {
 
 export function providerReferee(name: string | null | undefined, note: Note): string | null {
     return name ? orMissing(() => providerName(name, 'referee'), note) : null;
-}
-
-export function readCountry(name: string): string {
-    const countryCode = countryNamed(name);
-    if (!countryCode) throw new UnreadableLine(`the country ${quoted(name)} is unknown`);
-    return countryCode;
 }

@@ -2,16 +2,27 @@ import { z } from 'zod';
 import { type CatalogueLeague, findLeague } from '../../../catalogue';
 import type { CompetitionName, ProviderId, TeamName } from '../../../ingest/records';
 import type { BatchBuilder } from '../../BatchBuilder';
+import { readCountry } from '../../fields/names';
 import type { Season } from '../../fields/seasons';
-import { entries, providerName, providerTeam, readCountry } from '../replies';
+import { entries, providerName, providerTeam } from '../replies';
 
-export const replySchema = z.object({
+const wholeReply = z.object({
     /** The call that was made. */
     get: z.string().transform((call) => call.replace(/^(\/?v3)?\/|\/$/g, '')),
     parameters: z.record(z.string(), z.unknown()).catch({}),
     response: entries.catch([]),
 });
-export type Reply = z.infer<typeof replySchema>;
+export type Reply = z.infer<typeof wholeReply>;
+
+const fixtureList = entries.refine(([first]) => z.object({ fixture: z.object({}), teams: z.object({}) }).safeParse(first).success);
+
+/** People also save just the list of fixtures, as when they join several replies. */
+export const replySchema = z.union([
+    wholeReply,
+    z
+        .union([fixtureList, z.object({ response: fixtureList }).transform(({ response }) => response)])
+        .transform((response): Reply => ({ get: 'fixtures', parameters: {}, response })),
+]);
 
 /** Some countries' two tournaments are listed as two leagues. */
 const TOURNAMENT = / - (Apertura|Clausura)$/;

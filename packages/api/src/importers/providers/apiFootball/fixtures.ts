@@ -84,7 +84,7 @@ function kickoffOfFixture({ fixture: { date, status } }: Fixture, league: Catalo
 function roundOf({ fixture, league: { name, round: written } }: Fixture, league: CatalogueLeague, season: Season): Round {
     const text = written ?? '';
     // Every matchday has a number, so `Relegation Round` alone is a play-off.
-    if (!/ - \d+$|^(group \w+|regular season|league (stage|phase)|apertura|clausura|)$/i.test(text)) return PLAY_OFF;
+    if (!/ [-–—] \d+$|^(group \w+|regular season|league (stage|phase)|apertura|clausura|)$/i.test(text)) return PLAY_OFF;
 
     const round = readRound(text, league);
     const isNumberedStage = round.stage === STAGE_NAMES.firstStage || round.stage === STAGE_NAMES.secondStage;

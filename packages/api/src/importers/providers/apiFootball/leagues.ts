@@ -23,5 +23,6 @@ export function readLeagues({ response }: Reply, builder: BatchBuilder): void {
             kind: /^cup$/i.test(league.type) ? 'cup' : 'league',
             seasonKind: kinds.includes('split') ? 'split' : kinds.at(0),
         });
+        builder.listsCompetitions = true;
     });
 }
