@@ -7,7 +7,7 @@ export const EUROPE = [
     league('at.1', 'Bundesliga', 'Europe/Vienna', 'split', H2H),
     league('at.2', '2. Liga', 'Europe/Vienna', 'split', H2H),
     cup('at.cup', 'ÖFB-Cup', 'Europe/Vienna', 'split'),
-    league('az.1', 'Premier League', 'Asia/Baku', 'split', H2H, 'Premier League A', 'Premyer Liqa', 'Premyer Liqası', 'Premyer Liqas'),
+    league('az.1', 'Premier League', 'Asia/Baku', 'split', H2H, 'Premier League A', 'Premyer Liqa', 'Premyer Liqası'),
     league('by.1', 'Premier League', 'Europe/Minsk', 'calendar', H2H, 'Vysshaya Liga', 'Vysheyshaya Liga'),
     league(
         'be.1',

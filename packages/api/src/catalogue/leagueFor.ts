@@ -8,6 +8,7 @@ import { readTitle, type Title } from './titles';
 import type { CatalogueLeague, LeagueMention } from './types';
 
 const LONGEST_SLUG = 20;
+const LONGEST_PART = 10;
 const HASH_LENGTH = 5;
 
 /**
@@ -53,15 +54,14 @@ function newLeague(mention: LeagueMention, title: Title): CatalogueLeague {
     };
 }
 
-/** `it.serie-d-a`, `de.bundesliga-w`. A name that is too long, or not in Latin letters, is told apart by its hash. */
-function newId({ countryCode }: LeagueMention, { words, category }: Title): string {
+/** `it.serie-d-a`, `de.bundesliga-w`. A name that is too long, or not in Latin letters, gives its first word, its group and a hash. */
+function newId({ countryCode }: LeagueMention, { words, group, category }: Title): string {
     const slug = [...words, ...(category === 'women' ? ['w'] : [])].join('-');
     const id = `${idPrefixOf(countryCode)}.${slug}`;
     if (/^[a-z0-9-]+$/.test(slug) && slug.length <= LONGEST_SLUG && !findLeague(id)) return id;
 
-    const opening = slug.replace(/[^a-z0-9-]/g, '').slice(0, LONGEST_SLUG - HASH_LENGTH - 1);
-    const digest = hash('sha256', slug, 'hex').slice(0, HASH_LENGTH);
-    return `${idPrefixOf(countryCode)}.${`${opening}-${digest}`.replace(/^-+|-(?=-)/g, '')}`;
+    const parts = [words[0] ?? '', group].map((part) => part.replace(/[^a-z0-9]/g, '').slice(0, LONGEST_PART));
+    return `${idPrefixOf(countryCode)}.${[...parts.filter(Boolean), hash('sha256', slug, 'hex').slice(0, HASH_LENGTH)].join('-')}`;
 }
 
 function timeZoneOf(countryCode: string): string {

@@ -1,5 +1,5 @@
 import { foldText, INTERNATIONAL } from '@football-filter/shared';
-import { addTo } from '../utils/collections';
+import { addTo, distinct } from '../utils/collections';
 import { COUNTRY_SPELLINGS, WORLD_REGIONS } from './countries';
 import { CATALOGUE, findLeague } from './leagues';
 import type { CatalogueLeague } from './types';
@@ -30,7 +30,9 @@ export function countryNamed(name: string): string | undefined {
 }
 
 function namesOf(league: CatalogueLeague): string[] {
-    const ownNames = [league.name, ...league.knownAs, ...(league.id.endsWith('.cup') ? ['Cup'] : [])];
+    const written = [league.name, ...league.knownAs, ...(league.id.endsWith('.cup') ? ['Cup'] : [])];
+    // Some downloads drop each accented letter from a file's name: `PRIMERA_DIVISIN`.
+    const ownNames = distinct(written.flatMap((name) => [name, name.replace(/[^ -~]/g, '')]));
     const countries = spellingsOf(league.countryCode);
     const withCountry = countries.flatMap((country) => ownNames.map((name) => `${country} ${name}`));
     // A country's name alone stands for its top division. Its codes do not: `EC` is an English division.

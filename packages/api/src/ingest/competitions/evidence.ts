@@ -21,6 +21,15 @@ interface Season {
     byOpening: Map<string, NameParts[]>;
 }
 
+type SeasonPair = [Season, Season];
+
+interface TwinCount {
+    matches: number;
+    twins: number;
+}
+
+/** Of a season's matches, this many spread over it tell as much as all. */
+const MOST_MATCHES_TRIED = 30;
 const SHARE_OF_TEAMS = 0.6;
 /** Fewer teams than these might be those that went up or down, or that also play in a regional league. */
 const FEWEST_TEAMS = { sameTier: 2, sameSeason: 6, nextSeason: 8 };
@@ -35,26 +44,45 @@ export function evidenceFor(one: NamedLeague, other: NamedLeague): Evidence | un
     const pairs = seasonsOf(one).flatMap((a) =>
         seasonsOf(other)
             .filter((b) => Math.abs(a.year - b.year) <= 1)
-            .map((b) => [a, b])
+            .map((b): SeasonPair => [a, b])
     );
+    const [ours, theirs] = [countTwins(pairs), countTwins(pairs.map(([a, b]) => [b, a]))];
+    if (ours.matches === 0 || theirs.matches === 0) return sharedTeams(one, other, pairs);
 
-    let [atOnce, shared] = [0, 0];
-    for (const [a, b] of pairs) {
-        const [ours, theirs] = [matchesDuring(a, b), matchesDuring(b, a)];
-        atOnce += Math.min(ours.length, theirs.length);
-        shared += ours.filter((match) => hasTwin(match, a, b)).length;
+    // One that has only some of the other's matches, although it has shown all its teams, is one of the other's groups.
+    const isSameGroup = one.group !== '' && one.group === other.group;
+    const isWithin = ({ matches, twins }: TwinCount): boolean => 2 * twins > matches;
+    const isSampleOf = (named: NamedLeague, count: TwinCount): boolean =>
+        isWithin(count) && (isSameGroup || !seasonsOf(named).some(showsAllTeams));
+    const areOne = (isWithin(ours) && isWithin(theirs)) || isSampleOf(one, ours) || isSampleOf(other, theirs);
+    return areOne ? { reason: 'the same matches', weight: Math.min(ours.twins, theirs.twins) } : undefined;
+}
+
+/** Counts the first seasons' matches in the weeks that the second ones cover, and how many of them the second ones have too. */
+function countTwins(pairs: SeasonPair[]): TwinCount {
+    const count = { matches: 0, twins: 0 };
+    for (const [own, other] of pairs) {
+        const during = matchesDuring(own, other);
+        const step = Math.ceil(during.length / MOST_MATCHES_TRIED);
+        for (let position = 0; position < during.length; position += step) {
+            count.matches += step;
+            if (hasTwin(during[position], own, other)) count.twins += step;
+        }
     }
-    const nearest = pairs.some(([a, b]) => a.year === b.year) ? pairs.filter(([a, b]) => a.year === b.year) : pairs;
-    if (nearest.some(([a, b]) => isPartOf(a, b) || isPartOf(b, a))) return undefined;
-    if (atOnce > 0) return 2 * shared > atOnce ? { reason: 'the same matches', weight: shared } : undefined;
-    if (one.league.kind !== 'league' || other.league.kind !== 'league') return undefined;
+    return count;
+}
 
-    const isSameTier = one.league.tier !== null && one.league.tier === other.league.tier;
-    const counts = nearest.map(([a, b]) => {
-        const [smaller, larger] = a.teams.size <= b.teams.size ? [a, b] : [b, a];
+function sharedTeams({ league: one }: NamedLeague, { league: other }: NamedLeague, pairs: SeasonPair[]): Evidence | undefined {
+    if (one.kind !== 'league' || other.kind !== 'league') return undefined;
+    const sameYear = pairs.filter(([a, b]) => a.year === b.year);
+    const isSameTier = one.tier !== null && one.tier === other.tier;
+    const fewest = FEWEST_TEAMS[isSameTier ? 'sameTier' : sameYear.length > 0 ? 'sameSeason' : 'nextSeason'];
+
+    const counts = (sameYear.length > 0 ? sameYear : pairs).map((pair) => {
+        const [smaller, larger] = pair.toSorted((a, b) => a.teams.size - b.teams.size);
         const count = teamsFoundIn(smaller, larger);
-        const fewest = FEWEST_TEAMS[isSameTier ? 'sameTier' : a.year === b.year ? 'sameSeason' : 'nextSeason'];
-        return count >= Math.max(fewest, SHARE_OF_TEAMS * smaller.teams.size) ? count : 0;
+        const isGroup = showsAllTeams(smaller) && 2 * teamsFoundIn(larger, smaller) <= larger.teams.size;
+        return !isGroup && count >= Math.max(fewest, SHARE_OF_TEAMS * smaller.teams.size) ? count : 0;
     });
     return counts.some(Boolean) ? { reason: 'the same teams', weight: Math.max(...counts) } : undefined;
 }
@@ -109,10 +137,6 @@ function teamsFoundIn(season: Season, other: Season): number {
     return [...season.teams.values()].filter(isFound).length;
 }
 
-/** A season that has shown all its teams, and has only half as many as the other, is at most one of the other's groups. */
-function isPartOf(part: Season, whole: Season): boolean {
-    return (
-        part.matches.length >= 2 * part.teams.size &&
-        2 * part.teams.size <= new Set(whole.matches.map(({ home }) => home.name)).size
-    );
+function showsAllTeams({ matches, teams }: Season): boolean {
+    return matches.length >= 2 * teams.size;
 }

@@ -21,7 +21,7 @@ const FORMS = wordSet('ac afc bk cd fc if sc sk sv ud vfb vfl vfr spvgg tus');
 
 /** Words that tell a town's clubs from each other, and so say nothing by themselves. */
 const CLUB_WORDS = wordSet(
-    'albion athletic atletic atletico borough city county deportes deportivo dinamo dynamo fortuna inter lokomotiv nacional north olympique ' +
+    'albion athletic atletic atletico borough city county deportes deportivo dinamo dynamo fortuna inter juniors lokomotiv nacional north olympique ' +
         'racing rangers real rovers south spartak sport sporting stade town union united wanderers wednesday'
 );
 
@@ -37,7 +37,7 @@ const SQUADS = new Map(
 const AGE_GROUP = /^u\d\d$/;
 
 /** Without Acre and Santa Catarina, whose `AC` and `SC` are also legal forms. */
-const BRAZILIAN_STATE = / (AL|A[MP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[EP]|TO)$/;
+const BRAZILIAN_STATE = /[ -](AL|A[MP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[EP]|TO)$/;
 const VARIANTS = new Map(Object.entries({ cf: 'fc', fk: 'fc', saint: 'st', sankt: 'st', utd: 'united' }));
 
 /** A name without case, accents or punctuation. */

@@ -4,7 +4,7 @@ import { indexAliases } from './aliases';
 import { cannotBeOne, haveDifferentIds } from './apart';
 import { Clubs, type Club } from './clubs';
 import { findDoubts } from './findDoubts';
-import { joinByName } from './likeNames';
+import { joinByName } from './joinByName';
 import { joinBySharedMatches } from './sharedMatches';
 import { indexSpellings } from './spellings';
 import type { ResolvedTeam, Spelling, TeamResolution } from './types';

@@ -5,6 +5,7 @@ import type { Competitions, SourceRecords } from '../competitions';
 import { contentId } from '../ids';
 import type { MatchRecord, SourceKind, TeamName } from '../records';
 import { spellingKey } from './names';
+import { findNamesakes } from './namesakes';
 import type { Appearance, Spelling } from './types';
 
 /** A match as one source reports it. */
@@ -27,6 +28,13 @@ const SQUAD_SUFFIX = /(?: (?:W|Women|U\d\d))+$/;
 
 /** Gathers how a region's sources call their teams, and in which seasons of which competitions. */
 export function indexSpellings(sources: SourceRecords[], competitions: Competitions): SpellingIndex {
+    const index = gather(sources, competitions, new Map());
+    const namesakes = findNamesakes(index);
+    return namesakes.size === 0 ? index : gather(sources, competitions, namesakes);
+}
+
+/** `namesakes` has, by a spelling's id, the leagues in which it needs a spelling of its own. */
+function gather(sources: SourceRecords[], competitions: Competitions, namesakes: Map<string, string[]>): SpellingIndex {
     const leagueOf = (leagueId: string): CatalogueLeague => competitions.get(leagueId)!.league;
     const betweenNations = competitionsBetweenNations(sources, leagueOf);
     const spellings = new Map<string, Spelling>();
@@ -39,6 +47,7 @@ export function indexSpellings(sources: SourceRecords[], competitions: Competiti
 
         const league = leagueOf(leagueId);
         const fresh = newSpelling(kind, league, team, betweenNations.has(league));
+        if (namesakes.get(fresh.id)?.includes(league.id)) fresh.id = contentId(fresh.id, league.id);
         const spelling = spellings.get(fresh.id) ?? fresh;
         if (!spelling.names.includes(team.name)) spelling.names.push(team.name);
         spellings.set(spelling.id, spelling);
