@@ -60,20 +60,20 @@ it('reads a downloaded league whole', async () => {
     const [filter] = selectSavedFilters(state);
     expect(football.index().run(filter, TEST_NOW).matches).toMatchObject([asStored('favourite:next').match]);
     expect(football.index().proof(filter.criteria, 'next', TEST_NOW)?.criteria).toMatchObject([
-        { value: 2, rows: [{ opponent: 'Kavak', goalsFor: 3, goalsAgainst: 1 }, { opponent: 'Meşe' }] },
-        { value: 7, rows: [{ matchId: 'won' }] },
+        { value: 2, parts: [{ rows: [{ opponent: 'Kavak', goalsFor: 3, goalsAgainst: 1 }, { opponent: 'Meşe' }] }] },
+        { value: 7, parts: [{ rows: [{ match: { id: 'won' } }] }] },
     ]);
 });
 
 it('stays signed in, and tells the backend what was waiting', async () => {
-    const { state, store, session, accounts } = await openAfterUpdate();
+    const { state, store, server, session, accounts } = await openAfterUpdate();
     const [signOut, put, remove] = (['signOut', 'putFavourite', 'removeFavourite'] as const).map((call) =>
         jest.spyOn(accounts, call).mockResolvedValue()
     );
     await store.dispatch(exchangeWithBackend());
 
     expect([selectAccountEmail(state), session.token]).toEqual(['fan@example.com', 'current-token']);
-    expect(signOut.mock.calls).toEqual([['signed-out-offline']]);
+    expect(signOut.mock.calls).toEqual([['signed-out-offline', server.address]]);
     expect(put.mock.calls).toEqual([
         ['won', { notify: false }],
         ['next', { notify: true }],
