@@ -5,8 +5,11 @@ import {
     MEASURE_KEYS,
     MEASURES,
     newCriterion,
-    VENUES,
-    withMeasure,
+    changeCriterion,
+    scopesFor,
+    SUBJECTS,
+    takesMeasure,
+    venuesFor,
     type Criterion,
     type MeasureKey,
 } from '@football-filter/shared';
@@ -15,30 +18,33 @@ import { createCriterionWording } from '../describeCriterion';
 import { createFormats } from '../formats';
 import { LANGUAGES, type Language } from '../languages';
 
-const wordingIn = (language: Language) => createCriterionWording(i18n.getFixedT(language), createFormats(language, language));
+const wordingIn = (language: Language) =>
+    createCriterionWording(i18n.getFixedT(language), createFormats(language, { languageTag: language, regionCode: null }));
 
-const criterion = (measureKey: MeasureKey, changes: Partial<Criterion> = {}): Criterion => ({
-    ...withMeasure(newCriterion(), measureKey, changes.aggregation),
-    ...changes,
-});
+const criterion = (measureKey: MeasureKey, changes: Partial<Criterion> = {}): Criterion =>
+    changeCriterion(newCriterion(), { measureKey, ...changes });
 
-/** Every aggregation and comparator, on each window and threshold that is worded in a way of its own. Venues take turns. */
-function formsOf(measureKey: MeasureKey): Criterion[] {
-    const sizes = [
-        [1, 0],
-        [1, 1],
-        [5, 0],
-        [5, 1],
-        [5, 3],
-        [5, 5],
-    ];
-    return AGGREGATIONS.flatMap((aggregation) =>
-        COMPARATORS.flatMap((comparator, turn) =>
-            sizes.map(([window, threshold], size) =>
-                criterion(measureKey, { aggregation, comparator, window, threshold, venue: VENUES[(turn + size) % 3] })
-            )
-        )
-    );
+const SIZES = [
+    [1, 0],
+    [1, 1],
+    [5, 0],
+    [5, 1],
+    [5, 3],
+    [5, 5],
+];
+
+/** Every subject and aggregation of a measure. Comparators, venues, scopes and the sizes with a wording of their own take turns. */
+function formsOf(measureKey: MeasureKey, measureNumber: number): Criterion[] {
+    const inTurn = <Value>(values: readonly Value[], turn: number) => values[turn % values.length];
+    return SUBJECTS.filter((subject) => takesMeasure(subject, MEASURES[measureKey]))
+        .flatMap((subject) => AGGREGATIONS.map((aggregation) => criterion(measureKey, { subject, aggregation })))
+        .map((form, number) => {
+            const turn = number + measureNumber;
+            const [window, threshold] = inTurn(SIZES, turn);
+            const venue = inTurn(venuesFor(form.subject), Math.floor(turn / 5));
+            const scope = inTurn(scopesFor(form.subject), Math.floor(turn / 7));
+            return { ...form, window, threshold, venue, scope, comparator: inTurn(COMPARATORS, Math.floor(turn / 6)) };
+        });
 }
 
 const UNFINISHED_TEXT = /[{}]|criteria\.|measures\.|undefined|NaN| {2}|^\s|\s$|^$/;
@@ -67,9 +73,9 @@ describe.each(LANGUAGES)('%s', (language) => {
 it.each<[Language, Criterion, string]>([
     ['en', criterion('win'), 'The home team won at least 3 of its last 5 home matches'],
     ['en', criterion('win', { threshold: 5, venue: 'all' }), 'The home team won each of its last 5 matches'],
-    ['en', criterion('loss', { comparator: 'lte', threshold: 0 }), 'The home team lost none of its last 5 home matches'],
+    ['en', criterion('loss', { comparator: 'lte', threshold: 0 }), 'The home team did not lose any of its last 5 home matches'],
     ['en', criterion('win', { window: 1, threshold: 1 }), 'The home team won its last home match'],
-    ['en', criterion('draw', { window: 1, comparator: 'eq', threshold: 0 }), 'The home team did not draw its last home match'],
+    ['en', criterion('win', { window: 1, comparator: 'eq', threshold: 0 }), 'The home team did not win its last home match'],
     [
         'en',
         criterion('cleanSheet', { window: 1, comparator: 'lte', threshold: 0 }),
@@ -96,16 +102,71 @@ it.each<[Language, Criterion, string]>([
         criterion('goalDifference', { aggregation: 'count', perMatchComparator: 'lte', perMatchValue: -2 }),
         'The home team had a goal difference of at most −2 in at least 3 of its last 5 home matches',
     ],
-    ['en', criterion('winStreak'), 'The home team is on a winning run of at least 3 matches within its last 5 home matches'],
+    ['en', criterion('winStreak'), 'The home team is on a winning run of at least 3 matches in its home matches'],
     ['en', criterion('tablePosition'), 'The home team is in the top 6 of the table'],
     ['en', criterion('tablePositionFromBottom', { threshold: 1 }), 'The home team is bottom of the table'],
     ['en', criterion('win', { threshold: 6 }), 'The home team won at least 6 of its last 5 home matches'],
-    ['en', criterion('win', { threshold: NaN }), '“Wins” for the home team needs correcting'],
+    ['en', criterion('win', { threshold: NaN }), '“Wins” needs correcting'],
+    ['en', { ...newCriterion(), measureKey: 'offsides' }, 'This version of the app does not know this measure'],
+    ['en', criterion('bothScored', { venue: 'all' }), 'Both teams scored in at least 4 of the home team’s last 5 matches'],
     [
         'en',
-        { ...newCriterion(), measureKey: 'expectedGoals' },
-        'This version of the app does not know the measure chosen for the home team',
+        criterion('redCardsFor', { aggregation: 'count', perMatchValue: 1, comparator: 'eq', threshold: 0 }),
+        'The home team received no red cards in its last 5 home matches',
     ],
+    [
+        'en',
+        { ...criterion('winStreak', { venue: 'all' }), comparator: 'eq', threshold: 5 },
+        'The home team is on a winning run of exactly 5 matches within its last 5 matches',
+    ],
+    [
+        'en',
+        criterion('lossStreak', { subject: 'either', venue: 'all' }),
+        'At least one team is on a losing run of at least 3 matches',
+    ],
+    [
+        'en',
+        criterion('cornersFor', { subject: 'combined', threshold: 10 }),
+        'The two teams took at least 10 corners on average in their last 5 matches, added together (hosts at home, visitors away)',
+    ],
+    [
+        'en',
+        criterion('points', { subject: 'homeLead', venue: 'all', threshold: 1 }),
+        'The home team took at least 1 point more on average from its last 5 matches than the away team',
+    ],
+    [
+        'en',
+        criterion('win', { subject: 'awayLead', venue: 'all', aggregation: 'share', threshold: 20 }),
+        'Wins in their last 5 matches: the away team has at least 20 percentage points more than the home team',
+    ],
+    [
+        'en',
+        criterion('totalGoals', {
+            subject: 'both',
+            venue: 'all',
+            scope: 'season',
+            aggregation: 'share',
+            perMatchValue: 2.5,
+            threshold: 70,
+        }),
+        'At least 70% of each team’s matches this season had over 2.5 goals (5 matches or more)',
+    ],
+    [
+        'en',
+        criterion('win', { subject: 'headToHead', venue: 'home', scope: 'competition' }),
+        'The home team won at least 3 of the two teams’ last 5 meetings at this ground in this competition',
+    ],
+    [
+        'en',
+        criterion('totalCards', { subject: 'referee', threshold: 4.5 }),
+        'The referee’s last 5 matches had at least 4.5 cards on average',
+    ],
+    [
+        'de',
+        criterion('totalRedCards', { comparator: 'lte', threshold: 0 }),
+        'Es gab in den letzten 5 Heimspielen des Heimteams keine Rote Karte',
+    ],
+    ['tr', criterion('win', { subject: 'both', venue: 'all' }), 'İki takım da son 5 maçının en az 3 tanesinde galip gelmiş olmalı'],
     ['de', criterion('win'), 'Das Heimteam hat in mindestens 3 seiner letzten 5 Heimspiele gewonnen'],
     [
         'de',
@@ -134,10 +195,19 @@ it.each<[Language, Criterion, string]>([
 
 it('leaves no past tense after "did not"', () => {
     const { sentence } = wordingIn('en');
-    const denials = MEASURE_KEYS.filter((key) => MEASURES[key].kind === 'perMatch').map((key) =>
-        sentence(criterion(key, { aggregation: 'count', window: 1, comparator: 'eq', threshold: 0 }))
+    const denials = MEASURE_KEYS.filter((key) => MEASURES[key].kind === 'perMatch' && !MEASURES[key].ofWholeMatch).map((key) =>
+        sentence(
+            criterion(key, {
+                aggregation: 'count',
+                window: 1,
+                comparator: 'eq',
+                threshold: 0,
+                ...(!MEASURES[key].yesNo && { perMatchValue: 2 }),
+            })
+        )
     );
-    const BARE_VERB = /did not (both score and concede|concede|draw|drop|fail|have|keep|lose|receive|recover|score|see|take|win) /;
+    const BARE_VERB =
+        /did not (collect|commit|concede|create|draw|drop|face|fail|have|keep|lead|lose|receive|recover|score|take|trail|win) /;
     expect(denials.filter((denial) => !BARE_VERB.test(denial))).toEqual([]);
 });
 
