@@ -103,7 +103,7 @@ export function createSentenceWriter(
     const clauseOf = (measureKey: MeasureKey, parts: { team?: string; span?: string; amount?: string }): string =>
         t(`measures.${measureKey}.clause`, { replace: parts });
 
-    function howOften(criterion: KnownCriterion, { whole, part }: MatchesPhrase): Phrasing | null {
+    function howOften(criterion: KnownCriterion, { whole, part }: MatchesPhrase): Phrasing {
         const { subject, comparator, window, measureKey } = criterion;
         const threshold = toShownNumber(criterion, criterion.threshold);
         const isShare = isPercentage(criterion);
@@ -112,7 +112,7 @@ export function createSentenceWriter(
         if (readsOneMatch(criterion)) {
             const [ifNot, ifSo] = [0, always].map((value) => satisfies(value, comparator, threshold));
             if (ifSo) return { frame: ifNot ? 'regardless' : 'plain', span: whole };
-            return ifNot ? { frame: 'notLast', span: t('criteria.spans.notLast', { whole }) } : null;
+            if (ifNot) return { frame: 'notLast', span: t('criteria.spans.notLast', { whole }) };
         }
         if (asksForZero(criterion)) return { frame: 'never', span: t(`criteria.spans.none.${topicOf(measureKey)}`, { part }) };
         if (threshold === always && comparator !== 'lte' && !joinsTwoTeams(subject))
@@ -132,7 +132,7 @@ export function createSentenceWriter(
         return readsOneMatch(criterion) ? amount : t(`criteria.aggregates.${isSum ? 'sum' : 'avg'}`, { amount });
     }
 
-    function phrasingOf(criterion: KnownCriterion, matches: MatchesPhrase): Phrasing | null {
+    function phrasingOf(criterion: KnownCriterion, matches: MatchesPhrase): Phrasing {
         const { measureKey, perMatchComparator = 'eq', perMatchValue = 1 } = criterion;
         const { yesNo, least } = MEASURES[measureKey];
         if (yesNo) return howOften(criterion, matches);
@@ -143,16 +143,13 @@ export function createSentenceWriter(
             return { frame: 'nothing', span: matches.whole, amount: t(`criteria.no.${unit}`) };
         if (!hasMatchCondition(criterion)) return { frame: 'plain', span: matches.whole, amount: howMuch(criterion) };
 
-        const often = howOften(criterion, matches);
-        return often && { ...often, amount: wholeBound(measureKey, perMatchComparator, perMatchValue) };
+        return { ...howOften(criterion, matches), amount: wholeBound(measureKey, perMatchComparator, perMatchValue) };
     }
 
-    function aboutMatches(criterion: KnownCriterion): string | null {
+    function aboutMatches(criterion: KnownCriterion): string {
         const { subject, measureKey } = criterion;
         const topic = topicOf(measureKey);
-        const phrasing = phrasingOf(criterion, describeMatches(t, criterion, possessionOf(subject, topic)));
-        if (!phrasing) return null;
-        const { frame, ...parts } = phrasing;
+        const { frame, ...parts } = phrasingOf(criterion, describeMatches(t, criterion, possessionOf(subject, topic)));
         const words = { team: teamOf(criterion), clause: clauseOf(measureKey, parts), count: TEAMS[subject] === 'two' ? 2 : 1 };
         const sentence = t(`criteria.frames.${topic}.${frame}`, words);
         return joinsTwoTeams(subject) ? t(`criteria.frames.joined.${subject}`, { sentence }) : sentence;
@@ -210,7 +207,7 @@ export function createSentenceWriter(
         const mode = modeOf(criterion);
         if (mode === 'table') return aboutTable(criterion);
         if (mode === 'streak') return aboutStreak(criterion);
-        return aboutMatches(criterion) ?? t('criteria.unfinished', { measure: t(`measures.${criterion.measureKey}.name`) });
+        return aboutMatches(criterion);
     }
 
     return (criterion) => {

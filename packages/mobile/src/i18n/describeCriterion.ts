@@ -29,6 +29,8 @@ export interface CriterionWording {
     /** "Home · Total goals ≥ 3" */
     label(criterion: Criterion): string;
     measureName(measureKey: string): string;
+    /** For a list: the definition without the note that all card measures share. */
+    measureSummary(measureKey: MeasureKey): string;
     measureDefinition(measureKey: MeasureKey): string;
     categoryName(category: MeasureCategory): string;
 }
@@ -40,6 +42,7 @@ function canBeWorded(criterion: Criterion): boolean {
 
 export function createCriterionWording(t: TFunction, formats: Formats): CriterionWording {
     const measureName = (key: string): string => (isMeasureKey(key) ? t(`measures.${key}.name`) : t('criteria.unknownMeasure'));
+    const measureSummary = (measureKey: MeasureKey): string => t(`measures.${measureKey}.definition`);
     const subject = (criterion: Criterion): string => t(`criteria.sides.${criterion.subject}`);
 
     function quantity(criterion: Criterion): string {
@@ -54,9 +57,9 @@ export function createCriterionWording(t: TFunction, formats: Formats): Criterio
 
     function measureDefinition(measureKey: MeasureKey): string {
         const measure: Measure = MEASURES[measureKey];
-        const definition = t(`measures.${measureKey}.definition`);
+        const definition = measureSummary(measureKey);
         const countsCards = measure.kind !== 'table' && measure.needs.some((figure) => figure.includes('Cards'));
-        return countsCards ? t('criteria.secondYellow', { definition }) : definition;
+        return countsCards ? `${definition}. ${t('criteria.secondYellow')}` : definition;
     }
 
     const write = createSentenceWriter(t, formats, quantity);
@@ -75,6 +78,7 @@ export function createCriterionWording(t: TFunction, formats: Formats): Criterio
         subject,
         label: (criterion) => `${subject(criterion)} · ${quantity(criterion)}`,
         measureName,
+        measureSummary,
         measureDefinition,
         categoryName: (category) => t(`criteria.categories.${category}`),
     };

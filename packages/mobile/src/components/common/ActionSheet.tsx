@@ -29,7 +29,13 @@ interface ActionSheetProps {
 function SheetRow({ label, detail, icon, selected, destructive, onPress }: SheetItem): ReactElement {
     const { colors } = useAppTheme();
     return (
-        <Tappable role={selected === undefined ? 'button' : 'radio'} aria-checked={selected} onPress={onPress} style={styles.row}>
+        <Tappable
+            role={selected === undefined ? 'button' : 'radio'}
+            aria-label={detail ? `${label}, ${detail}` : label}
+            aria-checked={selected}
+            onPress={onPress}
+            style={styles.row}
+        >
             {icon && <Icon source={icon} size={22} color={destructive ? colors.error : colors.onSurfaceVariant} />}
             <View style={styles.words}>
                 <Text variant={selected ? 'titleMedium' : 'bodyLarge'} color={destructive ? colors.error : colors.onSurface}>

@@ -1,22 +1,33 @@
 import type { MeasureCategory } from '@football-filter/shared';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space, useAppTheme } from '@/styles';
-import { CATEGORY_ICONS, fillColor, Icon, Text } from '../common';
+import { CATEGORY_ICONS, fillColor, Icon, MutedText } from '../common';
 
-export function CategoryHeading({ category, title }: { category: MeasureCategory; title: string }): ReactElement {
+export const CategoryHeading = memo(function CategoryHeading({ category }: { category: MeasureCategory }): ReactElement {
+    const { t } = useTranslation();
     const { colors } = useAppTheme();
     return (
         <View style={[styles.band, fillColor(colors.surfaceVariant)]}>
             <Icon source={CATEGORY_ICONS[category]} size={18} color={colors.onSurfaceVariant} />
-            <Text role="heading" variant="labelLarge" color={colors.onSurfaceVariant} style={styles.title}>
-                {title}
-            </Text>
+            <MutedText role="heading" variant="labelLarge" style={styles.title}>
+                {t(`criteria.categories.${category}`)}
+            </MutedText>
+            {category === 'cards' && <MutedText style={styles.note}>{t('criteria.secondYellow')}</MutedText>}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
-    band: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.page, paddingVertical: space.s },
+    band: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: space.s,
+        paddingHorizontal: space.page,
+        paddingVertical: space.s,
+    },
     title: { flex: 1 },
+    note: { width: '100%' },
 });

@@ -62,17 +62,15 @@ export function MeasurePicker({
         [onChoose, onClose]
     );
 
-    function coverageOf(key: MeasureKey): string | undefined {
-        const covered = index.leaguesWithData(key);
-        const { length: count } = index.leagues;
-        if (covered === count) return undefined;
-        return covered === 0 ? t('builder.measures.noCoverage') : t('builder.measures.coverage', { covered, count });
-    }
-
     function renderRow({ item }: { item: MeasureListRow }): ReactElement {
-        if (item.type === 'category') return <CategoryHeading category={item.key} title={wording.categoryName(item.key)} />;
+        if (item.type === 'category') return <CategoryHeading category={item.key} />;
         const measureKey = item.type === 'line' ? item.line.measureKey : item.key;
-        const row = { measureKey, definition: wording.measureDefinition(measureKey), coverage: coverageOf(measureKey) };
+        const row = {
+            measureKey,
+            definition: wording.measureSummary(measureKey),
+            covered: index.leaguesWithData(measureKey),
+            leagues: index.leagues.length,
+        };
         const name = wording.measureName(measureKey);
         if (item.type === 'measure') return <MeasureRow {...row} name={name} chosen={measureKey === chosen} onChoose={choose} />;
 

@@ -1,5 +1,6 @@
 import type { MeasureKey } from '@football-filter/shared';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppTheme } from '@/styles';
 import { ChoiceRow, fillColor, MutedText, Text } from '../common';
@@ -8,14 +9,16 @@ interface MeasureRowProps {
     measureKey: MeasureKey;
     name: string;
     definition: string;
-    /** Says in how many leagues the measure has data, unless that is all of them. */
-    coverage?: string;
+    /** In how many of the downloaded `leagues` the measure has data. */
+    covered: number;
+    leagues: number;
     chosen: boolean;
     onChoose(measureKey: MeasureKey): void;
 }
 
 export const MeasureRow = memo(function MeasureRow(props: MeasureRowProps): ReactElement {
-    const { measureKey, name, definition, coverage, chosen, onChoose } = props;
+    const { measureKey, name, definition, covered, leagues, chosen, onChoose } = props;
+    const { t } = useTranslation();
     const { tints } = useAppTheme();
     return (
         <ChoiceRow
@@ -28,9 +31,9 @@ export const MeasureRow = memo(function MeasureRow(props: MeasureRowProps): Reac
                 {name}
             </Text>
             <MutedText>{definition}</MutedText>
-            {coverage && (
-                <Text variant="bodySmall" color={tints.warning.text}>
-                    {coverage}
+            {covered < leagues && (
+                <Text variant="labelSmall" color={tints[covered === 0 ? 'warning' : 'neutral'].text}>
+                    {covered === 0 ? t('builder.measures.noCoverage') : t('builder.measures.coverage', { covered, count: leagues })}
                 </Text>
             )}
         </ChoiceRow>

@@ -1,5 +1,5 @@
 import {
-    foldText,
+    foldCase,
     MAX_THRESHOLD,
     MEASURES,
     parseTypedNumber,
@@ -48,14 +48,14 @@ const SLANG: Record<Slang, RegExp> = {
 const USUAL_TOTALS: MeasureKey[] = ['totalGoals', 'totalCorners', 'totalCards'];
 const USUAL_LINES: MeasureKey[] = [...USUAL_TOTALS, 'firstHalfTotalGoals', 'goalsFor'];
 const LINES_OFFERED = 5;
-const NUMBER = /(?:^|[\s<>a-z+-])(\d+(?:[.,]\d+)?)(?![\d.,a-z])/;
+const NUMBER = /(?:^|[^\d.,])(\d+(?:[.,]\d+)?)(?![\d.,a-z])/;
 
 const phrasesOf = (list: string): string[] => list.split(', ');
 
 /** The query without one of the phrases; `null` if it has none. */
 function without(query: string, phrases: string[]): string | null {
     const padded = ` ${query} `;
-    const found = phrases.map((phrase) => ` ${foldText(phrase)} `).find((phrase) => padded.includes(phrase));
+    const found = phrases.map((phrase) => ` ${foldCase(phrase)} `).find((phrase) => padded.includes(phrase));
     return found ? padded.replace(found, ' ').trim() : null;
 }
 
@@ -83,7 +83,7 @@ export function createMeasureSearch(t: TFunction, wording: CriterionWording, key
         ...slang.flatMap(({ about, words }) => (about.test(key) ? words : [])),
     ];
     const byName = rankAmong(keys, namesOf);
-    const byDefinition = rankAmong(keys, (key) => [...namesOf(key), wording.measureDefinition(key)]);
+    const byDefinition = rankAmong(keys, (key) => [...namesOf(key), wording.measureSummary(key)]);
     // Only a last resort: "goals" should not find Wins, from "Goals and results".
     const byCategory = rankAmong(keys, (key) => [...namesOf(key), wording.categoryName(MEASURES[key].category)]);
 
@@ -101,10 +101,11 @@ export function createMeasureSearch(t: TFunction, wording: CriterionWording, key
     }
 
     function lines(typed: string): MeasureLine[] {
-        const query = foldText(typed);
+        // Accents count here: in German "ü2,5" is over, and "u2,5" under.
+        const query = foldCase(typed);
         const number = NUMBER.exec(query)?.[1];
         const value = parseTypedNumber(number ?? '');
-        const words = number ? foldText(query.replace(number, ' ')) : query;
+        const words = number ? foldCase(query.replace(number, ' ')) : query;
         // A lone "o" or "+" is a line only with its number.
         const marksOf = (side: 'over' | 'under'): string[] =>
             phrasesOf(t(`builder.lines.${side}`)).filter((phrase) => number || phrase.length > 1);

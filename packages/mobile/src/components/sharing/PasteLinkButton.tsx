@@ -12,7 +12,7 @@ export function PasteLinkButton(): ReactElement {
     const [open, setOpen] = useState(false);
     return (
         <>
-            <Tappable role="button" onPress={() => setOpen(true)} style={styles.button}>
+            <Tappable role="button" aria-label={t('sharing.paste.title')} onPress={() => setOpen(true)} style={styles.button}>
                 <Icon source="link-variant" size={18} color={colors.onHeader} />
                 <Text variant="labelLarge" maxFontSizeMultiplier={1.3} color={colors.onHeader}>
                     {t('sharing.paste.title')}

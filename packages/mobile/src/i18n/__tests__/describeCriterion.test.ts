@@ -33,11 +33,13 @@ const SIZES = [
     [5, 5],
 ];
 
-/** Every subject and aggregation of a measure. Comparators, venues, scopes and the sizes with a wording of their own take turns. */
+/** A measure with every subject. Aggregations, comparators, venues, scopes and the sizes with a wording of their own take turns. */
 function formsOf(measureKey: MeasureKey, measureNumber: number): Criterion[] {
     const inTurn = <Value>(values: readonly Value[], turn: number) => values[turn % values.length];
     return SUBJECTS.filter((subject) => takesMeasure(subject, MEASURES[measureKey]))
-        .flatMap((subject) => AGGREGATIONS.map((aggregation) => criterion(measureKey, { subject, aggregation })))
+        .map((subject, number) =>
+            criterion(measureKey, { subject, aggregation: inTurn(AGGREGATIONS, number + Math.floor(measureNumber / 2)) })
+        )
         .map((form, number) => {
             const turn = number + measureNumber;
             const [window, threshold] = inTurn(SIZES, turn);

@@ -15,17 +15,17 @@ interface CardActionsProps {
 export const CardActions = memo(function CardActions({ canMirror, edit, onRemove }: CardActionsProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
+    const mirror = (): void => edit(draftActions.cardMirrored());
+    const duplicate = (): void => edit(draftActions.cardDuplicated());
     return (
         <View style={[styles.actions, lineColor(colors.outlineVariant)]}>
-            {canMirror && (
-                <ActionButton
-                    mode="text"
-                    label={t('builder.mirror')}
-                    onPress={() => edit(draftActions.cardMirrored())}
-                    style={styles.mirror}
-                />
-            )}
-            <IconAction icon="content-copy" label={t('builder.duplicate')} onPress={() => edit(draftActions.cardDuplicated())} />
+            <ActionButton
+                mode="text"
+                label={t(canMirror ? 'builder.mirror' : 'builder.duplicate')}
+                onPress={canMirror ? mirror : duplicate}
+                style={styles.main}
+            />
+            {canMirror && <IconAction icon="content-copy" label={t('builder.duplicate')} onPress={duplicate} />}
             {onRemove && <IconAction icon="trash-can-outline" label={t('builder.remove')} onPress={onRemove} />}
         </View>
     );
@@ -35,10 +35,9 @@ const styles = StyleSheet.create({
     actions: {
         flexDirection: 'row',
         alignItems: 'center',
-        justifyContent: 'flex-end',
         borderTopWidth: 1,
         paddingVertical: 2,
         paddingRight: 2,
     },
-    mirror: { flexShrink: 1, marginRight: 'auto' },
+    main: { flexShrink: 1, marginRight: 'auto' },
 });

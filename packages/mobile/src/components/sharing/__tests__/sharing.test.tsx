@@ -2,7 +2,7 @@ import { decodeFilterLink, encodeFilterLink, payloadOfLink } from '@football-fil
 import { buildSnapshot } from '@football-filter/shared/src/testing';
 import * as Clipboard from 'expo-clipboard';
 import { act, screen } from 'expo-router/testing-library';
-import { Linking, Share } from 'react-native';
+import { Share } from 'react-native';
 import { button, field, HOME_FORM, press, pressInMenu, SENTENCE, storeFilter, type } from '@/__tests__/support/filterScreens';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { createTestServices } from '@/__tests__/support/testServices';
@@ -18,6 +18,8 @@ async function copiedLink() {
     await press('Copy link');
     return jest.mocked(Clipboard.setStringAsync).mock.lastCall![0];
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('sending', () => {
     it('hands the app’s own link to the share sheet, and to the clipboard', async () => {
@@ -70,15 +72,15 @@ describe('sending', () => {
 
 describe('receiving', () => {
     it('opens a link that starts the app, on a fresh install', async () => {
-        await renderApp(LINK, createTestServices({ firstRun: true }));
+        await renderApp(`/shared?f=${payloadOfLink(LINK)}`, createTestServices({ firstRun: true }));
         expect(await screen.findByText(SENTENCE)).toBeOnTheScreen();
     });
 
     it('opens a link while the app is running, over a draft that stays as it is', async () => {
+        const listen = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
         await renderApp('/builder');
         await type('In how many matches', '1');
-        const listeners = jest.mocked(Linking.addEventListener).mock.calls.map(([, listener]) => listener);
-        await act(async () => listeners.at(-1)!({ url: LINK }));
+        await act(() => (listen.mock.lastCall![1] as any)({ url: LINK }));
         expect(await screen.findByText(SENTENCE)).toBeOnTheScreen();
         await press('Back');
         expect(field('In how many matches')).toHaveDisplayValue('1');
