@@ -124,7 +124,6 @@ export interface LineRemark {
 /** What a file, a feed call or the sample world says, as plain JSON. It is stored whole or not at all. */
 export interface Batch {
     kind: SourceKind;
-    source: string;
     /** Those that the source names. One that it calls by a catalogue id needs no record. */
     competitions: CompetitionRecord[];
     matches: MatchRecord[];
@@ -143,7 +142,6 @@ export interface Batch {
 export function newBatch(kind: SourceKind, content: Partial<Batch> = {}): Batch {
     return {
         kind,
-        source: kind,
         competitions: [],
         matches: [],
         statistics: [],
