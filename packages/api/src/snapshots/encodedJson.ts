@@ -6,6 +6,9 @@ import { versionOfHash } from '@football-filter/shared';
 const gzip = promisify(zlib.gzip);
 export const gunzip = promisify(zlib.gunzip);
 
+/** Columns differ in their characters, so shorter blocks, each with its own codes, come out a little smaller. */
+const SHORT_BLOCKS = { memLevel: 5 };
+
 /** An answer that is made once and sent many times. */
 export interface EncodedJson {
     /** A hash of the text. */
@@ -14,7 +17,7 @@ export interface EncodedJson {
 }
 
 export async function encodeJson(text: string): Promise<EncodedJson> {
-    return { version: versionOfHash(hash('sha256', text, 'buffer')), gzipped: await gzip(text) };
+    return { version: versionOfHash(hash('sha256', text, 'buffer')), gzipped: await gzip(text, SHORT_BLOCKS) };
 }
 
 export async function decodeJson<Value>(gzipped: Buffer): Promise<Value> {

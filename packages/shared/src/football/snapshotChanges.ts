@@ -2,9 +2,34 @@ import { z } from 'zod';
 import { MAX_ROWS } from './parseSnapshot';
 import type { Snapshot } from './snapshot';
 import { sortedJson } from './snapshotText';
+import type { Stage, StageTable, StageTableRow } from './stages';
 
 type Columns = Record<string, unknown[]>;
 type Row = Record<string, unknown>;
+
+/** A snapshot with the rows of all its tables in one list, so that they too can change cell by cell. */
+interface FlatSnapshot extends Omit<Snapshot, 'stages'> {
+    stages: (Omit<Stage, 'tables'> & { tables: (Omit<StageTable, 'rows'> & { rows: number })[] })[];
+    tableRows: (StageTableRow & { stage: number })[];
+}
+
+function flatten(snapshot: Snapshot): FlatSnapshot {
+    const { stages } = snapshot;
+    return {
+        ...snapshot,
+        stages: stages.map((stage) => ({ ...stage, tables: stage.tables.map((table) => ({ ...table, rows: table.rows.length })) })),
+        tableRows: stages.flatMap(({ tables }, stage) => tables.flatMap(({ rows }) => rows.map((row) => ({ ...row, stage })))),
+    };
+}
+
+function nest({ stages, tableRows, ...rest }: FlatSnapshot): Snapshot {
+    const rows = tableRows.map(({ stage: _, ...row }) => row);
+    const withRows = (table: FlatSnapshot['stages'][number]['tables'][number]): StageTable => ({
+        ...table,
+        rows: rows.splice(0, table.rows),
+    });
+    return { ...rest, stages: stages.map((stage) => ({ ...stage, tables: stage.tables.map(withRows) })) };
+}
 
 /** The fields of a snapshot that are lists, as rows or as columns, each with what tells one of its rows from another. */
 const ROW_KEYS = {
@@ -14,7 +39,8 @@ const ROW_KEYS = {
     referees: ['id'],
     standings: ['teamId'],
     stages: ['season', 'name'],
-} satisfies Partial<Record<keyof Snapshot, string[]>>;
+    tableRows: ['stage', 'team'],
+} satisfies Partial<Record<keyof FlatSnapshot, string[]>>;
 type ListName = keyof typeof ROW_KEYS;
 
 const isListName = (field: string): field is ListName => field in ROW_KEYS;
@@ -41,7 +67,7 @@ export const snapshotChangesSchema = z.object({
 });
 export type SnapshotChanges = z.infer<typeof snapshotChangesSchema>;
 
-function columnsOf(list: Snapshot[ListName]): Columns {
+function columnsOf(list: FlatSnapshot[ListName]): Columns {
     if (!Array.isArray(list)) return list as unknown as Columns;
     const rows = list as unknown as Row[];
     return Object.fromEntries(Object.keys(rows[0] ?? {}).map((name) => [name, rows.map((row) => row[name])]));
@@ -102,9 +128,12 @@ function changedList(earlier: Columns, { runs, cells, dropped }: ListChanges): C
     return later;
 }
 
-export function changesBetween(earlier: Snapshot, later: Snapshot): Pick<SnapshotChanges, 'replaced' | 'changed'> {
-    const changes: Pick<SnapshotChanges, 'replaced' | 'changed'> = { replaced: {}, changed: {} };
-    for (const field of Object.keys(later) as (keyof Snapshot)[]) {
+type Differences = Pick<SnapshotChanges, 'replaced' | 'changed'>;
+
+export function changesBetween(from: Snapshot, to: Snapshot): Differences {
+    const [earlier, later] = [from, to].map(flatten);
+    const changes: Differences = { replaced: {}, changed: {} };
+    for (const field of Object.keys(later) as (keyof FlatSnapshot)[]) {
         if (isSame(later[field], earlier[field])) continue;
         if (isListName(field))
             changes.changed[field] = listChanges(columnsOf(earlier[field]), columnsOf(later[field]), ROW_KEYS[field]);
@@ -114,11 +143,13 @@ export function changesBetween(earlier: Snapshot, later: Snapshot): Pick<Snapsho
 }
 
 /** The outcome is unchecked: changes since another version give nonsense, or throw. Compare its hash with `version`. */
-export function applyChanges(earlier: Snapshot, { replaced, changed }: Pick<SnapshotChanges, 'replaced' | 'changed'>): unknown {
-    const later: Row = { ...earlier, ...replaced };
-    for (const field of Object.keys(changed).filter(isListName)) {
-        const columns = changedList(columnsOf(earlier[field]), changed[field]);
-        later[field] = Array.isArray(earlier[field]) ? rowsOf(columns) : columns;
-    }
-    return later;
+export function applyChanges(from: Snapshot, { replaced, changed }: Differences): unknown {
+    const earlier = flatten(from);
+    const lists = Object.keys(changed)
+        .filter(isListName)
+        .map((field) => {
+            const columns = changedList(columnsOf(earlier[field]), changed[field]);
+            return [field, Array.isArray(earlier[field]) ? rowsOf(columns) : columns];
+        });
+    return nest({ ...earlier, ...replaced, ...Object.fromEntries(lists) });
 }
