@@ -4,7 +4,7 @@ import { areAlike, type Club, type TeamMatch } from './clubs';
 
 /** For each day on which both clubs play, the pairs of their matches. */
 export function sharedDays(one: Club, other: Club): [TeamMatch, TeamMatch][][] {
-    const [fewer, more] = [one, other].toSorted((a, b) => a.matchesByDay.size - b.matchesByDay.size);
+    const [fewer, more] = one.matchesByDay.size <= other.matchesByDay.size ? [one, other] : [other, one];
     const days: [TeamMatch, TeamMatch][][] = [];
     fewer.matchesByDay.forEach((matches, day) => {
         const pairs: [TeamMatch, TeamMatch][] = [];

@@ -1,10 +1,12 @@
-import { addTo, distinct } from '../../utils/collections';
+import { addTo, anyPair, distinct } from '../../utils/collections';
 import type { Club, ClubPair } from './clubs';
+import { haveSameWords, resemble } from './likeness';
+import type { NameParts } from './names';
 
 /** What this many names share, such as `Real`, singles out none of them. */
 const MAX_BUCKET = 100;
 
-/** The pairs whose names share the start or end of a word. Only those can be alike, which spares comparing all with all. */
+/** The pairs whose names could be alike. Only names that share the start or end of a word are compared, rather than all with all. */
 export function likelyPairs(clubs: Club[]): ClubPair[] {
     const buckets = new Map<string, number[]>();
     clubs.forEach((club, position) => bucketsOf(club).forEach((bucket) => addTo(buckets, bucket, position)));
@@ -19,7 +21,13 @@ export function likelyPairs(clubs: Club[]): ClubPair[] {
             }
         });
     }
-    return [...pairs.values()];
+    return [...pairs.values()].filter(
+        ([one, other]) => one.keys.some((key) => other.keys.includes(key)) || anyPair(one.names, other.names, haveAnythingInCommon)
+    );
+}
+
+function haveAnythingInCommon(one: NameParts, other: NameParts): boolean {
+    return one.words.some((word) => other.words.includes(word)) || resemble(one, other) || haveSameWords(one, other);
 }
 
 /** Whole names meet whatever their countries; parts of names only within a country, or within the region's own competitions. */

@@ -14,17 +14,18 @@ export function haveSameWords(one: NameParts, other: NameParts): boolean {
 
 /** `Din. Minsk` and `Dinamo Minsk`, or `Man City` and `Manchester City`: word for word, with one of them written out in both. */
 export function areAbbreviated(one: NameParts, other: NameParts): boolean {
-    const fits = (word: string, position: number): boolean => {
-        const [short, long] = [word, other.words[position]].sort((a, b) => a.length - b.length);
-        return short === long || (short.length <= LONGEST_ABBREVIATION && long.startsWith(short));
-    };
+    if (one.words.length !== other.words.length) return false;
+    const shared = one.words.filter((word, position) => word === other.words[position]);
     return (
-        one.words.length === other.words.length &&
-        one.words.some((word, position) => word === other.words[position] && word.length >= LONGEST_ABBREVIATION) &&
-        one.words.every(fits) &&
-        one.words.join() !== other.words.join() &&
+        shared.length < one.words.length &&
+        shared.some((word) => word.length >= LONGEST_ABBREVIATION) &&
+        one.words.every((word, position) => standsFor(word, other.words[position]) || standsFor(other.words[position], word)) &&
         areCompatible(one, other)
     );
+}
+
+function standsFor(short: string, long: string): boolean {
+    return short === long || (short.length <= LONGEST_ABBREVIATION && long.startsWith(short));
 }
 
 /** `SC Cambuur` and `SC Cambuur-Leeuwarden`, but not `Dundee` and `Dundee United`, or `FC Sofia` and `Levski Sofia`. */
@@ -48,17 +49,18 @@ export function resemble(one: NameParts, other: NameParts): boolean {
 }
 
 function isFoundIn(short: NameParts, long: NameParts): boolean {
-    if (short.words.length > long.words.length) return false;
-    const inLong = (word: string, test: (one: string, other: string) => boolean): boolean =>
-        long.words.some((candidate) => test(word, candidate)) || long.form.includes(word);
+    if (short.words.length > long.words.length || !short.words.every((word) => hasWord(long, word, mayBeOneWord))) return false;
     const telling = short.words.every(isClubWord) ? short.words : short.words.filter((word) => !isClubWord(word));
-    return (
-        telling.some((word) => inLong(word, areOneWord)) &&
-        short.words.every((word) =>
-            inLong(word, (a, b) => areOneWord(a, b) || sharedStart(a, b) >= Math.min(2, a.length, b.length))
-        ) &&
-        areCompatible(short, long)
-    );
+    return telling.some((word) => hasWord(long, word, areOneWord)) && areCompatible(short, long);
+}
+
+function hasWord({ words, form }: NameParts, word: string, test: (one: string, other: string) => boolean): boolean {
+    return words.some((candidate) => test(word, candidate)) || form.includes(word);
+}
+
+/** `A.` may be `Austria`, and `Ath` may be `Atlético`. */
+function mayBeOneWord(one: string, other: string): boolean {
+    return sharedStart(one, other) >= Math.min(2, one.length, other.length) || areOneWord(one, other);
 }
 
 /** `CD Tolima` and `Deportes Tolima`, or `SL Benfica` and `Sport Lisboa e Benfica`. */
@@ -89,7 +91,11 @@ export function endsFullName(one: NameParts, other: NameParts): boolean {
 
 /** The forms `UD` and `CD` do, and the states `SP` and `RJ`. But `FC` and `AFC` do not, and nor does a name with none. */
 export function haveClashingMarks(one: NameParts, other: NameParts): boolean {
-    return (['form', 'state'] as const).some((mark) => !occursIn(one[mark], other[mark]) && !occursIn(other[mark], one[mark]));
+    return areClashing(one.form, other.form) || areClashing(one.state, other.state);
+}
+
+function areClashing(one: string, other: string): boolean {
+    return !occursIn(one, other) && !occursIn(other, one);
 }
 
 function initialsOf(words: string[]): string {

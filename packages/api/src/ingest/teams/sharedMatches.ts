@@ -25,10 +25,14 @@ export function joinBySharedMatches(clubs: Clubs, pairs: MatchPair[]): MatchPair
         ({ pair: [one, other], weight }) => weight >= PROOF && !isContested(one, other, weight) && !isContested(other, one, weight)
     );
 
-    const isDisproven = (one: Club, other: Club): boolean => haveDifferentIds(one, other) || weigh(clubs, [one, other]) === 0;
-    const joined = proven.filter(({ pair }) => clubs.join(pair, 'the same dates and scores', isDisproven));
+    // A club that has grown since it was weighed is weighed again.
+    const grown = new Set<Club>();
+    const isDisproven = (one: Club, other: Club): boolean =>
+        (grown.has(one) || grown.has(other)) && (haveDifferentIds(one, other) || weigh(clubs, [one, other]) === 0);
+    for (const { pair } of proven)
+        if (clubs.join(pair, 'the same dates and scores', isDisproven)) grown.add(clubs.current(pair[0]));
     // Each club that is joined adds weight to its opponents' matches.
-    return joined.length > 0 ? joinBySharedMatches(clubs, stillUnpaired(clubs, pairs)) : pairs;
+    return grown.size > 0 ? joinBySharedMatches(clubs, stillUnpaired(clubs, pairs)) : pairs;
 }
 
 /** Weighing is slow, so of the clubs whose matches might be a club's in another source, only the likeliest are taken. */
@@ -59,19 +63,19 @@ function keyOf(pair: ClubPair): string {
     return ids.sort().join();
 }
 
-function weigh(clubs: Clubs, [one, other]: ClubPair): number {
-    const weighMatches = ([a, b]: [TeamMatch, TeamMatch]): number => {
-        if (a.match.source === b.match.source || a.match.league !== b.match.league) return 0;
-        const sameScore = haveSameScore(a.match.record, b.match.record, a.atHome !== b.atHome);
-        const [opponent, otherOpponent] = [clubs.current(a.opponent), clubs.current(b.opponent)];
-        // A league's match may stand on a date from before it was moved. A cup's team has one opponent to a round.
-        if (opponent === otherOpponent) return sameScore || a.match.league.kind === 'cup' ? PROOF : 1;
-        return Number(a.atHome === b.atHome && (sameScore || areAlike(opponent, otherOpponent)));
-    };
+function weighMatches(clubs: Clubs, [a, b]: [TeamMatch, TeamMatch]): number {
+    if (a.match.source === b.match.source || a.match.league !== b.match.league) return 0;
+    const sameScore = haveSameScore(a.match.record, b.match.record, a.atHome !== b.atHome);
+    const [opponent, otherOpponent] = [clubs.current(a.opponent), clubs.current(b.opponent)];
+    // A league's match may stand on a date from before it was moved. A cup's team has one opponent to a round.
+    if (opponent === otherOpponent) return sameScore || a.match.league.kind === 'cup' ? PROOF : 1;
+    return Number(a.atHome === b.atHome && (sameScore || areAlike(opponent, otherOpponent)));
+}
 
+function weigh(clubs: Clubs, [one, other]: ClubPair): number {
     let [weight, agreeing, clashing] = [0, 0, 0];
     for (const pairs of sharedDays(one, other)) {
-        const ofDay = pairs.some(areTwoInOneSource) ? 0 : Math.max(...pairs.map(weighMatches));
+        const ofDay = pairs.some(areTwoInOneSource) ? 0 : Math.max(...pairs.map((pair) => weighMatches(clubs, pair)));
         if (ofDay > 0) [weight, agreeing] = [weight + ofDay, agreeing + 1];
         else if (pairs.some(([a, b]) => a.atHome !== b.atHome || areTwoMatches(a, b))) clashing++;
     }

@@ -38,10 +38,12 @@ function gather(sources: SourceRecords[], competitions: Competitions, namesakes:
     const leagueOf = (leagueId: string): CatalogueLeague => competitions.get(leagueId)!.league;
     const betweenNations = competitionsBetweenNations(sources, leagueOf);
     const spellings = new Map<string, Spelling>();
-    const known = new Map<string, Spelling>();
+    const knownIn = new Map([...competitions.keys()].map((leagueId) => [leagueId, new Map<string, Spelling>()]));
 
     function spellingOf(kind: SourceKind, leagueId: string, team: TeamName): Spelling {
-        const key = `${leagueId}\n${team.name}\n${team.providerId ?? (team.ident && kind + team.ident)}\n${team.countryCode}`;
+        const { name, ident, providerId, countryCode } = team;
+        const key = ident || providerId || countryCode ? [name, ident && kind + ident, providerId, countryCode].join('\n') : name;
+        const known = knownIn.get(leagueId)!;
         const found = known.get(key);
         if (found) return found;
 
@@ -49,7 +51,7 @@ function gather(sources: SourceRecords[], competitions: Competitions, namesakes:
         const fresh = newSpelling(kind, league, team, betweenNations.has(league));
         if (namesakes.get(fresh.id)?.includes(league.id)) fresh.id = contentId(fresh.id, league.id);
         const spelling = spellings.get(fresh.id) ?? fresh;
-        if (!spelling.names.includes(team.name)) spelling.names.push(team.name);
+        if (!spelling.names.includes(name)) spelling.names.push(name);
         spellings.set(spelling.id, spelling);
         known.set(key, spelling);
         return spelling;
