@@ -8,4 +8,3 @@ export { countryNamed, leaguesNamed, nameKey } from './names';
 export { hasOtherProviderId, providerOf } from './providerIds';
 export { ageGroupOf, readTitle } from './titles';
 export type { CatalogueLeague, Category, LeagueMention } from './types';
-export type { TieBreak } from '@football-filter/shared';

@@ -33,12 +33,23 @@ export function likelyLeagues(text: string): CatalogueLeague[] {
     const phrases = [4, 3, 2, 1].flatMap((length) =>
         words.slice(0, Math.max(0, words.length - length + 1)).map((_word, start) => words.slice(start, start + length).join(' '))
     );
-    const countryCode = phrases.map((phrase) => (nameKey(phrase).length > 2 ? countryNamed(phrase) : undefined)).find(Boolean);
+    // Three letters may be a country's code by chance, so names come first.
+    const countries = [3, 2].flatMap((length) => phrases.filter((phrase) => nameKey(phrase).length > length).map(countryNamed));
+    const countryCode = countries.find(Boolean);
     if (readTitle(text, countryCode ?? '').category !== 'men') return [];
 
-    const named = phrases.filter((phrase) => !countryNamed(phrase)).flatMap(leaguesNamed);
-    const likely = countryCode
-        ? [...named.filter((league) => league.countryCode === countryCode), ...leaguesOf(countryCode)]
-        : named;
+    const named = phrases
+        .filter((phrase) => !countryNamed(phrase))
+        .flatMap((phrase) => leaguesNamed(phrase).toSorted(bestKnownFirst));
+    const ofCountry = (code: string): CatalogueLeague[] => [
+        ...named.filter((league) => league.countryCode === code),
+        ...leaguesOf(code),
+    ];
+    const likely = countryCode ? ofCountry(countryCode) : named;
     return [...new Set(likely)].slice(0, MOST_SUGGESTIONS);
+}
+
+/** Of the many Premier Leagues, the likeliest is that of the country whose football the catalogue knows most of. */
+function bestKnownFirst(one: CatalogueLeague, other: CatalogueLeague): number {
+    return leaguesOf(other.countryCode).length - leaguesOf(one.countryCode).length;
 }

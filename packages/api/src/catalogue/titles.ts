@@ -37,7 +37,8 @@ const CUP_NAME = new RegExp(
         'play ?offs?)\\b'
 );
 /** Initials that a file's name or a title in capitals has lost the case of. */
-const INITIALS = /^(?:[^aeiouy]{2,}|afc|caf|efl|fa|fifa|ii|iii|nifl|rfef|uefa|usl)$/;
+const INITIALS = /^(?:[^aeiouy]{2,}|afc|caf|concacaf|conmebol|efl|fa|fifa|ii|iii|nifl|nisa|rfef|uefa|usl)$/;
+const LINKING_WORD = /^(?:d[aeo]|del|of)$/;
 
 export function readTitle(written: string, countryCode: string): Title {
     const name = tidyName(written);
@@ -45,10 +46,10 @@ export function readTitle(written: string, countryCode: string): Title {
         .replaceAll("'", '')
         .replace(/[^\p{L}\p{N}]+/gu, ' ')
         .trim();
-    const words = withoutCountry(text.split(' '), countryCode);
+    const words = text.split(' ').filter((word) => !GROUP_WORD.test(word) && !WOMEN_WORD.test(word));
     return {
         name,
-        words: words.filter((word) => !GROUP_WORD.test(word) && !WOMEN_WORD.test(word)),
+        words: withoutCountry(words, countryCode),
         group: GROUP.exec(text)?.[1] ?? '',
         category: categoryOf(text),
         isCup: CUP_NAME.test(text),
@@ -71,9 +72,10 @@ function tidyName(written: string): string {
     const bare = written.replaceAll('_', ' ').replace(SEASON, '').replace(SPONSOR, '');
     const name = bare.replace(/\(\s*\)|^[\s,|-]+|[\s,|-]+$/g, '').replace(/\s+/g, ' ') || written;
     const hasLostCase = name === name.toUpperCase() || name === name.toLowerCase();
-    return name.replace(/(?<![\p{L}\p{N}'’])\p{L}+/gu, (word) => {
+    return name.replace(/(?<![\p{L}\p{N}'’])\p{L}+/gu, (word, position: number) => {
         const plain = word[0].toUpperCase() + word.slice(1).toLowerCase();
         if (!hasLostCase && word !== plain) return word;
+        if (position > 0 && LINKING_WORD.test(word.toLowerCase())) return word.toLowerCase();
         return INITIALS.test(foldText(word)) ? word.toUpperCase() : plain;
     });
 }

@@ -30,9 +30,12 @@ interface TwinCount {
 
 /** Of a season's matches, this many spread over it tell as much as all. */
 const MOST_MATCHES_TRIED = 30;
-const SHARE_OF_TEAMS = 0.6;
-/** Fewer teams than these might be those that went up or down, or that also play in a regional league. */
-const FEWEST_TEAMS = { sameTier: 2, sameSeason: 6, nextSeason: 8 };
+/** How many of the smaller season's teams the other must have. Fewer might have gone up or down, or also play in a regional league. */
+const TEAMS_NEEDED = {
+    sameTier: { count: 1, share: 0.5 },
+    sameSeason: { count: 6, share: 0.6 },
+    nextSeason: { count: 8, share: 0.6 },
+};
 
 const knownSeasons = new WeakMap<NamedLeague, Season[]>();
 
@@ -76,13 +79,13 @@ function sharedTeams({ league: one }: NamedLeague, { league: other }: NamedLeagu
     if (one.kind !== 'league' || other.kind !== 'league') return undefined;
     const sameYear = pairs.filter(([a, b]) => a.year === b.year);
     const isSameTier = one.tier !== null && one.tier === other.tier;
-    const fewest = FEWEST_TEAMS[isSameTier ? 'sameTier' : sameYear.length > 0 ? 'sameSeason' : 'nextSeason'];
+    const needed = TEAMS_NEEDED[isSameTier ? 'sameTier' : sameYear.length > 0 ? 'sameSeason' : 'nextSeason'];
 
     const counts = (sameYear.length > 0 ? sameYear : pairs).map((pair) => {
         const [smaller, larger] = pair.toSorted((a, b) => a.teams.size - b.teams.size);
         const count = teamsFoundIn(smaller, larger);
         const isGroup = showsAllTeams(smaller) && 2 * teamsFoundIn(larger, smaller) <= larger.teams.size;
-        return !isGroup && count >= Math.max(fewest, SHARE_OF_TEAMS * smaller.teams.size) ? count : 0;
+        return !isGroup && count >= Math.max(needed.count, needed.share * smaller.teams.size) ? count : 0;
     });
     return counts.some(Boolean) ? { reason: 'the same teams', weight: Math.max(...counts) } : undefined;
 }
