@@ -1,8 +1,12 @@
-import { createIngestService } from '..';
+import { createIngestService, readLeagueRecords, readLeagues, readMatchStates } from '..';
 import { sharedTestDatabase } from '../../__tests__/support/database';
-import { batchOf, matchOn } from '../../__tests__/support/football';
-import { matchTable } from '../matches/matches.store';
-import type { Batch, MatchRecord } from '../records';
+import { batchOf, matchOn, storeBatch } from '../../__tests__/support/football';
+import type { Database } from '../../db/database';
+import type { Batch, MatchRecord, SourceKind } from '../records';
+
+export const NOW = Date.parse('2026-07-01T12:00:00Z');
+
+type Row = string | MatchRecord;
 
 /** `2025-08-16 Home v Away 2-1 (1-0)`. Without a score it is a fixture. The season is the one that the date is in. */
 export function match(text: string, more: Partial<MatchRecord> = {}): MatchRecord {
@@ -19,43 +23,52 @@ export function match(text: string, more: Partial<MatchRecord> = {}): MatchRecor
     });
 }
 
-export function batch(source: string, matches: (string | MatchRecord)[], more: Partial<Batch> = {}): Batch {
-    const records = matches.map((each) => (typeof each === 'string' ? match(each) : each));
-    return batchOf(records, { source, ...more });
+export function batch(kind: SourceKind, rows: Row[], more: Partial<Batch> = {}): Batch {
+    return batchOf(rows.map((row) => (typeof row === 'string' ? match(row) : row)), { kind, ...more });
 }
 
 /** Each club is its name and then its aliases. */
 export function aliasList(...clubs: string[][]): Batch {
-    return batch('list', [], {
-        aliases: clubs.map(([name, ...aliases], line) => ({ line, countryCode: 'GB-ENG', name, aliases })),
-    });
+    return batch('csv', [], { aliases: clubs.map(([name, ...aliases], index) => ({ line: index + 1, countryCode: 'GB-ENG', name, aliases })) });
+}
+
+/** A match as `match` reads it. */
+export function lineOf({ kickoff, homeGoals, awayGoals, homeGoalsHT, awayGoalsHT }: Omit<MatchRecord, 'home' | 'away' | 'line' | 'minute' | 'group'>, home: string, away: string): string {
+    const score = homeGoals === null ? '' : ` ${homeGoals}-${awayGoals}`;
+    const halfTime = homeGoalsHT === null ? '' : ` (${homeGoalsHT}-${awayGoalsHT})`;
+    return `${new Date(kickoff).toISOString().slice(0, 10)} ${home} v ${away}${score}${halfTime}`;
+}
+
+/** Every league's records, with the teams' names beside their ids. */
+export async function servedBy(database: Database) {
+    const leagues = (await readLeagues(database)).sort((one, other) => one.league.id.localeCompare(other.league.id));
+    const all = [];
+    for (const { league } of leagues) {
+        const records = (await readLeagueRecords(database, league.id, 0))!;
+        const nameOf = (id: string) => records.teams.find((team) => team.id === id)!.name;
+        const matches = records.matches.map((each) => ({ ...each, leagueId: league.id, homeName: nameOf(each.home), awayName: nameOf(each.away) }));
+        all.push({ ...records, league, matches, nameOf });
+    }
+    return all;
 }
 
 /** The ingest service on a real database that is emptied before each test. */
 export function ingestOnTestDatabase() {
     const database = sharedTestDatabase();
-    const ingest = createIngestService({ database, clock: () => 0 });
-    const matches = () => matchTable.select(database, 'true ORDER BY kickoff, id', []);
-    const teams = () => database.query<{ id: string; name: string }>('SELECT id, name FROM teams');
+    const ingest = createIngestService({ database, clock: () => NOW });
+    const matches = async () => (await servedBy(database)).flatMap((league) => league.matches);
 
     return {
         database,
         ingest,
         matches,
-        store: (...parts: Parameters<typeof batch>) => ingest.store(batch(...parts)),
-        teamNames: async () => (await teams()).map(({ name }) => name).sort(),
-        revisions: () => database.query('SELECT * FROM league_revisions ORDER BY league_id'),
-
-        /** The stored matches, written as `match` reads them. */
-        async lines(): Promise<string[]> {
-            const names = new Map((await teams()).map(({ id, name }) => [id, name]));
-            const lines = (await matches()).map((each) => {
-                const score = each.homeGoals === null ? '' : ` ${each.homeGoals}-${each.awayGoals}`;
-                const halfTime = each.homeGoalsHT === null ? '' : ` (${each.homeGoalsHT}-${each.awayGoalsHT})`;
-                const date = new Date(each.kickoff).toISOString().slice(0, 10);
-                return `${date} ${names.get(each.homeTeamId)} v ${names.get(each.awayTeamId)}${score}${halfTime}`;
-            });
-            return lines.sort();
-        },
+        /** A new version of the one file of this kind. */
+        store: (kind: SourceKind, rows: Row[], more?: Partial<Batch>) => storeBatch(ingest, batch(kind, rows, more), `/${kind}`),
+        feed: (...rows: Row[]) => ingest.takeFeedCall(batch('feed', rows), { everyMatch: false }),
+        forget: (path: string) => ingest.forget((each) => each === path),
+        lines: async () => (await matches()).map((each) => lineOf(each, each.homeName, each.awayName)).sort(),
+        ids: async () => (await matches()).map(({ id }) => id),
+        states: (...ids: string[]) => readMatchStates(database, ids),
+        revisions: async () => Object.fromEntries((await readLeagues(database)).map(({ league, revision }) => [league.id, revision])),
     };
 }
