@@ -17,9 +17,14 @@ export interface KnownIds extends NameRegistry {
 
 /** Two sources whose teams might be the same ones. The matches of those teams are withheld from the one that has fewer. */
 export interface Dispute {
-    paths: [withheld: string, served: string];
     message: string;
-    withheld: Statement[];
+    withheld: DisputedSide;
+    served: DisputedSide;
+}
+
+interface DisputedSide {
+    path: string;
+    statements: Statement[];
 }
 
 export interface DerivedRegion {
@@ -46,7 +51,7 @@ export function derive(unranked: Source[], known: KnownIds, domesticTeams?: Team
     const statements = sources.flatMap((source) => statementsOf(source, names));
     const selfPlay = statements.filter(({ home, away }) => home === away);
     const disputes = disputesAmong(statements, names);
-    const leftOut = new Set([...selfPlay, ...disputes.flatMap(({ withheld }) => withheld)]);
+    const leftOut = new Set([...selfPlay, ...disputes.flatMap(({ withheld }) => withheld.statements)]);
 
     const matches = groupStatements(statements.filter((statement) => !leftOut.has(statement)))
         .map(statisticsAdder(sources))
@@ -74,15 +79,15 @@ function statementsOf(source: RankedSource, { leagueIdOf, teamIdOf }: Names): St
 function disputesAmong(statements: Statement[], { doubts, idOfTeam }: Names): Dispute[] {
     const byPath = groupBy(doubts.length > 0 ? statements : [], ({ source }) => source.path);
     return doubts.map(({ season, sides, message }) => {
-        const [smaller, larger] = sides
+        const [withheld, served] = sides
             .toReversed()
             .map(({ path, teams }) => {
                 const ids = new Set(teams.map(idOfTeam));
                 const isDoubted = ({ record, home, away }: Statement): boolean =>
                     record.season === season && (ids.has(home) || ids.has(away));
-                return { path, doubted: byPath.get(path)?.filter(isDoubted) ?? [] };
+                return { path, statements: byPath.get(path)?.filter(isDoubted) ?? [] };
             })
-            .sort((one, other) => one.doubted.length - other.doubted.length);
-        return { paths: [smaller.path, larger.path], message: `${message} ${ADVICE}`, withheld: smaller.doubted };
+            .sort((one, other) => one.statements.length - other.statements.length);
+        return { message: `${message} ${ADVICE}`, withheld, served };
     });
 }

@@ -73,7 +73,7 @@ export function createIngestService({ database, clock, onMatchesChanged }: Inges
             reports.forEach((report, path) => outcomes.set(path, { state: 'stored', report }));
         } catch (error) {
             if (!(error instanceof RefusedFiles)) throw error;
-            error.reasons.forEach((reason, path) => outcomes.set(path, { state: 'refused', reason }));
+            error.reasons.forEach((doubts, path) => outcomes.set(path, { state: 'refused', reason: doubts.join(' ') }));
             const rest = files.filter(({ path }) => !error.reasons.has(path));
             if (rest.length > 0) await storeTogether(rest, outcomes);
         }

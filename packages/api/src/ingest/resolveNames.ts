@@ -1,5 +1,5 @@
 import { findLeague, type CatalogueLeague } from '../catalogue';
-import { distinct } from '../utils/collections';
+import { distinct, groupBy } from '../utils/collections';
 import { resolveCompetitions } from './competitions';
 import type { TeamName } from './records';
 import { assignStableIds, type IdRegistry } from './registry/stableIds';
@@ -42,14 +42,8 @@ export function resolveNames(sources: RankedSource[], known: NameRegistry, domes
 
     const { teams, teamOf, doubts } = resolveTeams(sources, competitions, domesticTeams);
     const domesticIds = new Map(domesticTeams?.map(({ key, id }) => [key, id]));
-    const { ids: teamIds, successors } = assignStableIds(
-        teams,
-        ({ key, spellings }) => ({
-            keys: [...spellings.map(({ id }) => id), ...spellings.flatMap(({ providerId }) => providerId ?? [])],
-            fixedId: domesticIds.get(key),
-        }),
-        registry.teams
-    );
+    const keysOf = teamKeys(teams);
+    const { ids: teamIds, successors } = assignStableIds(teams, (team) => ({ keys: keysOf(team), fixedId: domesticIds.get(team.key) }), registry.teams);
 
     return {
         leagues: new Map([...leagueIds].map(([{ league }, id]) => [id, { ...league, id }])),
@@ -61,4 +55,15 @@ export function resolveNames(sources: RankedSource[], known: NameRegistry, domes
         teamSuccessors: successors,
         registry,
     };
+}
+
+/** A name that only one team has also carries its id, as when a source with ids of its own takes the place of one without. */
+function teamKeys(teams: ResolvedTeam[]): (team: ResolvedTeam) => string[] {
+    const namesOf = ({ spellings }: ResolvedTeam): string[] => distinct(spellings.flatMap(({ names }) => names));
+    const bearers = groupBy(teams.flatMap(namesOf), (name) => name);
+    return (team) => [
+        ...team.spellings.map(({ id }) => id),
+        ...team.spellings.flatMap(({ providerId }) => providerId ?? []),
+        ...namesOf(team).flatMap((name) => (bearers.get(name)!.length === 1 ? `name:${name}` : [])),
+    ];
 }

@@ -63,7 +63,7 @@ export async function storeFeedCall(writer: Writer, batch: Batch): Promise<FeedR
             for (const line of statements.flatMap((statement) => lineOf(statement) ?? [])) ids.set(line, match.id);
         }
         for (const { withheld, message } of region.disputes)
-            withheld.forEach((statement) => reasons.set(lineOf(statement), message));
+            withheld.statements.forEach((statement) => reasons.set(lineOf(statement), message));
         reportMatches(region, (statement) => (lineOf(statement) ? { report, line: lineOf(statement)! } : undefined));
     }
 

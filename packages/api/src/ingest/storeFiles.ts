@@ -1,7 +1,10 @@
-import type { Batch } from './records';
+import type { Queryable } from '../db/database';
+import { addTo } from '../utils/collections';
+import type { Dispute } from './derive';
+import type { Batch, LineRemark } from './records';
 import { refreshRegions, type Writer } from './refreshRegions';
 import { finishReport, reportMatches, reportSources, startReport, type IngestReport } from './report';
-import { joinRegions, NO_LINE, RECORD_LISTS, splitByRegion, type Records } from './sources/source';
+import { FEED_PATH, joinRegions, NO_LINE, RECORD_LISTS, splitByRegion, type Records } from './sources/source';
 import {
     deleteRecords,
     deleteSources,
@@ -28,8 +31,8 @@ export interface SourceFile extends FileVersion {
 
 /** These files could be served only by guessing. Throwing it undoes the transaction. */
 export class RefusedFiles extends Error {
-    constructor(readonly reasons: Map<string, string>) {
-        super([...reasons.values()].join(' '));
+    constructor(readonly reasons: Map<string, string[]>) {
+        super([...reasons.values()].flat().join(' '));
     }
 }
 
@@ -39,11 +42,14 @@ export async function storeFiles(writer: Writer, files: SourceFile[]): Promise<M
     const regions: string[] = [];
     for (const file of files) regions.push(...(await saveVersion(writer, file, reports.get(file.path)!)));
 
-    const reasons = new Map<string, string>();
+    const reasons = new Map<string, string[]>();
     for await (const region of refreshRegions(writer, regions)) {
-        for (const { paths, message } of region.disputes) {
-            const path = paths.find((each) => reports.has(each));
-            if (path) reasons.set(path, [reasons.get(path), message].filter(Boolean).join(' '));
+        for (const dispute of region.disputes) {
+            const { withheld, served, message } = dispute;
+            const newcomer = [withheld, served].find(({ path }) => reports.has(path));
+            if (!newcomer) continue;
+            if (await hasOneCompetition(writer.database, withheld.path, files)) addTo(reasons, newcomer.path, message);
+            else reports.get(newcomer.path)!.remarks.push(...remarksOn(dispute, newcomer === withheld));
         }
         reportSources(region, reports);
         reportMatches(region, ({ source, record: { line } }) => {
@@ -59,6 +65,19 @@ export async function storeFiles(writer: Writer, files: SourceFile[]): Promise<M
         files.map(({ batch, ...file }) => ({ ...file, kind: batch.kind, storedAt: writer.now, report: reports.get(file.path)! }))
     );
     return reports;
+}
+
+/** A few doubted names do not cost a source of many competitions, such as a provider's whole day, all its other matches. */
+async function hasOneCompetition(database: Queryable, path: string, files: SourceFile[]): Promise<boolean> {
+    if (path === FEED_PATH) return false;
+    const { matches } = files.find((file) => file.path === path)?.batch ?? joinRegions(await loadRegionsOfSource(database, path));
+    return matches.every(({ leagueId }) => leagueId === matches[0].leagueId);
+}
+
+function remarksOn({ withheld, served, message }: Dispute, isWithheld: boolean): LineRemark[] {
+    const lines = (isWithheld ? withheld : served).statements.map(({ record }) => record.line).filter((line) => line !== NO_LINE);
+    if (isWithheld) return lines.map((line) => ({ line, reason: message, skipped: true }));
+    return lines.slice(0, 1).map((line) => ({ line, reason: `${message} Until then ${withheld.path}'s are withheld.`, skipped: false }));
 }
 
 /** Returns the regions that the file speaks of, or did before. */

@@ -233,12 +233,13 @@ FROM given JOIN leagues ON leagues.id = league_id WHERE kind = 'feed';
 
 -- Teams keep their ids, and every region waits to be derived.
 INSERT INTO regions (code, registry)
-SELECT region, json_build_object('teams', coalesce(json_agg(json_build_array(key, team_id)) FILTER (WHERE key IS NOT NULL), '[]'), 'leagues', '[]'::json)
+SELECT region, json_build_object('teams', coalesce(json_agg(json_build_array(key, team_id) ORDER BY starts_with(key, 'name:'))
+    FILTER (WHERE key IS NOT NULL), '[]'), 'leagues', '[]'::json)
 FROM (SELECT region FROM statements UNION SELECT region FROM leagues) AS in_use
 LEFT JOIN (
     SELECT DISTINCT region, key, team_id
     FROM (SELECT region, home_id FROM matches UNION SELECT region, away_id FROM matches) AS playing (region, team_id)
-    JOIN team_names USING (team_id), unnest(ARRAY[id, provider_id]) AS key
+    JOIN team_names USING (team_id), unnest(ARRAY[id, provider_id, 'name:' || (team ->> 'name')]) AS key
 ) AS keys USING (region)
 GROUP BY region;
 

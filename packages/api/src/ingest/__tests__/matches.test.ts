@@ -19,7 +19,7 @@ describe('one match', () => {
     it('keeps its id through a new date, its result and corrections, and an older file loses nothing', async () => {
         await store('csv', [FIXTURE]);
         const first = await ids();
-        for (const row of ['2025-11-04 Alder v Birch', '2025-11-05 Birch v Alder 1-2', '2025-11-05 Alder v Birch 2-1', FIXTURE]) {
+        for (const row of ['2025-11-04 Alder v Birch', '2025-11-04 Birch v Alder 1-2', '2025-11-04 Alder v Birch 2-1', '2025-11-05 Alder v Birch 2-1', FIXTURE]) {
             await store('csv', [row]);
             expect(await ids()).toEqual(first);
         }
@@ -170,6 +170,15 @@ describe('names that might be the same teams', () => {
         expect((await store('openfootball', SHORT)).matches).toEqual({ added: 0, changed: 0, unchanged: 2 });
         expect((await forget('/aliases.csv')).doubts).toEqual([expect.stringContaining('Owls')]);
         expect(await lines()).toEqual(LONG);
+    });
+
+    it.each([false, true])('cost a file of several competitions only those rows (it comes first: %s)', async (first) => {
+        const spanish = '2025-08-16 Olmo v Pino';
+        const steps = [() => store('csv', LONG), () => store('api-football', [SHORT[0], match(spanish, { leagueId: 'es.1' })])];
+        const [earlier, later] = first ? steps.reverse() : steps;
+        await earlier();
+        expect((await later()).remarks).toEqual([{ line: 1, reason: expect.stringContaining('Owls'), skipped: !first }]);
+        expect(await lines()).toEqual([...LONG, spanish].sort());
     });
 });
 
