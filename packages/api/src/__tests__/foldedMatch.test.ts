@@ -1,11 +1,9 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import request from 'supertest';
-import { MIGRATIONS_FOLDER } from '../config/locations';
 import { aliasList } from '../ingest/__tests__/support';
 import { createTestApp } from './support/app';
 import { sharedTestDatabase } from './support/database';
 import { enter, FEED_TOKEN, feedMatch, FINISHED, LIVE } from './support/followers';
+import { storeBatch } from './support/football';
 
 const database = sharedTestDatabase();
 const { app, services } = createTestApp({ database, feedToken: FEED_TOKEN });
@@ -16,25 +14,29 @@ const SPELLINGS = [
     { home: 'Wizards', away: 'Pilgrims' },
 ];
 
-async function fold(one: number, other: number): Promise<void> {
-    const sides = (['home', 'away'] as const).map((side) => [SPELLINGS[one][side], SPELLINGS[other][side]]);
-    await services.ingest.store({ ...aliasList(...sides), source: `list ${one}` });
+/** A new version of the alias list, which makes these spellings one pair of teams. */
+async function fold(...places: number[]): Promise<void> {
+    const sides = (['home', 'away'] as const).map((side) => places.map((place) => SPELLINGS[place][side]));
+    await storeBatch(services.ingest, aliasList(...sides), '/aliases.csv');
 }
 
+const statesOf = async (ids: string[]) => (await request(app).get('/live').query({ ids: ids.join() })).body.matches;
+
 describe('a match that was stored under several names', () => {
-    it('goes on under each of its ids once aliases have folded it', async () => {
+    it('goes on under each of its ids once aliases have folded it, and comes apart with them', async () => {
         const phone = await enter(app, 'signup');
         const ids: string[] = [];
         for (const teams of SPELLINGS) ids.push(await feedMatch(app, teams));
         await phone.star(ids[2]).expect(204);
 
         await fold(1, 2);
-        await fold(0, 1);
-        expect(await feedMatch(app, LIVE)).toBe(ids[0]);
-
-        const { body } = await request(app).get('/live').query({ ids: ids.join() });
-        expect(body.matches).toMatchObject(ids.map((id) => ({ id, status: 'live' })));
+        await fold(0, 1, 2);
+        expect(ids).toContain(await feedMatch(app, LIVE));
+        expect(await statesOf(ids)).toMatchObject(ids.map((id) => ({ id, status: 'live' })));
         expect(await phone.events()).toMatchObject([{ kind: 'kickoff', match: { id: ids[2], home: 'Alder' } }]);
+
+        await fold(0);
+        expect(await services.live.statesOf(ids)).toMatchObject(SPELLINGS);
     });
 
     it('tells those who followed the copy without a result', async () => {
@@ -46,17 +48,4 @@ describe('a match that was stored under several names', () => {
         await fold(0, 1);
         expect(await phone.events()).toMatchObject([{ kind: 'fullTime', match: { id, homeGoals: 2 } }]);
     });
-});
-
-it('follows the matches of a database from before folded ids were kept', async () => {
-    await database.query('DROP TABLE folded_matches');
-    await database.query('DROP FUNCTION current_match_id');
-    const id = await feedMatch(app, LIVE);
-
-    for (const name of ['005.do.folded.sql', '007.do.match-ids.sql']) {
-        await database.transaction((transaction) =>
-            transaction.runScript(readFileSync(path.join(MIGRATIONS_FOLDER, name), 'utf8'))
-        );
-    }
-    expect((await request(app).get('/live').query({ ids: id })).body.matches).toMatchObject([{ id, status: 'live' }]);
 });

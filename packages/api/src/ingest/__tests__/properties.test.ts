@@ -11,7 +11,7 @@ const LONG = ['Alder Town FC', 'Birch United FC', 'Cedar Rovers FC', 'Damson Ath
 const SHORT = ['Alder Town', 'Birch Utd', 'Cedar Rovers', 'The Plums'];
 const HALF_SEASON = [[0, 1], [2, 3], [1, 2], [3, 0], [0, 2], [1, 3]];
 const PAIRINGS = [...HALF_SEASON, ...HALF_SEASON.map(([home, away]) => [away, home])];
-const RUNS = { seed: 20250816, numRuns: 20 };
+const RUNS = { seed: 20250816, numRuns: 20, endOnFailure: true };
 
 const goals = fc.integer({ min: 0, max: 3 });
 const truth = fc.record({ homeGoals: goals, awayGoals: goals, moved: fc.boolean(), mistyped: fc.boolean() });
