@@ -1,52 +1,68 @@
 import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
-import { importing } from './importing';
+import { HOUR } from '@football-filter/shared';
+import { groupBy } from '../packages/api/src/utils/collections';
+import { importing, type ServedMatch } from './importing';
 
 const TWO_SOURCES = ['openfootball-clubs', 'openfootball/england', 'openfootball/espana', 'football-data/2024-25'];
 
-for (const order of [TWO_SOURCES, TWO_SOURCES.toReversed()]) {
-    describe(order.join(', then '), () => {
-        const { take, query } = importing();
-        it('give the Premier League and La Liga 2024/25 20 teams and 380 matches, with corners', async () => {
-            for (const folder of order) await take([folder]);
-            const seasons = await query(
-                `SELECT count(DISTINCT home_team_id) AS teams, count(*) AS matches, count(home_corners) AS corners FROM matches
-                 WHERE league_id IN ('eng.1', 'es.1') AND season = '2024/25' GROUP BY league_id`
-            );
-            assert.deepEqual(seasons, Array(2).fill({ teams: 20, matches: 380, corners: 380 }));
-        });
+const seasonOf = ({ leagueId, season }: ServedMatch): string => `${leagueId} ${season}`;
+const isResult = ({ status }: ServedMatch): boolean => status === 'finished';
+const describeMatch = (match: ServedMatch): string =>
+    `${match.leagueId} ${new Date(match.kickoff).toISOString()} ${match.homeTeam.name} v ${match.awayTeam.name}`;
+
+describe('two sources of the same seasons', () => {
+    const [forwards, backwards] = [importing(), importing()];
+    before(async () => {
+        for (const folder of TWO_SOURCES) await forwards.take([folder]);
+        for (const folder of TWO_SOURCES.toReversed()) await backwards.take([folder]);
     });
-}
+
+    it('give the Premier League and La Liga 2024/25 20 teams and 380 matches, with corners', async () => {
+        const seasons = groupBy(await forwards.matches(), seasonOf);
+        for (const matches of ['eng.1 2024/25', 'es.1 2024/25'].map((key) => seasons.get(key)!)) {
+            const withCorners = matches.filter(({ homeCorners }) => homeCorners !== null);
+            assert.deepEqual([new Set(matches.map(({ home }) => home)).size, matches.length, withCorners.length], [20, 380, 380]);
+        }
+    });
+
+    it('serve the same in either order, ids aside', async () => {
+        const contentOf = (matches: ServedMatch[]): string[] =>
+            matches
+                .map((match) => JSON.stringify(match, (key, value) => (['id', 'home', 'away'].includes(key) ? undefined : value)))
+                .sort();
+        assert.deepEqual(contentOf(await backwards.matches()), contentOf(await forwards.matches()));
+    });
+});
 
 describe('without alias lists', () => {
-    const { take, query } = importing();
+    const { take, matches } = importing();
     before(() => take(['espana', 'europe/france', 'europe/portugal', 'europe/netherlands'].map((name) => `openfootball/${name}`)));
 
     for (const club of ['Racing Club de Santander', 'ES Troyes', 'RC Deportivo', 'Cambuur-', 'Viseu FC', 'Willem II']) {
         it(`"${club}" of 2026/27 keeps its second-division history`, async () => {
-            const [{ results }] = await query<{ results: number }>(
-                `SELECT count(*) AS results FROM matches WHERE league_id LIKE '%.2' AND status = 'finished' AND home_team_id IN (
-                     SELECT home_team_id FROM matches JOIN spellings ON spellings.id = home_spelling_id
-                     WHERE season = '2026/27' AND strpos(name, $1) > 0)`,
-                [club]
+            const all = await matches();
+            const fixtures = all.filter(
+                ({ season, homeTeam }) => season === '2026/27' && [homeTeam.name, ...homeTeam.spellings].join().includes(club)
             );
-            assert(results > 0);
+            const ids = new Set(fixtures.map(({ home }) => home));
+            assert(all.some((match) => match.leagueId.endsWith('.2') && isResult(match) && ids.has(match.home)));
         });
     }
 });
 
 describe('every source in one database', () => {
-    const { take, query } = importing();
-    const countMatches = (): Promise<unknown[]> =>
-        query('SELECT league_id, season, count(*) FROM matches GROUP BY 1, 2 ORDER BY 1, 2');
+    const { take, matches } = importing();
+    const countMatches = async (): Promise<string[]> =>
+        [...groupBy(await matches(), seasonOf)].map(([key, { length }]) => `${key} ${length}`);
     before(() => take(['openfootball']));
 
     it('football.json adds nothing to a season that Football.TXT has given', async () => {
         const seasons = await countMatches();
         await take(['openfootball-json']);
-        const now = new Set((await countMatches()).map((season) => JSON.stringify(season)));
+        const now = new Set(await countMatches());
         assert.deepEqual(
-            seasons.filter((season) => !now.has(JSON.stringify(season))),
+            seasons.filter((season) => !now.has(season)),
             []
         );
     });
@@ -64,25 +80,33 @@ describe('every source in one database', () => {
         await take(['openfootball-clubs']);
     });
 
-    it('has no team with results from two sources, or under two spellings, within a day', async () => {
-        await query('ANALYZE matches');
-        const doubles = await query(
-            `SELECT league_id, kickoff, team FROM (
-                 SELECT league_id, kickoff, team, source, spelling, lag(kickoff) OVER turns AS last_kickoff,
-                     lag(source) OVER turns AS last_source, lag(spelling) OVER turns AS last_spelling
-                 FROM matches, LATERAL (VALUES (home_team_id, home_spelling_id), (away_team_id, away_spelling_id)) AS side (team, spelling)
-                 WHERE status = 'finished' WINDOW turns AS (PARTITION BY team ORDER BY kickoff)
-             ) AS outings
-             WHERE kickoff - last_kickoff < interval '30 hours' AND (source, spelling) <> (last_source, last_spelling)`
+    it('has no team with two results within a day, in the countries that several sources cover', async () => {
+        const results = (await matches()).filter(
+            (match) => isResult(match) && /^(eng|sco|es|de|it|fr|nl|be|pt|tr|gr|br|ar|jp|mx|us)\./.test(match.leagueId)
         );
-        assert.deepEqual(doubles, []);
+        const sides = results
+            .sort((one, other) => one.kickoff - other.kickoff)
+            .flatMap((match) => [match.home, match.away].map((team) => ({ team, match })));
+        const doubles = [...groupBy(sides, ({ team }) => team).values()].flatMap((played) =>
+            played.filter(({ match }, index) => index > 0 && match.kickoff - played[index - 1].match.kickoff < 20 * HOUR)
+        );
+        assert.deepEqual(
+            doubles.map(({ match }) => describeMatch(match)),
+            []
+        );
     });
 
     it('has no pairing twice in a season of the leagues that meet once at each ground', async () => {
-        const doubles = await query(
-            `SELECT league_id, season FROM matches WHERE league_id ~ '^(eng|es|de|it|fr|nl|pt|br)\\.[1-5]$' AND NOT play_off
-                 AND status = 'finished' GROUP BY league_id, season HAVING count(*) > count(DISTINCT (home_team_id, away_team_id))`
+        const results = (await matches()).filter(
+            (match) => isResult(match) && !match.playOff && /^(eng|es|de|it|fr|nl|pt|br)\.[1-5]$/.test(match.leagueId)
         );
-        assert.deepEqual(doubles, []);
+        const meetings = groupBy(results, (match) => `${seasonOf(match)} ${match.home} ${match.away}`);
+        assert.deepEqual(
+            [...meetings.values()]
+                .filter(({ length }) => length > 1)
+                .flat()
+                .map(describeMatch),
+            []
+        );
     });
 });

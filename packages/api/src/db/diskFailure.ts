@@ -10,5 +10,8 @@ const CAUSES: Partial<Record<string, string>> = {
 export function describeDiskFailure(error: unknown, folder: string): string | undefined {
     const { code = '' } = error as NodeJS.ErrnoException;
     const cause = CAUSES[code];
-    return cause && `${cause} (${code}), so the database in ${folder} cannot be written. What it had stored is kept. Mend that and start again.`;
+    return (
+        cause &&
+        `${cause} (${code}), so the database in ${folder} cannot be written. What it had stored is kept. Mend that and start again.`
+    );
 }

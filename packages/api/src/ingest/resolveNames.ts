@@ -43,7 +43,11 @@ export function resolveNames(sources: RankedSource[], known: NameRegistry, domes
     const { teams, teamOf, doubts } = resolveTeams(sources, competitions, domesticTeams);
     const domesticIds = new Map(domesticTeams?.map(({ key, id }) => [key, id]));
     const keysOf = teamKeys(teams);
-    const { ids: teamIds, successors } = assignStableIds(teams, (team) => ({ keys: keysOf(team), fixedId: domesticIds.get(team.key) }), registry.teams);
+    const { ids: teamIds, successors } = assignStableIds(
+        teams,
+        (team) => ({ keys: keysOf(team), fixedId: domesticIds.get(team.key) }),
+        registry.teams
+    );
 
     return {
         leagues: new Map([...leagueIds].map(([{ league }, id]) => [id, { ...league, id }])),

@@ -77,7 +77,9 @@ async function hasOneCompetition(database: Queryable, path: string, files: Sourc
 function remarksOn({ withheld, served, message }: Dispute, isWithheld: boolean): LineRemark[] {
     const lines = (isWithheld ? withheld : served).statements.map(({ record }) => record.line).filter((line) => line !== NO_LINE);
     if (isWithheld) return lines.map((line) => ({ line, reason: message, skipped: true }));
-    return lines.slice(0, 1).map((line) => ({ line, reason: `${message} Until then ${withheld.path}'s are withheld.`, skipped: false }));
+    return lines
+        .slice(0, 1)
+        .map((line) => ({ line, reason: `${message} Until then ${withheld.path}'s are withheld.`, skipped: false }));
 }
 
 /** Returns the regions that the file speaks of, or did before. */

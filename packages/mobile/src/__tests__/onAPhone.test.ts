@@ -28,7 +28,10 @@ jest.mock('expo-localization', () => require('./support/fakeDevice').fakeModules
 jest.mock('expo-sqlite', () => require('./support/fakeDevice').fakeModules['expo-sqlite']);
 
 const KICKOFF = TEST_NOW + HOUR;
-const TOWNS = 'Avon Brent Calder Derwent Eden Frome Goyt Humber Irwell Kennet Lune Mersey Nene Ouse Ribble Severn Tees Wye Yare Swale Tamar'.split(' ');
+const TOWNS =
+    'Avon Brent Calder Derwent Eden Frome Goyt Humber Irwell Kennet Lune Mersey Nene Ouse Ribble Severn Tees Wye Yare Swale Tamar'.split(
+        ' '
+    );
 
 const [backend, otherBackend] = [realBackend(), realBackend()];
 const requests: { server: string; call: string; token?: string }[] = [];
@@ -79,7 +82,13 @@ const newAccount = (name: string) => ({ email: `${name}${fixtureCount}@example.c
 
 async function newFixture(kickoff = KICKOFF, leagueId = 'eng.1', server = backend) {
     const town = TOWNS[fixtureCount++];
-    const fixture = { leagueId, season: '2026/27', kickoff: new Date(kickoff).toISOString(), home: `${town} Harriers`, away: `${town} Colliery` };
+    const fixture = {
+        leagueId,
+        season: '2026/27',
+        kickoff: new Date(kickoff).toISOString(),
+        home: `${town} Harriers`,
+        away: `${town} Colliery`,
+    };
     const feed = (state: object) => server.feed({ ...fixture, ...state });
     const [id] = await feed({ status: 'scheduled' });
     return { id, feed, kickoffText: `Kick-off: ${fixture.home} vs ${fixture.away}` };
@@ -120,7 +129,10 @@ it('takes the correction of a score that is days old, and downloads its league a
     for (const homeGoals of [2, 3]) {
         await feed({ ...WON, homeGoals });
         await app.act(following.refreshFavourites());
-        expect([app.getState().favourites[id].match, app.services.football.index().findMatch(id)]).toMatchObject([{ homeGoals }, { homeGoals }]);
+        expect([app.getState().favourites[id].match, app.services.football.index().findMatch(id)]).toMatchObject([
+            { homeGoals },
+            { homeGoals },
+        ]);
     }
 });
 
@@ -217,7 +229,9 @@ describe('another server', () => {
         requests.length = 0;
 
         expect((await openApp()).getState().account.email).toBeNull();
-        expect(new Set(requests.map(({ server, token }) => `${server} ${token}`))).toEqual(new Set([`${backend.address()} undefined`]));
+        expect(new Set(requests.map(({ server, token }) => `${server} ${token}`))).toEqual(
+            new Set([`${backend.address()} undefined`])
+        );
     });
 
     it('is not kept unless it answers', async () => {
@@ -265,7 +279,14 @@ it.each([
     ['ES', 'es.1'],
     ['GB', 'eng.1'],
 ])('downloads first the league of the phone’s region, %s', async (regionCode, leagueId) => {
-    await backend.feed({ leagueId: 'es.1', season: '2026/27', kickoff: '2027-01-09', home: 'Ebro', away: 'Tajo', status: 'scheduled' });
+    await backend.feed({
+        leagueId: 'es.1',
+        season: '2026/27',
+        kickoff: '2027-01-09',
+        home: 'Ebro',
+        away: 'Tajo',
+        status: 'scheduled',
+    });
     device.regionCode = regionCode;
     await openApp();
     expect(requests.find(({ call }) => call.includes('snapshot'))?.call).toContain(`/${leagueId}/`);

@@ -34,7 +34,9 @@ describe('a match in play', () => {
     it('is over once a file has its result', async () => {
         await feed(live(80, '1-0'));
         await store('csv', [`${FIXTURE} 2-0`]);
-        expect(await reasonsOf(feed(live(81, '1-0')))).toEqual(['another source has the match as finished, so "live" is not taken']);
+        expect(await reasonsOf(feed(live(81, '1-0')))).toEqual([
+            'another source has the match as finished, so "live" is not taken',
+        ]);
         expect(await states(...(await ids()))).toMatchObject([{ status: 'finished', minute: null, homeGoals: 2 }]);
     });
 });
@@ -68,7 +70,9 @@ describe('a result', () => {
 
     it('is not replaced by a call that was written before it', async () => {
         await feed(match(`${FIXTURE} 1-1`, { updatedAt: 2000 }));
-        expect(await reasonsOf(feed(match(`${FIXTURE} 1-0`, { updatedAt: 1000 })))).toEqual([expect.stringContaining('older than')]);
+        expect(await reasonsOf(feed(match(`${FIXTURE} 1-0`, { updatedAt: 1000 })))).toEqual([
+            expect.stringContaining('older than'),
+        ]);
         expect(await lines()).toEqual([`${FIXTURE} 1-1`]);
     });
 });

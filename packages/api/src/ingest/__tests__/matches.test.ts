@@ -19,7 +19,13 @@ describe('one match', () => {
     it('keeps its id through a new date, its result and corrections, and an older file loses nothing', async () => {
         await store('csv', [FIXTURE]);
         const first = await ids();
-        for (const row of ['2025-11-04 Alder v Birch', '2025-11-04 Birch v Alder 1-2', '2025-11-04 Alder v Birch 2-1', '2025-11-05 Alder v Birch 2-1', FIXTURE]) {
+        for (const row of [
+            '2025-11-04 Alder v Birch',
+            '2025-11-04 Birch v Alder 1-2',
+            '2025-11-04 Alder v Birch 2-1',
+            '2025-11-05 Alder v Birch 2-1',
+            FIXTURE,
+        ]) {
             await store('csv', [row]);
             expect(await ids()).toEqual(first);
         }
@@ -87,7 +93,9 @@ describe('a result in several sources', () => {
     it('has each figure from the highest that gives it, and the conflict is reported', async () => {
         await store('openfootball', [match(`${FIXTURE} 2-1 (2-0)`, { homeCorners: 0, awayCorners: 7, homeFouls: 9 })]);
         const { remarks } = await store('csv', [match(`${FIXTURE} 1-1`, { homeCorners: 0, awayCorners: 6 })]);
-        expect(await matches()).toMatchObject([{ homeGoals: 1, homeGoalsHT: null, awayCorners: 6, homeFouls: 9, homeRedCards: null }]);
+        expect(await matches()).toMatchObject([
+            { homeGoals: 1, homeGoalsHT: null, awayCorners: 6, homeFouls: 9, homeRedCards: null },
+        ]);
         expect(remarks.map(({ reason }) => reason)).toEqual([
             'goals 1-1 overrules goals 2-1 in /openfootball',
             'corners 0-6 overrules corners 0-7 in /openfootball',
@@ -109,8 +117,18 @@ describe('a result in several sources', () => {
     });
 
     it.each([false, true])('takes statistics that came apart from it (before it: %s), until they are forgotten', async (first) => {
-        const [alder, birch] = [{ name: 'Alder', providerId: 'api-football:1' }, { name: 'Birch', providerId: 'api-football:2' }] as const;
-        const statistics = [{ line: 1, providerId: 'api-football:7', homeProviderId: birch.providerId, figures: { homeCorners: 3, awayCorners: 8 } } as const];
+        const [alder, birch] = [
+            { name: 'Alder', providerId: 'api-football:1' },
+            { name: 'Birch', providerId: 'api-football:2' },
+        ] as const;
+        const statistics = [
+            {
+                line: 1,
+                providerId: 'api-football:7',
+                homeProviderId: birch.providerId,
+                figures: { homeCorners: 3, awayCorners: 8 },
+            } as const,
+        ];
         const steps = [
             () => store('api-football', [match(`${FIXTURE} 1-0`, { providerId: 'api-football:7', home: alder, away: birch })]),
             () => storeBatch(ingest, batch('api-football', [], { statistics }), '/statistics.json'),
@@ -183,7 +201,11 @@ describe('names that might be the same teams', () => {
 });
 
 it('gives a club in a competition between countries its own country’s id and name, whichever comes first', async () => {
-    const abroad = { leagueId: 'uefa.cl', home: { name: 'Alder FC', countryCode: 'GB-ENG' }, away: { name: 'Olmo', countryCode: 'ES' } };
+    const abroad = {
+        leagueId: 'uefa.cl',
+        home: { name: 'Alder FC', countryCode: 'GB-ENG' },
+        away: { name: 'Olmo', countryCode: 'ES' },
+    };
     await store('openfootball', [match('2025-09-16 Home v Away 1-0', abroad)]);
     const [id] = await ids();
     await store('csv', [`${FIXTURE} 1-0`]);
@@ -195,7 +217,10 @@ it('takes players figure by figure, and a team’s deductions from its highest s
     const row = { line: 1, leagueId: 'eng.1', season: '2025/26', team: { name: 'Alder' } };
     await store('csv', [`${FIXTURE} 1-0`], {
         players: [{ ...row, season: null, name: 'Ann Other', goals: 1, assists: 4, yellowCards: null }],
-        deductions: [{ ...row, points: -6 }, { ...row, points: -2 }],
+        deductions: [
+            { ...row, points: -6 },
+            { ...row, points: -2 },
+        ],
     });
     await store('api-football', [], { players: [{ ...row, name: 'A. Other', goals: 2, assists: null, yellowCards: null }] });
     await store('openfootball', [], { deductions: [{ ...row, points: -10 }] });
@@ -211,7 +236,13 @@ describe('the hook', () => {
         await store('csv', [FIXTURE, '2025-08-16 Cedar v Damson']);
         const result = batch('csv', [`${FIXTURE} 1-0`, '2025-08-16 Cedar v Damson']);
 
-        await expect(storeBatch(withHook(() => JSON.parse('{')), result, '/csv')).rejects.toThrow();
+        await expect(
+            storeBatch(
+                withHook(() => JSON.parse('{')),
+                result,
+                '/csv'
+            )
+        ).rejects.toThrow();
         expect(await revisions()).toEqual({ 'eng.1': 1 });
         await storeBatch(withHook(hook), result, '/csv');
         expect(hook.mock.calls).toMatchObject([[[{ before: 'scheduled', after: 'finished' }]]]);

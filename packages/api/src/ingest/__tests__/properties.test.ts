@@ -9,7 +9,14 @@ const { database, ingest, forget, matches, states, revisions } = ingestOnTestDat
 
 const LONG = ['Alder Town FC', 'Birch United FC', 'Cedar Rovers FC', 'Damson Athletic FC'];
 const SHORT = ['Alder Town', 'Birch Utd', 'Cedar Rovers', 'The Plums'];
-const HALF_SEASON = [[0, 1], [2, 3], [1, 2], [3, 0], [0, 2], [1, 3]];
+const HALF_SEASON = [
+    [0, 1],
+    [2, 3],
+    [1, 2],
+    [3, 0],
+    [0, 2],
+    [1, 3],
+];
 const PAIRINGS = [...HALF_SEASON, ...HALF_SEASON.map(([home, away]) => [away, home])];
 const RUNS = { seed: 20250816, numRuns: 20, endOnFailure: true };
 
@@ -22,7 +29,12 @@ const orders = fc.shuffledSubarray([0, 1, 2, 3, 4, 5], { minLength: 6 });
 /** Six files about one season: early and late states, two spellings, other figures, and scores that disagree. */
 function filesOf(season: Truth[]): Batch[] {
     const planned = (index: number) => Date.parse('2025-08-16T15:00Z') + Math.floor(index / 2) * 14 * DAY;
-    const file = (kind: SourceKind, names: string[], resultCount: number, more: (result: Truth) => Partial<MatchRecord> = () => ({})) => {
+    const file = (
+        kind: SourceKind,
+        names: string[],
+        resultCount: number,
+        more: (result: Truth) => Partial<MatchRecord> = () => ({})
+    ) => {
         const rows = PAIRINGS.map(([home, away], index) => {
             const { homeGoals, awayGoals, moved } = season[index];
             const row = `2025-08-16 ${names[home]} v ${names[away]}`;
@@ -93,7 +105,10 @@ it('serves after forgetting what it would have served without those files, under
     await fc.assert(
         fc.asyncProperty(seasons, orders, fc.subarray([0, 1, 2, 3, 4, 5], { minLength: 1 }), async (season, order, forgotten) => {
             const files = filesOf(season);
-            await importAnew(files, order.filter((position) => !forgotten.includes(position)));
+            await importAnew(
+                files,
+                order.filter((position) => !forgotten.includes(position))
+            );
             const expected = await content();
 
             const checkIds = idKeeper();

@@ -11,7 +11,10 @@ export const RELEASED_FILES = path.join(__dirname, 'released/files');
 /** Makes the database one that version 1.1 wrote, whatever it held. */
 export async function restoreRelease(database: Database): Promise<void> {
     const migrations = readdirSync(MIGRATIONS_FOLDER).sort().slice(0, RELEASED_MIGRATIONS);
-    const scripts = [...migrations.map((name) => path.join(MIGRATIONS_FOLDER, name)), path.join(__dirname, 'released/database.sql')];
+    const scripts = [
+        ...migrations.map((name) => path.join(MIGRATIONS_FOLDER, name)),
+        path.join(__dirname, 'released/database.sql'),
+    ];
     await database.transaction(async (transaction) => {
         await transaction.runScript(`
             DROP SCHEMA public CASCADE;

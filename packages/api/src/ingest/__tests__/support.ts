@@ -24,16 +24,25 @@ export function match(text: string, more: Partial<MatchRecord> = {}): MatchRecor
 }
 
 export function batch(kind: SourceKind, rows: Row[], more: Partial<Batch> = {}): Batch {
-    return batchOf(rows.map((row) => (typeof row === 'string' ? match(row) : row)), { kind, ...more });
+    return batchOf(
+        rows.map((row) => (typeof row === 'string' ? match(row) : row)),
+        { kind, ...more }
+    );
 }
 
 /** Each club is its name and then its aliases. */
 export function aliasList(...clubs: string[][]): Batch {
-    return batch('csv', [], { aliases: clubs.map(([name, ...aliases], index) => ({ line: index + 1, countryCode: 'GB-ENG', name, aliases })) });
+    return batch('csv', [], {
+        aliases: clubs.map(([name, ...aliases], index) => ({ line: index + 1, countryCode: 'GB-ENG', name, aliases })),
+    });
 }
 
 /** A match as `match` reads it. */
-export function lineOf({ kickoff, homeGoals, awayGoals, homeGoalsHT, awayGoalsHT }: Omit<MatchRecord, 'home' | 'away' | 'line' | 'minute' | 'group'>, home: string, away: string): string {
+export function lineOf(
+    { kickoff, homeGoals, awayGoals, homeGoalsHT, awayGoalsHT }: Omit<MatchRecord, 'home' | 'away' | 'line' | 'minute' | 'group'>,
+    home: string,
+    away: string
+): string {
     const score = homeGoals === null ? '' : ` ${homeGoals}-${awayGoals}`;
     const halfTime = homeGoalsHT === null ? '' : ` (${homeGoalsHT}-${awayGoalsHT})`;
     return `${new Date(kickoff).toISOString().slice(0, 10)} ${home} v ${away}${score}${halfTime}`;
@@ -46,7 +55,12 @@ export async function servedBy(database: Database) {
     for (const { league } of leagues) {
         const records = (await readLeagueRecords(database, league.id, 0))!;
         const nameOf = (id: string) => records.teams.find((team) => team.id === id)!.name;
-        const matches = records.matches.map((each) => ({ ...each, leagueId: league.id, homeName: nameOf(each.home), awayName: nameOf(each.away) }));
+        const matches = records.matches.map((each) => ({
+            ...each,
+            leagueId: league.id,
+            homeName: nameOf(each.home),
+            awayName: nameOf(each.away),
+        }));
         all.push({ ...records, league, matches, nameOf });
     }
     return all;
@@ -69,6 +83,7 @@ export function ingestOnTestDatabase() {
         lines: async () => (await matches()).map((each) => lineOf(each, each.homeName, each.awayName)).sort(),
         ids: async () => (await matches()).map(({ id }) => id),
         states: (...ids: string[]) => readMatchStates(database, ids),
-        revisions: async () => Object.fromEntries((await readLeagues(database)).map(({ league, revision }) => [league.id, revision])),
+        revisions: async () =>
+            Object.fromEntries((await readLeagues(database)).map(({ league, revision }) => [league.id, revision])),
     };
 }

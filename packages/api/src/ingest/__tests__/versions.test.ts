@@ -36,7 +36,13 @@ describe('a correction takes effect', () => {
 
     it('the league', () => {
         const rows = ALL.map(dated);
-        const { records } = nextVersion(batch('csv', rows.map((row) => match(row, { leagueId: 'eng.2' }))), batch('csv', rows));
+        const { records } = nextVersion(
+            batch(
+                'csv',
+                rows.map((row) => match(row, { leagueId: 'eng.2' }))
+            ),
+            batch('csv', rows)
+        );
         expect(records.matches.map(({ leagueId }) => leagueId)).toEqual(rows.map(() => 'eng.1'));
     });
 });
@@ -51,7 +57,13 @@ describe('nothing is lost to', () => {
         ['a download that stops in the middle of a day', [ALL, ALL.slice(0, 3)]],
         ['one that stops in the middle of a name', [ALL, [...WEEK_1, '08-09 B v Ce']]],
         ['one whose newest rows come first', [ALL.toReversed(), ALL.toReversed().slice(0, 3)]],
-        ['one whose rows are not in order of date', [[...WEEK_1, WEEK_3[0], ...WEEK_2, WEEK_3[1]], [...WEEK_1, WEEK_3[0], WEEK_2[0]]]],
+        [
+            'one whose rows are not in order of date',
+            [
+                [...WEEK_1, WEEK_3[0], ...WEEK_2, WEEK_3[1]],
+                [...WEEK_1, WEEK_3[0], WEEK_2[0]],
+            ],
+        ],
     ])('%s', (_, versions) => expect(afterVersions(...versions)).toEqual(ALL.map(dated)));
 
     it.each(['2026', '2024'])('the season of %s under the same name, although it has one of the same scores', (year) => {
@@ -76,7 +88,10 @@ it('replaces a list of players that is corrected, and adds to one that is cut of
         const player = { line: 1, leagueId: 'eng.1', season: '2025/26', team: { name: 'A' }, goals: 1, assists: 0, yellowCards: 0 };
         return batch('csv', [], { players: names.map((name) => ({ ...player, name })) });
     };
-    const namesAfter = (...names: string[]) => nextVersion(squad('Ann', 'Bo', 'Cy'), squad(...names)).records.players.map(({ name }) => name).sort();
+    const namesAfter = (...names: string[]) =>
+        nextVersion(squad('Ann', 'Bo', 'Cy'), squad(...names))
+            .records.players.map(({ name }) => name)
+            .sort();
     expect(namesAfter('Anne', 'Bo', 'Cy')).toEqual(['Anne', 'Bo', 'Cy']);
     expect(namesAfter('Ann')).toEqual(['Ann', 'Bo', 'Cy']);
 });

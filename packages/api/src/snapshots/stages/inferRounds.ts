@@ -49,7 +49,9 @@ export function inferRounds(matches: LeagueMatch[], format: SeasonFormat | undef
 
 /** The league's own teams, each with its number of matches, fewest first. */
 function membersOf(matches: LeagueMatch[]): Map<string, number> {
-    const counts = [...opponentsOf(matches)].map(([teamId, { length }]) => [teamId, length] as const).sort((one, other) => one[1] - other[1]);
+    const counts = [...opponentsOf(matches)]
+        .map(([teamId, { length }]) => [teamId, length] as const)
+        .sort((one, other) => one[1] - other[1]);
     return new Map(counts.filter(([, count]) => count >= counts[counts.length >> 1][1] * MEMBER_SHARE));
 }
 

@@ -25,7 +25,9 @@ export const device = {
     reset() {
         Object.assign(device, untouched());
         AppState.currentState = 'active';
-        jest.mocked(AppState.addEventListener).mockImplementation((_type, listener: any) => subscribe(device.appListeners, listener) as any);
+        jest.mocked(AppState.addEventListener).mockImplementation(
+            (_type, listener: any) => subscribe(device.appListeners, listener) as any
+        );
     },
     setAirplaneMode(on: boolean) {
         device.connected = !on;

@@ -1,7 +1,12 @@
 import { createFormats } from '../formats';
 
 const EARLY = Date.parse('2027-01-10T03:05:00Z');
-const device = (languageTag: string, more = {}) => ({ languageTag, regionCode: languageTag.split('-')[1] ?? null, timeZone: 'UTC', ...more });
+const device = (languageTag: string, more = {}) => ({
+    languageTag,
+    regionCode: languageTag.split('-')[1] ?? null,
+    timeZone: 'UTC',
+    ...more,
+});
 
 it.each([
     ['en', 'en-GB', /^03:05$/],
@@ -11,10 +16,13 @@ it.each([
     expect(createFormats(language, device(locale)).time(EARLY)).toMatch(written);
 });
 
-it.each(['de-DE', 'en-DE', 'de', 'ja-JP', 'en-BR', 'tr-TR'])('writes English day first, on a 24-hour clock, on a phone set to %s', (locale) => {
-    const formats = createFormats('en', device(locale));
-    expect([formats.shortDate({ kickoff: EARLY, timeKnown: true }), formats.time(EARLY)]).toEqual(['10/01/27', '03:05']);
-});
+it.each(['de-DE', 'en-DE', 'de', 'ja-JP', 'en-BR', 'tr-TR'])(
+    'writes English day first, on a 24-hour clock, on a phone set to %s',
+    (locale) => {
+        const formats = createFormats('en', device(locale));
+        expect([formats.shortDate({ kickoff: EARLY, timeKnown: true }), formats.time(EARLY)]).toEqual(['10/01/27', '03:05']);
+    }
+);
 
 it('follows the phone’s own choice of clock', () => {
     expect(createFormats('en', device('en-US', { uses24HourClock: true })).time(EARLY)).toBe('03:05');

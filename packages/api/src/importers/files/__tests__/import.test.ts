@@ -62,7 +62,11 @@ it('lists its sources, and forgets those of a folder even once it is deleted', a
     );
 
     rmSync(data, { recursive: true });
-    expect(await imports.forget([data, missing])).toEqual({ forgotten: [path.join(data, 'a.csv')], unknown: [missing], doubts: [] });
+    expect(await imports.forget([data, missing])).toEqual({
+        forgotten: [path.join(data, 'a.csv')],
+        unknown: [missing],
+        doubts: [],
+    });
     expect(await lines()).toEqual(['2025-08-16 Alder v Birch 1-1']);
 });
 
