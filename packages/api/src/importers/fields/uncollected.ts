@@ -1,32 +1,26 @@
-import { type Figure, type FigureName, FIGURES, MATCH_FIGURES, type MatchFigure, type MatchFigures } from '@football-filter/shared';
+import { type FigureName, FIGURES, MATCH_FIGURES, type MatchFigure, type MatchFigures } from '@football-filter/shared';
 import type { Batch, MatchRecord } from '../../ingest/records';
 import { groupBy } from '../../utils/collections';
 import { outcome } from './outcome';
 
-const named = (...names: FigureName[]): Figure[] => FIGURES.filter(({ name }) => names.includes(name));
-
-/** No match is played without any of these. */
-const NEVER_ZERO_FOR_BOTH = named('Shots', 'Xg', 'Fouls');
 /** A run of zeros is no sign that these were not collected. */
-const OFTEN_ZERO = named('Goals', 'RedCards', 'EarlyGoals', 'LateGoals', 'ScoredFirst');
+const OFTEN_ZERO: FigureName[] = ['Goals', 'RedCards', 'EarlyGoals', 'LateGoals', 'ScoredFirst'];
 const FEWEST_RESULTS_TO_JUDGE = 5;
 
-/** Many sources write 0 for what they did not collect. This takes out the zeros that one match shows to be such. */
+/** Many sources write 0 for what they did not collect. No match is played without a shot, so this takes out such zeros. */
 export function dropUncollectedZeros(figures: Partial<MatchFigures>): void {
-    for (const { home, away } of NEVER_ZERO_FOR_BOTH) {
+    // Where a source gives only the shots on target, they stand for its shots.
+    const shots = typeof figures.homeShots === 'number' ? 'Shots' : 'ShotsOnTarget';
+    for (const name of [shots, 'Xg'] as const) {
+        const [home, away] = [`home${name}`, `away${name}`] as const;
         if (figures[home] === 0 && figures[away] === 0) figures[home] = figures[away] = null;
-    }
-    // A match without a shot on target is rare but real, and then its other shots are known.
-    const hasShots = Boolean(figures.homeShots ?? 0) || Boolean(figures.awayShots ?? 0);
-    if (figures.homeShotsOnTarget === 0 && figures.awayShotsOnTarget === 0 && !hasShots) {
-        figures.homeShotsOnTarget = figures.awayShotsOnTarget = null;
     }
 }
 
 /** And this takes out the columns that hold nothing but zeros, in the whole file or in one league's season. */
 export function dropColumnsOfZeros({ matches, remarks }: Batch, hasColumn: (figure: MatchFigure) => boolean): void {
     const seasons = [...groupBy(matches, ({ leagueId, season }) => `${leagueId} ${season}`).values()];
-    const figures = FIGURES.filter((figure) => !OFTEN_ZERO.includes(figure));
+    const figures = FIGURES.filter(({ name }) => !OFTEN_ZERO.includes(name));
 
     for (const results of seasons.length > 1 ? [matches, ...seasons] : seasons) {
         if (isUnplayed(results)) {
