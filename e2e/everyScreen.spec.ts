@@ -4,7 +4,7 @@ import { fixtureRows, runHomeWins } from './support/results';
 
 /** Each with the buttons that open a picker or a dialog over it. */
 const PAGES = {
-    '/': [/^Paste a link/, /^Share /],
+    '/': [/^Paste a link/, /^More for /],
     '/builder': [/^Measure: /, /^Leagues: /, /^Save$/],
     '/shared?f=damaged': [],
     '/misses': [],

@@ -117,6 +117,22 @@ test('a swipe unstars a match', async ({ page, ownBackend }) => {
     await expect(page.getByText('Star a match to follow it.')).toBeVisible();
 });
 
+test('two quick taps on a star take one favourite away, which Undo brings back', async ({ page, ownBackend }) => {
+    const backend = await ownBackend({ imports: [] });
+    await openResults(page, backend, ['Avon', 'Brent', 'Calder'], SOON, { status: 'scheduled' });
+    const [stars, unstars] = [/^Star /, /^Unstar /].map((name) => page.getByRole('button', { name }));
+    for (let starred = 1; starred <= 3; starred++) {
+        await stars.first().click();
+        await expect(unstars).toHaveCount(starred);
+    }
+    await page.goto(`${backend.url}/starred`);
+
+    await unstars.first().dblclick({ delay: 40 });
+    await expect(unstars).toHaveCount(2);
+    await button(page, 'Undo').click();
+    await expect(unstars).toHaveCount(3);
+});
+
 test('an account is made, left, entered again and deleted, and the favourites stay', async ({ page, ownBackend }) => {
     const backend = await ownBackend({ imports: [] });
     await openFavourite(page, backend);

@@ -4,7 +4,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import { createServices } from '@/services';
 import { askPermission, enterAccount, signOut } from '@/state/account/accountThunks';
-import { exchangeWithBackend } from '@/state/account/exchange';
 import { changeFavourite, setBell, starMatch } from '@/state/favourites/favouriteThunks';
 import * as following from '@/state/favourites/following';
 import { selectSavedFilters } from '@/state/filters/filtersSlice';
@@ -176,9 +175,9 @@ describe('bells belong to an account', () => {
         ['expires', (app: any) => app.services.accounts.signOut(app.services.session.token, backend.address())],
         ['is lost with the keychain', () => keychain.clear()],
     ])('gives another account its own after the session %s', async (_, endSession) => {
-        const { app: first, credentials } = await followMatch();
+        const { app: first, id, credentials } = await followMatch();
         await endSession(first);
-        await first.act(exchangeWithBackend());
+        await first.act(setBell(id, true));
         const app = await openApp();
         expect(app.getState().account).toMatchObject({ email: null, expired: true });
 

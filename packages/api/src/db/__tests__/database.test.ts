@@ -2,8 +2,8 @@ import { sharedTestDatabase } from '../../__tests__/support/database';
 import { migrate } from '../migrate';
 
 const database = sharedTestDatabase();
-const addRevision = `INSERT INTO league_revisions (league_id, revision) VALUES ($1, 1)`;
-const leagueIds = () => database.query('SELECT league_id AS id FROM league_revisions');
+const addAccount = `INSERT INTO accounts (email, password_hash) VALUES ($1, '')`;
+const accounts = () => database.query('SELECT email FROM accounts');
 
 it('gives the same value types on either kind of PostgreSQL', async () => {
     const time = new Date('2026-03-14T15:00:00Z');
@@ -25,24 +25,24 @@ it('gives the same value types on either kind of PostgreSQL', async () => {
 });
 
 it('commits a transaction that resolves, and undoes one that throws', async () => {
-    await database.transaction((transaction) => transaction.query(addRevision, ['kept']));
+    await database.transaction((transaction) => transaction.query(addAccount, ['kept']));
     const failing = database.transaction(async (transaction) => {
-        await transaction.query(addRevision, ['undone']);
+        await transaction.query(addAccount, ['undone']);
         throw new Error('changed my mind');
     });
 
     await expect(failing).rejects.toThrow('changed my mind');
-    expect(await leagueIds()).toEqual([{ id: 'kept' }]);
+    expect(await accounts()).toEqual([{ email: 'kept' }]);
 });
 
 it('keeps a query made meanwhile out of a transaction that fails', async () => {
     const failing = database.transaction(async (transaction) => {
-        await transaction.query(addRevision, ['undone']);
+        await transaction.query(addAccount, ['undone']);
         await transaction.query('SELECT 1 / 0');
     });
-    await Promise.all([expect(failing).rejects.toThrow('division by zero'), database.query(addRevision, ['kept'])]);
+    await Promise.all([expect(failing).rejects.toThrow('division by zero'), database.query(addAccount, ['kept'])]);
 
-    expect(await leagueIds()).toEqual([{ id: 'kept' }]);
+    expect(await accounts()).toEqual([{ email: 'kept' }]);
 });
 
 it('refuses a database that a newer version has migrated', async () => {

@@ -1,6 +1,6 @@
 import { EVENT_LIFETIME, isInPlay, isOverdue, type MatchEventKind, type MatchSummary } from '@football-filter/shared';
 import { i18n } from '@/i18n';
-import { endingText, shownScore } from '@/components/matches/matchText';
+import { endingText, shownScore } from '@/i18n/matchText';
 
 export interface Notice {
     /** The same each time, so that the system replaces a notification instead of adding another. */

@@ -4,7 +4,7 @@ import { renderApp } from '@/__tests__/support/renderApp';
 import { someLeagues } from '@/__tests__/support/someLeagues';
 import { createTestServices, TEST_NOW } from '@/__tests__/support/testServices';
 import { BackendFailure } from '@/services/http';
-import { resyncLeague, syncLeagues } from '@/state/sync';
+import { resyncLeague, syncLeagues } from '@/state/sync/syncService';
 
 const IDS = ['de.1', 'es.1', 'es.2', 'tr.1'] as const;
 const snapshots = someLeagues({}, [...IDS]);

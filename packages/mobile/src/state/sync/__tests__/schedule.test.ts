@@ -45,7 +45,7 @@ describe('the first run', () => {
         await phone.launch();
         expect(backend.calls.slice(0, 3)).toEqual(['leagues', ...own.map((id) => `snapshot ${id}`)]);
         expect(backend.calls).toHaveLength(1 + SOME_LEAGUE_IDS.length);
-        expect(progress()).toEqual({ total: 14, missing: 0, waiting: 0, failed: 0 });
+        expect(progress()).toEqual({ total: 14, missing: 0, waiting: 0, failed: 0, outdated: 0 });
     });
 
     it('downloads four at a time, and filters can read what has arrived', async () => {
