@@ -27,6 +27,7 @@ const phoneProject = (platform) => ({
     preset: `jest-expo/${platform}`,
     rootDir: '<rootDir>/packages/mobile',
     testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+    resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],

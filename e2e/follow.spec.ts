@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, openApp, START_TIME, test, type Backend } from './support';
+import { homeWins, nextMatches } from './support/matches';
 import { fixtureRows, runHomeWins } from './support/results';
 
 const MINUTE = 60_000;
@@ -10,19 +11,10 @@ const HOSTS = 'Avon Brent Calder Derwent Eden Frome Goyt Humber Irwell Kennet Lu
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
-function match(home: string, away: string, kickoff: string, state: object) {
-    return { leagueId: 'eng.1', season: '2026/27', home, away, kickoff, ...state };
-}
-
 /** Opens Results on one fixture of each host, all of whom have won their last five at home. Gives a way to change the fixtures. */
 async function openResults(page: Page, backend: Backend, hosts: string[], kickoff: string, state: object) {
-    const won = { status: 'finished', homeGoals: 1, awayGoals: 0 };
-    const days = [10, 13, 16, 19, 22];
-    const history = hosts.flatMap((host) =>
-        days.map((day) => match(host, `${host} Guest ${day}`, `2026-12-${day}T15:00:00Z`, won))
-    );
-    const feed = (update: object) => backend.feed({ matches: hosts.map((host) => match(host, `${host} Rival`, kickoff, update)) });
-    await backend.feed({ matches: history });
+    const feed = (update: object) => backend.feed({ matches: nextMatches(hosts, kickoff, update) });
+    await backend.feed({ matches: homeWins(hosts) });
     await feed(state);
     await openApp(page, backend);
     await runHomeWins(page, 3);

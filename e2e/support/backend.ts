@@ -13,15 +13,17 @@ export interface BackendOptions {
     imports?: string[];
     /** Where the clocks start, if not at `START_TIME`. */
     time?: string;
+    /** More of the backend's environment variables. */
+    settings?: Record<string, string>;
 }
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
 /** The real command line, serving the web build on a free loopback port. */
-export async function startBackend({ imports, time = START_TIME }: BackendOptions = {}) {
+export async function startBackend({ imports, time = START_TIME, settings }: BackendOptions = {}) {
     const folder = await mkdtemp(path.join(tmpdir(), 'football-filter-e2e-'));
     const DATABASE_URL = imports ? path.join(folder, 'database') : '';
-    const cli = commandLine({ DATA_DIR: folder, DATABASE_URL, FIXED_TIME: time, FEED_TOKEN });
+    const cli = commandLine({ DATA_DIR: folder, DATABASE_URL, FIXED_TIME: time, FEED_TOKEN, ...settings });
     if (imports?.length) await cli.run('import', ...imports);
     const server = await cli.serve();
 

@@ -42,7 +42,12 @@ it('plays a match on /live, with a new snapshot at its start and end only', asyn
         const [{ status, minute }] = (await backend.http.get(`/live?ids=${id},unknown`)).body.matches;
         seen.push({ status, minute, version: (await backend.services.leagues.list()).leagues[0].version });
     }
-    expect(seen.map(({ status, minute }) => `${status} ${minute}`)).toEqual(['scheduled null', 'live 2', 'live 3', 'finished null']);
+    expect(seen.map(({ status, minute }) => `${status} ${minute}`)).toEqual([
+        'scheduled null',
+        'live 2',
+        'live 3',
+        'finished null',
+    ]);
     expect(seen.map(({ version }) => seen.findIndex((other) => other.version === version))).toEqual([0, 1, 1, 3]);
 });
 
@@ -67,7 +72,11 @@ it('tells a follower of kick-off and full time', async () => {
 it('takes nothing from the feed, even with the right token', async () => {
     const match = { leagueId: 'eng.1', season: '2025/26', kickoff: '2026-03-15', home: 'Ash', away: 'Birch', status: 'scheduled' };
     const feedToken = 'a-token-that-is-long-enough';
-    const feed = (http: request.Agent) => http.post('/feed/matches').auth(feedToken, { type: 'bearer' }).send({ matches: [match] });
+    const feed = (http: request.Agent) =>
+        http
+            .post('/feed/matches')
+            .auth(feedToken, { type: 'bearer' })
+            .send({ matches: [match] });
 
     await feed(startSample(feedToken).http).expect(404);
     expect(await database.query('SELECT id FROM matches')).toEqual([]);

@@ -24,6 +24,7 @@ interface LeagueTraits {
     /** Shots, fouls, first-half corners and the minutes of goals. */
     hasDetail: boolean;
     hasExpectedGoals: boolean;
+    hasOldMeetings: boolean;
     referees: string[];
 }
 
@@ -34,6 +35,7 @@ const MATCH_DAYS = 3;
 export const traitsOf = memoize(({ id, countryCode, timeZone }: CatalogueLeague): LeagueTraits => {
     const random = new SeededRandom('character', id);
     const major = countryCode !== INTERNATIONAL && CATALOGUE.some((other) => other.countryCode === countryCode && other.id !== id);
+    const isMajorTopFlight = major && id.endsWith('.1');
     const hasCards = major || random.chance(0.5);
     return {
         teamCount: random.pick(major ? TEAM_COUNTS.slice(0, 3) : TEAM_COUNTS),
@@ -48,7 +50,8 @@ export const traitsOf = memoize(({ id, countryCode, timeZone }: CatalogueLeague)
         hasCorners: major || (hasCards && random.chance(0.7)),
         hasCards,
         hasDetail: major,
-        hasExpectedGoals: major && id.endsWith('.1'),
+        hasExpectedGoals: isMajorTopFlight,
+        hasOldMeetings: isMajorTopFlight,
         referees: hasCards ? peopleNames(countryCode === INTERNATIONAL ? 'IT' : countryCode, REFEREE_COUNT, random) : [],
     };
 });

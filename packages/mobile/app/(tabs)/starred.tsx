@@ -1,1 +1,1 @@
-export { FavouriteList as default } from '@/screens/favourites/FavouriteList';
+export { FavouritesPage as default } from '@/screens/favourites/FavouritesPage';

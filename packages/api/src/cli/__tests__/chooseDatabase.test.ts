@@ -31,7 +31,9 @@ it('serves the sample until there are imports, lets them happen meanwhile, and k
     const sample = startSampleBackend(settings, logger);
     expect(existsSync(sampleDatabaseFolder(DATA_DIR))).toBe(false);
     const credentials = { email: 'fan@example.org', password: 'a long password' };
-    const { body: session } = await request(createApp(sample.services, settings, logger)).post('/auth/signup').send(credentials);
+    const { body: session } = await request(createApp(sample.services, settings, logger))
+        .post('/auth/signup')
+        .send(credentials);
 
     const imported = await openDatabase(folder);
     await storeBatch(createTestApp({ database: imported }).services.ingest, batchOf([matchOn('2025-09-01', 'Ash 2-1 Birch')]));

@@ -23,7 +23,10 @@ it('imports, lists and forgets while a server holds the embedded database', asyn
     expect(await served()).toEqual(['hu.1']);
     expect(await cli.run('sources')).toMatch(/results\.csv.*hu\.1/s);
 
-    expect(await cli.attempt('import', file, '--timezone', 'Mars')).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('Mars') });
+    expect(await cli.attempt('import', file, '--timezone', 'Mars')).toMatchObject({
+        exitCode: 1,
+        stderr: expect.stringContaining('Mars'),
+    });
     await cli.run('forget', file);
     expect(await served()).toEqual([]);
 }, 120_000);

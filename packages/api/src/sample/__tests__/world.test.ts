@@ -1,4 +1,15 @@
-import { DAY, FIGURES, FootballIndex, isInPlay, meetingsCutoff, MINUTE, packLeague, parseSnapshot, StoredLeague, TEMPLATES } from '@football-filter/shared';
+import {
+    DAY,
+    FIGURES,
+    FootballIndex,
+    isInPlay,
+    meetingsCutoff,
+    MINUTE,
+    packLeague,
+    parseSnapshot,
+    StoredLeague,
+    TEMPLATES,
+} from '@football-filter/shared';
 import fc from 'fast-check';
 import { CATALOGUE, findLeague, type CatalogueLeague } from '../../catalogue';
 import type { LeagueMatch } from '../../ingest/served/leagueRecords';
@@ -39,7 +50,9 @@ describe('the sample world', () => {
                 const recordsAt = async (now: number) => (await createSampleWorld(() => now, [league]).records(league.id, 0))!;
                 const [earlier, later] = [await recordsAt(time), await recordsAt(time + gap)];
                 const results = new Map(earlier.matches.filter(isFinished).map((match) => [match.id, JSON.stringify(match)]));
-                expect(later.matches.filter((match) => results.has(match.id) && results.get(match.id) !== JSON.stringify(match))).toEqual([]);
+                expect(
+                    later.matches.filter((match) => results.has(match.id) && results.get(match.id) !== JSON.stringify(match))
+                ).toEqual([]);
                 expect(later.revision > earlier.revision || JSON.stringify(later) === JSON.stringify(earlier)).toBe(true);
             }),
             { seed: SEED, numRuns: 40 }
@@ -76,7 +89,9 @@ describe('a sample country', () => {
 
     it('gives snapshots that a phone accepts', async () => {
         const snapshots = await snapshotsOf(leaguesOf('GB-ENG'), NOW);
-        expect(new Set(snapshots.map((snapshot) => parseSnapshot(JSON.parse(JSON.stringify(snapshot))).status))).toEqual(new Set(['ok']));
+        expect(new Set(snapshots.map((snapshot) => parseSnapshot(JSON.parse(JSON.stringify(snapshot))).status))).toEqual(
+            new Set(['ok'])
+        );
     });
 
     it('runs from the cut-off for meetings to beyond the longest filter, with postponements', () => {

@@ -27,10 +27,6 @@ jest.mock('@/i18n/locales/files', () => ({
         /\.json$/
     ),
 }));
-// Metro reads its source. In the compiled copy that Jest would pick, Babel cannot find the worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-    require('react-native-gesture-handler/src/components/ReanimatedSwipeable')
-);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 

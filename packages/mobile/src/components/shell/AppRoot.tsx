@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import { Provider as ReduxProvider } from 'react-redux';
 import { ConfirmationProvider } from '@/hooks/useConfirmation';
@@ -48,36 +47,34 @@ export function AppRoot({ services, store }: AppRootProps): ReactElement | null 
 
     if (!ready) return null;
     return (
-        <GestureHandlerRootView>
-            <KeyboardProvider>
-                <ServicesContext value={services}>
-                    <ReduxProvider store={store}>
-                        <Themed>
-                            <KeptScreens />
-                            <ConfirmationProvider>
-                                <SnackbarProvider>
-                                    {/* A host below the providers, so that what opens in a portal can use them. */}
-                                    <Portal.Host>
-                                        <Stack
-                                            screenOptions={{
-                                                header: ({ options, back }) => (
-                                                    <AppHeader
-                                                        title={options.title}
-                                                        headerRight={options.headerRight}
-                                                        canGoBack={!!back}
-                                                    />
-                                                ),
-                                            }}
-                                        >
-                                            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-                                        </Stack>
-                                    </Portal.Host>
-                                </SnackbarProvider>
-                            </ConfirmationProvider>
-                        </Themed>
-                    </ReduxProvider>
-                </ServicesContext>
-            </KeyboardProvider>
-        </GestureHandlerRootView>
+        <KeyboardProvider>
+            <ServicesContext value={services}>
+                <ReduxProvider store={store}>
+                    <Themed>
+                        <KeptScreens />
+                        <ConfirmationProvider>
+                            <SnackbarProvider>
+                                {/* A host below the providers, so that what opens in a portal can use them. */}
+                                <Portal.Host>
+                                    <Stack
+                                        screenOptions={{
+                                            header: ({ options, back }) => (
+                                                <AppHeader
+                                                    title={options.title}
+                                                    headerRight={options.headerRight}
+                                                    canGoBack={!!back}
+                                                />
+                                            ),
+                                        }}
+                                    >
+                                        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+                                    </Stack>
+                                </Portal.Host>
+                            </SnackbarProvider>
+                        </ConfirmationProvider>
+                    </Themed>
+                </ReduxProvider>
+            </ServicesContext>
+        </KeyboardProvider>
     );
 }

@@ -53,7 +53,7 @@ export function BellToggle({ favourite: { match, notify } }: { favourite: Favour
             icon="bell-outline"
             label={t('favourites.bell.turnOn', { home, away })}
             color={colors.onSurfaceVariant}
-            onPress={() => (signedIn ? turnBellOn(id) : promptSignIn())}
+            onPress={() => void (signedIn ? turnBellOn(id) : promptSignIn())}
         />
     );
 }

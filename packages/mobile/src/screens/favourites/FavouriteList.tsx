@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyNotice, Page, SectionHeading } from '@/components/common';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SectionHeading } from '@/components/common';
 import { useLivePolling } from '@/hooks/useLivePolling';
 import { useNow } from '@/hooks/useNow';
 import { selectFavourites, selectStarredMatches } from '@/state/favourites/favouritesSlice';
@@ -20,7 +20,7 @@ const typeOf = (item: FavouriteListItem): string => typeof item;
 // A match moves to another section as it starts and ends, and the view must not follow it there.
 const NO_ANCHORING = { disabled: true };
 
-export function FavouriteList(): ReactElement {
+export default function FavouriteList(): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const now = useNow();
@@ -36,40 +36,30 @@ export function FavouriteList(): ReactElement {
         setRefreshing(false);
     }
 
-    if (items.length === 0) {
-        return (
-            <Page>
-                <EmptyNotice
-                    icon="star-outline"
-                    title={t('favourites.empty.title')}
-                    message={t('favourites.empty.message')}
-                    action={{ label: t('favourites.empty.action'), onPress: () => router.navigate('/') }}
-                />
-            </Page>
-        );
-    }
     return (
-        <FlashList
-            data={items}
-            extraData={now}
-            keyExtractor={keyOf}
-            getItemType={typeOf}
-            renderItem={({ item }) => (
-                <View style={[centredColumn, typeof item === 'string' && styles.heading]}>
-                    {typeof item === 'string' ? (
-                        <SectionHeading title={t(`favourites.sections.${item}`)} />
-                    ) : (
-                        <FavouriteRow favourite={item} now={now} />
-                    )}
-                </View>
-            )}
-            ListHeaderComponent={SilencedNote}
-            refreshing={refreshing}
-            onRefresh={refresh}
-            tabIndex={0}
-            maintainVisibleContentPosition={NO_ANCHORING}
-            contentContainerStyle={styles.list}
-        />
+        <GestureHandlerRootView>
+            <FlashList
+                data={items}
+                extraData={now}
+                keyExtractor={keyOf}
+                getItemType={typeOf}
+                renderItem={({ item }) => (
+                    <View style={[centredColumn, typeof item === 'string' && styles.heading]}>
+                        {typeof item === 'string' ? (
+                            <SectionHeading title={t(`favourites.sections.${item}`)} />
+                        ) : (
+                            <FavouriteRow favourite={item} now={now} />
+                        )}
+                    </View>
+                )}
+                ListHeaderComponent={SilencedNote}
+                refreshing={refreshing}
+                onRefresh={refresh}
+                tabIndex={0}
+                maintainVisibleContentPosition={NO_ANCHORING}
+                contentContainerStyle={styles.list}
+            />
+        </GestureHandlerRootView>
     );
 }
 

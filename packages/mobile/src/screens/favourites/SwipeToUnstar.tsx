@@ -2,8 +2,7 @@ import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { Icon } from 'react-native-paper';
-import { Text } from '@/components/common';
+import { Icon, Text } from '@/components/common';
 import { space, useAppTheme } from '@/styles';
 
 const SWIPE_DISTANCE = 96;
@@ -22,7 +21,7 @@ export function SwipeToUnstar({ onSwiped, children }: PropsWithChildren<{ onSwip
             renderRightActions={() => (
                 <View aria-hidden style={[styles.behind, { backgroundColor: fill }]}>
                     <Icon source="star-off-outline" size={22} color={text} />
-                    <Text variant="labelLarge" style={{ color: text }}>
+                    <Text variant="labelLarge" color={text}>
                         {t('favourites.unstar')}
                     </Text>
                 </View>

@@ -84,7 +84,8 @@ it('gives the age of the data held, with a warning, when one league fails in the
     const { backend } = services;
     const answer = backend.snapshot.bind(backend);
     backend.snapshots = someLeagues({ goals: 2 }, [...IDS]);
-    backend.snapshot = (id, ...rest) => (id === 'es.1' ? Promise.reject(new BackendFailure('refused', 'internal')) : answer(id, ...rest));
+    backend.snapshot = (id, ...rest) =>
+        id === 'es.1' ? Promise.reject(new BackendFailure('refused', 'internal')) : answer(id, ...rest);
     now += 2 * DAY;
     await act(() => store.dispatch(syncLeagues()));
 
