@@ -6,7 +6,7 @@ import { resemble } from '../teams/likeness';
 import { readNameParts, type NameParts } from '../teams/names';
 import type { NamedLeague } from './namedLeagues';
 
-export interface Evidence {
+interface Evidence {
     reason: string;
     /** How many matches or teams bear it out. */
     weight: number;

@@ -1,11 +1,13 @@
 import { hasOtherProviderId, providerOf } from '../../catalogue';
-import { anyPair } from '../../utils/collections';
-import { evidenceFor, type Evidence } from './evidence';
+import { anyPair, groupBy } from '../../utils/collections';
+import { evidenceFor } from './evidence';
+import { likelyPairs, type LeaguePair } from './likelyPairs';
 import { namedLeagues, type NamedLeague } from './namedLeagues';
 import type { Competition, Competitions, SourceRecords } from './types';
 
-interface Link extends Evidence {
-    pair: [NamedLeague, NamedLeague];
+interface Link {
+    pair: LeaguePair;
+    reason: string;
 }
 
 /** Decides which of a region's league ids mean one competition: by a provider's id, else by the matches or teams that they share. */
@@ -13,7 +15,7 @@ export function resolveCompetitions(sources: SourceRecords[]): Competitions {
     const named = namedLeagues(sources);
     const groups = new Map(named.map((each) => [each, { members: [each], reasons: [] as string[] }]));
 
-    for (const { pair, reason } of linksAmong(named).sort((one, other) => other.weight - one.weight)) {
+    for (const { pair, reason } of linksAmong(named)) {
         const [kept, joined] = pair.map((each) => groups.get(each)!);
         if (kept === joined || anyPair(kept.members, joined.members, areApart)) continue;
         kept.members.push(...joined.members);
@@ -22,8 +24,8 @@ export function resolveCompetitions(sources: SourceRecords[]): Competitions {
     }
 
     const competitions = new Map<string, Competition>();
-    for (const { members, reasons } of new Set(groups.values())) {
-        const leagues = named.filter((each) => members.includes(each)).map(({ league }) => league);
+    for (const [{ reasons }, members] of groupBy(named, (each) => groups.get(each)!)) {
+        const leagues = members.map(({ league }) => league);
         const [first] = leagues;
         const tier = first.kind === 'cup' ? null : (leagues.find((league) => league.tier !== null)?.tier ?? null);
         const competition = { league: { ...first, tier }, leagueIds: leagues.map(({ id }) => id), reasons };
@@ -32,24 +34,22 @@ export function resolveCompetitions(sources: SourceRecords[]): Competitions {
     return competitions;
 }
 
+/** The surest first. */
 function linksAmong(named: NamedLeague[]): Link[] {
-    return named.flatMap((other, position) =>
-        named.slice(0, other.isListed ? 0 : position).flatMap((one): Link[] => {
-            if (haveSameProviderId(one, other))
-                return [{ pair: [one, other], reason: "the provider's id", weight: Number.MAX_SAFE_INTEGER }];
-            const evidence = areApart(one, other) ? undefined : evidenceFor(one, other);
-            return evidence ? [{ pair: [one, other], ...evidence }] : [];
-        })
+    const numbered = named.flatMap((league) => league.providerIds.map((providerId) => ({ league, providerId })));
+    const byProviderId = [...groupBy(numbered, ({ providerId }) => providerId).values()].flatMap(([first, ...rest]) =>
+        rest.map(({ league }): Link => ({ pair: [first.league, league], reason: "the provider's id" }))
     );
-}
-
-function haveSameProviderId(one: NamedLeague, other: NamedLeague): boolean {
-    return one.providerIds.some((providerId) => other.providerIds.includes(providerId));
+    const byEvidence = likelyPairs(named).flatMap((pair) => {
+        const evidence = areApart(...pair) ? undefined : evidenceFor(...pair);
+        return evidence ? { pair, ...evidence } : [];
+    });
+    return [...byProviderId, ...byEvidence.sort((one, other) => other.weight - one.weight)];
 }
 
 function areApart(one: NamedLeague, other: NamedLeague): boolean {
     if (one.isListed && other.isListed) return true;
-    if (haveSameProviderId(one, other)) return false;
+    if (one.providerIds.some((providerId) => other.providerIds.includes(providerId))) return false;
     const [a, b] = [one.league, other.league];
     return (
         a.countryCode !== b.countryCode ||

@@ -6,6 +6,9 @@ import { seasonKeyOf, showsAllTeams, type ReportedMatch } from './spellings';
 import type { Doubt, ResolvedTeam } from './types';
 import { isSwapped, openSidesOf, type MatchPair } from './unpaired';
 
+/** A competition with more has no set of teams that another source would have to keep to. */
+const MOST_TEAMS_IN_LEAGUE = 100;
+
 /** Two clubs that might be one, each with a match in which its source names it. */
 interface Suspicion {
     clubs: ClubPair;
@@ -76,6 +79,7 @@ function mightBeRenamed(clubs: Clubs, matches: ReportedMatch[]): Suspicion[] {
         const clubsIn = (ofSource: ReportedMatch[]): Set<Club> =>
             new Set(ofSource.flatMap(({ home, away }) => [clubs.of(home), clubs.of(away)]));
         const known = clubsIn(whole);
+        if (known.size > MOST_TEAMS_IN_LEAGUE) return [];
         return [...bySource.values()].flatMap((ofSource) => {
             const own = clubsIn(ofSource);
             const lacked = [...known].filter((club) => !own.has(club));

@@ -84,6 +84,7 @@ const all =
     (...tests: ClubTest[]): ClubTest =>
     (one, other) =>
         tests.every((test) => test(one, other));
+const isFullName: ClubTest = (one, other) => anyPair(one.names, other.names, endsFullName);
 const fromTwoKinds: ClubTest = (one, other) => !shareKind(one, other);
 
 /** From the surest to the loosest. The looser the names, the more the circumstances must agree. */
@@ -105,7 +106,11 @@ export const NAME_RULES: NameRule[] = [
         "another source's full name for a club of the league",
         alikeBy(endsFullName, all(followInOneLeague, fromTwoKinds))
     ),
-    rule('loose', 'the full name of a club of the top division', alikeBy(endsFullName, all(inOneCountry, isFromTopDivision))),
+    rule(
+        'loose',
+        'the full name of a club of the top division',
+        all(isFullName, inOneCountry, isFromTopDivision, areContemporaries)
+    ),
 ];
 
 /** Too little to join two clubs, but enough to make a loose rule's choice between them doubtful. */

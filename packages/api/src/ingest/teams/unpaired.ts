@@ -6,9 +6,12 @@ import type { ReportedMatch } from './spellings';
 
 export type MatchPair = [ReportedMatch, ReportedMatch];
 
+/** Beyond the first round of a large cup. On a busier day, only matches that have a club in common are paired. */
+const MOST_PAIRS_A_DAY = 300 * 300;
+
 /** Pairs of matches that two sources have in one competition on one day, where neither has the other's as far as is known. */
 export function unpairedMatches(clubs: Clubs, matches: ReportedMatch[]): MatchPair[] {
-    const pairs: MatchPair[] = [];
+    const pairs: MatchPair[][] = [];
     for (const ofLeague of groupBy(matches.filter(isDated), ({ league }) => league).values()) {
         const days = groupBy(ofLeague, ({ record }) => dayOf(record));
         days.forEach((ofDay, day) => {
@@ -17,18 +20,28 @@ export function unpairedMatches(clubs: Clubs, matches: ReportedMatch[]): MatchPa
 
             const [today, tomorrow] = [bySource(clubs, ofDay), bySource(clubs, nextDay)];
             today.forEach((ones, position) => {
-                for (const others of [...today.slice(position + 1), ...tomorrow]) pair(ones, others);
+                for (const others of [...today.slice(position + 1), ...tomorrow]) pairs.push(pairUp(clubs, ones, others));
             });
         });
     }
-    return pairs;
+    return pairs.flat();
+}
 
-    function pair(ones: ReportedMatch[], others: ReportedMatch[]): void {
-        const open = ones.filter((match) => !has(clubs, others[0].source, match));
-        for (const other of open.length > 0 ? others.filter((match) => !has(clubs, ones[0].source, match)) : []) {
-            for (const one of open) if (isSameDay(one.record, other.record)) pairs.push([one, other]);
-        }
-    }
+function pairUp(clubs: Clubs, ones: ReportedMatch[], others: ReportedMatch[]): MatchPair[] {
+    const open = ones.filter((match) => !has(clubs, others[0].source, match));
+    const otherOpen = open.length > 0 ? others.filter((match) => !has(clubs, ones[0].source, match)) : [];
+    const groups =
+        open.length * otherOpen.length <= MOST_PAIRS_A_DAY
+            ? [() => true]
+            : [({ home }: ReportedMatch) => clubs.of(home), ({ away }: ReportedMatch) => clubs.of(away)];
+    return groups.flatMap((groupOf: (match: ReportedMatch) => unknown) => {
+        const grouped = groupBy(open, groupOf);
+        return otherOpen.flatMap((other) =>
+            (grouped.get(groupOf(other)) ?? [])
+                .filter((one) => isSameDay(one.record, other.record))
+                .map((one): MatchPair => [one, other])
+        );
+    });
 }
 
 /** Those that are still unpaired after more clubs have been joined. */
