@@ -34,8 +34,9 @@ function countedMatches(stored: StoredLeague, { measure, venue }: BoardQuery): S
     return stage === null ? null : { venue, stage };
 }
 
+/** A stage that carries its points on counts the whole season so far, and needs no mention. */
 const stageNameOf = (stored: StoredLeague, { stage }: SeasonMatches): string | null =>
-    stage === undefined ? null : stored.stages[stage].name;
+    stage === undefined || stored.stages[stage].carries !== null ? null : stored.stages[stage].name;
 
 const teams: FindContenders<'teams'> = (leagues, query, index) => {
     const found: Contender[] = [];

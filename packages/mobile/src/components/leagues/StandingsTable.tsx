@@ -23,7 +23,7 @@ export interface StandingsRow extends Pick<StageTableRow, Essentials>, Partial<O
     startsSection?: string;
 }
 
-const WIDTHS = { played: 24, won: 24, drawn: 24, lost: 24, goals: 48, goalDiff: 32, points: 30 };
+const WIDTHS = { played: 22, won: 22, drawn: 22, lost: 22, goals: 50, goalDiff: 32, points: 28 };
 type Figure = keyof typeof WIDTHS;
 const ALL_FIGURES = Object.keys(WIDTHS) as Figure[];
 const FEW_FIGURES: Figure[] = ['played', 'goalDiff', 'points'];
@@ -31,7 +31,7 @@ const FEW_FIGURES: Figure[] = ['played', 'goalDiff', 'points'];
 /** What the page and the card take from the screen's width. */
 const MARGINS = 2 * (space.page + space.m);
 /** Room for a position and "Wolverhampton". */
-const LEAST_TEAM_WIDTH = 112;
+const LEAST_TEAM_WIDTH = 120;
 
 interface Layout {
     figures: Figure[];
@@ -138,7 +138,7 @@ export function StandingsTable({ label, rows }: { label: string; rows: readonly 
                         role="columnheader"
                         variant="labelSmall"
                         maxFontSizeMultiplier={layout.scale}
-                        style={[cellStyle(figure, layout), styles.heading]}
+                        style={cellStyle(figure, layout)}
                     >
                         {t(`leagueProfile.columns.${figure}`)}
                     </MutedText>
@@ -164,7 +164,6 @@ const widths = StyleSheet.create(Object.fromEntries(ALL_FIGURES.map((figure) => 
 
 const styles = StyleSheet.create({
     headings: { flexDirection: 'row', paddingVertical: space.s },
-    heading: { fontSize: 11 },
     row: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -177,6 +176,6 @@ const styles = StyleSheet.create({
     team: { flex: 1, gap: 2 },
     teamLine: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
     name: { flexShrink: 1, fontSize: 13, lineHeight: 17 },
-    figure: { ...tabular, fontSize: 13, textAlign: 'right' },
+    figure: { ...tabular, textAlign: 'right' },
     spread: { flexGrow: 1 },
 });

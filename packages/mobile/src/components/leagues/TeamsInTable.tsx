@@ -6,7 +6,7 @@ import { stageName } from './stageName';
 import { TablePanel } from './TablePanel';
 import { tablesOfStage } from './tableRows';
 
-/** These teams' rows of the tables that the league's profile opens on. Nothing where they are in none. */
+/** These teams' rows of the tables that the league's profile opens on. Nothing until one of them has played. */
 export function TeamsInTable({ league, teamIds }: { league: StoredLeague; teamIds: readonly string[] }): ReactElement | null {
     const { t } = useTranslation();
     const stage = shownStage(league);
@@ -24,7 +24,7 @@ export function TeamsInTable({ league, teamIds }: { league: StoredLeague; teamId
                     .filter(Boolean)
                     .join(' · ');
                 return (
-                    shown.length > 0 && (
+                    shown.some(({ played }) => played > 0) && (
                         <Fragment key={group}>
                             <SectionHeading title={title} />
                             <TablePanel label={title} rows={shown} />

@@ -41,7 +41,7 @@ function useChips({ size = SIZE, faded }: ChipLook): (outcome: TeamOutcome | nul
     return function drawChip(outcome, key) {
         const { fill, text } = tints[outcome ? TONES[outcome] : 'neutral'];
         const look = faded
-            ? [textColor(colors.onSurfaceVariant), lineColor(colors.outline)]
+            ? [textColor(colors.onSurfaceVariant), lineColor(colors.outlineVariant)]
             : [textColor(text), fillColor(fill), lineColor(fill)];
         return (
             <Text key={key} {...MODEST_SCALE} style={[styles.chip, shape, look]}>

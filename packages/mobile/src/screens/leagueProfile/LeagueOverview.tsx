@@ -7,8 +7,8 @@ import { InlineNote, lineColor, Text } from '@/components/common';
 import { downloadProblem } from '@/components/leagues/downloadProblem';
 import { LeagueFreshness } from '@/components/leagues/LeagueFreshness';
 import { LinkRow, RowsPanel } from '@/components/matches/LinkRow';
+import { useFootballIndex } from '@/hooks/useFootball';
 import { useFormats } from '@/hooks/useFormats';
-import { useServices } from '@/hooks/useServices';
 import { flagOf } from '@/i18n/countries';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { resyncLeague, selectLeagueDownload } from '@/state/sync';
@@ -21,7 +21,7 @@ export function LeagueOverview({ league }: { league: StoredLeague }): ReactEleme
     const { colors } = useAppTheme();
     const formats = useFormats();
     const dispatch = useAppDispatch();
-    const { football } = useServices();
+    const index = useFootballIndex();
     const { id, countryCode, season } = league.league;
     const problem = downloadProblem(
         t,
@@ -29,8 +29,9 @@ export function LeagueOverview({ league }: { league: StoredLeague }): ReactEleme
         useAppSelector((state) => selectLeagueDownload(state, id))
     );
 
+    const hasLeaders = index.leagueAverage(league, 'totalGoals') !== null || league.players.name.length > 0;
     const openLeaders = (): void => {
-        const { board = 'teams', measure } = firstBoardWithData(football.announced(), id) ?? {};
+        const { board = 'teams', measure } = firstBoardWithData(index, id) ?? {};
         router.dismissTo({ pathname: '/leaders', params: { league: id, board, measure } });
     };
 
@@ -45,7 +46,7 @@ export function LeagueOverview({ league }: { league: StoredLeague }): ReactEleme
                 {problem && <InlineNote tone="warning" icon="cloud-alert-outline" message={problem} />}
             </View>
             {problem && <LinkRow title={t('common.retry')} onPress={() => void dispatch(resyncLeague(id))} />}
-            <LinkRow title={t('leagueProfile.leaders')} onPress={openLeaders} />
+            {hasLeaders && <LinkRow title={t('leagueProfile.leaders')} onPress={openLeaders} />}
         </RowsPanel>
     );
 }

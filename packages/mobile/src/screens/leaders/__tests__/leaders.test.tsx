@@ -5,6 +5,8 @@ import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-lib
 import { renderApp } from '@/__tests__/support/renderApp';
 import { createTestServices, TEST_NOW } from '@/__tests__/support/testServices';
 import { BackendFailure } from '@/services/http';
+import { writeStored } from '@/services/storage';
+import { WELCOMED_KEY } from '@/state/welcome/welcomeSlice';
 
 /** The hosts win twenty times by `goals` to nil. */
 function league(town: string, goals: number, sketch: LeagueSketch) {
@@ -56,7 +58,7 @@ it('ranks by any per-match measure, by venue and from the lowest, and says which
     await open();
     expect(await screen.findByText(/^Average over the matches of the league’s table/)).toBeOnTheScreen();
     await press('Measure: Points');
-    await choose(/^Wins?\b(?! (to|while|with))/);
+    await fireEvent.press(screen.getAllByRole('radio', { name: /^Win/ })[0]);
     await expectFirst(/^1 \| Avon City .* 100%/);
     expect(screen.getByText(/with all its stages and play-offs/)).toBeOnTheScreen();
 
@@ -96,9 +98,8 @@ it('opens a league’s leaders on a board that has data, whichever was looked at
 it('says that a league is missing, and why', async () => {
     const services = createTestServices({ snapshots, firstRun: true });
     services.backend.snapshot = async (id) => (id === 'es.1' ? parseSnapshot(spain) : Promise.reject(new BackendFailure('server')));
-    await renderApp('/', services);
-    await fireEvent.press(await screen.findByRole('button', { name: 'Continue' }));
-    await fireEvent.press(await screen.findByRole('tab', { name: 'Leaders' }));
+    await writeStored(WELCOMED_KEY, true);
+    await renderApp('/leaders', services);
     expect(await screen.findByText(/^1 league is still missing/)).toBeOnTheScreen();
 
     await act(() => router.setParams({ league: 'eng.1' }));

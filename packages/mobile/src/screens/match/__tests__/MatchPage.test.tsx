@@ -1,4 +1,4 @@
-import { DAY, newCriterion, type Filter } from '@football-filter/shared';
+import { DAY, newCriterion } from '@football-filter/shared';
 import { buildSnapshot } from '@football-filter/shared/src/testing';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { matchWith } from '@/__tests__/support/matches';
@@ -23,7 +23,16 @@ const button = (name: string | RegExp) => screen.getByRole('button', { name });
 function saveWonLastMatch(id: string, subject: 'home' | 'away', leagueIds: string[] = []) {
     const wonLast = { subject, measureKey: 'win', venue: 'all', window: 1, threshold: 1 } as const;
     const criteria = [{ ...newCriterion(), ...wonLast }];
-    return filterStorage.writeFilter({ id, name: id, criteria, daysAhead: 3, leagueIds, createdAt: 0, updatedAt: 0 } as Filter);
+    return filterStorage.writeFilter({
+        id,
+        name: id,
+        criteria,
+        daysAhead: 3,
+        leagueIds,
+        isTemplate: false,
+        createdAt: 0,
+        updatedAt: 0,
+    });
 }
 
 it('shows both teams’ form, table rows and meetings, and a meeting leads to its own page', async () => {
