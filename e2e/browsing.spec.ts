@@ -51,6 +51,17 @@ test('every team and match leads somewhere, and each page survives a reload', as
     await expectLeadersToAgree(page);
 });
 
+test('a result’s date stays whole when the browser enlarges text', async ({ page, sampleBackend }) => {
+    await openApp(page, sampleBackend, '/competition/eng.1');
+    await choose(page, 'Results');
+    const date = page.getByText(/^\d\d\/\d\d\/\d\d$/).first();
+    const isWhole = await date.evaluate((text) => {
+        text.style.fontSize = '22px';
+        return text.scrollWidth <= text.parentElement!.clientWidth;
+    });
+    expect(isWhole).toBe(true);
+});
+
 test.describe('on real files', () => {
     test.skip(!process.env.REAL_DATA_DIR, 'REAL_DATA_DIR does not name a folder of real files');
 

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type StyleProp, type TextStyle } from 'react-native';
-import { COLUMN_WIDTH, space, strong, tabular, TOUCH_TARGET, useAppTheme } from '@/styles';
+import { COLUMN_WIDTH, LARGE_TEXT, space, strong, tabular, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { lineColor, MAX_CELL_SCALE, MutedText, Tappable, Text } from '../common';
 import { openTeam } from '../matches/openPages';
 import { FormChips } from '../matches/OutcomeChip';
@@ -32,6 +32,7 @@ const FEW_FIGURES: Figure[] = ['played', 'goalDiff', 'points'];
 const MARGINS = 2 * (space.page + space.m);
 /** Room for a position and "Wolverhampton". */
 const LEAST_TEAM_WIDTH = 120;
+const ROOMY = 1.3;
 
 interface Layout {
     figures: Figure[];
@@ -39,13 +40,17 @@ interface Layout {
     stacked: boolean;
     /** How far the figures grow with the text before they would no longer share a line. */
     scale: number;
+    /** How much wider than usual their columns are: as much as the figures, or more where there is room to spare. */
+    stretch: number;
 }
 
 function layoutOf(figures: Figure[], width: number, fontScale: number): Layout {
     const room = Math.min(width, COLUMN_WIDTH) - MARGINS;
     const needed = figures.reduce((total, figure) => total + WIDTHS[figure], 0);
     const stacked = (needed + LEAST_TEAM_WIDTH) * fontScale > room;
-    return { figures, stacked, scale: Math.max(1, Math.min(fontScale, MAX_CELL_SCALE, room / needed)) };
+    const scale = Math.max(1, Math.min(fontScale, MAX_CELL_SCALE, room / needed));
+    const isRoomy = 2 * needed * ROOMY * scale < room;
+    return { figures, stacked, scale, stretch: isRoomy ? ROOMY * scale : scale };
 }
 
 function figureText(row: StandingsRow, figure: Figure): string {
@@ -63,9 +68,9 @@ const spokenRow = (t: TFunction, row: StandingsRow, figures: Figure[]): string =
         .filter(Boolean)
         .join(', ');
 
-const cellStyle = (figure: Figure, { stacked, scale }: Layout): StyleProp<TextStyle> => [
+const cellStyle = (figure: Figure, { stacked, stretch }: Layout): StyleProp<TextStyle> => [
     styles.figure,
-    scale === 1 ? widths[figure] : { width: Math.floor(WIDTHS[figure] * scale) },
+    stretch === 1 ? widths[figure] : { minWidth: Math.floor(WIDTHS[figure] * stretch) },
     stacked && styles.spread,
 ];
 
@@ -88,7 +93,10 @@ const Row = memo(function Row({ row, ...layout }: Layout & { row: StandingsRow }
             {!stacked && position}
             <View role="cell" style={stacked ? styles.teamLine : styles.team}>
                 {stacked && position}
-                <Text variant="bodyMedium" style={[styles.name, stacked && styles.spread, row.stressed && strong]}>
+                <Text
+                    variant="bodyMedium"
+                    style={[styles.name, stacked && (scale > LARGE_TEXT ? styles.largeName : styles.team), row.stressed && strong]}
+                >
                     {row.team}
                 </Text>
                 {row.note && <MutedText>{row.note}</MutedText>}
@@ -160,7 +168,7 @@ export function StandingsTable({ label, rows }: { label: string; rows: readonly 
     );
 }
 
-const widths = StyleSheet.create(Object.fromEntries(ALL_FIGURES.map((figure) => [figure, { width: WIDTHS[figure] }])));
+const widths = StyleSheet.create(Object.fromEntries(ALL_FIGURES.map((figure) => [figure, { minWidth: WIDTHS[figure] }])));
 
 const styles = StyleSheet.create({
     headings: { flexDirection: 'row', paddingVertical: space.s },
@@ -175,7 +183,9 @@ const styles = StyleSheet.create({
     position: { ...tabular, minWidth: 22, paddingRight: space.xs },
     team: { flex: 1, gap: 2 },
     teamLine: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
-    name: { flexShrink: 1, fontSize: 13, lineHeight: 17 },
+    // Large, it leaves the form no room, which then goes under it.
+    largeName: { flexGrow: 1, flexBasis: '70%' },
+    name: { fontSize: 13, lineHeight: 17 },
     figure: { ...tabular, textAlign: 'right' },
     spread: { flexGrow: 1 },
 });

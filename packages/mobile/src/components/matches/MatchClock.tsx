@@ -7,7 +7,7 @@ import { radius, space, tabular, useAppTheme } from '@/styles';
 import { MutedText, Text } from '../common';
 import { clockText } from '@/i18n/matchText';
 
-/** Room for "10:45 AM". */
+/** Room for "10:45 AM". It widens for anything longer, which is never cut. */
 export const CLOCK_WIDTH = 62;
 
 interface MatchClockProps {
@@ -28,13 +28,9 @@ export function MatchClock({ match, withDate, stacked, fontScale, t, formats }: 
         : { color: colors.onSurfaceVariant };
 
     return (
-        <View style={stacked ? styles.line : [styles.column, { width: CLOCK_WIDTH * fontScale }]}>
-            {withDate && (
-                <MutedText numberOfLines={1} style={styles.date}>
-                    {formats.shortDate(match)}
-                </MutedText>
-            )}
-            <Text numberOfLines={1} variant="labelMedium" style={[styles.time, look]}>
+        <View style={stacked ? styles.line : [styles.column, { minWidth: CLOCK_WIDTH * fontScale }]}>
+            {withDate && <MutedText style={styles.date}>{formats.shortDate(match)}</MutedText>}
+            <Text variant="labelMedium" style={[styles.time, look]}>
                 {clockText(t, formats, match)}
             </Text>
         </View>

@@ -1,23 +1,25 @@
 import type { StoredLeague } from '@football-filter/shared';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MutedText, Text } from '@/components/common';
 import { useFootballIndex } from '@/hooks/useFootball';
 import { useFormats } from '@/hooks/useFormats';
 import { space, tabular } from '@/styles';
 
 const AVERAGED = ['totalGoals', 'totalCorners', 'totalCards'] as const;
+const LEAST_WIDTH = 76;
 
 export function LeagueAverages({ league }: { league: StoredLeague }): ReactElement {
     const { t } = useTranslation();
     const formats = useFormats();
+    const { fontScale } = useWindowDimensions();
     const index = useFootballIndex();
     const averages = useMemo(() => AVERAGED.map((measure) => index.leagueAverage(league, measure)), [index, league]);
     return (
         <View style={styles.averages}>
             {averages.map((average, at) => (
-                <View key={at} accessible style={styles.average}>
+                <View key={at} accessible style={[styles.average, { minWidth: LEAST_WIDTH * fontScale }]}>
                     <Text variant="titleMedium" style={tabular}>
                         {average ? formats.average(average.value) : t('common.noData')}
                     </Text>
@@ -33,5 +35,5 @@ export function LeagueAverages({ league }: { league: StoredLeague }): ReactEleme
 
 const styles = StyleSheet.create({
     averages: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-    average: { flexGrow: 1 },
+    average: { flex: 1 },
 });
