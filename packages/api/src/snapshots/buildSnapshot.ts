@@ -18,6 +18,7 @@ import { handoversOf, phaseOf } from './phases';
 import { listReferees } from './referees';
 import { rewind, withoutLiveScore } from './rewind';
 import { StageList } from './stages/StageList';
+import { teamsOf } from './stages/teamsOf';
 
 /** Raise it whenever the same records would give another snapshot, so that stored ones are built again. */
 export const BUILDER_VERSION = 3;
@@ -38,10 +39,8 @@ interface BuiltSnapshot {
 
 /** In order of first match, so that a new team moves no other, which keeps partial downloads small. */
 function listTeams(leagueId: string, matches: LeagueMatch[], others: string[], { teams }: LeagueRecords): Team[] {
-    const ids = new Set<string>();
-    for (const { home, away } of matches) ids.add(home).add(away);
     const byId = new Map(teams.map((team) => [team.id, team]));
-    return distinct([...ids, ...others.sort()]).map((id) => {
+    return distinct([...teamsOf(matches), ...others.sort()]).map((id) => {
         const { name, spellings } = byId.get(id)!;
         return { id, name, leagueId, spellings: spellings.filter((spelling) => spelling !== name).sort() };
     });
@@ -53,7 +52,7 @@ export function buildSnapshot(league: CatalogueLeague, records: LeagueRecords, c
     const { now, sample, rewound = false } = context;
     const known = (rewound ? rewind(records.matches, now) : records.matches)
         .map(withoutLiveScore)
-        .sort((one, other) => Math.floor(one.kickoff / MINUTE) - Math.floor(other.kickoff / MINUTE) || ascending(one.id, other.id));
+        .sort((one, other) => one.kickoff - other.kickoff || ascending(one.id, other.id));
 
     const bySeason = groupBy(known, (match) => match.season);
     const labels = [...bySeason.keys()].sort();

@@ -41,7 +41,7 @@ async function readRows(connection: SqlConnection): Promise<OpenedRow[]> {
     const opened = await Promise.all(rows.map((row) => openLeague(joined.subarray(end, (end += row[3])))));
     return rows.flatMap(([id, version, syncedAt], row) => {
         const league = opened[row];
-        return league?.data.league.id === id ? [{ id, version, syncedAt, ...league }] : [];
+        return league?.data.id === id ? [{ id, version, syncedAt, ...league }] : [];
     });
 }
 

@@ -46,11 +46,10 @@ const inOrder = (matches: LeagueMatch[]): LeagueMatch[] => matches.sort((one, ot
 
 /** Named stages that share no team are played side by side, and make one. */
 function joinParallel(rounds: Round[]): Round[] {
+    if (rounds.length < 2 || rounds.some(({ name }) => name === null)) return rounds;
     const matches = inOrder(rounds.flatMap((round) => round.matches));
     const areApart = rounds.flatMap((round) => teamsOf(round.matches)).length === teamsOf(matches).length;
-    return rounds.length > 1 && areApart && rounds.every(({ name }) => name !== null)
-        ? [{ name: null, matches, afterwards: [] }]
-        : rounds;
+    return areApart ? [{ name: null, matches, afterwards: [] }] : rounds;
 }
 
 /** Works out a league's stages and their tables, season by season. */
@@ -75,12 +74,12 @@ export class StageList {
         );
         const hasMainStage = all.some(({ name }) => !isSectionName(name));
         const rounds = joinParallel(all.filter(({ name }) => !hasMainStage || !isSectionName(name)));
-        const mostTeams = Math.max(...rounds.map(({ matches }) => teamsOf(matches).length));
-        const isFull = (matches: LeagueMatch[]): boolean => teamsOf(matches).length > mostTeams * FULL_STAGE_SHARE;
-        const full = rounds.filter(({ matches }) => isFull(matches));
+        const teamCounts = rounds.map(({ matches }) => teamsOf(matches).length);
+        const mostTeams = Math.max(...teamCounts);
+        const full = rounds.filter((_, round) => teamCounts[round] > mostTeams * FULL_STAGE_SHARE);
         const deducted = full.findLast(({ matches }) => matches.some(hasResult)) ?? full[0];
 
-        for (const round of rounds.filter(({ matches }) => isFull(matches) || isRoundRobin(matches))) {
+        for (const round of rounds.filter((each) => full.includes(each) || isRoundRobin(each.matches))) {
             const names = new Set([round.name, ...round.matches.map(({ stage }) => stage)]);
             const published = records.published.filter(({ stage }) => names.has(stage) || (stage === null && rounds.length === 1));
             const isWholeSeason = all.length === 1 && round.afterwards.length === 0;

@@ -27,12 +27,12 @@ function groupsNamedBy(matches: LeagueMatch[], nameOf: (match: LeagueMatch) => s
 
 /** Sets of teams that never meet each other, or that are conferences. */
 function unnamedGroups(matches: LeagueMatch[], format?: SeasonFormat): string[][] {
-    const pairs = distinct(matches.map(pairOf)).length;
-    const teamIds = teamsOf(matches);
     const linked = linkedTeams(matches);
+    if (linked.length === 1) return (format?.conferences && findConferences(matches)) || linked;
+    const teamIds = linked.flat();
+    const pairs = distinct(matches.map(pairOf)).length;
     const areApart = 2 * pairs >= FEWEST_OPPONENTS * teamIds.length && linked.every(({ length }) => length > FEWEST_OPPONENTS);
-    if (linked.length > 1 && areApart) return linked;
-    return (format?.conferences && findConferences(matches)) || [teamIds];
+    return areApart ? linked : [teamIds];
 }
 
 function numbered(name: string | null, sets: string[][]): Group[] {

@@ -2,7 +2,7 @@ import { STAGE_NAMES } from '@football-filter/shared';
 import type { SeasonFormat } from '../../catalogue';
 import { groupBy } from '../../utils/collections';
 import type { LeagueMatch } from '../leagueSource';
-import { opponentsOf } from './teamsOf';
+import { opponentsOf, teamsOf } from './teamsOf';
 
 /** With fewer teams than this, the data is likely partial, and nothing is inferred from it. */
 const FEWEST_TEAMS = 8;
@@ -34,7 +34,7 @@ export interface Round {
 
 /** Sorts a season's matches into its stages, with what the format implies and the source left unnamed. */
 export function inferRounds(matches: LeagueMatch[], format: SeasonFormat | undefined): Round[] {
-    const tournaments = membersOf(matches).size >= FEWEST_TEAMS ? format?.tournaments : undefined;
+    const tournaments = format?.tournaments && membersOf(matches).size >= FEWEST_TEAMS ? format.tournaments : undefined;
     const nameOf = ({ stage, kickoff }: LeagueMatch): string | null =>
         tournaments && !tournaments.includes(stage ?? '') ? tournaments[Math.floor(new Date(kickoff).getUTCMonth() / 6)] : stage;
 
@@ -70,6 +70,9 @@ function findLateMatches(matches: LeagueMatch[], format: SeasonFormat | undefine
     if (members.size < FEWEST_TEAMS) return late;
 
     const regular = format?.matchesPerTeam?.(members.size) ?? evidentLength(counts);
+    const hasGuests = teamsOf(matches).length > members.size;
+    if (!hasGuests && counts.at(-1)! <= (regular ?? Infinity)) return late;
+
     const lastRounds = (regular ?? Math.max(2 * (members.size - 1), counts[counts.length >> 1])) - GUEST_ROUNDS;
     const played = new Map([...members.keys()].map((teamId) => [teamId, 0]));
     for (const match of matches) {

@@ -11,7 +11,12 @@ export function opponentsOf(matches: LeagueMatch[]): Map<string, string[]> {
     return opponents;
 }
 
-export const teamsOf = (matches: LeagueMatch[]): string[] => [...opponentsOf(matches).keys()];
+/** In order of first match. */
+export function teamsOf(matches: LeagueMatch[]): string[] {
+    const teamIds = new Set<string>();
+    for (const { home, away } of matches) teamIds.add(home).add(away);
+    return [...teamIds];
+}
 
 export const pairOf = ({ home, away }: LeagueMatch): string => (home < away ? `${home} ${away}` : `${away} ${home}`);
 
