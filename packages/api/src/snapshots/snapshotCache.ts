@@ -1,8 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { BuildContext } from './buildSnapshot';
 import { buildCachedSnapshot, isFresh, type CachedSnapshot } from './cachedSnapshot';
 import type { LeagueSource, RevisedLeague } from './leagueSource';
 import type { SnapshotStore } from './snapshotStore';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 
 /** Few enough to give other requests their turn in between, and enough that a crowd of those cannot hold up the list. */
 const BUILDS_AT_ONCE = 4;

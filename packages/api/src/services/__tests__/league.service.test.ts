@@ -1,11 +1,11 @@
 import { applyChanges, DAY, type Snapshot, type SnapshotChanges } from '@football-filter/shared';
 import { sharedTestDatabase } from '../../__tests__/support/database';
 import { findLeague } from '../../catalogue';
-import { createLeagueService } from '../league.service';
+import { from, match, recordsOf, roundRobins, teams } from '../../snapshots/__tests__/records';
 import { decodeJson } from '../../snapshots/encodedJson';
 import type { LeagueMatch, LeagueSource, RevisedLeague } from '../../snapshots/leagueSource';
 import { databaseSnapshotStore, memorySnapshotStore, VERSIONS_KEPT } from '../../snapshots/snapshotStore';
-import { from, match, recordsOf, roundRobins, teams } from '../../snapshots/__tests__/records';
+import { createLeagueService } from '../league.service';
 
 const database = sharedTestDatabase();
 const SEASON = from('2025-08-01', roundRobins(teams(8), 2));

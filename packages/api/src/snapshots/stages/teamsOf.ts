@@ -1,5 +1,5 @@
-import type { LeagueMatch } from '../leagueSource';
 import { addTo } from '../../utils/collections';
+import type { LeagueMatch } from '../leagueSource';
 
 /** By team, the opponent in each of its matches. */
 export function opponentsOf(matches: LeagueMatch[]): Map<string, string[]> {
