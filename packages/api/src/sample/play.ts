@@ -1,4 +1,3 @@
-import type { FigureName } from '@football-filter/shared';
 import { traitsOf } from './leagueTraits';
 import type { Fixture } from './seasons';
 import { SeededRandom } from './seededRandom';
@@ -11,11 +10,14 @@ export interface Story {
     fate: 'played' | 'lateResult' | 'postponed' | 'cancelled';
     /** The minute of each goal. */
     goalMinutes: [home: number[], away: number[]];
-    /** The corners and cards, where they were recorded. */
-    counts: Partial<Record<FigureName, Pair>>;
+    corners?: Pair;
+    yellowCards?: Pair;
+    redCards?: Pair;
     /** How much better the hosts are; 0 in an even match. */
     edge: number;
     referee: string | null;
+    /** For what is drawn only once the match is over. */
+    random: SeededRandom;
 }
 
 const HOME_ADVANTAGE = 0.13;
@@ -40,7 +42,7 @@ export function play({ season: { league }, home, away, kickoff }: Fixture): Stor
     const edge = HOME_ADVANTAGE + home.strength - away.strength;
     const both = (mean: number, tilt: number): Pair => drawPair(random, mean, tilt);
     const minutes = (goals: number): number[] =>
-        Array.from({ length: goals }, () => (random.chance(FIRST_HALF_SHARE) ? 1 : 46) + random.below(45));
+        new Array(goals).fill(0).map(() => (random.chance(FIRST_HALF_SHARE) ? 1 : 46) + random.below(45));
 
     const [homeGoals, awayGoals] = both(traits.goalsPerTeam * home.openness * away.openness, edge);
     const recorded = !random.chance(GAP_RATE);
@@ -50,12 +52,11 @@ export function play({ season: { league }, home, away, kickoff }: Fixture): Stor
     return {
         fate: league.kind === 'cup' ? 'played' : fateOf(random.fraction()),
         goalMinutes: [minutes(homeGoals), minutes(awayGoals)],
-        counts: {
-            Corners: recorded && traits.hasCorners ? both(traits.cornersPerTeam, edge / 2) : undefined,
-            YellowCards: hasCards ? both(traits.yellowCardsPerTeam * strictness, -edge / 3) : undefined,
-            RedCards: hasCards ? both(RED_CARDS_PER_TEAM * strictness, -edge / 3) : undefined,
-        },
+        corners: recorded && traits.hasCorners ? both(traits.cornersPerTeam, edge / 2) : undefined,
+        yellowCards: hasCards ? both(traits.yellowCardsPerTeam * strictness, -edge / 3) : undefined,
+        redCards: hasCards ? both(RED_CARDS_PER_TEAM * strictness, -edge / 3) : undefined,
         edge,
         referee: traits.referees[referee] ?? null,
+        random,
     };
 }

@@ -29,7 +29,7 @@ export function playersOf(league: CatalogueLeague, time: number): LeaguePlayer[]
         [fixture.home, fixture.away].forEach((club, side) => {
             const total = totals.get(club)!;
             total.goals += story.goalMinutes[side].length;
-            total.yellowCards += story.counts.YellowCards?.[side] ?? 0;
+            total.yellowCards += story.yellowCards?.[side] ?? 0;
         });
     }
 

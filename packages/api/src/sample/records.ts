@@ -2,32 +2,43 @@ import { isInPlay, NO_FIGURES } from '@football-filter/shared';
 import type { CatalogueLeague } from '../catalogue';
 import type { LeagueMatch, LeagueRecords } from '../ingest/served/leagueRecords';
 import type { Club } from './clubs';
-import { finalFigures } from './figures';
+import { withFinalFigures } from './figures';
 import { play } from './play';
 import { playersOf } from './players';
 import { progressAt } from './progress';
 import { archiveStart, fixtureId, fixturesDuring, horizonAt, startOfDay } from './schedule';
 import type { Fixture } from './seasons';
 
+/** Copies of one object share its shape, which makes them several times quicker to make and to read. */
+const BLANK_MATCH: LeagueMatch = {
+    id: '',
+    season: '',
+    stage: null,
+    group: null,
+    playOff: false,
+    kickoff: 0,
+    timeKnown: true,
+    home: '',
+    away: '',
+    status: 'scheduled',
+    referee: null,
+    ...NO_FIGURES,
+};
+
 function matchAt(fixture: Fixture, now: number): LeagueMatch {
     const { season, home, away, kickoff } = fixture;
     const story = play(fixture);
     const { status } = progressAt(fixture, story, now);
-    const finished = status === 'finished';
-    return {
-        id: fixtureId(fixture),
-        season: season.label,
-        stage: null,
-        group: null,
-        playOff: season.league.kind === 'cup',
-        kickoff,
-        timeKnown: true,
-        home: home.id,
-        away: away.id,
-        status: isInPlay(status) ? 'live' : status,
-        referee: story.referee,
-        ...(finished ? finalFigures(fixture, story) : NO_FIGURES),
-    };
+    const match = { ...BLANK_MATCH };
+    match.id = fixtureId(fixture);
+    match.season = season.label;
+    match.playOff = season.league.kind === 'cup';
+    match.kickoff = kickoff;
+    match.home = home.id;
+    match.away = away.id;
+    match.status = isInPlay(status) ? 'live' : status;
+    match.referee = story.referee;
+    return status === 'finished' ? withFinalFigures(match, fixture, story) : match;
 }
 
 /** A league as it stands at `now`. A match depends on its league and date alone, so a later time never contradicts an earlier one. */

@@ -7,6 +7,11 @@ export class SeededRandom {
         for (let at = 0; at < text.length; at++) this.state = Math.imul(this.state ^ text.charCodeAt(at), 0x01000193);
     }
 
+    /** Gives the numbers that this one would give next. */
+    copy(): SeededRandom {
+        return Object.assign(new SeededRandom(), this);
+    }
+
     /** From 0 up to 1, by the Mulberry32 generator. */
     fraction(): number {
         this.state = (this.state + 0x6d2b79f5) | 0;

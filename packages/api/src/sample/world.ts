@@ -1,9 +1,9 @@
-import { DAY, endingOf, historyCutoff, isInPlay, MINUTE, type Clock } from '@football-filter/shared';
+import { DAY, endingOf, historyCutoff, isInPlay, MINUTE, NO_FIGURES, type Clock } from '@football-filter/shared';
 import { CATALOGUE, type CatalogueLeague } from '../catalogue';
 import type { FollowedMatch, MatchChange } from '../ingest';
 import type { RevisedLeague } from '../ingest/served/leagueRecords';
 import type { LeagueSource } from '../snapshots/leagueSource';
-import { finalFigures, goalsBetween } from './figures';
+import { goalsBetween, withFinalFigures } from './figures';
 import { play, type Story } from './play';
 import { changeTimes, progressAt, UPDATE_DELAY } from './progress';
 import { sampleRecords } from './records';
@@ -34,7 +34,7 @@ function stateAt(fixture: Fixture, now: number): FollowedMatch {
     const finished = status === 'finished';
     const [homeGoals, awayGoals] = finished || isInPlay(status) ? goalsBetween(story, 1, minute ?? Infinity) : [null, null];
     const { kickoff, home, away } = fixture;
-    const ending = finished ? endingOf(finalFigures(fixture, story)) : undefined;
+    const ending = finished ? endingOf(withFinalFigures({ ...NO_FIGURES }, fixture, story)) : undefined;
     return {
         id: fixtureId(fixture),
         status,
