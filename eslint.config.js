@@ -2,6 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
 const typescript = require('typescript-eslint');
+const zones = require('./eslint.layers');
 
 const TESTS = ['**/__tests__/**', 'e2e/**'];
 const SPOKEN_PROPS = '(.*([lL]abel|[tT]itle|accessibilityHint|[dD]escription)|placeholder|message)';
@@ -10,6 +11,7 @@ module.exports = defineConfig([
     globalIgnores(['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'packages/mobile/{android,ios}/', 'test-results/']),
     expo,
     {
+        settings: { 'import/ignore': ['node_modules'] },
         rules: {
             // The compiler checks imports, and knows the path aliases.
             'import/no-unresolved': 'off',
@@ -34,6 +36,15 @@ module.exports = defineConfig([
         files: ['**/*.{ts,tsx}'],
         ignores: TESTS,
         rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+    },
+    {
+        files: ['packages/*/{app,src}/**/*.{ts,tsx}'],
+        ignores: TESTS,
+        settings: { 'import/resolver': { typescript: { project: 'packages/mobile/tsconfig.json' } } },
+        rules: {
+            'import/no-cycle': ['error', { ignoreExternal: true }],
+            'import/no-restricted-paths': ['error', { zones }],
+        },
     },
     {
         files: TESTS,

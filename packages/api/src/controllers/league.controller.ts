@@ -1,6 +1,6 @@
 import { VERSION_PATTERN } from '@football-filter/shared';
 import type { Request, RequestHandler, Response } from 'express';
-import { HttpError } from '../middleware/errors';
+import { HttpError } from '../services/httpError';
 import type { LeagueService } from '../services/league.service';
 import { gunzip, type EncodedJson } from '../snapshots/encodedJson';
 

@@ -1,7 +1,7 @@
 import { MINUTE } from '@football-filter/shared';
 import type { RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
-import { HttpError } from './errors';
+import { HttpError } from '../services/httpError';
 
 export const MAX_ATTEMPTS = 20;
 

@@ -2,6 +2,7 @@ import type { ErrorCode } from '@football-filter/shared';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { DatabaseUnavailableError } from '../db/database';
+import { HttpError } from '../services/httpError';
 
 const HTTP_STATUS: Record<ErrorCode, number> = {
     invalidRequest: 400,
@@ -17,16 +18,6 @@ const HTTP_STATUS: Record<ErrorCode, number> = {
 
 /** SQLSTATEs for text that PostgreSQL cannot hold, such as a NUL character. */
 const UNSTORABLE_TEXT = ['22021', '22P05'];
-
-/** Throw one anywhere under a route, and the caller gets `{ error: { code, message } }` with the fitting status. */
-export class HttpError extends Error {
-    constructor(
-        readonly code: ErrorCode,
-        message: string
-    ) {
-        super(message);
-    }
-}
 
 export const rejectUnknownPath: RequestHandler = (request) => {
     throw new HttpError('notFound', `There is no ${request.method} call at this path.`);

@@ -1,8 +1,8 @@
 import type { RequestHandler } from 'express';
 import type { FollowingServices } from '../services/following';
 import type { Session } from '../services/following/session.service';
+import { HttpError } from '../services/httpError';
 import { bearerToken } from './bearerToken';
-import { HttpError } from './errors';
 
 /** A handler that stands after `signedIn`, and so finds the session in `response.locals`. */
 export type SessionHandler<Body = unknown, Params = object> = RequestHandler<Params, unknown, Body, object, { session: Session }>;

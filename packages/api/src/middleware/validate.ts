@@ -1,7 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import express, { type NextFunction } from 'express';
 import type { z } from 'zod';
-import { HttpError } from './errors';
+import { HttpError } from '../services/httpError';
 
 const DEFAULT_BODY_LIMIT = '16kb';
 const MAX_LISTED_ISSUES = 10;

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { Router, type RequestHandler } from 'express';
 import expressStaticGzip from 'express-static-gzip';
-import { HttpError } from '../middleware/errors';
+import { HttpError } from '../services/httpError';
 import RESERVED_PATHS from './reservedPaths.json';
 
 /** Expo puts a hash of the content in the name of every file under these. */

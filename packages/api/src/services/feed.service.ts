@@ -2,7 +2,7 @@ import { hash, timingSafeEqual } from 'node:crypto';
 import type { Clock } from '@football-filter/shared';
 import { readFeedBody, UnreadableFile } from '../importers';
 import { RefusedCall, type IngestReport, type IngestService } from '../ingest';
-import { HttpError } from '../middleware/errors';
+import { HttpError } from './httpError';
 
 type FeedReceipt = IngestReport['matches'] &
     Pick<IngestReport, 'newTeams' | 'newLeagues'> & {

@@ -1,7 +1,7 @@
 import type { Kickoff } from '@football-filter/shared';
-import type { DeviceLocale } from '@/services/deviceLocale';
 import { calendarDayIn } from './calendarDays';
 import { countryName } from './countries';
+import type { DeviceLocale } from './deviceLocale';
 import type { Language } from './languages';
 
 export interface Formats {

@@ -1,7 +1,7 @@
 import type { Clock } from '@football-filter/shared';
 import { footballFile } from '@/db/footballFile';
+import { readDeviceLocale, type DeviceLocale } from '@/i18n/deviceLocale';
 import { backendAddress } from './backendAddress';
-import { readDeviceLocale, type DeviceLocale } from './deviceLocale';
 import { createFollowingServices, type FollowingServices } from './following';
 import { createFootballClient, type FootballClient } from './footballClient';
 import { FootballLibrary } from './footballLibrary';

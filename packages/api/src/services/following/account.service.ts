@@ -1,7 +1,7 @@
 import type { Credentials } from '@football-filter/shared';
 import bcrypt from 'bcrypt';
 import type { Database } from '../../db/database';
-import { HttpError } from '../../middleware/errors';
+import { HttpError } from '../httpError';
 import type { SessionService } from './session.service';
 
 const BCRYPT_COST = 11;

@@ -1,6 +1,6 @@
 import { MAX_FAVOURITES, type Clock, type FavouriteChoice } from '@football-filter/shared';
 import type { Database, Queryable } from '../../db/database';
-import { HttpError } from '../../middleware/errors';
+import { HttpError } from '../httpError';
 import type { Session } from './session.service';
 
 /**

@@ -2,9 +2,9 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 import { i18n } from '@/i18n';
+import type { DeviceLocale } from '@/i18n/deviceLocale';
 import { createFormats } from '@/i18n/formats';
 import { LANGUAGES, supportedLanguage, type Language } from '@/i18n/languages';
-import type { DeviceLocale } from '@/services/deviceLocale';
 import { onForeground } from '@/services/foreground';
 import { readStored, writeStored } from '@/services/storage';
 import type { AppThunk, RootState } from '../store';
