@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { space, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { lineColor } from './colorStyles';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
+const MARK_SIZE = 24;
 const MARKS = {
     radio: { true: 'check', false: null, mixed: null },
     checkbox: { true: 'checkbox-marked', false: 'checkbox-blank-outline', mixed: 'minus-box' },
@@ -28,21 +29,21 @@ export function ChoiceRow({ role, checked, onPress, style, children }: PropsWith
             onPress={onPress}
             style={[styles.row, lineColor(colors.outlineVariant), style]}
         >
-            <View style={styles.words}>{children}</View>
-            {mark && <Icon source={mark} size={24} color={checked ? colors.primary : colors.outline} />}
+            {children}
+            {mark && <Icon source={mark} size={MARK_SIZE} color={checked ? colors.primary : colors.outline} style={styles.mark} />}
         </Tappable>
     );
 }
 
 const styles = StyleSheet.create({
     row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.m,
+        justifyContent: 'center',
+        gap: 2,
         minHeight: TOUCH_TARGET,
-        paddingHorizontal: space.page,
+        paddingLeft: space.page,
+        paddingRight: space.page + MARK_SIZE + space.m,
         paddingVertical: space.m,
         borderBottomWidth: StyleSheet.hairlineWidth,
     },
-    words: { flex: 1, gap: 2 },
+    mark: { position: 'absolute', right: space.page },
 });

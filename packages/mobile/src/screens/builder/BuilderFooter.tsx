@@ -1,8 +1,8 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionButton, KeyboardStickyView, useIsCramped } from '@/components/common';
+import { ActionButton, fillColor, KeyboardStickyView, lineColor, useIsCramped } from '@/components/common';
 import { centredColumn, space, useAppTheme } from '@/styles';
 
 /** With room for the count to take a line of its own, as it does on a small phone or with large text. */
@@ -14,37 +14,43 @@ interface BuilderFooterProps {
     onRun(): void;
 }
 
-/** Pinned to the foot of the screen, and to the top of the keyboard, so that the count is seen while typing. */
-export function BuilderFooter({ disabled, onSave, onRun, children }: PropsWithChildren<BuilderFooterProps>): ReactElement {
+const FooterActions = memo(function FooterActions({ disabled, onSave, onRun }: BuilderFooterProps): ReactElement {
     const { t } = useTranslation();
-    const { colors } = useAppTheme();
     const cramped = useIsCramped();
+    return (
+        <View style={styles.actions}>
+            <ActionButton
+                pinned
+                mode="outlined"
+                label={t('builder.save')}
+                disabled={disabled}
+                onPress={onSave}
+                style={styles.action}
+            />
+            <ActionButton
+                pinned
+                icon={cramped ? undefined : 'play'}
+                label={t('filters.run')}
+                disabled={disabled}
+                onPress={onRun}
+                style={styles.action}
+            />
+        </View>
+    );
+});
+
+/** Pinned to the foot of the screen, and to the top of the keyboard, so that the count is seen while typing. */
+export function BuilderFooter({ children, ...actions }: PropsWithChildren<BuilderFooterProps>): ReactElement {
+    const { colors } = useAppTheme();
     const { bottom } = useSafeAreaInsets();
     return (
         <KeyboardStickyView
             offset={{ opened: bottom }}
-            style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.outlineVariant, paddingBottom: bottom }]}
+            style={[styles.footer, fillColor(colors.surface), lineColor(colors.outlineVariant), { paddingBottom: bottom }]}
         >
             <View style={styles.content}>
                 {children}
-                <View style={styles.actions}>
-                    <ActionButton
-                        pinned
-                        mode="outlined"
-                        label={t('builder.save')}
-                        disabled={disabled}
-                        onPress={onSave}
-                        style={styles.action}
-                    />
-                    <ActionButton
-                        pinned
-                        icon={cramped ? undefined : 'play'}
-                        label={t('filters.run')}
-                        disabled={disabled}
-                        onPress={onRun}
-                        style={styles.action}
-                    />
-                </View>
+                <FooterActions {...actions} />
             </View>
         </KeyboardStickyView>
     );

@@ -1,5 +1,4 @@
 import {
-    fromShownNumber,
     hasMatchCondition,
     joinsTwoTeams,
     modeOf,
@@ -10,10 +9,11 @@ import {
     type Measure,
 } from '@football-filter/shared';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { useCallback, type Dispatch, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common';
 import { isPercentage } from '@/i18n/measureUnits';
+import { draftActions, type DraftEdit } from '@/state/builder/draft';
 import { perMatchSteps, thresholdSteps } from '@/state/builder/steps';
 import { AggregationChoice, ComparatorChoice, type ChangeCriterion } from './choices';
 import { FieldRow } from './Field';
@@ -25,7 +25,7 @@ interface ConditionFieldsProps {
     measure: Measure;
     problems: CriterionProblems;
     change: ChangeCriterion;
-    onResetCondition(): void;
+    edit: Dispatch<DraftEdit>;
 }
 
 /** Says what the number is of, and how the two teams' numbers are joined. */
@@ -36,11 +36,13 @@ function thresholdLabel(t: TFunction, criterion: Criterion): string {
 }
 
 /** How the matches are combined, and what that must come to. Whatever the measure ignores is left out. */
-export function ConditionFields({ criterion, measure, problems, change, onResetCondition }: ConditionFieldsProps): ReactElement {
+export function ConditionFields({ criterion, measure, problems, change, edit }: ConditionFieldsProps): ReactElement {
     const { t } = useTranslation();
     const { measureKey, aggregation, comparator, threshold, perMatchComparator = 'gte', perMatchValue = NaN } = criterion;
     const label = thresholdLabel(t, criterion);
     const conditionProblem = problems.perMatchValue;
+    const typeThreshold = useCallback((shown: number) => edit(draftActions.thresholdTyped(shown)), [edit]);
+    const typeMatchValue = useCallback((value: number) => change({ perMatchValue: value }), [change]);
 
     return (
         <>
@@ -50,7 +52,11 @@ export function ConditionFields({ criterion, measure, problems, change, onResetC
             {conditionProblem?.code === 'conditionMissing' || conditionProblem?.code === 'yesNoCondition' ? (
                 <>
                     <ProblemNote problem={conditionProblem} />
-                    <ActionButton mode="outlined" label={t('builder.resetCondition')} onPress={onResetCondition} />
+                    <ActionButton
+                        mode="outlined"
+                        label={t('builder.resetCondition')}
+                        onPress={() => edit(draftActions.conditionReset())}
+                    />
                 </>
             ) : (
                 hasMatchCondition(criterion) &&
@@ -68,7 +74,7 @@ export function ConditionFields({ criterion, measure, problems, change, onResetC
                             value={perMatchValue}
                             unit={measure.kind === 'perMatch' && measure.percent ? '%' : undefined}
                             invalid={!!conditionProblem}
-                            onChange={(value) => change({ perMatchValue: value })}
+                            onChange={typeMatchValue}
                         />
                     </FieldRow>
                 )
@@ -82,7 +88,7 @@ export function ConditionFields({ criterion, measure, problems, change, onResetC
                     value={toShownNumber(criterion, threshold)}
                     unit={isPercentage(criterion) ? '%' : undefined}
                     invalid={!!problems.threshold}
-                    onChange={(value) => change({ threshold: fromShownNumber(criterion, value) })}
+                    onChange={typeThreshold}
                 />
             </FieldRow>
         </>

@@ -18,7 +18,8 @@ export const CriterionCard = memo(function CriterionCard(props: CriterionCardPro
     const { open, passing, candidates, onShownAt, ...editor } = props;
     const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const { id, criterion } = editor.card;
+    const { id, criterion, lastValid } = editor.card;
+    const valid = !needsFixing(criterion);
     const number = editor.position + 1;
 
     return (
@@ -26,14 +27,11 @@ export const CriterionCard = memo(function CriterionCard(props: CriterionCardPro
             role="group"
             aria-label={t('builder.criterion', { number })}
             onLayout={({ nativeEvent }) => open && onShownAt(id, nativeEvent.layout.y)}
-            style={[
-                styles.card,
-                open && lineColor(colors.primaryContainer),
-                !open && needsFixing(criterion) && lineColor(colors.error),
-            ]}
+            style={[styles.card, open && lineColor(colors.primaryContainer), !open && !valid && lineColor(colors.error)]}
         >
             <CriterionHeading
-                {...{ criterion, number, open, passing, candidates }}
+                criterion={open ? lastValid : criterion}
+                {...{ valid, number, open, passing, candidates }}
                 onPress={() => editor.edit(draftActions.cardToggled(id))}
             />
             {open && <CriterionEditor {...editor} />}

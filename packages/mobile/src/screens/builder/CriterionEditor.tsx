@@ -13,7 +13,7 @@ import { MatchesFields } from './MatchesFields';
 import { MeasureField } from './MeasureField';
 import { SubjectChoice } from './SubjectChoice';
 
-const { cardPutBack, cardRemoved, conditionReset, criterionChanged } = draftActions;
+const { cardPutBack, cardRemoved, criterionChanged } = draftActions;
 
 export interface CriterionEditorProps {
     card: DraftCard;
@@ -37,7 +37,7 @@ export const CriterionEditor = memo(function CriterionEditor({
     const measure = findMeasure(measureKey);
     const problems = validateDraftCriterion(criterion);
     const change = useCallback<ChangeCriterion>((fields) => edit(criterionChanged(fields)), [edit]);
-    const fields = { criterion, problems, change };
+    const fields = { criterion, problems, change, edit };
 
     const remove = (): void => {
         edit(cardRemoved());
@@ -56,8 +56,8 @@ export const CriterionEditor = memo(function CriterionEditor({
                     problem={problems.measureKey?.code}
                     change={change}
                 />
-                {measure && <ConditionFields {...fields} measure={measure} onResetCondition={() => edit(conditionReset())} />}
-                {measure && measure.kind !== 'table' && <MatchesFields {...fields} edit={edit} />}
+                {measure && <ConditionFields {...fields} measure={measure} />}
+                {measure && measure.kind !== 'table' && <MatchesFields {...fields} />}
             </View>
             <CardActions
                 canMirror={subject === 'home' || subject === 'away'}

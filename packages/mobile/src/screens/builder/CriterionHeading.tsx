@@ -1,11 +1,10 @@
 import type { Criterion } from '@football-filter/shared';
-import { useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fillColor, Icon, MutedText, Tappable, Text, ToneChip } from '@/components/common';
 import { useFormats } from '@/hooks/useFormats';
 import { useCriterionWording } from '@/i18n/describeCriterion';
-import { needsFixing } from '@/state/builder/draft';
 import { MODEST_SCALE, space, tabular, useAppTheme } from '@/styles';
 
 export interface AloneCount {
@@ -16,21 +15,27 @@ export interface AloneCount {
 
 interface CriterionHeadingProps extends AloneCount {
     criterion: Criterion;
+    valid: boolean;
     number: number;
     open: boolean;
     onPress(): void;
 }
 
 /** The sentence and what it lets through. Folded, it is the whole card. */
-export function CriterionHeading({ criterion, number, open, passing, candidates, onPress }: CriterionHeadingProps): ReactElement {
+export function CriterionHeading({
+    criterion,
+    valid,
+    number,
+    open,
+    passing,
+    candidates,
+    onPress,
+}: CriterionHeadingProps): ReactElement {
     const { t } = useTranslation();
     const { colors, tints } = useAppTheme();
     const formats = useFormats();
     const wording = useCriterionWording();
-    const valid = !needsFixing(criterion);
-    // A half-typed number has no sentence, and a shorter one would move the field that is being typed in.
-    const [lastValid, setLastValid] = useState(criterion);
-    if (valid && lastValid !== criterion) setLastValid(criterion);
+    const sentence = useMemo(() => wording.sentence(criterion), [wording, criterion]);
 
     return (
         <Tappable
@@ -49,7 +54,7 @@ export function CriterionHeading({ criterion, number, open, passing, candidates,
                 color={valid ? colors.onSurface : colors.onSurfaceVariant}
                 style={open ? styles.hero : styles.folded}
             >
-                {wording.sentence(open && !valid ? lastValid : criterion)}
+                {sentence}
             </Text>
 
             <View style={styles.reach}>

@@ -1,6 +1,6 @@
 import { MAX_CRITERIA, validateDraft } from '@football-filter/shared';
 import { router } from 'expo-router';
-import { useCallback, useEffect, useMemo, useReducer, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useReducer, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { FormPage, InlineNote, ScreenTitle } from '@/components/common';
@@ -33,6 +33,9 @@ export function FilterBuilder(start: StartingPoint): ReactElement {
     const [typedName, setTypedName] = useState<string>();
     const [page, onShownAt] = useRevealOpenCard(draft.cards[0]?.id);
 
+    // An open card fills a phone's screen, so the panel under it can wait for the first paint.
+    const painted = useDeferredValue(true, draft.openId === null);
+
     const query = useMemo(() => queryOf(draft), [draft]);
     const { origin, filter, unsaved, current } = useDraftOrigin(start, query);
     const counts = useLiveCounts(draft);
@@ -48,7 +51,7 @@ export function FilterBuilder(start: StartingPoint): ReactElement {
         if (draft.refusals > 0) tell(t('builder.full', { maxCriteria: MAX_CRITERIA }));
     }, [draft.refusals, t, tell]);
 
-    // New header actions redraw the whole navigator, so they must not change with each key press.
+    // The header's and the footer's actions stay the same through every edit, since new ones would redraw the navigator.
     const latest = useRef({ filter: current, run, lookBack });
     useEffect(() => {
         latest.current = { filter: current, run, lookBack };
@@ -57,6 +60,8 @@ export function FilterBuilder(start: StartingPoint): ReactElement {
         Keyboard.dismiss();
         latest.current[screen](latest.current.filter);
     }, []);
+    const runDraft = useCallback(() => open('run'), [open]);
+    const askForName = useCallback(() => setStep('naming'), []);
     const actions = useMemo(
         () => [
             { icon: 'history', label: t('filters.lookBack'), disabled: invalid, onPress: () => open('lookBack') },
@@ -86,14 +91,16 @@ export function FilterBuilder(start: StartingPoint): ReactElement {
                     />
                 ))}
                 <AddCriterion full={draft.cards.length >= MAX_CRITERIA} edit={edit} />
-                <FixturesPanel
-                    daysAhead={draft.daysAhead}
-                    daysInvalid={problems.some(({ field }) => field === 'daysAhead')}
-                    leagueIds={draft.leagueIds}
-                    edit={edit}
-                />
+                {painted && (
+                    <FixturesPanel
+                        daysAhead={draft.daysAhead}
+                        daysInvalid={problems.some(({ field }) => field === 'daysAhead')}
+                        leagueIds={draft.leagueIds}
+                        edit={edit}
+                    />
+                )}
             </FormPage>
-            <BuilderFooter disabled={invalid} onSave={() => setStep('naming')} onRun={() => open('run')}>
+            <BuilderFooter disabled={invalid} onSave={askForName} onRun={runDraft}>
                 <LiveCount counts={counts} daysAhead={draft.daysAhead} problem={problems[0]} />
             </BuilderFooter>
 

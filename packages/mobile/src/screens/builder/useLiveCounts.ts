@@ -1,5 +1,5 @@
 import { validateDraft, type FilterQuery } from '@football-filter/shared';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useFootballIndex } from '@/hooks/useFootball';
 import { useNow } from '@/hooks/useNow';
 import { queryOf, type Draft } from '@/state/builder/draft';
@@ -15,21 +15,20 @@ export interface LiveCounts {
 
 const hasValidDays = (query: FilterQuery): boolean => validateDraft(query).every(({ field }) => field !== 'daysAhead');
 
-/** Counts a moment behind the draft, so that a key press is on screen before the engine runs. */
+/** Counts in the same render as the edit: the engine remembers every other criterion, and takes less than a second render would. */
 export function useLiveCounts(draft: Draft): LiveCounts {
     const index = useFootballIndex();
     const now = useNow();
-    const settled = useDeferredValue(draft);
 
     return useMemo(() => {
-        const query = queryOf(settled);
+        const query = queryOf(draft);
         const { candidateCount, matches } = index.run(query, now);
         const alone = candidateCount > 0 && hasValidDays(query) ? index.countAlone(query, now) : [];
         return {
             candidates: candidateCount,
             matches: matches.length,
             emptiedBy: alone.indexOf(0),
-            alone: Object.fromEntries(settled.cards.map(({ id }, position) => [id, alone[position]])),
+            alone: Object.fromEntries(draft.cards.map(({ id }, position) => [id, alone[position]])),
         };
-    }, [index, now, settled]);
+    }, [index, now, draft]);
 }

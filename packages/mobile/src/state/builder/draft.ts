@@ -1,6 +1,7 @@
 import {
     changeCriterion,
     forOtherTeam,
+    fromShownNumber,
     MAX_CRITERIA,
     newCriterion,
     validateDraftCriterion,
@@ -12,6 +13,8 @@ import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 export interface DraftCard {
     id: string;
     criterion: Criterion;
+    /** Heads the open card while a number is half typed, since a shorter sentence would move the field. */
+    lastValid: Criterion;
 }
 
 export interface Draft {
@@ -25,7 +28,7 @@ export interface Draft {
     refusals: number;
 }
 
-const cardOf = (criterion: Criterion): DraftCard => ({ id: nanoid(), criterion });
+const cardOf = (criterion: Criterion): DraftCard => ({ id: nanoid(), criterion, lastValid: criterion });
 
 export const needsFixing = (criterion: Criterion): boolean => Object.keys(validateDraftCriterion(criterion)).length > 0;
 
@@ -53,7 +56,9 @@ function insert(draft: Draft, card: DraftCard, position: number): void {
 function editing<Payload>(edit: (card: DraftCard, payload: Payload, draft: Draft) => void) {
     return (draft: Draft, { payload }: PayloadAction<Payload>): void => {
         const card = draft.cards.find(({ id }) => id === draft.openId);
-        if (card) edit(card, payload, draft);
+        if (!card) return;
+        edit(card, payload, draft);
+        if (!needsFixing(card.criterion)) card.lastValid = card.criterion;
     };
 }
 
@@ -85,16 +90,19 @@ export const { reducer: draftReducer, actions: draftActions } = createSlice({
         criterionChanged: editing<Partial<Criterion>>((card, change) => {
             card.criterion = changeCriterion(card.criterion, change);
         }),
+        thresholdTyped: editing<number>((card, shown) => {
+            card.criterion = changeCriterion(card.criterion, { threshold: fromShownNumber(card.criterion, shown) });
+        }),
         /** Taken as it is, so that the 1 on the way to 10 is not corrected under the user's fingers. */
-        windowTyped: editing<number>(({ criterion }, window) => {
-            criterion.window = window;
+        windowTyped: editing<number>((card, window) => {
+            card.criterion = { ...card.criterion, window };
         }),
         conditionReset: editing<void>((card) => {
             const { perMatchComparator, perMatchValue } = changeCriterion(
                 { ...card.criterion, aggregation: 'avg' },
                 { aggregation: 'count' }
             );
-            Object.assign(card.criterion, { perMatchComparator, perMatchValue });
+            card.criterion = { ...card.criterion, perMatchComparator, perMatchValue };
         }),
 
         daysEntered(draft, { payload: daysAhead }: PayloadAction<number>) {

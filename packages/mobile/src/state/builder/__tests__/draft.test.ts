@@ -28,7 +28,7 @@ it('leaves no bad number in a field that it hides', () => {
 });
 
 it('never holds more criteria than a filter may', () => {
-    const putBack = to.cardPutBack({ card: { id: 'removed', criterion: newCriterion() }, position: 0 });
+    const putBack = to.cardPutBack({ card: after().cards[0], position: 0 });
     const additions = [to.cardAdded({}), to.cardDuplicated(), to.cardMirrored(), putBack];
     const { cards, refusals } = after(...Array(MAX_CRITERIA - 1).fill(to.cardDuplicated()), ...additions);
     expect([cards.length, refusals]).toEqual([MAX_CRITERIA, additions.length]);
