@@ -16,6 +16,7 @@ export function FoundList<Item>({ search, ...props }: LongListProps<Item> & { se
     return (
         <LongList
             ref={list}
+            contentKey={search}
             maintainVisibleContentPosition={LET_ROWS_MOVE}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"

@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, type ReactElement, type Ref } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-/** More than the tallest screen shows. */
-const FIRST_ROWS = 40;
+/** No row is lower than this, in pixels. */
+const LOWEST_ROW = 36;
 /** In pixels, FlashList's default on a phone. */
 const LOOK_AHEAD = 250;
 /** FlashList fills its first screen two rows at a time, laying out after each pair. Low rows can come at once. */
@@ -13,14 +14,17 @@ export interface LongListProps<Item> extends FlashListProps<Item> {
     data: readonly Item[];
     /** Whether a few rows fill the screen. */
     tallRows?: boolean;
+    /** Changes when the list starts again from its top with other rows. */
+    contentKey?: string;
 }
 
 /** A list that may have thousands of rows. Whatever lies beyond the screen's edge waits for the first paint. */
-export function LongList<Item>({ data, tallRows, ...props }: LongListProps<Item>): ReactElement {
-    const painted = useDeferredValue(true, false);
+export function LongList<Item>({ data, tallRows, contentKey = '', ...props }: LongListProps<Item>): ReactElement {
+    const { height } = useWindowDimensions();
+    const painted = useDeferredValue<string | null>(contentKey, null) === contentKey;
     return (
         <FlashList
-            data={painted ? data : data.slice(0, (props.initialScrollIndex ?? 0) + FIRST_ROWS)}
+            data={painted ? data : data.slice(0, (props.initialScrollIndex ?? 0) + Math.ceil(height / LOWEST_ROW))}
             drawDistance={painted ? LOOK_AHEAD : 0}
             overrideProps={tallRows ? undefined : AT_ONCE}
             {...props}

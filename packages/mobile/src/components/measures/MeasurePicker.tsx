@@ -1,10 +1,11 @@
-import { MEASURE_CATEGORIES, MEASURE_KEYS, MEASURES, type MeasureCategory, type MeasureKey } from '@football-filter/shared';
+import { MEASURE_KEYS, MEASURES, type MeasureCategory, type MeasureKey } from '@football-filter/shared';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFootballIndex } from '@/hooks/useFootball';
 import { useFormats } from '@/hooks/useFormats';
 import { useCriterionWording } from '@/i18n/describeCriterion';
-import { Chip, ChipRow, EmptyNotice, FoundList, PickerSheet, SearchField } from '../common';
+import { EmptyNotice, FoundList, PickerSheet, SearchField } from '../common';
+import { CategoryChips } from './CategoryChips';
 import { CategoryHeading } from './CategoryHeading';
 import { MeasureRow } from './MeasureRow';
 import { lineRow, measureRow, rowsByCategory, type MeasureListRow } from './measureRows';
@@ -86,7 +87,6 @@ export function MeasurePicker({
         return <MeasureRow {...row} name={`${name}: ${line}`} chosen={false} onChoose={chooseLine} />;
     }
 
-    const categories = MEASURE_CATEGORIES.filter((each) => measures.some((key) => MEASURES[key].category === each));
     return (
         <PickerSheet
             title={t('builder.measures.title')}
@@ -94,16 +94,7 @@ export function MeasurePicker({
             controls={
                 <>
                     <SearchField label={t('builder.measures.search')} value={query} onChange={searchAll} />
-                    <ChipRow label={t('builder.measures.category')}>
-                        {[null, ...categories].map((each) => (
-                            <Chip
-                                key={each ?? 'all'}
-                                label={each ? wording.categoryName(each) : t('builder.measures.all')}
-                                selected={each === category}
-                                onPress={() => setCategory(each)}
-                            />
-                        ))}
-                    </ChipRow>
+                    <CategoryChips measures={measures} value={category} onChange={setCategory} />
                 </>
             }
         >
