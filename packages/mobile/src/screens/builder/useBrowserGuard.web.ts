@@ -2,9 +2,9 @@ import { router, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
 /** Going to these leaves the builder on the stack. */
-const KEEP_THE_DRAFT = ['/builder', '/results'];
+const KEEP_THE_DRAFT = ['/builder', '/results', '/look-back'];
 
-/** Has the browser ask before it closes or reloads the page, and turns its back button into the app's, which asks too. */
+/** Turns the browser's back button into the app's, which asks before it discards a draft. */
 export function useBrowserGuard(unsaved: boolean): void {
     const screen = useNavigation();
     useEffect(() => {
@@ -16,7 +16,6 @@ export function useBrowserGuard(unsaved: boolean): void {
             router.back();
         };
         const listening = new AbortController();
-        window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal: listening.signal });
         // Older browsers have no way to hold their back button.
         window.navigation?.addEventListener('navigate', goBackInApp, { signal: listening.signal });
         return () => listening.abort();
