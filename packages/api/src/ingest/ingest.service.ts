@@ -3,9 +3,10 @@ import type { CatalogueLeague } from '../catalogue';
 import type { Database, Queryable } from '../db/database';
 import { groupBy } from '../utils/collections';
 import { checkBatch } from './checks';
+import { saveFeedCall, settleFeedCall, type FeedResult, type SavedCall } from './feedCalls';
 import { foldRepeats } from './matches/repeats';
 import type { Batch } from './records';
-import { refreshRegion, refreshRegions, type Writer } from './refreshRegions';
+import { inDerivingOrder, refreshRegion, type Write, type Writer } from './refreshRegion';
 import type { IngestReport } from './report';
 import { readLeagues } from './served/leagues.store';
 import type { MatchChange } from './served/matches.store';
@@ -13,7 +14,6 @@ import { findStaleRegion, RULES_VERSION } from './served/regions.store';
 import { splitByRegion } from './sources/source';
 import { deleteSources, versionTable } from './sources/sources.store';
 import { summariseSources, type SourceSummary } from './sources/summaries';
-import { storeFeedCall, type FeedResult } from './storeFeedCall';
 import { RefusedFiles, storeFiles, type FileVersion, type SourceFile } from './storeFiles';
 
 export type StoreOutcome = { state: 'stored'; report: IngestReport } | { state: 'refused'; reason: string };
@@ -111,13 +111,23 @@ export function createIngestService({ database, clock, onMatchesChanged }: Inges
 
         async takeFeedCall(unchecked, { everyMatch }) {
             const { batch, keptLines } = foldRepeats(checkBatch(unchecked));
-            const result = await write(async (writer) => {
-                const stored = await storeFeedCall(writer, batch);
-                keptLines.forEach((kept, line) => stored.ids.has(kept) && stored.ids.set(line, stored.ids.get(kept)!));
-                if (everyMatch) requireEveryMatch(unchecked, stored);
-                return stored;
+            async function settle(call: SavedCall, inTurn: Write): Promise<FeedResult> {
+                const { ids, report } = await settleFeedCall(call, inTurn);
+                for (const [line, kept] of keptLines) if (ids.has(kept)) ids.set(line, ids.get(kept)!);
+                return { ids, report };
+            }
+
+            const { call, settled } = await write(async (writer) => {
+                const call = await saveFeedCall(writer, batch);
+                const mayBeRefused = everyMatch && call.entries.filter(({ matchId }) => matchId).length < unchecked.matches.length;
+                // Otherwise each region gets a transaction of its own, which lets requests in between.
+                if (call.regions.length > 1 && !mayBeRefused) return { call };
+                const settled = await settle(call, (work) => work(writer));
+                if (everyMatch) requireEveryMatch(unchecked, settled);
+                return { call, settled };
             });
-            if (result.derived) await catchUp();
+            const result = settled ?? (await settle(call, write));
+            await catchUp();
             return result;
         },
 
@@ -130,8 +140,8 @@ export function createIngestService({ database, clock, onMatchesChanged }: Inges
                 const stored = await writer.database.query<{ path: string }>('SELECT path FROM sources ORDER BY path COLLATE "C"');
                 const paths = stored.map(({ path }) => path).filter(isMeant);
                 const doubts: string[] = [];
-                for await (const { disputes } of refreshRegions(writer, await deleteSources(writer.database, paths))) {
-                    doubts.push(...disputes.map(({ message }) => message));
+                for (const region of inDerivingOrder(await deleteSources(writer.database, paths))) {
+                    doubts.push(...(await refreshRegion(writer, region)).disputes.map(({ message }) => message));
                 }
                 return { paths, doubts };
             });

@@ -2,7 +2,7 @@ import { distinct } from '../utils/collections';
 import type { Conflict } from './matches/combineStatements';
 import type { Statement } from './matches/statement';
 import type { Batch, LineRemark } from './records';
-import type { RefreshedRegion } from './refreshRegions';
+import type { RefreshedRegion } from './refreshRegion';
 import { NO_LINE } from './sources/source';
 
 export interface ChangeCounts {

@@ -2,7 +2,7 @@ import type { Queryable } from '../db/database';
 import { addTo } from '../utils/collections';
 import type { Dispute } from './derive';
 import type { Batch, LineRemark } from './records';
-import { refreshRegions, type Writer } from './refreshRegions';
+import { inDerivingOrder, refreshRegion, type Writer } from './refreshRegion';
 import { finishReport, reportMatches, reportSources, startReport, type IngestReport } from './report';
 import { FEED_PATH, joinRegions, NO_LINE, RECORD_LISTS, splitByRegion, type Records } from './sources/source';
 import {
@@ -43,7 +43,8 @@ export async function storeFiles(writer: Writer, files: SourceFile[]): Promise<M
     for (const file of files) regions.push(...(await saveVersion(writer, file, reports.get(file.path)!)));
 
     const reasons = new Map<string, string[]>();
-    for await (const region of refreshRegions(writer, regions)) {
+    for (const code of inDerivingOrder(regions)) {
+        const region = await refreshRegion(writer, code);
         for (const dispute of region.disputes) {
             const { withheld, served, message } = dispute;
             const newcomer = [withheld, served].find(({ path }) => reports.has(path));

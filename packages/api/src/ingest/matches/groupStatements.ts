@@ -48,7 +48,8 @@ function movedMatchTest(statements: Statement[]): SameMatchTest {
     return (one, other) => {
         const [known, news] = hasResult(one) ? [one, other] : [other, one];
         const [first, second] = [known, news].map((set) => set.find(({ record }) => isResult(record)) ?? set[0]);
-        if (first.leagueId !== second.leagueId || first.home !== second.home) return false;
+        if (first.leagueId !== second.leagueId || first.home !== second.home || first.record.season !== second.record.season)
+            return false;
 
         const { hasRepeats, coverage } = habitsOf(first.leagueId);
         const covers = (set: Statement[], { record }: Statement): boolean =>

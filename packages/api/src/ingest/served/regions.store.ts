@@ -17,7 +17,7 @@ export interface RegionClubs {
 }
 
 export async function loadRegistry(database: Queryable, region: string): Promise<NameRegistry> {
-    const [row] = await database.query<{ registry: Record<keyof NameRegistry, [string, string][]> }>(
+    const [row] = await database.query<{ registry: Partial<Record<keyof NameRegistry, [string, string][]>> }>(
         'SELECT registry FROM regions WHERE code = $1',
         [region]
     );
@@ -50,6 +50,15 @@ export async function saveRegion(
     );
 }
 
+/** So that they are derived even if this process ends before it gets to them. */
+export async function markStale(database: Queryable, regions: string[]): Promise<void> {
+    if (regions.length === 0) return;
+    await database.query(
+        `INSERT INTO regions SELECT unnest($1::text[]), '{}' ON CONFLICT (code) DO UPDATE SET derived_with = NULL`,
+        [regions]
+    );
+}
+
 /** The next region to derive again, if there is one. Countries come first. */
 export async function findStaleRegion(database: Queryable): Promise<string | undefined> {
     const [row] = await database.query<{ code: string }>(
@@ -66,6 +75,6 @@ export async function hasImports(database: Queryable): Promise<boolean> {
 
 /** For each id that sources call a league by, the one that it is served under. */
 export async function loadLeagueIds(database: Queryable): Promise<Map<string, string>> {
-    const rows = await database.query<{ pairs: [string, string][] }>(`SELECT registry -> 'leagues' AS pairs FROM regions`);
-    return new Map(rows.flatMap(({ pairs }) => pairs));
+    const rows = await database.query<{ pairs: [string, string][] | null }>(`SELECT registry -> 'leagues' AS pairs FROM regions`);
+    return new Map(rows.flatMap(({ pairs }) => pairs ?? []));
 }

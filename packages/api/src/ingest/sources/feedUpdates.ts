@@ -19,25 +19,24 @@ export interface FeedUpdate {
     sent: MatchRecord;
     before: FeedRecord | undefined;
     after: FeedRecord;
+    /** Only a change to the `match` needs deriving. */
+    change: 'none' | 'updatedAt' | 'liveScore' | 'match';
     /** Why what was sent is not taken. */
     refusal?: string;
 }
 
 /** What changes while a match is in play, and changes no snapshot. */
-const LIVE_FIELDS = { status: 'live', minute: null, ...NO_FIGURES };
+const LIVE_FIELDS = { status: null, minute: null, updatedAt: null, ...NO_FIGURES };
 
 /** Finds the stored record that each sent match is news of, and brings it up to date. */
 export function updateFeed(stored: FeedRecord[], call: MatchRecord[], leaguesWithRepeats: Set<string>): FeedUpdate[] {
     const earlier = findEarlier(stored, call, leaguesWithRepeats);
-    return call.map((sent) => {
+    return call.map((sent): FeedUpdate => {
         const before = earlier.get(sent);
         const refusal = before && refusalOf(before, sent);
-        if (refusal) return { sent, before, after: before, refusal };
-        return {
-            sent,
-            before,
-            after: { ...(before ? withGapsFilled(sent, before) : sent), line: NO_LINE, key: before?.key ?? randomUUID() },
-        };
+        if (refusal) return { sent, before, after: before, change: 'none', refusal };
+        const after = { ...(before ? withGapsFilled(sent, before) : sent), line: NO_LINE, key: before?.key ?? randomUUID() };
+        return { sent, before, after, change: before ? changeBetween(before, after) : 'match' };
     });
 }
 
@@ -45,14 +44,10 @@ function feedKeyOf(match: MatchRecord): string {
     return `${match.leagueId} ${pairingKey(match)}`;
 }
 
-export function changesRecord({ before, after }: FeedUpdate, ignored: object = {}): boolean {
-    return !before || !haveSameFields(before, after, ignored);
-}
-
-/** Whether more has changed than the minute and the score of a match in play. */
-export function needsDeriving(update: FeedUpdate): boolean {
-    const staysInPlay = update.before && isInPlay(update.before.status) && isInPlay(update.after.status);
-    return changesRecord(update, { updatedAt: null, ...(staysInPlay && LIVE_FIELDS) });
+function changeBetween(before: FeedRecord, after: FeedRecord): FeedUpdate['change'] {
+    if (haveSameFields(before, after, { updatedAt: null })) return before.updatedAt === after.updatedAt ? 'none' : 'updatedAt';
+    const staysInPlay = isInPlay(before.status) && isInPlay(after.status);
+    return staysInPlay && haveSameFields(before, after, LIVE_FIELDS) ? 'liveScore' : 'match';
 }
 
 function findEarlier(stored: FeedRecord[], call: MatchRecord[], leaguesWithRepeats: Set<string>): Map<MatchRecord, FeedRecord> {

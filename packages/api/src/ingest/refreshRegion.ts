@@ -18,6 +18,8 @@ export interface Writer {
     onMatchesChanged(changes: MatchChange[]): Promise<void>;
 }
 
+export type Write = <Result>(work: (writer: Writer) => Promise<Result>) => Promise<Result>;
+
 /** A region as it is served now, and what is new in that. */
 export interface RefreshedRegion extends DerivedRegion {
     addedMatchIds: Set<string>;
@@ -26,12 +28,12 @@ export interface RefreshedRegion extends DerivedRegion {
     newLeagueIds: Set<string>;
 }
 
-/** Derives each region from its stored sources, and stores what differs. Countries come before the competitions between them. */
-export async function* refreshRegions(writer: Writer, regions: string[]): AsyncGenerator<RefreshedRegion> {
-    const inOrder = distinct(regions).sort((one, other) => Number(one === INTERNATIONAL) - Number(other === INTERNATIONAL));
-    for (const region of inOrder) yield refreshRegion(writer, region);
+/** Countries come before the competitions between them, which need their teams. */
+export function inDerivingOrder(regions: string[]): string[] {
+    return distinct(regions).sort((one, other) => Number(one === INTERNATIONAL) - Number(other === INTERNATIONAL));
 }
 
+/** Derives a region from its stored sources, and stores what differs. */
 export async function refreshRegion({ database, onMatchesChanged }: Writer, region: string): Promise<RefreshedRegion> {
     const feedRows = await loadFeedOfRegion(database, region);
     const sources = await withStatistics(database, withFeed(await loadSourcesOfRegion(database, region), feedRows));
@@ -50,7 +52,7 @@ export async function refreshRegion({ database, onMatchesChanged }: Writer, regi
     await saveFeedRows(database, relinkedRows(feedRows, derived));
     await saveRegion(database, region, names.registry, {
         teams: [...names.teams.values()],
-        aliasLists: aliasListsOf(derived.sources.filter(() => !domestic)),
+        aliasLists: domestic ? [] : aliasListsOf(derived.sources),
     });
 
     const wasServed = known.filter(({ servedAs }) => servedAs);
@@ -58,6 +60,7 @@ export async function refreshRegion({ database, onMatchesChanged }: Writer, regi
         new Set(wasServed.map(({ id }) => id)),
         new Set(wasServed.flatMap(({ homeId, awayId }) => [homeId, awayId])),
     ];
+    domestic?.teams.forEach(({ id }) => teamIds.add(id));
     const earlier = new Map(before.map((match) => [match.id, match]));
     return {
         ...derived,
@@ -65,9 +68,7 @@ export async function refreshRegion({ database, onMatchesChanged }: Writer, regi
         changedMatchIds: new Set(
             after.filter((match) => !earlier.has(match.id) || !haveSameFields(match, earlier.get(match.id)!)).map(({ id }) => id)
         ),
-        newTeamIds: new Set(
-            [...names.teams.keys()].filter((id) => !teamIds.has(id) && !domestic?.teams.some((team) => team.id === id))
-        ),
+        newTeamIds: new Set([...names.teams.keys()].filter((id) => !teamIds.has(id))),
         newLeagueIds: new Set(newLeagueIds),
     };
 }
