@@ -6,5 +6,5 @@ export { CATALOGUE, CONTINENTS, findLeague } from './leagues';
 export { countrySearchNamesOf, likelyLeagues, rankOf, searchNamesOf } from './listing';
 export { countryNamed, leaguesNamed, nameKey } from './names';
 export { hasOtherProviderId, providerOf } from './providerIds';
-export { ageGroupOf, readTitle } from './titles';
+export { ageGroupOf, readTitle, type Title } from './titles';
 export type { CatalogueLeague, Category, LeagueMention } from './types';

@@ -53,7 +53,7 @@ export function evidenceFor(one: NamedLeague, other: NamedLeague): Evidence | un
     if (ours.matches === 0 || theirs.matches === 0) return sharedTeams(one, other, pairs);
 
     // One that has only some of the other's matches, although it has shown all its teams, is one of the other's groups.
-    const isSameGroup = one.group !== '' && one.group === other.group;
+    const isSameGroup = one.title.group !== '' && one.title.group === other.title.group;
     const isWithin = ({ matches, twins }: TwinCount): boolean => 2 * twins > matches;
     const isSampleOf = (named: NamedLeague, count: TwinCount): boolean =>
         isWithin(count) && (isSameGroup || !seasonsOf(named).some(showsAllTeams));

@@ -1,4 +1,4 @@
-import { findLeague, leagueFor, readTitle, type CatalogueLeague } from '../../catalogue';
+import { findLeague, leagueFor, readTitle, type CatalogueLeague, type Title } from '../../catalogue';
 import { addTo, distinct, groupBy } from '../../utils/collections';
 import type { CompetitionRecord, MatchRecord } from '../records';
 import { readNameParts } from '../teams/names';
@@ -9,8 +9,7 @@ export interface NamedLeague {
     league: CatalogueLeague;
     isListed: boolean;
     providerIds: string[];
-    /** The `a` of `Serie D Group A`. */
-    group: string;
+    title: Title;
     matches: MatchRecord[];
     /** Each is a source's path and a season in which that source has matches of it. */
     sourceSeasons: Set<string>;
@@ -38,7 +37,7 @@ export function namedLeagues(sources: SourceRecords[]): NamedLeague[] {
             league,
             isListed: listed !== undefined,
             providerIds: distinct(records.flatMap(({ providerId }) => providerId ?? [])),
-            group: readTitle(league.name, league.countryCode).group,
+            title: readTitle(league.name, league.countryCode),
             matches,
             sourceSeasons: new Set(
                 ofSources.flatMap((part) =>

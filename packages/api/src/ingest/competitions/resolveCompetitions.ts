@@ -1,5 +1,5 @@
 import { hasOtherProviderId, providerOf } from '../../catalogue';
-import { anyPair, groupBy } from '../../utils/collections';
+import { anyPair, distinct, groupBy } from '../../utils/collections';
 import { evidenceFor } from './evidence';
 import { likelyPairs, type LeaguePair } from './likelyPairs';
 import { namedLeagues, type NamedLeague } from './namedLeagues';
@@ -10,7 +10,7 @@ interface Link {
     reason: string;
 }
 
-/** Decides which of a region's league ids mean one competition: by a provider's id, else by the matches or teams that they share. */
+/** Decides which of a region's league ids mean one competition: by a provider's id, shared matches or teams, or tier and name. */
 export function resolveCompetitions(sources: SourceRecords[]): Competitions {
     const named = namedLeagues(sources);
     const groups = new Map(named.map((each) => [each, { members: [each], reasons: [] as string[] }]));
@@ -44,7 +44,25 @@ function linksAmong(named: NamedLeague[]): Link[] {
         const evidence = areApart(...pair) ? undefined : evidenceFor(...pair);
         return evidence ? { pair, ...evidence } : [];
     });
-    return [...byProviderId, ...byEvidence.sort((one, other) => other.weight - one.weight)];
+    return [...byProviderId, ...byEvidence.sort((one, other) => other.weight - one.weight), ...linksByTier(named)];
+}
+
+/** `Serie B` and, in another season, `Liga Pro Serie B`. The tier alone is not enough, since a tier may have several leagues. */
+function linksByTier(named: NamedLeague[]): Link[] {
+    const tiered = named.filter(({ league, matches }) => league.tier !== null && matches.length > 0);
+    const years = new Map(tiered.map((each) => [each, distinct(each.matches.map(({ season }) => parseInt(season)))]));
+    const holdsName = (long: NamedLeague, short: NamedLeague): boolean =>
+        short.title.words.every((word) => long.title.words.includes(word));
+
+    return [...groupBy(tiered, ({ league, title }) => `${league.tier} ${title.group}`).values()].flatMap((ofTier) =>
+        ofTier.flatMap((other, position) =>
+            ofTier
+                .slice(0, position)
+                .filter((one) => holdsName(one, other) || holdsName(other, one))
+                .filter((one) => !years.get(one)!.some((year) => years.get(other)!.includes(year)))
+                .map((one): Link => ({ pair: [one, other], reason: 'the same tier and a like name' }))
+        )
+    );
 }
 
 function areApart(one: NamedLeague, other: NamedLeague): boolean {
@@ -55,7 +73,7 @@ function areApart(one: NamedLeague, other: NamedLeague): boolean {
         a.countryCode !== b.countryCode ||
         a.category !== b.category ||
         (a.tier !== null && b.tier !== null && a.tier !== b.tier) ||
-        (one.group !== '' && other.group !== '' && one.group !== other.group) ||
+        (one.title.group !== '' && other.title.group !== '' && one.title.group !== other.title.group) ||
         anyPair(one.providerIds, other.providerIds, (x, y) => providerOf(x) === providerOf(y)) ||
         one.providerIds.some((providerId) => hasOtherProviderId(b.id, providerId)) ||
         other.providerIds.some((providerId) => hasOtherProviderId(a.id, providerId)) ||

@@ -42,6 +42,11 @@ describe('two names are one competition', () => {
         expect(leagueIds(...sources)).toHaveLength(1);
     });
 
+    it('by their tier and a like name, in different seasons', () => {
+        const later = file('Acme Liga B', roundRobin(SOUTH, '2026-08-15'), { tier: 3 });
+        expect(leagueIds(later, file('Liga B', roundRobin(NORTH), { tier: 3 }))).toHaveLength(1);
+    });
+
     it('by their tier and one match’s teams, which without the tier would be too few', () => {
         const later = roundRobin(NORTH, '2026-08-15').slice(0, 1);
         const whole = file('Third League', roundRobin(NORTH), { tier: 3 });
