@@ -7,7 +7,7 @@ import { statisticsAdder } from './matches/statistics';
 import { resolveReferees } from './referees';
 import { assignMatchIds, type KnownMatch } from './registry/matchIds';
 import { resolveNames, type NameRegistry, type Names, type Team } from './resolveNames';
-import { deriveSeasons, type LeagueSeason } from './seasons';
+import { deriveSeasons, type LeagueSeason } from './seasons/deriveSeasons';
 import { rankSources, type RankedSource, type Source, type SourceRemark } from './sources/source';
 
 /** All that is remembered of the past, since phones hold ids. */

@@ -1,5 +1,7 @@
 import type { Queryable } from '../db/database';
 import { distinct } from '../utils/collections';
+import { checkBatch } from './checks';
+import { foldRepeats } from './matches/repeats';
 import type { Statement } from './matches/statement';
 import type { Batch, MatchRecord } from './records';
 import { inDerivingOrder, refreshRegion, type Write, type Writer } from './refreshRegion';
@@ -16,8 +18,10 @@ import { addedTo } from './sources/versions';
 type Entry = FeedUpdate & Pick<FeedRow, 'region' | 'matchId'>;
 
 /** A call that is stored, and whose regions have yet to be derived. */
-export interface SavedCall {
+interface SavedCall {
     batch: Batch;
+    /** For the line of each repeat, the line that stands for it. */
+    keptLines: Map<number, number>;
     entries: Entry[];
     regions: string[];
 }
@@ -28,8 +32,33 @@ export interface FeedResult {
     ids: Map<number, string>;
 }
 
-/** Stores a checked call. One that only brings the minutes and scores of matches in play leaves nothing to derive. */
-export async function saveFeedCall({ database, now }: Writer, batch: Batch): Promise<SavedCall> {
+/** A call had to be taken whole, and one of its matches could not be. */
+export class RefusedCall extends Error {}
+
+export async function takeFeedCall(write: Write, batch: Batch, everyMatch: boolean): Promise<FeedResult> {
+    const { call, settled } = await write(async (writer) => {
+        const call = await saveCall(writer, batch);
+        const mayBeRefused = everyMatch && call.entries.filter(({ matchId }) => matchId).length < batch.matches.length;
+        // Unless the call may have to be undone, each region gets a transaction of its own, which lets requests in between.
+        if (call.regions.length > 1 && !mayBeRefused) return { call };
+
+        const settled = await settleCall(call, (work) => work(writer));
+        if (everyMatch) requireEveryMatch(batch, settled);
+        return { call, settled };
+    });
+    return settled ?? settleCall(call, write);
+}
+
+function requireEveryMatch({ matches }: Batch, { ids, report }: FeedResult): void {
+    const leftOut = matches.find(({ line }) => !ids.has(line));
+    if (!leftOut) return;
+    const reason = report.remarks.find(({ line, skipped }) => skipped && line === leftOut.line)?.reason;
+    throw new RefusedCall(`Match ${leftOut.line}: ${reason}`);
+}
+
+/** A call that only brings the minutes and scores of matches in play leaves nothing to derive. */
+async function saveCall({ database, now }: Writer, unchecked: Batch): Promise<SavedCall> {
+    const { batch, keptLines } = foldRepeats(checkBatch(unchecked));
     await versionTable.upsert(database, [
         { path: FEED_PATH, kind: 'feed', storedAt: now, contentHash: null, reading: null, report: null },
     ]);
@@ -53,11 +82,11 @@ export async function saveFeedCall({ database, now }: Writer, batch: Batch): Pro
     const withNews = distinct(news.flatMap(({ after, region }) => [region, rows.get(after.key)?.region ?? region]));
     const regions = inDerivingOrder([...withNews, ...(await saveOtherRecords(database, batch, withNews))]);
     await markStale(database, regions);
-    return { batch, entries, regions };
+    return { batch, keptLines, entries, regions };
 }
 
 /** Derives the call's regions, and tells what has become of each of its matches. */
-export async function settleFeedCall({ batch, entries, regions }: SavedCall, write: Write): Promise<FeedResult> {
+async function settleCall({ batch, keptLines, entries, regions }: SavedCall, write: Write): Promise<FeedResult> {
     const report = startReport(batch);
     const ids = new Map<number, string>();
     const doubts = new Map<number | undefined, string>();
@@ -92,6 +121,7 @@ export async function settleFeedCall({ batch, entries, regions }: SavedCall, wri
         const reason = state ? whyNotTaken(entry, state) : (doubts.get(line) ?? whyWithheld(entry));
         if (reason) report.remarks.push({ line, reason, skipped: !state });
     }
+    for (const [line, kept] of keptLines) if (ids.has(kept)) ids.set(line, ids.get(kept)!);
     return { report: finishReport(report), ids };
 }
 

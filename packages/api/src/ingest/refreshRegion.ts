@@ -48,7 +48,8 @@ export async function refreshRegion({ database, onMatchesChanged }: Writer, regi
 
     const { names, seasons, matches } = derived;
     const { newLeagueIds, before, after } = await saveLeagues(database, region, names.leagues, seasons);
-    await onMatchesChanged(await saveMatches(database, region, known, derived));
+    const changes = await saveMatches(database, region, known, derived);
+    if (changes.length > 0) await onMatchesChanged(changes);
     await saveFeedRows(database, relinkedRows(feedRows, derived));
     await saveRegion(database, region, names.registry, {
         teams: [...names.teams.values()],

@@ -1,46 +1,76 @@
+import { INTERNATIONAL } from '@football-filter/shared';
 import type { Queryable } from '../db/database';
-import { addTo } from '../utils/collections';
+import { addTo, groupBy } from '../utils/collections';
+import { checkBatch } from './checks';
 import type { Dispute } from './derive';
-import type { Batch, LineRemark } from './records';
-import { inDerivingOrder, refreshRegion, type Writer } from './refreshRegion';
+import { foldRepeats } from './matches/repeats';
+import type { LineRemark } from './records';
+import { inDerivingOrder, refreshRegion, type Write, type Writer } from './refreshRegion';
 import { finishReport, reportMatches, reportSources, startReport, type IngestReport } from './report';
-import { FEED_PATH, joinRegions, NO_LINE, RECORD_LISTS, splitByRegion, type Records } from './sources/source';
-import {
-    deleteRecords,
-    deleteSources,
-    loadRegionsOfSource,
-    loadReleasedSources,
-    saveRecords,
-    saveStatistics,
-    versionTable,
-} from './sources/sources.store';
-import { earlierVersions, nextVersion, remainderOfRelease } from './sources/versions';
+import { saveVersion, type SourceFile } from './sources/saveVersion';
+import { FEED_PATH, joinRegions, NO_LINE, splitByRegion } from './sources/source';
+import { loadRegionsOfSource, versionTable } from './sources/sources.store';
 
-/** What tells one version of a file from another. */
-export interface FileVersion {
-    /** Absolute. */
-    path: string;
-    contentHash: string;
-    /** The options that it is read with. */
-    reading: string;
-}
-
-export interface SourceFile extends FileVersion {
-    batch: Batch;
-}
+export type StoreOutcome = { state: 'stored'; report: IngestReport } | { state: 'refused'; reason: string };
 
 /** These files could be served only by guessing. Throwing it undoes the transaction. */
-export class RefusedFiles extends Error {
+class RefusedFiles extends Error {
     constructor(readonly reasons: Map<string, string[]>) {
         super([...reasons.values()].flat().join(' '));
     }
 }
 
-/** Stores checked files as the present versions of their sources, and derives the regions that they speak of, each once. */
-export async function storeFiles(writer: Writer, files: SourceFile[]): Promise<Map<string, IngestReport>> {
+/** Stores each file whole or not at all. The outcomes are by path. */
+export async function storeFiles(
+    write: Write,
+    unchecked: SourceFile[],
+    onProgress?: (filesDone: number) => void
+): Promise<Map<string, StoreOutcome>> {
+    const outcomes = new Map<string, StoreOutcome>();
+
+    async function attempt(files: SourceFile[]): Promise<void> {
+        try {
+            const reports = await write((writer) => storeTogether(writer, files));
+            reports.forEach((report, path) => outcomes.set(path, { state: 'stored', report }));
+        } catch (error) {
+            if (!(error instanceof RefusedFiles)) throw error;
+            error.reasons.forEach((doubts, path) => outcomes.set(path, { state: 'refused', reason: doubts.join(' ') }));
+            await attempt(files.filter(({ path }) => !error.reasons.has(path)));
+        }
+    }
+
+    let waiting = unchecked.map((file) => ({ ...file, batch: foldRepeats(checkBatch(file.batch)).batch }));
+    // A later file can bring the evidence that an earlier one lacked, so refusals are tried again while any file gets in.
+    while (waiting.length > 0) {
+        for (const files of groupByRegion(waiting)) {
+            await attempt(files);
+            onProgress?.(outcomes.size);
+        }
+        const refused = waiting.filter(({ path }) => outcomes.get(path)!.state === 'refused');
+        waiting = refused.length < waiting.length ? refused : [];
+    }
+    return outcomes;
+}
+
+/**
+ * Each group is one transaction, short enough to let requests in between. The files of several regions go together, after the
+ * countries' own and before those of the competitions between countries.
+ */
+function groupByRegion(files: SourceFile[]): SourceFile[][] {
+    const SEVERAL = '';
+    const groups = groupBy(files, ({ batch }) => {
+        const regions = [...splitByRegion(batch).keys()];
+        return regions.length === 1 ? regions[0] : SEVERAL;
+    });
+    const placeOf = (region: string): number => [SEVERAL, INTERNATIONAL].indexOf(region);
+    return [...groups].sort(([one], [other]) => placeOf(one) - placeOf(other)).map(([, group]) => group);
+}
+
+/** Derives each region that the files speak of once, however many they are. */
+async function storeTogether(writer: Writer, files: SourceFile[]): Promise<Map<string, IngestReport>> {
     const reports = new Map(files.map(({ path, batch }) => [path, startReport(batch)]));
     const regions: string[] = [];
-    for (const file of files) regions.push(...(await saveVersion(writer, file, reports.get(file.path)!)));
+    for (const file of files) regions.push(...(await saveVersion(writer.database, file, reports.get(file.path)!)));
 
     const reasons = new Map<string, string[]>();
     for (const code of inDerivingOrder(regions)) {
@@ -48,8 +78,11 @@ export async function storeFiles(writer: Writer, files: SourceFile[]): Promise<M
         for (const dispute of region.disputes) {
             const { withheld, served, message } = dispute;
             const newcomer = [withheld, served].find(({ path }) => reports.has(path));
-            if (!newcomer) continue;
-            if (await hasOneCompetition(writer.database, withheld.path, files)) addTo(reasons, newcomer.path, message);
+            if (!newcomer) {
+                // A new version of an alias list may have dropped the line that settled these names.
+                const list = files.find(({ batch }) => batch.aliases.length > 0);
+                if (list) reports.get(list.path)!.remarks.push({ line: 1, reason: describeWithheld(dispute), skipped: false });
+            } else if (await hasOneCompetition(writer.database, withheld.path, files)) addTo(reasons, newcomer.path, message);
             else reports.get(newcomer.path)!.remarks.push(...remarksOn(dispute, newcomer === withheld));
         }
         reportSources(region, reports);
@@ -75,40 +108,13 @@ async function hasOneCompetition(database: Queryable, path: string, files: Sourc
     return matches.every(({ leagueId }) => leagueId === matches[0].leagueId);
 }
 
-function remarksOn({ withheld, served, message }: Dispute, isWithheld: boolean): LineRemark[] {
-    const lines = (isWithheld ? withheld : served).statements.map(({ record }) => record.line).filter((line) => line !== NO_LINE);
-    if (isWithheld) return lines.map((line) => ({ line, reason: message, skipped: true }));
-    return lines
-        .slice(0, 1)
-        .map((line) => ({ line, reason: `${message} Until then ${withheld.path}'s are withheld.`, skipped: false }));
+function remarksOn(dispute: Dispute, isWithheld: boolean): LineRemark[] {
+    const { statements } = isWithheld ? dispute.withheld : dispute.served;
+    const lines = statements.map(({ record }) => record.line).filter((line) => line !== NO_LINE);
+    if (isWithheld) return lines.map((line) => ({ line, reason: dispute.message, skipped: true }));
+    return lines.slice(0, 1).map((line) => ({ line, reason: describeWithheld(dispute), skipped: false }));
 }
 
-/** Returns the regions that the file speaks of, or did before. */
-async function saveVersion({ database, now }: Writer, { batch, ...file }: SourceFile, report: IngestReport): Promise<string[]> {
-    const [before] = await versionTable.select(database, 'path = $1', [file.path]);
-    const stored = before ? await loadRegionsOfSource(database, file.path) : [];
-    if (!before) await versionTable.insert(database, [{ ...file, kind: batch.kind, storedAt: now, report: null }]);
-
-    // The same bytes with other options replace the old reading whole.
-    const older = before?.contentHash === file.contentHash ? earlierVersions(joinRegions(stored)) : joinRegions(stored);
-    const { records, outdated, withdrawn } = nextVersion(older, batch);
-    report.withdrawn = withdrawn;
-    for (const { line } of outdated)
-        report.remarks.push({ line, reason: 'an earlier version has its result, which is kept', skipped: true });
-
-    const regions = splitByRegion(records);
-    const left = stored.map(({ region }) => region).filter((region) => !regions.has(region));
-    await deleteRecords(database, file.path, left);
-    for (const [region, part] of regions) await saveRecords(database, file.path, region, part);
-
-    for (const released of await loadReleasedSources(database, batch.kind, [...regions.keys()])) {
-        const remainder = remainderOfRelease(released, regions.get(released.region)!);
-        if (sizeOf(remainder) === 0) await deleteSources(database, [released.path]);
-        else if (sizeOf(remainder) < sizeOf(released)) await saveRecords(database, released.path, released.region, remainder);
-    }
-    return [...regions.keys(), ...left, ...(await saveStatistics(database, file.path, batch.statistics))];
-}
-
-function sizeOf(records: Records): number {
-    return RECORD_LISTS.reduce((sum, list) => sum + records[list].length, 0);
+function describeWithheld({ message, withheld }: Dispute): string {
+    return `${message} Until then their matches in ${withheld.path} are withheld.`;
 }

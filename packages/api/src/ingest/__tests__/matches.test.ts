@@ -227,6 +227,14 @@ it('takes players figure by figure, and a team’s deductions from its highest s
     expect(await servedBy(database)).toMatchObject([{ players: [{ goals: 2, assists: 4 }], deductions: [{ points: -8 }] }]);
 });
 
+it('keeps players that come before their season’s matches, and says so', async () => {
+    const player = { line: 1, leagueId: 'eng.1', season: '2025/26', team: { name: 'Alder' }, goals: 1, assists: 0, yellowCards: 0 };
+    const { remarks } = await store('csv', [], { players: ['Ann Other', 'Al Other'].map((name) => ({ ...player, name })) });
+    expect(remarks).toMatchObject([{ reason: expect.stringContaining('no matches of eng.1 2025/26') }]);
+    await store('openfootball', [`${FIXTURE} 1-0`]);
+    expect(await servedBy(database)).toMatchObject([{ players: [{ name: 'Al Other' }, { name: 'Ann Other' }] }]);
+});
+
 describe('the hook', () => {
     const withHook = (hook: (changes: MatchChange[]) => void) =>
         createIngestService({ database, clock: () => NOW, onMatchesChanged: async (_, changes) => hook(changes) });

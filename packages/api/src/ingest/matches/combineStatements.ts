@@ -2,7 +2,7 @@ import { DAY, isInPlay, MATCH_FIGURES, NO_FIGURES, type MatchFigures } from '@fo
 import type { MatchRecord } from '../records';
 import type { LeagueMatch } from '../served/leagueRecords';
 import { describeFigure, fillFigures, withSidesSwapped } from './figures';
-import { isCalledOff, isResult, isSameDay } from './match';
+import { isCalledOff, isResult, isSameDay, timeBetween } from './match';
 import type { Statement } from './statement';
 
 /** Something that one source says and a higher one says otherwise. */
@@ -68,9 +68,9 @@ function leadOf(ranked: Statement[]): Statement {
     if (ranked.length === 1) return highest;
     const played = ranked.find(({ record }) => isResult(record)) ?? ranked.find(({ record }) => isInPlay(record.status));
     if (!played) return ranked.find((one) => !ranked.some((other) => outdates(other, one))) ?? highest;
-    return highest.source.kind === 'feed' && isCalledOff(highest.record) && isSameDay(highest.record, played.record)
-        ? highest
-        : played;
+    const isCalledOffByFeed = highest.source.kind === 'feed' && isCalledOff(highest.record);
+    // A match that was put off until the next day is not the one that was called off.
+    return isCalledOffByFeed && timeBetween(highest.record, played.record) <= DAY / 2 ? highest : played;
 }
 
 /** A later date replaces one that was called off, or that the other source has seen pass. */

@@ -11,6 +11,19 @@ export function timeBetween(one: Kickoff, other: Kickoff): number {
     return Math.abs(one.kickoff - other.kickoff);
 }
 
+/** Long enough that the day around a kick-off seldom reaches into the next. */
+const PERIOD = 16 * DAY;
+
+/** The periods in which a match of the same day can lie. Looking only there spares comparing all meetings with all. */
+export function periodsAround({ kickoff }: Kickoff): number[] {
+    const [first, last] = [kickoff - SAME_DAY, kickoff + SAME_DAY].map((time) => periodOf({ kickoff: time }));
+    return first === last ? [first] : [first, last];
+}
+
+export function periodOf({ kickoff }: Pick<Kickoff, 'kickoff'>): number {
+    return Math.floor(kickoff / PERIOD);
+}
+
 export function dayOf({ kickoff }: Pick<Kickoff, 'kickoff'>): number {
     return Math.floor(kickoff / DAY);
 }

@@ -1,8 +1,8 @@
 import type { Kickoff } from '@football-filter/shared';
-import { addTo, groupBy } from '../../utils/collections';
+import { addTo, distinct, groupBy } from '../../utils/collections';
 import { contentId } from '../ids';
 import type { CombinedMatch } from '../matches/combineStatements';
-import { dayOf, isSameDay, timeBetween } from '../matches/match';
+import { dayOf, isSameDay, periodOf, periodsAround, timeBetween } from '../matches/match';
 
 /** An id that has been served, with the match that it stood for. */
 export interface KnownMatch extends Kickoff {
@@ -15,32 +15,46 @@ export interface KnownMatch extends Kickoff {
     awayId: string;
 }
 
+/** One way in which a known id can be a match's. Only those that share a key are compared. */
 interface Likeness {
     keysOfKnown(known: KnownMatch): string[];
     keysOfMatch(match: CombinedMatch): string[];
     fits(known: KnownMatch, match: CombinedMatch): boolean;
 }
 
-/** Gives each match its id, and returns for each known id the one under which its match is served from now on. */
+/** The same teams on a day that one of the match's sources gives. `keysOf` says how much of the teams must be the same. */
+function onTheSameDay(keysOf: (home: string, away: string) => string[]): Likeness {
+    const within = (periods: number[], keys: string[]): string[] => periods.flatMap((period) => keys.map((key) => key + period));
+    return {
+        keysOfKnown: (known) => within(periodsAround(known), keysOf(known.homeId, known.awayId)),
+        keysOfMatch: ({ match, statements }) =>
+            within(distinct(statements.map(({ record }) => periodOf(record))), keysOf(match.home, match.away)),
+        fits: (known, { statements }) => statements.some(({ record }) => isSameDay(known, record)),
+    };
+}
+
+const UNCHANGED = onTheSameDay((home, away) => [home + away]);
+
+/** One team was misspelt, or home and away were the wrong way round. */
+const CORRECTED = onTheSameDay((home, away) => [home, away]);
+
+const MOVED: Likeness = {
+    keysOfKnown: ({ leagueId, season, homeId, awayId }) => [leagueId + season + homeId + awayId],
+    keysOfMatch: ({ leagueId, match }) => [leagueId + match.season + match.home + match.away],
+    fits: () => true,
+};
+
+/** Gives each match its id, and returns for each id that still means a match the one under which that is served from now on. */
 export function assignMatchIds(
     matches: CombinedMatch[],
-    known: KnownMatch[],
+    stored: KnownMatch[],
     teamSuccessors: Map<string, string>
 ): Map<string, string> {
-    const teamsOf = ({ homeId, awayId }: KnownMatch): string[] => [homeId, awayId].map((id) => teamSuccessors.get(id) ?? id);
-    const isOnItsDay = (one: KnownMatch, { statements }: CombinedMatch): boolean =>
-        statements.some(({ record }) => isSameDay(one, record));
-    const pairings = {
-        keysOfKnown: (one: KnownMatch) => [teamsOf(one).join()],
-        keysOfMatch: ({ match }: CombinedMatch) => [`${match.home},${match.away}`],
-    };
-
-    const sameMatch: Likeness = { ...pairings, fits: isOnItsDay };
-    const moved: Likeness = {
-        ...pairings,
-        fits: (one, { leagueId, match }) => one.leagueId === leagueId && one.season === match.season,
-    };
-    const corrected: Likeness = { keysOfKnown: teamsOf, keysOfMatch: ({ match }) => [match.home, match.away], fits: isOnItsDay };
+    const present = (teamId: string): string => teamSuccessors.get(teamId) ?? teamId;
+    const known =
+        teamSuccessors.size === 0
+            ? stored
+            : stored.map((one) => ({ ...one, homeId: present(one.homeId), awayId: present(one.awayId) }));
 
     const servedAs = new Map<string, string>();
     const unclaimed = (ids: KnownMatch[]): KnownMatch[] => ids.filter(({ id }) => !servedAs.has(id));
@@ -52,8 +66,8 @@ export function assignMatchIds(
     const [inUse, withdrawn] = [known.filter((one) => one.servedAs), known.filter((one) => !one.servedAs)];
     for (const ids of [inUse, withdrawn]) {
         // An id that fits a match which has one already leads to that match from now on, since phones may hold either.
-        for (const [one, match] of closestPairs(ids, matches, sameMatch)) claim(one.id, match);
-        for (const likeness of [moved, corrected]) {
+        for (const [one, match] of closestPairs(ids, matches, UNCHANGED)) claim(one.id, match);
+        for (const likeness of [MOVED, CORRECTED]) {
             for (const [one, match] of closestPairs(unclaimed(ids), unnamed(), likeness)) if (!match.match.id) claim(one.id, match);
         }
     }

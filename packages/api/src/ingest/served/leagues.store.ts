@@ -5,7 +5,7 @@ import { distinct, groupBy } from '../../utils/collections';
 import { bulkTable } from '../bulkTable';
 import { fromColumns, toColumns } from '../columns';
 import { showsRepeats } from '../matches/moves';
-import type { LeagueSeason } from '../seasons';
+import type { LeagueSeason } from '../seasons/deriveSeasons';
 import type { LeagueMatch, LeagueRecords, RevisedLeague } from './leagueRecords';
 
 interface LeagueRow {

@@ -59,11 +59,16 @@ export async function markStale(database: Queryable, regions: string[]): Promise
     );
 }
 
+/** Marks as stale what another version of the program has derived. */
+export async function markOutdated(database: Queryable): Promise<void> {
+    await database.query('UPDATE regions SET derived_with = NULL WHERE derived_with <> $1', [RULES]);
+}
+
 /** The next region to derive again, if there is one. Countries come first. */
 export async function findStaleRegion(database: Queryable): Promise<string | undefined> {
     const [row] = await database.query<{ code: string }>(
-        'SELECT code FROM regions WHERE derived_with IS DISTINCT FROM $1 ORDER BY code = $2, code LIMIT 1',
-        [RULES, INTERNATIONAL]
+        'SELECT code FROM regions WHERE derived_with IS NULL ORDER BY code = $1, code LIMIT 1',
+        [INTERNATIONAL]
     );
     return row?.code;
 }

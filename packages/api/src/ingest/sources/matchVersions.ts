@@ -1,6 +1,6 @@
 import { groupBy } from '../../utils/collections';
 import { haveSameScore } from '../matches/figures';
-import { dayOf, isCalledOff, isResult, isSameDay, lastResultOf } from '../matches/match';
+import { dayOf, isCalledOff, isResult, isSameDay, lastResultOf, periodOf, periodsAround } from '../matches/match';
 import { coverageOf, hasMoved, showsRepeats } from '../matches/moves';
 import type { MatchRecord } from '../records';
 import { pairingKey, teamKey } from './names';
@@ -48,10 +48,13 @@ export function compareVersions(older: MatchRecord[], newer: MatchRecord[], leas
 
 function repeatFinder(newer: MatchRecord[]): (record: MatchRecord) => MatchRecord[] {
     const byId = groupBy(newer, ({ providerId }) => providerId);
-    const byPairing = groupBy(newer, pairingKey);
+    const byPairing = groupBy(newer, (record) => `${pairingKey(record)} ${periodOf(record)}`);
+    const onSameDay = (record: MatchRecord): MatchRecord[] =>
+        periodsAround(record)
+            .flatMap((period) => byPairing.get(`${pairingKey(record)} ${period}`) ?? [])
+            .filter((other) => isSameDay(record, other));
     return (record) => {
-        const sameId = record.providerId && byId.get(record.providerId);
-        const meetings = sameId ?? byPairing.get(pairingKey(record))?.filter((other) => isSameDay(record, other)) ?? [];
+        const meetings = (record.providerId && byId.get(record.providerId)) ?? onSameDay(record);
         return meetings.length > 1 ? [meetings.find(({ leagueId }) => leagueId === record.leagueId) ?? meetings[0]] : meetings;
     };
 }

@@ -113,3 +113,8 @@ export async function countStatistics(database: Queryable): Promise<Map<string, 
     const rows = await database.query<{ path: string; count: number }>('SELECT path, count(*) FROM statistics GROUP BY path');
     return new Map(rows.map(({ path, count }) => [path, count]));
 }
+
+export async function listPaths(database: Queryable): Promise<string[]> {
+    const rows = await database.query<{ path: string }>('SELECT path FROM sources ORDER BY path COLLATE "C"');
+    return rows.map(({ path }) => path);
+}
