@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFootballIndex } from '@/hooks/useFootball';
 import { useFormats } from '@/hooks/useFormats';
-import { useCriterionWording } from '@/i18n/describeCriterion';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { EmptyNotice, FoundList, PickerSheet, SearchField } from '../common';
 import { CategoryChips } from './CategoryChips';
 import { CategoryHeading } from './CategoryHeading';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fillColor, Icon, MutedText, Tappable, Text, ToneChip } from '@/components/common';
 import { useFormats } from '@/hooks/useFormats';
-import { useCriterionWording } from '@/i18n/describeCriterion';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { MODEST_SCALE, space, tabular, useAppTheme } from '@/styles';
 
 export interface AloneCount {

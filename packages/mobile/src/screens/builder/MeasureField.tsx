@@ -3,7 +3,7 @@ import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerButton } from '@/components/common';
 import { MeasurePicker } from '@/components/measures/MeasurePicker';
-import { useCriterionWording } from '@/i18n/describeCriterion';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 import type { ChangeCriterion } from './choices';
 import { FieldRow } from './Field';
 

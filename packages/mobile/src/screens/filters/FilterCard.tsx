@@ -18,7 +18,7 @@ import { openInBuilder } from '@/components/filters/openInBuilder';
 import { useRunFilter } from '@/components/filters/useRunFilter';
 import { useFormats } from '@/hooks/useFormats';
 import { useLeagueChoiceLabel } from '@/hooks/useLeagueChoiceLabel';
-import { useCriterionWording } from '@/i18n/describeCriterion';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { selectLastCount } from '@/state/filters/filtersSlice';
 import { useAppSelector } from '@/state/hooks';
 import { radius, space, useAppTheme } from '@/styles';

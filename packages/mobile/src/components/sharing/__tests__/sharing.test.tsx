@@ -2,7 +2,7 @@ import { decodeFilterLink, encodeFilterLink, payloadOfLink } from '@football-fil
 import { buildSnapshot } from '@football-filter/shared/src/testing';
 import * as Clipboard from 'expo-clipboard';
 import { act, screen } from 'expo-router/testing-library';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { button, field, HOME_FORM, press, pressInMenu, SENTENCE, storeFilter, type } from '@/__tests__/support/filterScreens';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { createTestServices } from '@/__tests__/support/testServices';
@@ -11,6 +11,17 @@ jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: 
 
 const { link: LINK } = encodeFilterLink(HOME_FORM) as { link: string };
 const MANY_IDS = Array.from({ length: 120 }, (_, number) => `eng.county-league-${number}`);
+
+/** What the phone tells the app about links: the one that started it, and any that is tapped later. */
+const system = { startedBy: null as string | null, deliver: (_event: { url: string }): unknown => undefined };
+Object.assign(jest.requireMock('expo-linking'), {
+    getLinkingURL: () => system.startedBy,
+    addEventListener(_type: string, listener: typeof system.deliver) {
+        system.deliver = listener;
+        return { remove() {} };
+    },
+});
+Linking.getInitialURL = async () => system.startedBy;
 
 const withManyLeagues = () => createTestServices({ snapshots: MANY_IDS.map((id) => buildSnapshot({ id, name: id, matches: [] })) });
 
@@ -72,15 +83,15 @@ describe('sending', () => {
 
 describe('receiving', () => {
     it('opens a link that starts the app, on a fresh install', async () => {
-        await renderApp(`/shared?f=${payloadOfLink(LINK)}`, createTestServices({ firstRun: true }));
+        system.startedBy = LINK;
+        await renderApp('', createTestServices({ firstRun: true }));
         expect(await screen.findByText(SENTENCE)).toBeOnTheScreen();
     });
 
     it('opens a link while the app is running, over a draft that stays as it is', async () => {
-        const listen = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
         await renderApp('/builder');
         await type('In how many matches', '1');
-        await act(() => (listen.mock.lastCall![1] as any)({ url: LINK }));
+        await act(() => system.deliver({ url: LINK }));
         expect(await screen.findByText(SENTENCE)).toBeOnTheScreen();
         await press('Back');
         expect(field('In how many matches')).toHaveDisplayValue('1');
