@@ -57,7 +57,7 @@ it("an analyst's folder gives 200 current competitions, 170 of them with corners
     const backend = freshBackend(NOW);
     await backend.run('import', dataFile('analyst'), '--timezone', SAO_PAULO);
     const current = (await servedLeagues(backend)).filter(({ latestResult }) => (latestResult ?? 0) >= Date.parse('2025-07-01'));
-    const withCorners = current.filter(({ figures }) => figures?.includes('corners'));
+    const withCorners = current.filter(({ figures }) => figures?.includes('Corners'));
     test.diagnostic(`${current.length} competitions, ${withCorners.length} with corners`);
     assert(current.length >= 200 && withCorners.length >= 170);
 });

@@ -46,9 +46,9 @@ function areOnOneRoster(one: Club, other: Club): boolean {
 
 /** A source may spell a club one way in the league and another in the cup, but then not both ways in the cup. */
 function areUsedSideBySide(one: Club, other: Club): boolean {
-    const useBoth = (where: 'season' | 'leagueId'): boolean =>
+    const bothIn = (where: 'season' | 'leagueId'): boolean =>
         anyPair(one.appearances, other.appearances, (a, b) => a.kind === b.kind && a[where] === b[where]);
-    return !one.domestic && !other.domestic && useBoth('season') && useBoth('leagueId');
+    return !one.domestic && !other.domestic && bothIn('season') && bothIn('leagueId');
 }
 
 export function isSameSeason(one: Appearance, other: Appearance): boolean {

@@ -27,10 +27,14 @@ export function haveSameScore(one: MatchRecord, other: MatchRecord, isSwapped = 
 
 /** Whether two matches of one day are plainly two, which one club cannot have played. Another source's fixture may be out of date. */
 export function areTwoMatches(one: TeamMatch, other: TeamMatch): boolean {
-    if (one.opponent === other.opponent) return false;
+    if (one.opponent === other.opponent || areListedAsOne(one.opponent, other.opponent)) return false;
     if (one.match.source === other.match.source) return true;
     const sameScore = haveSameScore(one.match.record, other.match.record, one.atHome !== other.atHome);
     return sameScore === false && !areAlike(one.opponent, other.opponent);
+}
+
+function areListedAsOne(one: Club, other: Club): boolean {
+    return one.listings.some((listing) => other.listings.includes(listing));
 }
 
 function hasResult({ status, homeGoals }: MatchRecord): boolean {

@@ -1,5 +1,5 @@
-import { matchOn } from '../../../__tests__/support/football';
 import type { SourceRecords } from '..';
+import { matchOn } from '../../../__tests__/support/football';
 import { newBatch, type MatchRecord, type SourceKind } from '../../records';
 
 let sourceCount = 0;

@@ -204,6 +204,11 @@ describe('an alias list', () => {
         expect(teams.map((team) => team.name).sort()).toEqual(['Rowan', name]);
     });
 
+    it('joins both sides of a match that one source has under two pairs of names', () => {
+        const twice = source('feed', ['2025-09-06 Alder v Birch', '2025-09-06 The Owls v Old Gold']);
+        expect(joined(twice, aliasList('csv', ['Alder', 'The Owls'], ['Birch', 'Old Gold']))).toHaveLength(2);
+    });
+
     it('cannot join two teams that played on the same weekend', () => {
         const weekend = source('csv', ['2025-09-06 Sarpsborg 08 v Rowan 2-0', '2025-09-07 Sarpsborg FK v Quince 0-4']);
         expect(joined(weekend, aliasList('csv', ['Sarpsborg 08', 'Sarpsborg FK']))).toEqual([]);
