@@ -8,6 +8,8 @@ import { type Column, type Columns, type Layout, layoutOf } from './columns';
 const DELIMITERS = [',', ';', '\t', '|'];
 const MOST_TITLE_LINES = 30;
 const LONGEST_ROW = 64 * 1024;
+const MOST_QUOTES_IN_A_CELL = 1000;
+const MOST_EXTRA_CELLS = 50;
 const NUMBER_OR_DATE = /^-?\d+([-./]|$)/;
 
 interface Headings {
@@ -47,7 +49,7 @@ export class Row {
         private readonly slots: Slots
     ) {
         this.cells = slots.positions.map((position) => cells[position]?.trim() ?? '');
-        this.extraCells = cells.slice(slots.width);
+        this.extraCells = cells.slice(slots.width, slots.width + MOST_EXTRA_CELLS);
     }
 
     /** Empty where the file has no such column, or the row stops short of it. */
@@ -67,7 +69,10 @@ export class Row {
 function withStandardQuotes(text: string, delimiter: string): string {
     const end = `[${delimiter}\\n]`;
     const rest = `[^${delimiter}\\n]*`;
-    const quotedCell = new RegExp(`(^|${end}) *(?:("[^"]*(?:""[^"]*)*") *(?=${end}|$)|("[^"${delimiter}\\n]*"${rest}))`, 'g');
+    const quotedCell = new RegExp(
+        `(^|${end}) *(?:("[^"]*(?:""[^"]*){0,${MOST_QUOTES_IN_A_CELL}}") *(?=${end}|$)|("[^"${delimiter}\\n]*"${rest}))`,
+        'g'
+    );
     return text.replace(
         quotedCell,
         (_cell, start: string, whole?: string, partly = '') => start + (whole ?? `"${partly.replaceAll('"', '""')}"`)

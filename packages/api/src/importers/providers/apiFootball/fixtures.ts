@@ -1,7 +1,7 @@
 import { DAY, type Kickoff, STAGE_NAMES } from '@football-filter/shared';
 import { z } from 'zod';
 import { type CatalogueLeague, formatOf } from '../../../catalogue';
-import { groupBy } from '../../../utils/collections';
+import { addTo } from '../../../utils/collections';
 import type { BatchBuilder, Note } from '../../BatchBuilder';
 import { withGoalMinutes } from '../../fields/goalMinutes';
 import { kickoffOf } from '../../fields/kickoff';
@@ -44,23 +44,19 @@ const FINISHED = /^(FT|AET|PEN)$/;
 
 export function readFixtures({ response }: Reply, builder: BatchBuilder): void {
     const fixtures: { entry: Fixture; line: number }[] = [];
-    eachEntry(response, fixtureSchema, builder, (entry, line) => fixtures.push({ entry, line }));
+    const kickoffs = new Map<string, number[]>();
+    const seasonKeyOf = ({ league }: Fixture): string => `${league.id} ${league.season}`;
+    eachEntry(response, fixtureSchema, builder, (entry, line) => {
+        fixtures.push({ entry, line });
+        addTo(kickoffs, seasonKeyOf(entry), entry.fixture.date);
+    });
 
     const seasons = new Map<string, Season>();
-    const keyOf = ({ entry: { league } }: { entry: Fixture }): string => `${league.id} ${league.season}`;
-    const bySeason = groupBy(fixtures, keyOf);
     const matches = new MatchList(builder);
-
     for (const { entry, line } of fixtures) {
         builder.line(line, (note) => {
-            const [key, league] = [keyOf({ entry }), leagueOf(entry.league, builder)];
-            const season =
-                seasons.get(key) ??
-                seasonOf(
-                    league,
-                    entry.league.season,
-                    bySeason.get(key)?.map((other) => other.entry.fixture.date)
-                );
+            const [key, league] = [seasonKeyOf(entry), leagueOf(entry.league, builder)];
+            const season = seasons.get(key) ?? seasonOf(league, entry.league.season, kickoffs.get(key));
             seasons.set(key, season);
             matches.add(league, season, {
                 line,
