@@ -7,7 +7,7 @@ describe('football.json', () => {
     it("reads a match in the league's time, as the same source as Football.TXT", () => {
         const batch = read(file(match({ time: '21:00', score: { ht: [0, 1], ft: [1, 1] } })));
         expect(batch).toMatchObject({
-            source: 'openfootball',
+            kind: 'openfootball',
             matches: [{ leagueId: 'br.1', season: '2025', status: 'finished' }],
         });
         expect([timeOf(batch.matches[0]), goalsOf(batch.matches[0])]).toEqual(['2025-03-30T00:00', [1, 1, 0, 1]]);

@@ -4,6 +4,7 @@ import { memoize } from '../../utils/memoize';
 import type { BatchBuilder, Note } from '../BatchBuilder';
 import { isBlank, orMissing } from '../fields/figures';
 import { readName, readTaggedTeam } from '../fields/names';
+import { outcome } from '../fields/outcome';
 import { PLAY_OFF, readRound } from '../fields/rounds';
 import { readSeason, type Season } from '../fields/seasons';
 import { dropColumnsOfZeros } from '../fields/uncollected';
@@ -13,6 +14,7 @@ import { kickoffReader } from './kickoffColumns';
 import { leagueFinder } from './leagueColumn';
 import { checkScoreColumns, outcomeReader } from './outcomeColumns';
 import type { Header, Row } from './table';
+import { mayBeUnplayed, reopenTrailingGoalless, UNPLAYED } from './unplayed';
 
 /** How one publisher's files differ from any other CSV of matches. */
 interface Dialect {
@@ -35,6 +37,7 @@ export function readMatches(rows: Row[], builder: BatchBuilder, header: Header, 
     const leagueOf = dialect.leagueOf ?? leagueFinder(rows, builder);
     const { kickoffOf, monthFirstDayOf } = kickoffReader(rows, header, builder, dialect.timeZone);
     const outcomeOf = outcomeReader(rows);
+    const hasStatistics = 'homeCorners' in header.columns || 'homeShotsOnTarget' in header.columns;
     const matches = new MatchList(builder);
 
     for (const row of rows) {
@@ -42,16 +45,21 @@ export function readMatches(rows: Row[], builder: BatchBuilder, header: Header, 
             const league = leagueOf(row);
             const [home, away] = [teamOf(row, 'home', league), teamOf(row, 'away', league)];
             const kickoff = kickoffOf(row, league, note);
-            const outcome = outcomeOf(row, note);
+            let result = outcomeOf(row, note);
+            if (hasStatistics && kickoff.kickoff > builder.context.now && mayBeUnplayed(result)) {
+                result = outcome('scheduled');
+                note(UNPLAYED);
+            }
             // Only a knockout tie has extra time, though many files call a play-off by the name of its stage or group.
-            const wasDecidedInExtraTime = Boolean(outcome.homeGoalsAET || outcome.awayGoalsAET) && outcome.homeShootOut === null;
+            const wasDecidedInExtraTime = Boolean(result.homeGoalsAET || result.awayGoalsAET) && result.homeShootOut === null;
             const round = wasDecidedInExtraTime ? PLAY_OFF : readRound(roundText(row), league);
             const referee = isBlank(row.get('referee')) ? null : orMissing(() => readName(row.get('referee'), 'referee'), note);
-            const match = Object.assign(outcome, kickoff, round, { line: row.line, home, away, referee });
+            const match = Object.assign(result, kickoff, round, { line: row.line, home, away, referee });
             matches.add(league, dialect.season ?? seasonOf(row, league, dialect, note), match, () => monthFirstDayOf(row));
         });
     }
     matches.finish();
+    reopenTrailingGoalless(builder.batch);
     dropColumnsOfZeros(builder.batch, (figure) => figure in header.columns);
 }
 

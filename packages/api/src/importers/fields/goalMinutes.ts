@@ -5,7 +5,7 @@ import { isBlank } from './figures';
 import type { Score } from './scores';
 
 /** The minutes of each side's goals. Stoppage time counts as minute 45 or 90. */
-export type GoalMinutes = [home: number[], away: number[]];
+type GoalMinutes = [home: number[], away: number[]];
 
 const [HALF_TIME, FULL_TIME] = [45, 90];
 const [LAST_EARLY_MINUTE, FIRST_LATE_MINUTE] = [15, 76];

@@ -1,7 +1,6 @@
-import { type FigureName, FIGURES, MATCH_FIGURES, type MatchFigure, type MatchFigures } from '@football-filter/shared';
+import { type FigureName, FIGURES, type MatchFigure, type MatchFigures } from '@football-filter/shared';
 import type { Batch, MatchRecord } from '../../ingest/records';
 import { groupBy } from '../../utils/collections';
-import { outcome } from './outcome';
 
 /** A run of zeros is no sign that these were not collected. */
 const OFTEN_ZERO: FigureName[] = ['Goals', 'RedCards', 'EarlyGoals', 'LateGoals', 'ScoredFirst'];
@@ -23,14 +22,6 @@ export function dropColumnsOfZeros({ matches, remarks }: Batch, hasColumn: (figu
     const figures = FIGURES.filter(({ name }) => !OFTEN_ZERO.includes(name));
 
     for (const results of seasons.length > 1 ? [matches, ...seasons] : seasons) {
-        if (isUnplayed(results)) {
-            results.filter(({ status }) => status === 'finished').forEach((match) => Object.assign(match, outcome('scheduled')));
-            remarks.push({
-                line: results[0].line,
-                reason: 'every score is 0-0, so the matches count as not played',
-                skipped: false,
-            });
-        }
         for (const { name, home, away, label } of figures) {
             const zeros = [home, away].filter((side) => hasColumn(side) && isAlwaysZero(results, side));
             // One side often goes five first halves without a goal.
@@ -44,11 +35,6 @@ export function dropColumnsOfZeros({ matches, remarks }: Batch, hasColumn: (figu
             });
         }
     }
-}
-
-/** Exports write the matches of a new season as 0-0 until they are played. */
-function isUnplayed(matches: MatchRecord[]): boolean {
-    return isAlwaysZero(matches, 'homeGoals') && !matches.some((match) => MATCH_FIGURES.some((figure) => match[figure]));
 }
 
 function isAlwaysZero(matches: MatchRecord[], figure: MatchFigure): boolean {
