@@ -51,7 +51,7 @@ export const traitsOf = memoize(({ id, countryCode, timeZone }: CatalogueLeague)
         hasCards,
         hasDetail: major,
         hasExpectedGoals: isMajorTopFlight,
-        hasOldMeetings: isMajorTopFlight,
+        hasOldMeetings: isMajorTopFlight && new SeededRandom('archive', id).chance(0.7),
         referees: hasCards ? peopleNames(countryCode === INTERNATIONAL ? 'IT' : countryCode, REFEREE_COUNT, random) : [],
     };
 });

@@ -8,8 +8,10 @@ export function keepOfflineCopy(): () => void {
     const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
     if (__DEV__ || !workers) return () => undefined;
 
-    const isFromCopy = workers.controller !== null;
-    workers.oncontrollerchange = () => isFromCopy && !navigator.userActivation?.hasBeenActive && location.reload();
+    let mayReload = workers.controller !== null;
+    for (const input of ['pointerdown', 'keydown'])
+        addEventListener(input, () => (mayReload = false), { capture: true, once: true });
+    workers.oncontrollerchange = () => mayReload && location.reload();
 
     // Offline or refused, the copy stays as it is.
     const lookForUpdate = (): void =>
