@@ -5,8 +5,9 @@ import { countsForTable } from '../tables';
 import { keepMatches, storedHistory, type History } from './histories/segments';
 import { RecentlyUsed } from './recentlyUsed';
 import type { Average, SeasonMatches } from './types';
-import { gapsIn, NO_DATA, scorerOf, type MatchScorer, type RangeTotal } from './values/matchScorer';
-import { aggregateOf, type Aggregate } from './values/walk';
+import { scorerOf, type MatchScorer } from './values/matchScorer';
+import { gapsIn, NO_DATA } from './values/rangeReaders';
+import { averageAggregate, type Aggregate } from './values/walk';
 
 /** From a total of some matches' scores, in which those with no data still are. */
 export function averageOf(scores: number, count: number, aggregate: Aggregate): Average | null {
@@ -51,20 +52,19 @@ export class SeasonAverages {
         stage?: number
     ): (kind: ListKind, first: number, end: number) => Average | null {
         const measure = MEASURES[measureKey];
-        const { figures, totalsIn } = this.scorers.get(measureKey, () => scorerOf(measure));
+        const { figures, totalOf } = this.scorers.get(measureKey, () => scorerOf(measure));
         if ((league.figuresHeld & figures) !== figures) return () => null;
 
         const key = `${league.id} ${stage}`;
         const historyOf = this.histories.get(key) ?? seasonHistories(league, stage);
         this.histories.set(key, historyOf);
-        const rangeTotal: RangeTotal = totalsIn(league, league.lists);
-        const aggregate = aggregateOf('avg', measure);
+        const aggregate = averageAggregate(measure);
         return (kind, first, end) => {
             let scores = 0;
             let count = 0;
             for (let number = first; number < end; number++) {
                 for (let segment = historyOf(firstListOf(kind, league.teamCount) + number); segment; segment = segment.older) {
-                    scores += rangeTotal(segment.from, segment.to);
+                    scores += totalOf(league, segment.list, segment.from, segment.to);
                     count += segment.to - segment.from;
                 }
             }

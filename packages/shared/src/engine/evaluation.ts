@@ -1,8 +1,9 @@
-import { isValidCriterion, modeOf, rangeOf, readsTwoTeams, type Criterion, type TeamSide } from '../filters';
+import { isValidCriterion, joinsTwoTeams, modeOf, rangeOf, readsTwoTeams, type Criterion, type TeamSide } from '../filters';
 import { findMeasure } from '../measures';
 import type { FixtureColumns, Positions } from './fixtureColumns';
 import { Histories } from './histories';
 import { partsOf, type Part } from './parts';
+import { eitherWithin, itemsAt, itemsWithin, within } from './positions';
 import { RecentlyUsed } from './recentlyUsed';
 import { scorerKeyOf } from './values/matchScorer';
 import { readMatchValues, type SeasonTotals } from './values/matchValues';
@@ -25,19 +26,6 @@ function keyOf({ subject, venue, scope, criterion }: Part): string {
     return `${subject} ${scorerKeyOf(criterion)}` + (mode === 'table' ? '' : ` ${mode} ${venue} ${scope} ${criterion.window}`);
 }
 
-/** Those of the positions whose value is from `least` to `most`. */
-function within(positions: Positions, values: Float64Array, least: number, most: number): Positions {
-    const { length } = positions;
-    const kept = new Int32Array(length);
-    let count = 0;
-    for (let at = 0; at < length; at++) {
-        const position = positions[at];
-        const value = values[position];
-        if (value >= least && value <= most) kept[count++] = position;
-    }
-    return kept.subarray(0, count);
-}
-
 /** Criteria's values for some fixtures, each worked out when it is first needed. No value is `NaN`, which fails every comparison. */
 export class Evaluation {
     readonly histories: Histories;
@@ -52,18 +40,21 @@ export class Evaluation {
 
     /** Those of the candidates that meet every criterion. Each is dropped at the first that it fails. */
     matching(criteria: readonly Criterion[], candidates: Positions): Positions {
-        let remaining = candidates;
-        for (const criterion of criteria) {
-            if (!isValidCriterion(criterion)) return new Int32Array(0);
-            const [least, most] = rangeOf(criterion.comparator, criterion.threshold);
-            if (criterion.subject === 'both') {
-                for (const part of partsOf(criterion))
-                    remaining = within(remaining, this.valuesOfPart(part, remaining, candidates), least, most);
-            } else {
-                remaining = within(remaining, this.valuesOfValid(criterion, remaining, candidates), least, most);
-            }
-        }
-        return remaining;
+        return criteria.reduce((remaining, criterion) => this.passing(criterion, remaining, candidates), candidates);
+    }
+
+    /** The same as items, given one for each position. Where the last criterion has one part, judging it and picking them is one pass. */
+    matchingItems<Item>(criteria: readonly Criterion[], candidates: Positions, items: Item[]): Item[] {
+        const last = criteria[criteria.length - 1];
+        if (!last || readsTwoTeams(last.subject) || !isValidCriterion(last))
+            return itemsAt(this.matching(criteria, candidates), items);
+        const remaining = this.matching(criteria.slice(0, -1), candidates);
+        return itemsWithin(
+            remaining,
+            this.valuesOfValid(last, remaining, candidates),
+            rangeOf(last.comparator, last.threshold),
+            items
+        );
     }
 
     /** The numbers that are compared with the threshold, by position, filled in at these positions at least. */
@@ -75,6 +66,19 @@ export class Evaluation {
     partValuesOf(criterion: Criterion, positions: Positions): Float64Array[] {
         const isValid = isValidCriterion(criterion);
         return partsOf(criterion).map((part) => (isValid ? this.valuesOfPart(part, positions, positions) : this.filledWith(NaN)));
+    }
+
+    private passing(criterion: Criterion, positions: Positions, candidates: Positions): Positions {
+        if (!isValidCriterion(criterion)) return new Int32Array(0);
+        const { subject } = criterion;
+        const [least, most] = rangeOf(criterion.comparator, criterion.threshold);
+        if (joinsTwoTeams(subject)) return within(positions, this.valuesOfValid(criterion, positions, candidates), least, most);
+
+        const parts = partsOf(criterion);
+        if (subject !== 'either')
+            return parts.reduce((left, part) => within(left, this.valuesOfPart(part, left, candidates), least, most), positions);
+        const [home, away] = parts.map((part) => this.valuesOfPart(part, positions, candidates));
+        return eitherWithin(positions, home, away, least, most);
     }
 
     private filledWith(value: number): Float64Array {

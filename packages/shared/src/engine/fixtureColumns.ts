@@ -86,12 +86,6 @@ export function columnsOfOne(context: DayContext, { league, match }: Fixture): F
     };
 }
 
-export function allPositions({ matches: { length } }: FixtureColumns): Positions {
-    const positions = new Int32Array(length);
-    for (let position = 0; position < length; position++) positions[position] = position;
-    return positions;
-}
-
 /**
  * Calls `visit` for each league that has some of the positions. It is given the place in `positions` of the league's first,
  * reads on while the positions are below the range's `end`, and returns the place where it stopped.

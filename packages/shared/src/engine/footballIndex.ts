@@ -59,7 +59,7 @@ export class FootballIndex {
         return {
             until: latestKickoff(query, now),
             candidateCount: candidates.length,
-            matches: upcoming.summariesAt(upcoming.evaluation.matching(query.criteria, candidates)),
+            matches: upcoming.matching(query.criteria, candidates),
         };
     }
 

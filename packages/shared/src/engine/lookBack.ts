@@ -1,17 +1,11 @@
 import { MAX_DAYS_BACK, type FilterQuery } from '../filters';
-import { DAY, type MatchSummary } from '../football';
+import { DAY } from '../football';
 import type { DayContext } from './context';
 import { Evaluation } from './evaluation';
-import {
-    allPositions,
-    forEachRange,
-    listFixtures,
-    periodOf,
-    type FixtureColumns,
-    type Period,
-    type Positions,
-} from './fixtureColumns';
-import { OutcomeCounter, outcomeScorers } from './outcomeTally';
+import { listFixtures, periodOf, type Period } from './fixtureColumns';
+import { FoundMatches } from './foundMatches';
+import { OutcomeCounter } from './outcomeTally';
+import { positionsBetween } from './positions';
 import type { LookBackSteps } from './types';
 import { isChosenBy } from './upcomingFixtures';
 
@@ -29,34 +23,29 @@ function inSteps(periods: Period[]): Period[][] {
     return steps;
 }
 
-function addNewestFirst(found: MatchSummary[], fixtures: FixtureColumns, positions: Positions): void {
-    const { matches } = fixtures;
-    forEachRange(fixtures, positions, ({ league, end }, first) => {
-        let next = first;
-        while (positions[next] < end) next++;
-        const summaryOf = league.summarizer(matches[positions[first]], matches[positions[next - 1]] + 1);
-        for (let at = next - 1; at >= first; at--) found.push(summaryOf(matches[positions[at]]));
-        return next;
-    });
-}
-
 /** Judges each finished match of the last days on what had kicked off before it. */
 export function* lookBack(context: DayContext, query: FilterQuery, days: number, now: number): LookBackSteps {
     const since = now - Math.min(days, MAX_DAYS_BACK) * DAY;
     const periods = context.leagues.filter(isChosenBy(query)).map((league) => periodOf(league, since, now));
     const steps = inSteps(periods.filter(({ from, to }) => to > from));
-    const scorers = outcomeScorers();
-    const [all, found] = [new OutcomeCounter(scorers), new OutcomeCounter(scorers)];
-    const matches: MatchSummary[] = [];
+    const counter = new OutcomeCounter();
+    const found = new FoundMatches();
 
     for (let step = 0; step < steps.length; step++) {
         yield step / steps.length;
         const fixtures = listFixtures(context, steps[step], (status) => status === 'finished', true);
-        const candidates = allPositions(fixtures);
+        const candidates = positionsBetween(0, fixtures.matches.length);
         const matching = new Evaluation(fixtures).matching(query.criteria, candidates);
-        all.add(fixtures, candidates);
+        counter.add(fixtures, matching);
         found.add(fixtures, matching);
-        addNewestFirst(matches, fixtures, matching);
     }
-    return { since, matches, found: found.tally(), all: all.tally() };
+    return {
+        since,
+        found: counter.tallyOf('found'),
+        all: counter.tallyOf('all'),
+        latest: (count) => found.latest(count),
+        get matches() {
+            return found.latest(Infinity);
+        },
+    };
 }

@@ -171,8 +171,10 @@ export interface OutcomeTally extends Record<Outcome, Average | null> {
 export interface LookBack {
     /** The earliest kick-off that was looked at. */
     since: number;
-    /** Those that the filter would have found: by country and league, newest first. */
-    matches: MatchSummary[];
+    /** The newest `count` of those that the filter would have found, newest first. There can be tens of thousands, so each is made when first asked for. */
+    latest(count: number): MatchSummary[];
+    /** @deprecated */
+    readonly matches: MatchSummary[];
     found: OutcomeTally;
     /** Every candidate. */
     all: OutcomeTally;

@@ -1,10 +1,9 @@
-import { MAX_DAYS_AHEAD, SCOPES, type FilterQuery } from '../filters';
+import { MAX_DAYS_AHEAD, SCOPES, type Criterion, type FilterQuery } from '../filters';
 import { DAY, MINUTE, type MatchSummary, type StoredLeague } from '../football';
 import { TIME_KNOWN } from '../football/layout';
 import type { DayContext } from './context';
 import { Evaluation } from './evaluation';
 import {
-    allPositions,
     forEachRange,
     listFixtures,
     periodOf,
@@ -14,6 +13,7 @@ import {
     type Positions,
 } from './fixtureColumns';
 import { awaitsResult, isOverdue } from './fixtures';
+import { itemsAt, positionsBetween } from './positions';
 
 export const latestKickoff = ({ daysAhead }: FilterQuery, now: number): number => now + Math.min(daysAhead, MAX_DAYS_AHEAD) * DAY;
 
@@ -22,12 +22,17 @@ export function isChosenBy({ leagueIds }: FilterQuery): (league: StoredLeague) =
     return leagueIds.length === 0 ? () => true : ({ id }) => chosen.has(id);
 }
 
+function isStillOn({ kickoffs, states }: StoredLeague, match: number, now: number): boolean {
+    return !isOverdue({ kickoff: kickoffs[match] * MINUTE, timeKnown: (states[match] & TIME_KNOWN) !== 0 }, now);
+}
+
 /** Every fixture that can be a candidate at some time of one UTC day. Their values hold for the whole day. */
 export class UpcomingFixtures {
     readonly evaluation: Evaluation;
     private readonly fixtures: FixtureColumns;
     /** By position. Each is made when it is first needed, and `null` until then. */
     private readonly summaries: (MatchSummary | null)[];
+    private readonly all: Positions;
     private unsummarized: number;
     private lastCandidates?: { key: string; positions: Positions };
     private ids?: string[];
@@ -37,6 +42,7 @@ export class UpcomingFixtures {
         const periods = leagues.map((league) => periodOf(league, (day - 1) * DAY, (day + 1 + MAX_DAYS_AHEAD) * DAY));
         this.fixtures = listFixtures(context, periods, awaitsResult, false);
         this.evaluation = new Evaluation(this.fixtures);
+        this.all = positionsBetween(0, this.fixtures.matches.length);
         this.unsummarized = this.fixtures.matches.length;
         this.summaries = new Array(this.unsummarized).fill(null);
     }
@@ -44,7 +50,7 @@ export class UpcomingFixtures {
     /** Does all the work that no filter decides. */
     prepare(): void {
         const { histories } = this.evaluation;
-        this.summariesAt(allPositions(this.fixtures));
+        this.summariesAt(this.all);
         for (const scope of SCOPES) {
             for (const venue of ['home', 'away', 'all'] as const) {
                 histories.of({ subject: 'home', venue, scope });
@@ -63,20 +69,21 @@ export class UpcomingFixtures {
         return this.lastCandidates.positions;
     }
 
+    /** The candidates that meet every criterion. */
+    matching(criteria: readonly Criterion[], candidates: Positions): MatchSummary[] {
+        const { evaluation } = this;
+        if (this.unsummarized > 0) return this.summariesAt(evaluation.matching(criteria, candidates));
+        return evaluation.matchingItems(criteria, candidates, this.summaries as MatchSummary[]);
+    }
+
     summariesAt(positions: Positions): MatchSummary[] {
         if (this.unsummarized > 0) forEachRange(this.fixtures, positions, (range, next) => this.summarize(range, positions, next));
-        const { summaries } = this;
-        const { length } = positions;
-        // Hermes overwrites an element three times as fast as it adds one.
-        const chosen = summaries.concat();
-        chosen.length = length;
-        for (let at = 0; at < length; at++) chosen[at] = summaries[positions[at]];
-        return chosen as MatchSummary[];
+        return itemsAt(positions, this.summaries as MatchSummary[]);
     }
 
     /** The position of one of the day's fixtures, or -1. */
     positionOf(matchId: string): number {
-        return (this.ids ??= this.summariesAt(allPositions(this.fixtures)).map(({ id }) => id)).indexOf(matchId);
+        return (this.ids ??= this.summariesAt(this.all).map(({ id }) => id)).indexOf(matchId);
     }
 
     fixtureAt(position: number): Fixture {
@@ -100,26 +107,25 @@ export class UpcomingFixtures {
         return next;
     }
 
+    /** But for those that have kicked off, a league's candidates are a run of its fixtures, which is copied in one go. */
     private selectCandidates(query: FilterQuery, now: number): Positions {
         const { ranges, matches } = this.fixtures;
         const isChosen = isChosenBy(query);
+        const chosen = query.leagueIds.length > 0 ? ranges.filter(({ league }) => isChosen(league)) : ranges;
         const [thisMinute, lastMinute] = [now / MINUTE, latestKickoff(query, now) / MINUTE];
         const positions = new Int32Array(matches.length);
-
-        function select(count: number, { league, start, end }: LeagueRange): number {
-            if (!isChosen(league)) return count;
-            const { kickoffs, states } = league;
-            const kept = positions;
-            let position = start;
-            for (; position < end && kickoffs[matches[position]] < thisMinute; position++) {
-                const match = matches[position];
-                if (!isOverdue({ kickoff: kickoffs[match] * MINUTE, timeKnown: (states[match] & TIME_KNOWN) !== 0 }, now))
-                    kept[count++] = position;
+        let count = 0;
+        for (let number = 0, { length } = chosen; number < length; number++) {
+            const range = chosen[number];
+            const { kickoffs } = range.league;
+            let { start, end } = range;
+            for (; start < end && kickoffs[matches[start]] < thisMinute; start++) {
+                if (isStillOn(range.league, matches[start], now)) positions[count++] = start;
             }
-            while (end > position && kickoffs[matches[end - 1]] > lastMinute) end--;
-            while (position < end) kept[count++] = position++;
-            return count;
+            while (end > start && kickoffs[matches[end - 1]] > lastMinute) end--;
+            positions.set(positionsBetween(start, end), count);
+            count += end - start;
         }
-        return positions.subarray(0, ranges.reduce(select, 0));
+        return positions.subarray(0, count);
     }
 }

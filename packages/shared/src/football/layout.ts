@@ -18,26 +18,28 @@ export const SECTIONS = {
     matchStages: 6,
     matchReferees: 7,
     previousMeetings: 8,
-    listSides: 9,
-    listScorelines: 10,
-    listStarts: 11,
-    seasonStarts: 12,
-    tableRows: 13,
-    matchIds: 14,
-    teamIds: 15,
-    teamNames: 16,
-    refereeIds: 17,
-    details: 18,
-    people: 19,
-    stages: 20,
-    teamSpellings: 21,
-    figures: 22,
+    meetingPairs: 9,
+    latestMeetings: 10,
+    listSides: 11,
+    listScorelines: 12,
+    listStarts: 13,
+    seasonStarts: 14,
+    tableRows: 15,
+    matchIds: 16,
+    teamIds: 17,
+    teamNames: 18,
+    refereeIds: 19,
+    details: 20,
+    people: 21,
+    stages: 22,
+    teamSpellings: 23,
+    figures: 24,
 } as const;
 export const SECTION_COUNT = SECTIONS.figures + FIGURES.length;
 
 /** Stands for a missing figure, stage or referee. */
 export const MISSING = -1;
-/** Ends a chain of `previousMeetings`. */
+/** Ends a chain of meetings. */
 export const NO_MEETING = 0xffff;
 
 /** One byte a match holds its position in `MATCH_STATUSES`, and these flags above it. */

@@ -11,9 +11,11 @@ import {
     type LeagueDetails,
     type LeagueHead,
 } from './layout';
+import { meetingLinksOf } from './meetingLinks';
 import { joinSections } from './sections';
-import { newestFirst, previousMeetingsOf, seasonStartsOf, sideListsOf } from './sideLists';
+import { listedMatches, newestFirst, seasonStartsOf, sideListsOf } from './sideLists';
 import type { MatchColumns, Snapshot } from './snapshot';
+import { shrinkStage } from './storedStages';
 import { tableRowsOf } from './tableRows';
 
 type Sides = Int8Array | Int16Array;
@@ -63,7 +65,8 @@ export function packLeague(snapshot: Snapshot): Uint8Array<ArrayBuffer> {
     const figureSets = figureSetsOf(figures, finished, order.length);
     const figuresHeld = figureSets.reduce((held, set) => held | set, 0);
     const goals = figures[0].length > 0 ? figures[0] : new Int8Array(2 * order.length).fill(MISSING);
-    const lists = sideListsOf(snapshot, finished, goals);
+    const lists = sideListsOf(snapshot, listedMatches(matches, finished), goals);
+    const meetings = meetingLinksOf(matches, order);
     const idWidth = matches.id.reduce((width, id) => Math.max(width, id.length), 1);
     const { id, name, countryCode, kind } = league;
 
@@ -86,7 +89,9 @@ export function packLeague(snapshot: Snapshot): Uint8Array<ArrayBuffer> {
         matchSeasons: new Int8Array(matches.season),
         matchStages: new Int8Array(matches.stage.map((stage) => stage ?? MISSING)),
         matchReferees: new Int16Array(matches.referee.map((referee) => referee ?? MISSING)),
-        previousMeetings: previousMeetingsOf(snapshot, order),
+        previousMeetings: meetings.previous,
+        meetingPairs: meetings.pairs,
+        latestMeetings: meetings.latest,
         listSides: lists.sides,
         listScorelines: lists.scorelines,
         listStarts: lists.starts,
@@ -98,7 +103,7 @@ export function packLeague(snapshot: Snapshot): Uint8Array<ArrayBuffer> {
         refereeIds: jsonBytes(referees.map((referee) => referee.id)),
         details: jsonBytes({ league, seasons, standingsStage, figureSets } satisfies LeagueDetails),
         people: jsonBytes({ referees, players }),
-        stages: jsonBytes(stages),
+        stages: jsonBytes(stages.map(shrinkStage)),
         teamSpellings: jsonBytes(teams.map((team) => team.spellings)),
     };
     const inOrder: ArrayBufferView[] = [];

@@ -1,5 +1,6 @@
-import { FINISHED, MISSING, NO_MEETING } from './layout';
+import { MISSING } from './layout';
 import type { MatchColumns, Snapshot } from './snapshot';
+import { DAY, historyCutoff, MINUTE } from './time';
 
 // The lists of finished matches that the engine reads. They are worked out when a league is packed, so that no start of the app has to.
 
@@ -26,13 +27,13 @@ export function firstListOf(kind: ListKind, teamCount: number): number {
     return kind === 'referee' ? 2 + 3 * teamCount : 1 + (kind === 'home' ? 0 : kind === 'away' ? 1 : 2) * teamCount;
 }
 
-/** Stands for a score that is missing, or too high for four bits a team. */
-export const ODD_SCORELINE = 0xff;
+/** Stands for a score that is missing, or too high for three bits a team. Every other scoreline is below it. */
+export const ODD_SCORELINE = 2 ** 6;
 
 export function scorelineOf(goals: ArrayLike<number>, side: number): number {
     const scored = goals[side];
     const conceded = goals[side ^ 1];
-    return (scored | conceded) >> 4 === 0 ? (scored << 4) | conceded : ODD_SCORELINE;
+    return (scored | conceded) >> 3 === 0 ? (scored << 3) | conceded : ODD_SCORELINE;
 }
 
 export function emptySideList(length: number): SideList {
@@ -50,10 +51,19 @@ export function newestFirst({ id, kickoff }: MatchColumns): number[] {
     return matches;
 }
 
-export function sideListsOf({ matches, teams, referees }: Snapshot, finished: number[], goals: ArrayLike<number>): SideLists {
+/** How far a phone's clock may be behind the league's latest result. */
+const CLOCK_MARGIN = 5 * DAY;
+
+/** Those of the finished matches that can be history from now on. Older ones are only read as meetings, which need no list. */
+export function listedMatches({ kickoff, inSeason }: MatchColumns, finished: number[]): number[] {
+    const cutoff = historyCutoff(kickoff[finished[0]] * MINUTE - CLOCK_MARGIN) / MINUTE;
+    return finished.filter((match) => kickoff[match] >= cutoff || inSeason[match]);
+}
+
+export function sideListsOf({ matches, teams, referees }: Snapshot, listed: number[], goals: ArrayLike<number>): SideLists {
     const [home, away, all, referee] = (['home', 'away', 'all', 'referee'] as const).map((kind) => firstListOf(kind, teams.length));
     const eachEntry = (visit: (list: number, side: number) => void): void => {
-        for (const match of finished) {
+        for (const match of listed) {
             const side = 2 * match;
             visit(0, side);
             visit(home + matches.home[match], side);
@@ -76,21 +86,6 @@ export function sideListsOf({ matches, teams, referees }: Snapshot, finished: nu
         scorelines[next[list]++] = scorelineOf(goals, side);
     });
     return { sides, scorelines, scorelinePairs, starts };
-}
-
-/** By match: its home team's side in the next older finished match between the same two teams, or `NO_MEETING`. */
-export function previousMeetingsOf({ matches, teams }: Snapshot, order: number[]): Uint16Array {
-    const { home, away, status } = matches;
-    const previous = new Uint16Array(order.length).fill(NO_MEETING);
-    const latest = new Map<number, number>();
-    for (let at = order.length - 1; at >= 0; at--) {
-        const match = order[at];
-        const pair = Math.min(home[match], away[match]) * teams.length + Math.max(home[match], away[match]);
-        const earlier = latest.get(pair);
-        if (earlier !== undefined) previous[match] = 2 * earlier + (home[earlier] === home[match] ? 0 : 1);
-        if (status[match] === FINISHED) latest.set(pair, match);
-    }
-    return previous;
 }
 
 /** By season: its first match, if its matches are then all in a row. `MISSING` where another season's are among them. */

@@ -13,10 +13,12 @@ import {
     type LeagueDetails,
     type LeagueHead,
 } from './layout';
+import type { MeetingLinks } from './meetingLinks';
 import { DamagedLeagueError, Sections } from './sections';
 import type { SideLists } from './sideLists';
 import { standingsOf, type PlayerColumns, type SnapshotLeague } from './snapshot';
 import type { Stage } from './stages';
+import { expandStage, type StoredStage } from './storedStages';
 import { MINUTE } from './time';
 import {
     endingOf,
@@ -39,6 +41,7 @@ const GOALS = 0;
 
 /** Every league reads the figures that it lacks from this. */
 const NO_SIDES = new Int8Array(2 ** 16).fill(MISSING);
+const NO_PAIRS = new Uint16Array(NO_SIDES.buffer);
 
 const figureOrNull = (figure: number): number | null => (figure === MISSING ? null : figure);
 
@@ -67,6 +70,8 @@ export class StoredLeague {
     readonly lists: SideLists;
     /** Every figure that some finished match has, as `figureSetOf` writes them. */
     readonly figuresHeld: number;
+    /** By figure, what `pairsOf` has given so far, for loops that cannot afford a call. */
+    readonly figurePairs: (Uint16Array | undefined)[];
 
     private readonly idWidth: number;
     private readonly sections: Sections;
@@ -79,7 +84,14 @@ export class StoredLeague {
         const head = jsonValue<LeagueHead>(sections.view(SECTIONS.head, Uint8Array));
         if (head[0] !== LAYOUT_VERSION) throw new DamagedLeagueError('another version of the app wrote it');
 
-        [, this.sample, this.id, this.name, this.countryCode, this.kind, this.teamCount, this.idWidth, this.figuresHeld] = head;
+        this.sample = head[1];
+        this.id = head[2];
+        this.name = head[3];
+        this.countryCode = head[4];
+        this.kind = head[5];
+        this.teamCount = head[6];
+        this.idWidth = head[7];
+        this.figuresHeld = head[8];
         this.kickoffs = sections.view(SECTIONS.kickoffs, Int32Array);
         this.matchCount = this.kickoffs.length;
         this.home = sections.view(SECTIONS.home, Uint16Array);
@@ -91,6 +103,7 @@ export class StoredLeague {
             scorelinePairs: sections.view(SECTIONS.listScorelines, Uint16Array),
             starts: sections.view(SECTIONS.listStarts, Uint32Array),
         };
+        this.figurePairs = [];
         this.opened = [];
         this.allFigures = null;
     }
@@ -111,7 +124,7 @@ export class StoredLeague {
 
     /** Oldest first, each with its tables. */
     get stages(): readonly Stage[] {
-        return this.text(SECTIONS.stages);
+        return (this.opened[SECTIONS.stages] ??= this.decode<StoredStage[]>(SECTIONS.stages).map(expandStage)) as Stage[];
     }
 
     /** One table after another, each from first to last. */
@@ -170,9 +183,13 @@ export class StoredLeague {
         return (this.opened[SECTIONS.matchReferees] ??= this.sections.view(SECTIONS.matchReferees, Int16Array)) as Int16Array;
     }
 
-    /** See `previousMeetingsOf`. */
-    get previousMeetings(): Uint16Array {
-        return this.sections.view(SECTIONS.previousMeetings, Uint16Array);
+    get meetings(): MeetingLinks {
+        const { sections } = this;
+        return (this.opened[SECTIONS.previousMeetings] ??= {
+            previous: sections.view(SECTIONS.previousMeetings, Uint16Array),
+            pairs: sections.view(SECTIONS.meetingPairs, Uint32Array),
+            latest: sections.view(SECTIONS.latestMeetings, Uint16Array),
+        }) as MeetingLinks;
     }
 
     /** See `seasonStartsOf`. */
@@ -197,7 +214,7 @@ export class StoredLeague {
     /** The same bytes by match, for a figure of one byte: both sides' values as one number. */
     pairsOf(figure: number): Uint16Array {
         const pairs = this.sections.view(SECTIONS.figures + figure, Uint16Array);
-        return pairs.length > 0 ? pairs : new Uint16Array(NO_SIDES.buffer);
+        return (this.figurePairs[figure] = pairs.length > 0 ? pairs : NO_PAIRS);
     }
 
     status(match: number): MatchStatus {
@@ -353,7 +370,11 @@ export class StoredLeague {
     }
 
     private text<Value>(section: number): Value {
-        return (this.opened[section] ??= jsonValue(this.sections.view(section, Uint8Array))) as Value;
+        return (this.opened[section] ??= this.decode(section)) as Value;
+    }
+
+    private decode<Value>(section: number): Value {
+        return jsonValue(this.sections.view(section, Uint8Array));
     }
 }
 

@@ -32,6 +32,6 @@ export function runFilter(index: FootballIndex, request: RunRequest): RunReport 
         return { ...request, proofs: prove(matches), candidateCount };
     }
     const back = lookBack(index, filter, daysBack, now);
-    const { matches } = all ? lookBack(index, everything, daysBack, now) : back;
+    const matches = (all ? lookBack(index, everything, daysBack, now) : back).latest(Infinity);
     return { ...request, proofs: prove(matches), candidateCount: back.all.matches, back };
 }

@@ -107,7 +107,14 @@ test('looking back finds and tallies the matches that a naive evaluator does', (
             for (const criteria of [question.criteria, ...question.criteria.map((criterion) => [criterion])]) {
                 const found = all.filter((match) => naively(world, match, criteria, now).criteria.every(({ passed }) => passed));
                 const back = lookBack(index, { ...question, criteria }, days, now);
-                expect(back.matches.map(({ id }) => id).sort()).toEqual(found.map(({ id }) => id).sort());
+                const kickoffs = found.map(({ kickoff }) => kickoff).sort((a, b) => b - a);
+                expect(back.latest(3).map(({ kickoff }) => kickoff)).toEqual(kickoffs.slice(0, 3));
+                expect(
+                    back
+                        .latest(Infinity)
+                        .map(({ id }) => id)
+                        .sort()
+                ).toEqual(found.map(({ id }) => id).sort());
                 expect([back.found, back.all]).toEqual([tallyOf(found), tallyOf(all)]);
             }
             for (const match of all.slice(0, 20)) {

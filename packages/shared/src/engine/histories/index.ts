@@ -1,6 +1,7 @@
 import type { FixtureColumns } from '../fixtureColumns';
 import type { MatchChoice } from '../parts';
 import type { PartSubject } from '../types';
+import { findTwins } from './columns';
 import { leagueFamily } from './league';
 import { meetingsFamily } from './meetings';
 import { refereeFamily } from './referee';
@@ -22,19 +23,27 @@ export class Histories {
 
     constructor(private readonly fixtures: FixtureColumns) {}
 
-    of({ subject, venue, scope }: MatchChoice): HistoryColumns {
-        const key = subject + venue + scope;
-        const columns =
-            this.known.get(key) ??
-            FAMILIES[subject].historiesOf(this.fixtures, { subject, venue, scope }, (choice) => this.of(choice));
-        this.known.set(key, columns);
+    of(choice: MatchChoice): HistoryColumns {
+        const { fixtures } = this;
+        const columns = this.find(choice);
+        // Past fixtures each have a history of their own.
+        if (FAMILIES[choice.subject].hasTwins && !fixtures.isPast) columns.twins ??= findTwins(columns, fixtures);
         return columns;
     }
 
     /** The first fixture's, as a chain, whose first segment may be empty. */
     ofFirst(choice: MatchChoice): HistorySegment {
-        const { list, from, to, older } = this.of(choice);
+        const { list, from, to, olderAt, older } = this.find(choice);
         const { league } = this.fixtures.ranges[0];
-        return { league, list: list ?? league.lists, from: from[0], to: to[0], older: older.get(0) ?? null };
+        return { league, list: list ?? league.lists, from: from[0], to: to[0], older: older[olderAt[0]] };
+    }
+
+    private find({ subject, venue, scope }: MatchChoice): HistoryColumns {
+        const key = subject + venue + scope;
+        const columns =
+            this.known.get(key) ??
+            FAMILIES[subject].historiesOf(this.fixtures, { subject, venue, scope }, (choice) => this.find(choice));
+        this.known.set(key, columns);
+        return columns;
     }
 }

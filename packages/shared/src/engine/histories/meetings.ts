@@ -1,12 +1,13 @@
-import type { StoredLeague } from '../../football';
+import { MINUTE, type StoredLeague } from '../../football';
 import { NO_MEETING } from '../../football/layout';
-import { emptySideList, firstListOf, scorelineOf, type SideList } from '../../football/sideLists';
+import { pairOf } from '../../football/meetingLinks';
+import { emptySideList, scorelineOf, type SideList } from '../../football/sideLists';
 import type { DayContext } from '../context';
-import type { Fixture, FixtureColumns, LeagueRange } from '../fixtureColumns';
+import type { Fixture, FixtureColumns } from '../fixtureColumns';
 import type { MatchChoice } from '../parts';
+import { copyOf, emptyColumns, setHistory } from './columns';
 import type { Membership } from './participants';
-import { before, keepMatches, merge, storedHistory, type History } from './segments';
-import { emptyColumns, setHistory } from './storedHistories';
+import { merge, type History } from './segments';
 import { matchesOfTeam } from './team';
 import type { HistoryColumns, HistoryFamily } from './types';
 
@@ -26,63 +27,77 @@ function pairingsOf({ clubs }: DayContext, { league, match }: Fixture): Pairing[
 }
 
 /** Room for this many meetings a fixture, at first. */
-const USUAL_MEETINGS = 6;
+const USUAL_MEETINGS = 8;
 
-/** The meetings of all the fixtures, end to end. No league stores them as lists: it links each meeting to the one before. */
-interface Gathered {
-    list: SideList;
-    length: number;
-}
+/** Some fixtures' meetings, end to end. No league stores them as lists: it links each meeting to the one before. */
+class MeetingList {
+    readonly list: SideList;
+    length = 0;
 
-function doubled({ sides, scorelines }: SideList): SideList {
-    const list = emptySideList(2 * sides.length);
-    list.sides.set(sides);
-    list.scorelines.set(scorelines);
-    return list;
-}
-
-function gatherRange(
-    gathered: Gathered,
-    columns: HistoryColumns,
-    fixtures: FixtureColumns,
-    range: LeagueRange,
-    choice: MatchChoice
-): void {
-    const { league, end } = range;
-    const { matches, sideLimits } = fixtures;
-    const { from, to } = columns;
-    const { previousMeetings } = league;
-    const goals = league.sidesOf(0);
-    const seasons = choice.scope === 'season' ? league.matchSeasons : null;
-    const oldestSide = 2 * league.firstMatchFrom(fixtures.context.meetingsCutoff);
-    const otherVenue = { home: 1, away: 0, all: -1 }[choice.venue];
-    const noMeeting = NO_MEETING;
-    let { length } = gathered;
-    let { sides, scorelines } = gathered.list;
-
-    for (let position = range.start; position < end; position++) {
-        const match = matches[position];
-        const sideLimit = sideLimits[position];
-        from[position] = length;
-        // A link is to the earlier match's side of this match's home team, so following it from the away side swaps it.
-        for (
-            let side = previousMeetings[match];
-            (side | 1) !== noMeeting && side >= oldestSide;
-            side = previousMeetings[side >> 1] ^ (side & 1)
-        ) {
-            if (side >= sideLimit || (side & 1) === otherVenue || (seasons && seasons[side >> 1] !== seasons[match])) continue;
-            if (length === sides.length) ({ sides, scorelines } = gathered.list = doubled(gathered.list));
-            sides[length] = side;
-            scorelines[length++] = scorelineOf(goals, side);
-        }
-        to[position] = length;
+    constructor(fixtureCount: number) {
+        this.list = emptySideList(USUAL_MEETINGS * fixtureCount);
     }
-    gathered.length = length;
+
+    /** Gives a function that adds a chain's meetings below a side, and of one season if that is given. */
+    adderFor(
+        league: StoredLeague,
+        venue: MatchChoice['venue'],
+        cutoff: number
+    ): (first: number, sideLimit: number, season?: number) => void {
+        const { list } = this;
+        const links = league.meetings.previous;
+        const goalsBySide = league.sidesOf(0);
+        const oldest = 2 * league.firstMatchFrom(cutoff);
+        const skippedSide = venue === 'home' ? 1 : venue === 'away' ? 0 : -1;
+        return (first, sideLimit, season) => {
+            const previous = links;
+            const goals = goalsBySide;
+            const oldestSide = oldest;
+            const skipped = skippedSide;
+            const end = NO_MEETING - 1;
+            const isScoped = season !== undefined;
+            let { length } = this;
+            let { sides, scorelines } = list;
+            let room = sides.length;
+            // A link is to the earlier match's side of this match's home team, so following it from the away side swaps it.
+            for (let side = first; side < end && side >= oldestSide; side = previous[side >> 1] ^ (side & 1)) {
+                if (length === room) {
+                    ({ sides, scorelines } = this.grow());
+                    room = sides.length;
+                }
+                sides[length] = side;
+                scorelines[length] = scorelineOf(goals, side);
+                if (side < sideLimit && (side & 1) !== skipped && !(isScoped && league.seasonOf(side >> 1) !== season)) length++;
+            }
+            this.length = length;
+        };
+    }
+
+    private grow(): SideList {
+        const { list } = this;
+        const larger = emptySideList(2 * list.sides.length);
+        larger.sides.set(list.sides);
+        larger.scorelines.set(list.scorelines);
+        return Object.assign(list, larger);
+    }
 }
 
-function meetingsIn({ league, number, opponent }: Pairing, venue: MatchChoice['venue'], cutoff: number): History {
-    const played = storedHistory(league, firstListOf(venue, league.teamCount) + number, league.firstMatchFrom(cutoff));
-    return keepMatches(played, (match) => league.home[match] === opponent || league.away[match] === opponent);
+function ownMeetings(fixtures: FixtureColumns, { venue, scope }: MatchChoice): HistoryColumns {
+    const { context, matches, sideLimits } = fixtures;
+    const meetings = new MeetingList(matches.length);
+    const columns = { ...emptyColumns(fixtures), list: meetings.list };
+    const { from, to } = columns;
+    fixtures.ranges.forEach(({ league, start, end }) => {
+        const { previous } = league.meetings;
+        const add = meetings.adderFor(league, venue, context.meetingsCutoff);
+        for (let position = start; position < end; position++) {
+            const match = matches[position];
+            from[position] = meetings.length;
+            add(previous[match], sideLimits[position], scope === 'season' ? league.seasonOf(match) : undefined);
+            to[position] = meetings.length;
+        }
+    });
+    return columns;
 }
 
 function withOtherLeagues(
@@ -90,12 +105,27 @@ function withOtherLeagues(
     { context, ranges, matches }: FixtureColumns,
     { venue }: MatchChoice
 ): HistoryColumns {
-    const columns = { ...own, from: own.from.slice(), to: own.to.slice(), older: new Map() };
+    const columns = copyOf(own);
+    const meetings = new MeetingList(1);
+
+    function meetingsIn({ league, number, opponent }: Pairing, until: number): History {
+        const { pairs, latest } = league.meetings;
+        const side: number | undefined = latest[pairs.indexOf(pairOf(number, opponent))];
+        if (side === undefined) return null;
+        const from = meetings.length;
+        meetings.adderFor(
+            league,
+            venue,
+            context.meetingsCutoff
+        )(side + Number(league.home[side >> 1] !== number), 2 * league.firstMatchFrom(until));
+        return meetings.length > from ? { league, list: meetings.list, from, to: meetings.length, older: null } : null;
+    }
+
     function addAt(position: number, league: StoredLeague, match: number): void {
         const [from, to] = [own.from[position], own.to[position]];
         const history = pairingsOf(context, { league, match })
             .filter((pairing) => pairing.league !== league)
-            .map((pairing) => before(meetingsIn(pairing, venue, context.meetingsCutoff), league.kickoffs[match]))
+            .map((pairing) => meetingsIn(pairing, league.kickoffs[match] * MINUTE))
             .reduce(merge, to > from ? { league, list: own.list!, from, to, older: null } : null);
         setHistory(columns, position, league, history);
     }
@@ -112,13 +142,11 @@ function withOtherLeagues(
 
 /** The two teams' meetings, from the side of the fixture's home team. */
 export const meetingsFamily: HistoryFamily = {
-    historiesOf(fixtures, choice, others) {
-        if (choice.scope === 'all') return withOtherLeagues(others({ ...choice, scope: 'competition' }), fixtures, choice);
-        const columns = emptyColumns(fixtures);
-        const gathered = { list: emptySideList(USUAL_MEETINGS * fixtures.matches.length), length: 0 };
-        for (const range of fixtures.ranges) gatherRange(gathered, columns, fixtures, range, choice);
-        return { ...columns, list: gathered.list };
-    },
+    hasTwins: false,
+    historiesOf: (fixtures, choice, others) =>
+        choice.scope === 'all'
+            ? withOtherLeagues(others({ ...choice, scope: 'competition' }), fixtures, choice)
+            : ownMeetings(fixtures, choice),
     matchesOf: (context, fixture, { venue }) =>
         pairingsOf(context, fixture).map((pairing) => {
             const { league, includes } = matchesOfTeam(pairing, venue);

@@ -7,6 +7,7 @@ export const namesReferee = ({ league, match }: Fixture): boolean => league.refe
 
 /** The matches of the fixture's referee, from the home side. */
 export const refereeFamily: HistoryFamily = {
+    hasTwins: true,
     historiesOf: (fixtures, choice, others) =>
         storedHistories(
             fixtures,

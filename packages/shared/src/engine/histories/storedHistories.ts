@@ -3,8 +3,9 @@ import { firstListOf, type ListKind } from '../../football/sideLists';
 import type { StoredLeague } from '../../football';
 import type { FixtureColumns, LeagueRange } from '../fixtureColumns';
 import type { MatchChoice } from '../parts';
+import { copyOf, emptyColumns, setHistory } from './columns';
 import type { Participants } from './participants';
-import { before, firstBelow, keepMatches, type History } from './segments';
+import { before, firstBelow, keepMatches } from './segments';
 import type { HistoryColumns } from './types';
 
 /** A subject whose matches are one of each league's stored lists. */
@@ -16,64 +17,71 @@ export interface StoredSubject {
     participants?: Participants;
 }
 
-export function emptyColumns({ matches: { length } }: FixtureColumns): HistoryColumns {
-    return { list: null, from: new Int32Array(length), to: new Int32Array(length), older: new Map(), listNumbers: null };
-}
-
-/** Puts a chain of segments at a position. */
-export function setHistory(columns: HistoryColumns, position: number, league: StoredLeague, history: History): void {
-    const first = history?.league === league ? history : null;
-    const older = first ? first.older : history;
-    columns.from[position] = first ? first.from : 0;
-    columns.to[position] = first ? first.to : 0;
-    if (older) columns.older.set(position, older);
-}
-
-/** Goes from the latest fixture back, so that each list's start only ever moves on. */
-function fillRange(columns: HistoryColumns, fixtures: FixtureColumns, range: LeagueRange, subject: StoredSubject): void {
-    const { from: froms, to: tos, listNumbers } = columns;
+/** Writes where each fixture's list starts and ends. It goes from the latest fixture back, so that a start only ever moves on. */
+function fillRange(
+    { from: froms, to: tos, listNumbers }: HistoryColumns,
+    fixtures: FixtureColumns,
+    range: LeagueRange,
+    subject: StoredSubject
+): void {
     const { matches, sideLimits } = fixtures;
     const { league, start } = range;
     const { sides, starts } = league.lists;
     const numbers = subject.numbersIn(league);
     const firstList = firstListOf(subject.kind, league.teamCount);
-    const cutoff = 2 * league.firstMatchFrom(fixtures.context.cutoff);
-    const seasons = listNumbers && league.matchSeasons;
-    const seasonStarts = listNumbers && league.seasonStarts;
     const latestFroms = new Int32Array(starts.length);
-    let latestTos = new Int32Array(starts.length);
-    let oldestSide = cutoff;
 
     for (let position = range.end - 1; position >= start; position--) {
-        const match = matches[position];
-        const list = firstList + numbers[match];
-        const seasonStart = seasons ? 2 * seasonStarts![seasons[match]] : 0;
-        const wantedOldest = seasonStart > cutoff ? seasonStart : cutoff;
-        if (wantedOldest !== oldestSide) latestTos = new Int32Array(starts.length);
-        oldestSide = wantedOldest;
-
+        const list = firstList + numbers[matches[position]];
         const sideLimit = sideLimits[position];
-        const end = starts[list + 1];
+        const to = starts[list + 1];
         let from = latestFroms[list] || starts[list];
-        while (from < end && sides[from] >= sideLimit) from++;
-        const to =
-            sides[end - 1] >= oldestSide ? end : latestTos[list] || (latestTos[list] = firstBelow(sides, from, end, oldestSide));
+        while (from < to && sides[from] >= sideLimit) from++;
         froms[position] = latestFroms[list] = from;
-        tos[position] = to > from ? to : from;
+        tos[position] = to;
         if (listNumbers) listNumbers[position] = list;
-        if (seasonStart === 2 * MISSING) keepSeason(columns, position, league, match);
     }
 }
 
-/** For a season that has another's matches among its own. */
-function keepSeason(columns: HistoryColumns, position: number, league: StoredLeague, fixture: number): void {
-    const { from, to, older } = columns;
+/** Ends the lists at these positions before the first match that is older than `firstMatch`. */
+function trim({ from, to }: HistoryColumns, { league, start, end }: LeagueRange, firstMatch: number): void {
+    const { sides, starts } = league.lists;
+    const oldestSide = 2 * firstMatch;
+    const oldestListed = sides[starts[1] - 1];
+    if (oldestListed >= oldestSide) return;
+
+    // A list is known by its end, and several fixtures have the same one.
+    const trimmed = new Int32Array(end - start > 1 ? sides.length + 1 : 0);
+    for (let position = start; position < end; position++) {
+        const first = from[position];
+        const whole = to[position];
+        if (first < whole && sides[first] < oldestSide) to[position] = first;
+        else if (first < whole) to[position] = trimmed[whole] || (trimmed[whole] = firstBelow(sides, first, whole, oldestSide));
+    }
+}
+
+/** Keeps the matches of each fixture's own season. */
+function trimToSeasons(
+    columns: HistoryColumns,
+    { matches }: FixtureColumns,
+    { league, start, end }: LeagueRange,
+    cutoff: number
+): void {
+    const { matchSeasons, seasonStarts } = league;
+    for (let first = start, next = start + 1; first < end; first = next++) {
+        const season = matchSeasons[matches[first]];
+        while (next < end && matchSeasons[matches[next]] === season) next++;
+        trim(columns, { league, start: first, end: next }, Math.max(cutoff, seasonStarts[season]));
+        if (seasonStarts[season] === MISSING)
+            for (let position = first; position < next; position++) keepSeason(columns, position, league, season);
+    }
+}
+
+/** For a season that has another's matches among its own. What is left is no run of a stored list, so all of it counts as older. */
+function keepSeason({ from, to, olderAt, older }: HistoryColumns, position: number, league: StoredLeague, season: number): void {
     const whole = { league, list: league.lists, from: from[position], to: to[position], older: null };
     to[position] = from[position];
-    older.set(
-        position,
-        keepMatches(whole, (match) => league.seasonOf(match) === league.seasonOf(fixture))
-    );
+    olderAt[position] = older.push(keepMatches(whole, (match) => league.seasonOf(match) === season)) - 1;
 }
 
 function withOtherLeagues(
@@ -82,7 +90,7 @@ function withOtherLeagues(
     subject: StoredSubject,
     participants: Participants
 ): HistoryColumns {
-    const columns = { ...own, from: own.from.slice(), to: own.to.slice(), older: new Map() };
+    const columns = copyOf(own);
     const { matches } = fixtures;
     for (const { league, start, end } of fixtures.ranges) {
         const shared = participants.sharedIn(league);
@@ -114,6 +122,11 @@ export function storedHistories(
     }
     const columns = emptyColumns(fixtures);
     if (choice.scope === 'season') columns.listNumbers = new Int32Array(fixtures.matches.length);
-    for (const range of fixtures.ranges) fillRange(columns, fixtures, range, subject);
+    fixtures.ranges.forEach((range) => {
+        const cutoff = range.league.firstMatchFrom(fixtures.context.cutoff);
+        fillRange(columns, fixtures, range, subject);
+        if (choice.scope === 'season') trimToSeasons(columns, fixtures, range, cutoff);
+        else trim(columns, range, cutoff);
+    });
     return columns;
 }

@@ -15,6 +15,7 @@ export function matchesOfTeam({ league, number }: Membership, venue: MatchChoice
 /** The matches of one of the fixture's teams. */
 export function teamFamily(side: TeamSide): HistoryFamily {
     return {
+        hasTwins: false,
         historiesOf: (fixtures, choice, others) =>
             storedHistories(
                 fixtures,

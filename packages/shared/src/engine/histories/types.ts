@@ -1,7 +1,7 @@
 import type { StoredLeague } from '../../football';
 import type { SideList } from '../../football/sideLists';
 import type { DayContext } from '../context';
-import type { Fixture, FixtureColumns } from '../fixtureColumns';
+import type { Fixture, FixtureColumns, Positions } from '../fixtureColumns';
 import type { MatchChoice } from '../parts';
 import type { History } from './segments';
 
@@ -14,10 +14,20 @@ export interface HistoryColumns {
     list: SideList | null;
     from: Int32Array;
     to: Int32Array;
-    /** By position: what follows the first run, for the few that have more. */
-    older: Map<number, History>;
+    /** What follows the first run is `older[olderAt[position]]`. For most that is `older[0]`, which is nothing. */
+    olderAt: Int32Array;
+    older: History[];
     /** For a season's stored list: its number, which fixtures with the same team, referee or league share. */
     listNumbers: Int32Array | null;
+    /** Where many fixtures have the very same history, as those of one referee or league do. */
+    twins: Twins | null;
+}
+
+export interface Twins {
+    /** By position: the first one with its history. */
+    firstOf: Int32Array;
+    /** Each of those once. */
+    firsts: Positions;
 }
 
 /** The matches of one league that a part would read, once they have a result. */
@@ -28,6 +38,8 @@ export interface MatchesInLeague {
 
 /** How one kind of subject finds its matches. */
 export interface HistoryFamily {
+    /** Whether one of its subjects usually has several of the coming fixtures. */
+    hasTwins: boolean;
     /** `others` gives the histories of another choice of matches, for the same fixtures. */
     historiesOf(fixtures: FixtureColumns, choice: MatchChoice, others: (choice: MatchChoice) => HistoryColumns): HistoryColumns;
     /** In every league, whatever the scope. */

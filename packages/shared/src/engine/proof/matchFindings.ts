@@ -7,7 +7,8 @@ import { FAMILIES } from '../histories';
 import { namesReferee } from '../histories/referee';
 import type { Part } from '../parts';
 import type { Calculation, FigurePair, MissingReason, ProofRow } from '../types';
-import { NO_DATA, overEachMatch, scorerFor, type MatchScorer } from '../values/matchScorer';
+import { scorerFor, type MatchScorer } from '../values/matchScorer';
+import { NO_DATA, overEachMatch } from '../values/rangeReaders';
 import { walkOf } from '../values/walk';
 import type { PartFindings, Question } from './types';
 import { unresolvedAmong } from './unresolved';
@@ -29,7 +30,7 @@ function examine({ evaluation }: Question, part: Part, { scoreOf }: MatchScorer)
         return score;
     });
     const { league, list, from, to, older } = evaluation.histories.ofFirst(part);
-    walkOf(part.criterion, (total) => total, listing)(listing(league, list), from, to, older);
+    walkOf(part.criterion, null, listing)(league, list, from, to, older);
     return examined;
 }
 

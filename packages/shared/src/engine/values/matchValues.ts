@@ -1,110 +1,103 @@
 import { modeOf } from '../../filters';
 import type { StoredLeague } from '../../football';
+import type { SideList } from '../../football/sideLists';
 import type { MatchMeasure } from '../../measures';
 import { forEachRange, type FixtureColumns, type LeagueRange, type Positions } from '../fixtureColumns';
 import type { HistoryColumns } from '../histories/types';
 import type { Part } from '../parts';
-import { GAPLESS, gapsIn, NO_DATA, scorerFor, type RangeTotal } from './matchScorer';
+import { scorerFor } from './matchScorer';
+import { GAPLESS, gapsIn, NO_DATA, type RangeReader } from './rangeReaders';
 import { aggregateOf, walkOf, type Aggregate } from './walk';
 
-// Most histories are one run of matches, and then the walk comes down to one range total. Wherever there is any doubt, these walk.
-// Their loops never leave a round early nor declare anything in a branch: Hermes would copy every variable on every round.
+// Most histories are one run of matches with no gaps, and then the walk comes down to reading one range. Wherever there is any
+// doubt, these loops walk. They keep all that they need in locals, as an interpreter likes.
 
 /** For each of a league's lists: the start of the season's range that was added up last, plus 1, and its total. */
 export type SeasonTotals = Map<StoredLeague, Float64Array>;
 
 interface Job {
-    window: number;
+    ranges: LeagueRange[];
     histories: HistoryColumns;
     positions: Positions;
     values: Float64Array;
-    aggregate: Aggregate;
-    walkAt(position: number, rangeTotal: RangeTotal): number;
+    window: number;
+    /** A league that lacks these gives a value only with matches from other leagues. */
+    figures: number;
+    readRange: RangeReader;
+    /** `null` where the total is the value. */
+    aggregate: Aggregate | null;
+    walkAt(position: number, league: StoredLeague, list: SideList): number;
 }
 
-type RangeReader = (range: LeagueRange, next: number, rangeTotal: RangeTotal) => number;
+/** Thousands of teams share a few small totals, this far either side of zero, so each of those is divided and rounded once. */
+const USUAL_TOTALS = 2 ** 8;
 
-/** The totals that `windowReader` remembers the values of lie this far either side of zero. */
-const USUAL_TOTALS = 2 ** 9;
+function readWindows({ ranges, histories, positions, values, window, figures, readRange, aggregate, walkAt }: Job): void {
+    const { from: froms, to: tos, olderAt, list: commonList } = histories;
+    const usual = USUAL_TOTALS;
+    const knownValues = new Float64Array(aggregate ? 2 * usual : 0);
+    const doubtful = GAPLESS;
+    const none = NaN;
+    let number = -1;
+    let end = 0;
+    let { league } = ranges[0];
+    let list: SideList = league.lists;
+    let length = window;
 
-function windowReader(job: Job): RangeReader {
-    // Thousands of teams share a few small totals, so each of those is divided and rounded once.
-    const knownValues = new Float64Array(2 * USUAL_TOTALS).fill(NaN);
-    return ({ end }, next, rangeTotal) => {
-        const { window, positions, values, aggregate, walkAt } = job;
-        const { from: froms, to: tos } = job.histories;
-        const known = knownValues;
-        const usual = USUAL_TOTALS;
-        const doubtful = GAPLESS;
-        for (let position = positions[next]; position < end; position = positions[++next]) {
-            const from = froms[position];
-            const to = from + window;
-            const total = to <= tos[position] ? rangeTotal(from, to) : doubtful;
-            const value = total < doubtful ? known[total + usual] : walkAt(position, rangeTotal);
-            values[position] = value > -doubtful || total >= doubtful ? value : (known[total + usual] = aggregate(total, window));
+    for (let at = 0, count = positions.length; at < count; at++) {
+        const position = positions[at];
+        if (position >= end) {
+            while (position >= ranges[++number].end);
+            league = ranges[number].league;
+            end = ranges[number].end;
+            list = commonList || league.lists;
+            length = (league.figuresHeld & figures) === figures ? window : doubtful;
         }
-        return next;
-    };
+        const from = froms[position];
+        const to = from + length;
+        const total = to <= tos[position] ? readRange(league, list, from, to) : olderAt[position] ? doubtful : none;
+        if (total >= doubtful) values[position] = walkAt(position, league, list);
+        else if (!aggregate || total !== total) values[position] = total;
+        else values[position] = knownValues[total + usual] || (knownValues[total + usual] = aggregate(total, window));
+    }
 }
 
 /** A team's season is the same for all its coming fixtures, and one match longer for each past one, so totals carry over. */
-function seasonReader(job: Job, seasonTotals: SeasonTotals): RangeReader {
-    return ({ league, end }, next, rangeTotal) => {
-        const { window, positions, values, aggregate, walkAt } = job;
-        const { from: froms, to: tos } = job.histories;
-        const listNumbers = job.histories.listNumbers!;
-        const known = seasonTotals.get(league) ?? new Float64Array(2 * league.lists.starts.length);
-        seasonTotals.set(league, known);
-        const gapless = GAPLESS;
-        let latestTotal = NaN;
-        let latestCount = 0;
-        let value = NaN;
+function readSeasons(job: Job, seasonTotals: SeasonTotals, { league, end }: LeagueRange, next: number): number {
+    const { histories, positions, values, window, figures, readRange, aggregate, walkAt } = job;
+    const { from: froms, to: tos } = histories;
+    const listNumbers = histories.listNumbers!;
+    const list = league.lists;
+    const hasFigures = (league.figuresHeld & figures) === figures;
+    const known = seasonTotals.get(league) ?? new Float64Array(2 * list.starts.length);
+    seasonTotals.set(league, known);
+    const gapless = GAPLESS;
 
-        for (let position = positions[next]; position < end; position = positions[++next]) {
-            const from = froms[position];
-            const to = tos[position];
-            const slot = 2 * listNumbers[position];
-            const knownFrom = known[slot] - 1;
-            const carries = knownFrom >= from && knownFrom < to;
-            const total =
-                carries && knownFrom === from
-                    ? known[slot + 1]
-                    : carries
-                      ? known[slot + 1] + rangeTotal(from, knownFrom)
-                      : rangeTotal(from, to);
-            if (knownFrom !== from && from < to) {
-                known[slot] = from + 1;
-                known[slot + 1] = total;
-            }
-
-            const gaps = total < gapless ? 0 : gapsIn(total);
-            const count = to - from - gaps;
-            if (total !== latestTotal || count !== latestCount)
-                value = count < window ? NaN : aggregate(total - gaps * NO_DATA, count);
-            latestTotal = total;
-            latestCount = count;
-            values[position] = from < to ? value : walkAt(position, rangeTotal);
+    for (let position = positions[next]; position < end; position = positions[++next]) {
+        const from = froms[position];
+        const to = hasFigures ? tos[position] : from;
+        const slot = 2 * listNumbers[position];
+        const knownFrom = known[slot] - 1;
+        const carries = knownFrom >= from && knownFrom < to;
+        let scores = carries ? known[slot + 1] : 0;
+        if (knownFrom !== from && from < to) {
+            known[slot] = from + 1;
+            known[slot + 1] = scores += readRange(league, list, from, carries ? knownFrom : to);
         }
-        return next;
-    };
+        const gaps = scores < gapless ? 0 : gapsIn(scores);
+        const count = to - from - gaps;
+        const total = gaps ? scores - gaps * NO_DATA : scores;
+        if (count >= window) values[position] = aggregate ? aggregate(total, count) : total;
+        else values[position] = from < to || !hasFigures ? NaN : walkAt(position, league, list);
+    }
+    return next;
 }
 
-function walkingReader({ positions, values, walkAt }: Job): RangeReader {
-    return ({ end }, next, rangeTotal) => {
-        for (let position = positions[next]; position < end; position = positions[++next])
-            values[position] = walkAt(position, rangeTotal);
-        return next;
-    };
-}
-
-/** For a league that lacks the figures: only matches from other leagues can give a value. */
-function withoutFiguresReader({ positions, values, walkAt, histories: { older } }: Job): RangeReader {
-    return ({ end }, next, rangeTotal) => {
-        for (let position = positions[next]; position < end; position = positions[++next]) {
-            values[position] = older.has(position) ? walkAt(position, rangeTotal) : NaN;
-        }
-        return next;
-    };
+function readByWalking({ histories, positions, values, walkAt }: Job, { league, end }: LeagueRange, next: number): number {
+    const list = histories.list ?? league.lists;
+    for (let position = positions[next]; position < end; position = positions[++next])
+        values[position] = walkAt(position, league, list);
+    return next;
 }
 
 /** Writes the part's value at each position, or `NaN` where there are too few matches. */
@@ -117,25 +110,42 @@ export function readMatchValues(
     values: Float64Array
 ): void {
     const { window } = criterion;
+    const { from: froms, to: tos, olderAt, older, twins } = histories;
     const mode = modeOf(criterion);
-    const { figures, totalsIn } = scorerFor(fixtures.context, criterion, measure);
+    const { figures, totalOf, runOf } = scorerFor(fixtures.context, criterion, measure);
     const aggregate = aggregateOf(mode, measure);
-    const walk = walkOf(criterion, aggregate, totalsIn);
+    const walk = walkOf(criterion, aggregate, totalOf);
 
-    function walkAt(position: number, rangeTotal: RangeTotal): number {
-        const from = histories.from[position];
-        const to = histories.to[position];
-        const older = histories.older.get(position) ?? null;
-        return older || to - from >= window ? walk(rangeTotal, from, to, older) : NaN;
+    function walkAt(position: number, league: StoredLeague, list: SideList): number {
+        const from = froms[position];
+        const to = tos[position];
+        const more = olderAt[position];
+        return more || to - from >= window ? walk(league, list, from, to, older[more]) : NaN;
     }
 
-    const job = { window, histories, positions, values, aggregate, walkAt };
-    const addsUp = mode !== 'streak' && (scope !== 'season' || histories.listNumbers);
-    const withFigures = !addsUp ? walkingReader(job) : scope === 'season' ? seasonReader(job, seasonTotals) : windowReader(job);
-    const withoutFigures = withoutFiguresReader(job);
-    forEachRange(fixtures, positions, (range, next) => {
-        const { league } = range;
-        const read = (league.figuresHeld & figures) === figures ? withFigures : withoutFigures;
-        return read(range, next, totalsIn(league, histories.list ?? league.lists));
-    });
+    const isStreak = mode === 'streak';
+    const usesTwins = twins && twins.firsts.length < positions.length;
+    const job: Job = {
+        ranges: fixtures.ranges,
+        histories,
+        positions: usesTwins ? twins.firsts : positions,
+        values,
+        window,
+        figures,
+        readRange: (isStreak && runOf) || totalOf,
+        aggregate,
+        walkAt,
+    };
+    if (scope !== 'season' && (!isStreak || runOf)) readWindows(job);
+    else if (!isStreak && histories.listNumbers)
+        forEachRange(fixtures, job.positions, (range, next) => readSeasons(job, seasonTotals, range, next));
+    else forEachRange(fixtures, job.positions, (range, next) => readByWalking(job, range, next));
+    if (usesTwins) copyFromTwins(twins.firstOf, positions, values);
+}
+
+function copyFromTwins(firstOf: Int32Array, positions: Positions, values: Float64Array): void {
+    for (let at = 0, { length } = positions; at < length; at++) {
+        const position = positions[at];
+        values[position] = values[firstOf[position]];
+    }
 }

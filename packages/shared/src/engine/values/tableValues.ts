@@ -29,12 +29,14 @@ function valueReader({ formula: { operator, left, right }, fromSeasonStart }: Ta
     // Both are 0 for a team that is in no table.
     const mustHave = fromSeasonStart ? TABLE_COLUMNS.table : TABLE_COLUMNS.played;
     const rowLength = TABLE_ROW_LENGTH;
-    const read: TableReader =
-        operator === 'itself'
-            ? readLeft
-            : (rows, team, opponent) =>
-                  applyTableFormula(operator, readLeft(rows, team, opponent), readRight(rows, team, opponent));
-    return (rows, team, opponent) => (rows[team * rowLength + mustHave] > 0 ? read(rows, team, opponent) : NaN);
+    if (operator === 'itself' && !readsOpponent(left)) {
+        const column = TABLE_COLUMNS[left];
+        return (rows, team) => (rows[team * rowLength + mustHave] > 0 ? rows[team * rowLength + column] : NaN);
+    }
+    return (rows, team, opponent) =>
+        rows[team * rowLength + mustHave] > 0
+            ? applyTableFormula(operator, readLeft(rows, team, opponent), readRight(rows, team, opponent))
+            : NaN;
 }
 
 /** Writes the measure's value for one of the teams at each position, or `NaN` where it has none. */
@@ -51,7 +53,8 @@ export function readTableValues(
 
     function inCurrentTable({ league, end }: LeagueRange, next: number): number {
         const { tableRows, home, away } = league;
-        const [teams, opponents] = side === 'home' ? [home, away] : [away, home];
+        const teams = side === 'home' ? home : away;
+        const opponents = side === 'home' ? away : home;
         for (let position = positions[next]; position < end; position = positions[++next]) {
             const match = matches[position];
             values[position] = read(tableRows, teams[match], opponents[match]);

@@ -9,13 +9,13 @@ export interface Join {
     right: TeamSide;
 }
 
-/** Values have at most two decimals, so working in whole hundredths is exact. */
-const hundredths = (value: number): number => Math.round(100 * value) + 0;
+// Values have at most two decimals, so their sum, in hundredths, is within a hair of a whole number.
+const inHundredths = (value: number): number => (value >= 0 ? (100 * value + 0.5) | 0 : value < 0 ? (100 * value - 0.5) | 0 : NaN);
 
 const OPERATIONS = {
-    plus: (left: number, right: number): number => hundredths(left + right) / 100,
-    minus: (left: number, right: number): number => hundredths(left - right) / 100,
-    meanWith: (left: number, right: number): number => roundedQuotient(hundredths(left + right), 200),
+    plus: (left: number, right: number): number => inHundredths(left + right) / 100,
+    minus: (left: number, right: number): number => inHundredths(left - right) / 100,
+    meanWith: (left: number, right: number): number => roundedQuotient(inHundredths(left + right), 200),
 };
 
 export const JOINS: Record<JoinedSubject, Join> = {
