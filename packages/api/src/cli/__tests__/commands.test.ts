@@ -69,6 +69,7 @@ describe('run', () => {
             '      2025-11-01  home  Birch  2-1   1 ✓',
             '  ✓ Ash, tablePosition: 1 (needs ≤ 1)',
             '      1. Ash: played 2, points 6, goal difference 4',
+            '      Table after the results of 2025-11-08',
             '',
             '1 of 2 fixtures in the 3 days from 2025-11-14 12:00 UTC meet "Home form".',
             '',

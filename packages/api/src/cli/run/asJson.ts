@@ -7,10 +7,10 @@ export function scoreText(first: number | null, second: number | null): string |
     return first === null || second === null ? null : `${first}-${second}`;
 }
 
-function rowsOf({ rows }: PartProof): object[] {
+function rowsOf({ rows }: PartProof, namesTeam: boolean): object[] {
     return rows.map(({ match, venue, opponent, goalsFor, goalsAgainst, value, met }) => ({
         kickoff: isoTime(match.kickoff),
-        team: match[venue],
+        team: namesTeam ? match[venue] : undefined,
         opponent,
         venue,
         score: scoreText(goalsFor, goalsAgainst),
@@ -19,13 +19,17 @@ function rowsOf({ rows }: PartProof): object[] {
     }));
 }
 
+const partOf = ({ name, value, available }: PartProof): object => ({ name, value, available });
+
+/** A criterion about one team needs no names. Any other says whose each value and row is. */
 function criterionOf({ passed, value, parts }: CriterionProof, { subject }: Criterion): object {
+    const isNamed = subject !== 'home' && subject !== 'away';
     return {
         passed,
         value: subject === 'both' || subject === 'either' ? parts.map((part) => part.value) : value,
         available: Math.min(...parts.map(({ available }) => available)),
-        parts: parts.map(({ name, value, available, missing, unresolved }) => ({ name, value, available, missing, unresolved })),
-        rows: parts.flatMap(rowsOf),
+        parts: isNamed ? parts.map(partOf) : undefined,
+        rows: parts.flatMap((part) => rowsOf(part, isNamed)),
     };
 }
 

@@ -1,32 +1,6 @@
-import { newCriterion, withMeasure, type Criterion } from '../../filters';
 import { DAY, HOUR, MINUTE } from '../../football';
-import { buildIndex, type MatchSketch } from '../../testing';
-
-const NOW = Date.parse('2027-01-06T12:00Z');
-const HOME_WINS = newCriterion();
-
-const query = (...criteria: Criterion[]) => ({ criteria, daysAhead: 3, leagueIds: [] });
-const fixture = (home: string, more?: Partial<MatchSketch>): MatchSketch => ({
-    id: home,
-    home,
-    away: 'Guests',
-    kickoff: NOW + DAY,
-    ...more,
-});
-
-/** A home match a week, newest first: won, drawn, lost, or of unknown score. */
-function form(home: string, results: string): MatchSketch[] {
-    const scores = { W: [2, 0], D: [1, 1], L: [0, 1], '?': [null, null] } as const;
-    return [...results].map((result, weeks) => ({
-        home,
-        away: `Rival ${weeks + 1}`,
-        kickoff: NOW - (weeks + 1) * 7 * DAY,
-        score: scores[result as keyof typeof scores],
-    }));
-}
-
-const withForms = (forms: Record<string, string>) =>
-    buildIndex({ matches: Object.entries(forms).flatMap(([team, results]) => [...form(team, results), fixture(team)]) });
+import { buildIndex } from '../../testing';
+import { criterionWith, fixture, form, HOME_WINS, NOW, query, withForms } from './sketches';
 
 describe('home team, last 5 home matches, wins ≥ 3', () => {
     const index = withForms({ Strong: 'WLWDWW', Short: 'WW', Weak: 'LLLLL', Close: 'WWDLLW' });
@@ -37,11 +11,11 @@ describe('home team, last 5 home matches, wins ≥ 3', () => {
             candidateCount: 4,
             matches: [{ id: 'Strong' }],
         });
-        const [{ rows, value }] = index.proof([HOME_WINS], 'Strong', NOW)!.criteria;
+        const [{ rows, value }] = index.proof([HOME_WINS], 'Strong', NOW)!.criteria[0].parts;
         expect([value, rows.map(({ met }) => met)]).toEqual([3, [true, false, true, false, true]]);
         expect(rows[1]).toMatchObject({
             opponent: 'Rival 2',
-            competition: 'Premier League',
+            match: { leagueName: 'Premier League' },
             venue: 'home',
             goalsFor: 0,
             goalsAgainst: 1,
@@ -51,7 +25,9 @@ describe('home team, last 5 home matches, wins ≥ 3', () => {
 
     test('fails a team with two home matches, whatever the comparator', () => {
         const verdict = index.verdict([HOME_WINS, { ...HOME_WINS, comparator: 'lte' }], 'Short', NOW);
-        expect(verdict!.criteria).toMatchObject(Array(2).fill({ passed: false, value: null, available: 2 }));
+        expect(verdict!.criteria).toMatchObject(
+            Array(2).fill({ passed: false, value: null, parts: [{ available: 2, missing: 'tooFewMatches' }] })
+        );
     });
 
     test('ranks the misses nearest first', () => {
@@ -74,40 +50,10 @@ describe('home team, last 5 home matches, wins ≥ 3', () => {
 
 test('a match with no data gives way to an older one, within twice the window', () => {
     const index = withForms({ Gaps: 'W?????WWLLW', TooMany: 'W??????WWLW' });
-    expect(index.verdict([HOME_WINS], 'Gaps', NOW)!.criteria).toMatchObject([{ value: 3, available: 5, skipped: 5 }]);
-    expect(index.verdict([HOME_WINS], 'TooMany', NOW)!.criteria).toMatchObject([{ value: null, available: 4, skipped: 6 }]);
-});
-
-test('a streak marks the match that ended it, or that it fills the window', () => {
-    const index = withForms({ Ended: 'W?WDWL', Running: 'WWWWWW' });
-    const streak = withMeasure(HOME_WINS, 'winStreak');
-    const [ended] = index.proof([streak], 'Ended', NOW)!.criteria;
-    expect(ended).toMatchObject({ value: 2, fillsWindow: false });
-    expect(ended.rows.map(({ met, endedStreak }) => (endedStreak ? 'end' : met))).toEqual([true, false, true, 'end', false, false]);
-    expect(index.verdict([streak], 'Running', NOW)!.criteria).toMatchObject([{ value: 5, fillsWindow: true }]);
-});
-
-test('a table measure shows the row that it was compared to', () => {
-    const table = ['Top', 'Hosts', 'Guests'].map((team, above) => ({ team, played: 4, points: 10 - 3 * above, goalDiff: 0 }));
-    const proof = buildIndex({ matches: [fixture('Hosts')], table }).proof(
-        [withMeasure(HOME_WINS, 'tablePointsBehindLeader')],
-        'Hosts',
-        NOW
-    );
-    expect(proof!.criteria).toMatchObject([
-        {
-            value: 3,
-            rows: [],
-            table: { teamCount: 3, row: { team: 'Hosts', position: 2 }, comparedTo: { role: 'leader', row: { team: 'Top' } } },
-        },
+    expect(index.verdict([HOME_WINS], 'Gaps', NOW)!.criteria).toMatchObject([{ value: 3, parts: [{ available: 5, skipped: 5 }] }]);
+    expect(index.verdict([HOME_WINS], 'TooMany', NOW)!.criteria).toMatchObject([
+        { value: null, parts: [{ available: 4, skipped: 6 }] },
     ]);
-});
-
-test('newer fixtures that still have no result are counted', () => {
-    const unplayed = [-10 * DAY, -2 * DAY, HOUR].map((offset) => ({ home: 'Hosts', away: 'Other', kickoff: NOW + offset }));
-    const postponed = { home: 'Hosts', away: 'Third', kickoff: NOW - DAY, status: 'postponed' } as const;
-    const index = buildIndex({ matches: [...form('Hosts', 'WWWWW'), ...unplayed, postponed, fixture('Hosts')] });
-    expect(index.verdict([HOME_WINS], 'Hosts', NOW)!.unresolved).toEqual({ home: 1, away: 0 });
 });
 
 test('a fixture is a candidate for four hours, or through its day where the time is unknown', () => {
@@ -118,4 +64,70 @@ test('a fixture is a candidate for four hours, or through its day where the time
         (offset) => index.run(query(), NOW + offset).candidateCount
     );
     expect(counts).toEqual([0, 2, 2, 1, 1, 1, 0]);
+});
+
+test("a run's values are in step with its matches, with each team's beside the one that decides", () => {
+    const index = buildIndex({
+        matches: [
+            ...form('One', 'WWW'),
+            ...form('Two', 'WLL'),
+            fixture('One', { away: 'Two' }),
+            fixture('Two', { away: 'Nobody' }),
+        ],
+    });
+    const either = criterionWith({ subject: 'either', venue: 'all', window: 3, threshold: 1 });
+    const [{ values, teams }] = index.values(query(either), NOW);
+    expect([values, teams!.home, teams!.away].map((column) => [...column])).toEqual([
+        [3, 1],
+        [3, 1],
+        [1, NaN],
+    ]);
+    expect(['One', 'eng.1-1'].map((id) => index.isCandidate(query(either), id, NOW))).toEqual([true, false]);
+});
+
+test("a team's matches and meetings come from all its leagues", () => {
+    const tie = { id: 'tie', home: 'Guests', away: 'Hosts', kickoff: NOW - 10 * DAY, score: [0, 1] } as const;
+    const longAgo = {
+        id: 'longAgo',
+        home: 'Hosts',
+        away: 'Guests',
+        kickoff: NOW - 1200 * DAY,
+        score: [2, 2],
+        inSeason: false,
+    } as const;
+    const index = buildIndex(
+        { id: 'eng.cup', kind: 'cup', matches: [tie] },
+        { matches: [...form('Hosts', 'WL'), fixture('Hosts'), longAgo] }
+    );
+    const ids = (matches: { id: string }[]) => matches.map(({ id }) => id);
+
+    expect([index.findTeam('Hosts'), index.findTeam('Nobody')]).toEqual([{ id: 'Hosts', name: 'Hosts', leagueId: 'eng.1' }, null]);
+    expect(Object.values(index.teamMatches('Hosts', NOW)).map(ids)).toEqual([['eng.1-1', 'tie', 'eng.1-2'], ['Hosts']]);
+    expect(Object.values(index.matchHistory('Hosts', NOW)!).map(ids)).toEqual([
+        ['eng.1-1', 'tie', 'eng.1-2'],
+        ['tie'],
+        ['tie', 'longAgo'],
+    ]);
+});
+
+test('a look-back goes in steps that report their progress, and lists its newest matches first', () => {
+    const matchesOf = (id: string) =>
+        Array.from({ length: 500 }, (_, hours) => ({
+            home: `${id} ${hours % 5}`,
+            away: 'Guests',
+            kickoff: NOW - (hours + 1) * HOUR,
+            score: [1, 0] as const,
+        }));
+    const steps = buildIndex(...['a.1', 'b.1', 'c.1', 'd.1'].map((id) => ({ id, matches: matchesOf(id) }))).lookBack(
+        query(HOME_WINS),
+        30,
+        NOW
+    );
+    const progress = [];
+    let step = steps.next();
+    for (; !step.done; step = steps.next()) progress.push(step.value);
+
+    expect(progress).toEqual([0, 0.5]);
+    expect(step.value).toMatchObject({ all: { matches: 2000 }, found: { matches: 1900, homeWin: { value: 100 }, corners: null } });
+    expect(step.value.latest(5).map(({ kickoff }) => (NOW - kickoff) / HOUR)).toEqual([1, 1, 1, 1, 2]);
 });

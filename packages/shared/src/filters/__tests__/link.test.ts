@@ -1,6 +1,14 @@
 import fc from 'fast-check';
-import { encodeURI as encodeForUrl } from 'js-base64';
-import { decodeFilterLink, encodeFilterLink, namedFilterSchema, newCriterion, type NamedFilter } from '..';
+import { decode, encodeURI as encodeForUrl } from 'js-base64';
+import {
+    decodeFilterLink,
+    encodeFilterLink,
+    namedFilterSchema,
+    newCriterion,
+    payloadOfLink,
+    type LinkOptions,
+    type NamedFilter,
+} from '..';
 import { validCriterion } from './arbitraries';
 
 const anyFilter = fc.record({
@@ -10,8 +18,8 @@ const anyFilter = fc.record({
     leagueIds: fc.subarray(['eng.1', 'es.2', 'de.cup', 'tr.1']),
 });
 
-function linkOf(filter: NamedFilter): string {
-    const encoded = encodeFilterLink(filter);
+function linkOf(filter: NamedFilter, options?: LinkOptions): string {
+    const encoded = encodeFilterLink(filter, options);
     if (encoded.status !== 'ok') throw new Error(encoded.status);
     return encoded.link;
 }
@@ -47,7 +55,7 @@ test('a link is found within a message', () => {
 });
 
 test('the version is checked before anything else', () => {
-    expect(decodeFilterLink(linkHolding({ v: 2, unheardOf: true }))).toEqual({ status: 'newerVersion' });
+    expect(decodeFilterLink(linkHolding({ v: 3, unheardOf: true }))).toEqual({ status: 'newerVersion' });
     for (const payload of [null, [], { v: 0 }, { v: 1 }, { v: 1, n: '', d: 3, l: '', c: [] }]) {
         expect(decodeFilterLink(linkHolding(payload))).toEqual({ status: 'invalid' });
     }
@@ -57,4 +65,37 @@ test('a link over 2,000 characters is neither made nor read', () => {
     const leagueIds = Array.from({ length: 250 }, (_, number) => `xx.${number}`);
     expect(encodeFilterLink({ ...plain, leagueIds })).toEqual({ status: 'tooLong' });
     expect(decodeFilterLink(linkHolding({ n: 'a'.repeat(2000) }))).toEqual({ status: 'tooLong' });
+});
+
+const versionOf = (link: string): number => JSON.parse(decode(payloadOfLink(link))).v;
+
+test('a link is version 1 unless it needs more, and reads as version 1.1 of the app wrote it', () => {
+    const written = linkHolding({ v: 1, n: 'Home form', d: 3, l: '', c: [['home', 'home', 5, 'win', 'count', 'gte', 3, 'eq', 1]] });
+    expect(linkOf({ ...plain, criteria: [{ ...newCriterion(), scope: 'all' }] })).toBe(written);
+    expect(decodeFilterLink(written)).toEqual({ status: 'ok', filter: plain });
+    for (const change of [{ subject: 'both' }, { scope: 'season' }, { aggregation: 'share' }] as const) {
+        expect(versionOf(linkOf({ ...plain, criteria: [{ ...newCriterion(), ...change }] }))).toBe(2);
+    }
+});
+
+test('all leagues but one travel as the one left out, and never become all leagues', () => {
+    const allLeagueIds = Array.from({ length: 250 }, (_, number) => `xx.${number}`);
+    const filter = { ...plain, leagueIds: allLeagueIds.slice(1) };
+    const link = linkOf(filter, { allLeagueIds });
+    expect(versionOf(link)).toBe(2);
+    expect(decodeFilterLink(link, allLeagueIds)).toEqual({ status: 'ok', filter });
+    expect([decodeFilterLink(link), decodeFilterLink(link, ['xx.0'])]).toEqual(Array(2).fill({ status: 'needsLeagues' }));
+    expect(versionOf(linkOf({ ...plain, leagueIds: ['xx.1'] }, { allLeagueIds }))).toBe(1);
+});
+
+test('a link opens however e-mail wraps and quotes it, with words after it, from the app or the web', () => {
+    const anyBase = fc.constantFrom(undefined, 'https://football.example/shared');
+    const anyBreak = fc.constantFrom('\n', '\r\n', '\n> ', ' ');
+    fc.assert(
+        fc.property(anyFilter, anyBase, anyBreak, fc.integer({ min: 10, max: 80 }), (filter, base, lineBreak, width) => {
+            const lines = `Look: ${linkOf(filter, { base })}`.match(new RegExp(`.{1,${width}}`, 'g'))!;
+            expect(decodeFilterLink([...lines, 'Best wishes'].join(lineBreak))).toEqual({ status: 'ok', filter });
+        }),
+        { seed: 7, numRuns: 100 }
+    );
 });

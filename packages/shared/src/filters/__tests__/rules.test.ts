@@ -1,20 +1,19 @@
 import {
-    AGGREGATIONS,
     describeProblem,
     filterSchema,
     forOtherTeam,
     freeName,
+    isValidCriterion,
     nameForCopy,
     newCriterion,
     parseTypedNumber,
     TEMPLATES,
-    validateCriterion,
+    validateDraft,
+    validateDraftCriterion,
     validateFilter,
     validateName,
-    withMeasure,
     type Criterion,
 } from '..';
-import { MEASURE_KEYS } from '../../measures';
 
 const goals = { measureKey: 'totalGoals', perMatchComparator: 'gte' } as const;
 
@@ -25,7 +24,7 @@ describe('validation', () => {
             daysAhead: 3,
             leagueIds: [],
         });
-        expect(problems).toEqual([{ criterion: 1, field: 'threshold', code: 'aboveWindow' }]);
+        expect(problems).toEqual([{ criterion: 1, field: 'threshold', code: 'aboveWindow', least: 0, most: 5 }]);
         expect(describeProblem(problems[0])).toBe('criterion 2, threshold: cannot be greater than the window');
     });
 
@@ -45,8 +44,45 @@ describe('validation', () => {
         [{ ...goals, perMatchValue: 2.25 }, { perMatchValue: 'notWholeOrHalf' }],
         [{ ...goals, perMatchValue: -1 }, { perMatchValue: 'outOfRange' }],
         [{ ...goals, measureKey: 'goalDifference', perMatchValue: -1 }, {}],
-    ])('%j has the problems %j', (change, problems) => {
-        expect(validateCriterion({ ...newCriterion(), ...change })).toEqual(problems);
+        [{ venue: 'asFixture' }, { venue: 'notForSubject' }],
+        [{ subject: 'referee' }, { venue: 'notForSubject' }],
+        [{ subject: 'league', venue: 'all' }, {}],
+        [{ subject: 'league', venue: 'all', scope: 'competition' }, { scope: 'notForSubject' }],
+        [{ subject: 'referee', venue: 'all', measureKey: 'winStreak' }, { measureKey: 'notForSubject' }],
+        [{ subject: 'headToHead', measureKey: 'tablePoints' }, { measureKey: 'notForSubject' }],
+        [{ scope: 'season', threshold: 12 }, {}],
+        [{ subject: 'combined', threshold: 10 }, {}],
+        [{ subject: 'combined', threshold: 11 }, { threshold: 'outOfRange' }],
+        [{ subject: 'mean', threshold: 2.5 }, {}],
+        [{ aggregation: 'share', perMatchValue: undefined }, { perMatchValue: 'conditionMissing' }],
+    ])('%j cannot run for %j', (change, problems) => {
+        const found = validateFilter({ criteria: [{ ...newCriterion(), ...change }], daysAhead: 3, leagueIds: [] });
+        expect(Object.fromEntries(found.map(({ field, code }) => [field, code]))).toEqual(problems);
+    });
+
+    test.each<[string, Partial<Criterion>, object]>([
+        ['won 400% of its matches', { aggregation: 'avg', threshold: 4 }, { code: 'outOfRange', least: 0, most: 100 }],
+        ['a sum of 6 wins in 5', { aggregation: 'sum', threshold: 6 }, { code: 'aboveWindow', least: 0, most: 5 }],
+        [
+            '3.5 points a match',
+            { measureKey: 'points', aggregation: 'avg', threshold: 3.5 },
+            { code: 'outOfRange', least: 0, most: 3 },
+        ],
+        [
+            'exactly 7.5 goals',
+            { measureKey: 'goalsFor', aggregation: 'sum', comparator: 'eq', threshold: 7.5 },
+            { code: 'notWhole' },
+        ],
+        [
+            'the top 0',
+            { measureKey: 'tablePosition', comparator: 'lte', threshold: 0 },
+            { code: 'outOfRange', least: 1, most: 100 },
+        ],
+        ['the top 2.5', { measureKey: 'tablePosition', comparator: 'lte', threshold: 2.5 }, { code: 'notWhole' }],
+    ])('"%s" is refused in a draft, and still runs where it was saved', (_, change, problem) => {
+        const criterion = { ...newCriterion(), ...change };
+        expect(validateDraftCriterion(criterion)).toEqual({ threshold: problem });
+        expect(isValidCriterion(criterion)).toBe(true);
     });
 
     test('a filter has 1 to 10 criteria and 1 to 14 days', () => {
@@ -72,15 +108,9 @@ describe('validation', () => {
         expect(filterSchema.parse(saved)).toEqual(saved);
     });
 
-    test('templates and all starting values are valid', () => {
-        expect(TEMPLATES).toHaveLength(12);
-        expect(TEMPLATES.flatMap(validateFilter)).toEqual([]);
-        const starts = MEASURE_KEYS.flatMap((key) =>
-            [1, 5, 20, NaN].flatMap((window) =>
-                AGGREGATIONS.map((aggregation) => withMeasure({ ...newCriterion(), window }, key, aggregation))
-            )
-        );
-        expect(starts.filter((start) => Object.keys(validateCriterion(start)).length > 0)).toEqual([]);
+    test('the 23 templates make sense, and no two ask the same', () => {
+        expect(new Set(TEMPLATES.map(({ criteria }) => JSON.stringify(criteria))).size).toBe(23);
+        expect(TEMPLATES.flatMap(validateDraft)).toEqual([]);
     });
 });
 
@@ -106,6 +136,10 @@ describe('names', () => {
             null,
             'nameTooLong',
         ]);
+    });
+
+    test.each(['\u200b', '\u2060\u00ad', '\u3164', ' \ufe0f\u200d '])('of only invisible characters are empty: %j', (name) => {
+        expect(validateName(name, [])).toBe('nameEmpty');
     });
 
     test('of copies are numbered and fit', () => {

@@ -1,17 +1,19 @@
-import { findMeasure, MEASURE_KEYS, MEASURES, readTableMeasure, roundedQuotient, TEAM_FIGURES } from '..';
-import type { MatchMeasure, TableMeasure, TeamFigures } from '..';
+import { findMeasure, MEASURE_KEYS, MEASURES, roundedQuotient, type MatchMeasure } from '..';
+import { TEAM_FIGURES, type TeamFigures } from '../../football';
 import { readMatchMeasure } from '../../testing';
 
 const match = (...figures: (number | null)[]) =>
-    Object.fromEntries(TEAM_FIGURES.map((name, at) => [name, figures[at]])) as TeamFigures;
+    Object.fromEntries(TEAM_FIGURES.map((name, at) => [name, figures[at] ?? null])) as TeamFigures;
 
-// Score, half-time score, corners, yellow cards and red cards, the team's own first.
+// The team's own first: score, half-time score, corners, yellow cards, red cards; first-half corners, shots, on target, fouls,
+// expected goals in hundredths, early goals, late goals, first goal.
+// prettier-ignore
 const MATCHES = [
-    match(3, 2, 1, 2, 7, 1, 2, 4, 1, 0),
-    match(0, 0, 0, 0, 0, 0, 0, 0, 0, 0),
-    match(0, 3, 0, 1, 2, 9, 5, 1, 0, 2),
-    match(2, 0, 2, 0, 5, 5, 1, 1, 0, 0),
-    match(1, 1, 1, 0, 1, 2, 3, 2, 1, 1),
+    match(3, 2, 1, 2, 7, 1, 2, 4, 1, 0,   4, 0, 15, 9, 6, 3, 11, 14, 214, 95, 0, 1, 2, 0, 0, 1),
+    match(0, 0, 0, 0, 0, 0, 0, 0, 0, 0,   0, 0, 4, 4, 0, 0, 9, 9, 30, 30, 0, 0, 0, 0, 0, 0),
+    match(0, 3, 0, 1, 2, 9, 5, 1, 0, 2,   1, 5, 5, 20, 1, 8, 17, 6, 41, 277, 0, 0, 0, 1, 0, 1),
+    match(2, 0, 2, 0, 5, 5, 1, 1, 0, 0,   2, 3, 12, 7, 5, 2, 10, 12, 150, 62, 2, 0, 0, 0, 1, 0),
+    match(1, 1, 1, 0, 1, 2, 3, 2, 1, 1,   1, 1, 8, 10, 3, 4, 13, 13, 101, 120, 0, 0, 0, 1, 1, 0),
 ];
 
 // prettier-ignore
@@ -35,46 +37,48 @@ const PER_MATCH = {
     comebackWin: [1, 0, 0, 0, 0], pointsRecovered: [3, 0, 0, 0, 0], pointsDropped: [0, 0, 0, 0, 2], scoredBothHalves: [1, 0, 0, 0, 0],
     concededBothHalves: [0, 0, 1, 0, 0], goalInBothHalves: [1, 0, 1, 0, 1], halvesWon: [1, 0, 0, 1, 1], halfGoalSwing: [-1, 0, 1, -2, 0],
 
+    scoredFirst: [0, 0, 0, 1, 1], concededFirst: [1, 0, 1, 0, 0], earlyGoalsFor: [0, 0, 0, 2, 0], earlyGoalsAgainst: [1, 0, 0, 0, 0],
+    earlyTotalGoals: [1, 0, 0, 2, 0], lateGoalsFor: [2, 0, 0, 0, 0], lateGoalsAgainst: [0, 0, 1, 0, 1], lateTotalGoals: [2, 0, 1, 0, 1],
+
+    shotsFor: [15, 4, 5, 12, 8], shotsAgainst: [9, 4, 20, 7, 10], totalShots: [24, 8, 25, 19, 18], shotDifference: [6, 0, -15, 5, -2],
+    shotsOnTargetFor: [6, 0, 1, 5, 3], shotsOnTargetAgainst: [3, 0, 8, 2, 4], totalShotsOnTarget: [9, 0, 9, 7, 7],
+    shotsOnTargetDifference: [3, 0, -7, 3, -1], xgFor: [2.14, 0.3, 0.41, 1.5, 1.01], xgAgainst: [0.95, 0.3, 2.77, 0.62, 1.2],
+    totalXg: [3.09, 0.6, 3.18, 2.12, 2.21], xgDifference: [1.19, 0, -2.36, 0.88, -0.19], goalsAboveXg: [0.86, -0.3, -0.41, 0.5, -0.01],
+    goalsBelowXg: [-0.86, 0.3, 0.41, -0.5, 0.01],
+
+    foulsFor: [11, 9, 17, 10, 13], foulsAgainst: [14, 9, 6, 12, 13], totalFouls: [25, 18, 23, 22, 26],
+    bookingPointsFor: [45, 0, 50, 10, 55], totalBookingPoints: [85, 0, 110, 20, 100],
+
+    firstHalfCornersFor: [4, 0, 1, 2, 1], firstHalfCornersAgainst: [0, 0, 5, 3, 1], firstHalfTotalCorners: [4, 0, 6, 5, 2],
+    ledAtHalfTime: [0, 0, 0, 1, 1], levelAtHalfTime: [0, 1, 0, 0, 0], trailedAtHalfTime: [1, 0, 1, 0, 0],
+
     winStreak: [1, 0, 0, 1, 0], unbeatenStreak: [1, 1, 0, 1, 1], drawStreak: [0, 1, 0, 0, 1], noDrawStreak: [1, 0, 1, 1, 0],
     lossStreak: [0, 0, 1, 0, 0], winlessStreak: [0, 1, 1, 0, 1], scoringStreak: [1, 0, 0, 1, 1], scorelessStreak: [0, 1, 1, 0, 0],
     cleanSheetStreak: [0, 1, 0, 1, 0], concedingStreak: [1, 0, 1, 0, 1], bothScoredStreak: [1, 0, 0, 0, 1],
     highScoringStreak: [1, 0, 1, 0, 0], lowScoringStreak: [0, 1, 0, 1, 1], firstHalfGoalStreak: [1, 0, 1, 1, 1],
 };
 
-const row = (position: number, points: number, goalDiff = 0, played = 8) => ({
-    leagueId: 'l',
-    teamId: 't',
-    position,
-    played,
-    points,
-    goalDiff,
-});
-const OTHER_ROWS = { leader: row(1, 20), last: row(18, 2), opponent: row(4, 15) };
+/** The same match for the other team. */
+const opposite = (figures: TeamFigures) => match(...TEAM_FIGURES.map((_, at) => figures[TEAM_FIGURES[at ^ 1]]));
 
-// prettier-ignore
-const TABLE = {
-    tablePosition: 11, tablePositionFromBottom: 8, tablePlayed: 8, tablePoints: 9, tablePointsPerMatch: 1.13, tableGoalDifference: -5,
-    tableGoalDeficit: 5, tableGoalDifferencePerMatch: -0.63, tablePointsBehindLeader: 11, tablePointsAboveLast: 7,
-    tablePlacesAboveOpponent: -7, tablePointsGapToOpponent: 6,
-};
-
-test('each of the 78 measures has a worked example', () => {
-    expect(MEASURE_KEYS).toHaveLength(78);
-    expect(Object.keys({ ...PER_MATCH, ...TABLE })).toEqual(MEASURE_KEYS);
+// The table measures' examples are among the engine's tests.
+test('there are 111 measures, and each that reads matches has a worked example', () => {
+    expect(MEASURE_KEYS).toHaveLength(111);
+    expect(Object.keys(PER_MATCH).sort()).toEqual(MEASURE_KEYS.filter((key) => MEASURES[key].kind !== 'table').sort());
 });
 
 test.each(Object.entries(PER_MATCH))('%s', (key, values) => {
     const measure = findMeasure(key) as MatchMeasure;
-    expect(MATCHES.map((figures) => readMatchMeasure(measure, figures))).toEqual(values);
-    expect(measure.signed).toBe(values.some((value) => value !== null && value < 0));
-    for (const figure of measure.needs) expect(readMatchMeasure(measure, { ...MATCHES[0], [figure]: null })).toBeNull();
-});
-
-test.each(Object.entries(TABLE))('%s', (key, value) => {
-    const measure = findMeasure(key) as TableMeasure;
-    const place = { own: row(11, 9, -5), other: measure.comparedTo && OTHER_ROWS[measure.comparedTo], teamCount: 18 };
-    expect(readTableMeasure(measure, place)).toBe(value);
-    expect(readTableMeasure(measure, { ...place, own: row(11, 0, 0, 0) })).toBe(key === 'tablePlayed' ? 0 : null);
+    const read = (figures: TeamFigures) => readMatchMeasure(measure, figures);
+    const known = values.filter((value) => value !== null);
+    expect(MATCHES.map(read)).toEqual(values);
+    expect(measure).toMatchObject({
+        least: known.some((value) => value < 0) ? -Infinity : 0,
+        whole: known.every(Number.isInteger),
+        ofWholeMatch: MATCHES.every((figures) => read(figures) === read(opposite(figures))),
+    });
+    expect(Math.max(...known)).toBeLessThanOrEqual(measure.most);
+    for (const figure of measure.needs) expect(read({ ...MATCHES[0], [figure]: null })).toBeNull();
 });
 
 test('a measure needs only the figures that it reads', () => {
