@@ -34,7 +34,7 @@ describe('validation', () => {
         [{ threshold: NaN }, { threshold: 'notANumber' }],
         [{ threshold: 2.5 }, { threshold: 'notWhole' }],
         [{ aggregation: 'sum', threshold: 100.01 }, { threshold: 'outOfRange' }],
-        [{ aggregation: 'avg', threshold: 1.005 }, { threshold: 'tooManyDecimals' }],
+        [{ measureKey: 'goalsFor', aggregation: 'avg', threshold: 1.005 }, { threshold: 'tooManyDecimals' }],
         [{ aggregation: 'avg', threshold: 1.15 }, {}],
         [{ measureKey: 'winStreak', aggregation: 'avg', threshold: 6 }, { threshold: 'aboveWindow' }],
         [{ measureKey: 'tablePoints', window: 0, threshold: 40, perMatchValue: undefined }, {}],
