@@ -56,7 +56,7 @@ async function ask(page: Page, questions: Question[]) {
             const missed = (await page.getByRole('status').last().innerText()).startsWith('0 of 1 fixture');
             await builder.press('Run');
             if (missed) await builder.press(/^Did not match/);
-            await builder.press(/ vs /);
+            await builder.press(/^(?!Star).+ vs /);
 
             const proof = page.getByTestId('criterion-proof');
             await expect(proof.getByRole('table')).toHaveCount(tables.length);
@@ -184,7 +184,7 @@ test('corners together, either team, meetings, this season, the referee and shot
 
 test('expected goals and late goals', async ({ page, ownBackend }) => {
     const file = 'analyst/results-site/futpython_germany_bundesliga_2025-2026.csv';
-    const lines = await linesOf(file);
+    const lines = (await linesOf(file)).filter((line) => line.Round.startsWith('Round'));
     const [fixture, ...played] = lines;
     const atHome = played.filter((line) => line.Home === fixture.Home).slice(0, 5);
     const expected = atHome.map((line) => Number(line.xG_Home_FT));

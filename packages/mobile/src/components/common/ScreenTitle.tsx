@@ -14,23 +14,18 @@ interface ScreenTitleProps {
     title: string;
     /** Buttons at the end of the header. Memoise them. */
     actions?: readonly HeaderAction[];
-    action?: HeaderAction;
 }
 
 /** Fills the header of a stack screen. Memoised, since new options redraw the whole navigator. */
-export const ScreenTitle = memo(function ScreenTitle({
-    title,
-    action,
-    actions = action ? [action] : [],
-}: ScreenTitleProps): ReactElement {
+export const ScreenTitle = memo(function ScreenTitle({ title, actions = [] }: ScreenTitleProps): ReactElement {
     return (
         <Stack.Screen
             options={{
                 title,
                 headerRight: ({ tintColor }) => (
                     <View style={styles.actions}>
-                        {actions.map((each) => (
-                            <IconAction key={each.label} {...each} color={String(tintColor)} />
+                        {actions.map((action) => (
+                            <IconAction key={action.label} {...action} color={String(tintColor)} />
                         ))}
                     </View>
                 ),

@@ -1,6 +1,6 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChoiceRow, fillColor, Text } from '@/components/common';
+import { ChoiceRow, fillColor, MutedText, Text } from '@/components/common';
 import { LeagueFreshness } from '@/components/leagues/LeagueFreshness';
 import { space, useAppTheme } from '@/styles';
 
@@ -12,6 +12,8 @@ export interface LeagueChoice {
     ids: string[];
 }
 
+const TWO_EMPTY_LINES = '\u00a0\n\u00a0';
+
 interface LeagueChoiceRowProps {
     choice: LeagueChoice;
     checked: boolean | 'mixed';
@@ -21,6 +23,8 @@ interface LeagueChoiceRowProps {
 export const LeagueChoiceRow = memo(function LeagueChoiceRow({ choice, checked, onToggle }: LeagueChoiceRowProps): ReactElement {
     const { colors } = useAppTheme();
     const isCountry = choice.type === 'country';
+    // Reading a league's dates costs more than the rest of its row, so they follow the name.
+    const isDrawn = useDeferredValue(choice.key, '') === choice.key;
     return (
         <ChoiceRow
             role="checkbox"
@@ -29,7 +33,7 @@ export const LeagueChoiceRow = memo(function LeagueChoiceRow({ choice, checked, 
             style={isCountry ? fillColor(colors.surfaceVariant) : styles.league}
         >
             <Text variant="titleSmall">{choice.name}</Text>
-            {!isCountry && <LeagueFreshness leagueId={choice.key} />}
+            {!isCountry && (isDrawn ? <LeagueFreshness leagueId={choice.key} /> : <MutedText>{TWO_EMPTY_LINES}</MutedText>)}
         </ChoiceRow>
     );
 });

@@ -1,5 +1,5 @@
 import type { ListedLeague } from '@football-filter/shared';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -50,6 +50,8 @@ export function LeaguePicker({ leagueIds, onChange, onToggle, onClose }: LeagueP
     // Those that were chosen when it was switched on, so that a row stays to be ticked again.
     const [only, setOnly] = useState<ReadonlySet<string> | null>(null);
     const countries = useCountryGroups(search);
+    // The first search folds every league's names. One made after the first paint spares the first key press that.
+    useCountryGroups(useDeferredValue('?', ''));
     const pinnedIds = useAppSelector(selectPinnedLeagues).map(({ id }) => id);
     const choice = useLeagueChoiceLabel(leagueIds);
     const chosen = useMemo(() => new Set(leagueIds), [leagueIds]);

@@ -33,11 +33,6 @@ const keepLastCount =
         return filterStorage.writeLastCount(lastCount).catch(ignore);
     };
 
-export const recordLastCount =
-    (filterId: string, count: number): AppThunk =>
-    (dispatch, getState) =>
-        dispatch(keepLastCount({ filterId, count, sample: selectIsSample(getState()) }));
-
 /** Puts a complete run's count on every card that asks the same, and on any that is saved later. */
 export const recordRun =
     ({ criteria, daysAhead, leagueIds }: FilterQuery, count: number): AppThunk =>
