@@ -59,10 +59,10 @@ async function ask(page: Page, questions: Question[]) {
             await builder.press(/^(?!Star).+ vs /);
 
             const proof = page.getByTestId('criterion-proof');
-            await expect(proof.getByRole('table')).toHaveCount(tables.length);
+            await expect(page.getByRole('table')).toHaveCount(tables.length);
             for (const figure of shows) await expect(proof.getByText(figure, { exact: true }).first()).toBeVisible();
             for (const [number, values] of tables.entries()) {
-                const cells = proof.getByRole('table').nth(number).locator('[role=row] > [role=cell]:last-child');
+                const cells = page.getByRole('table').nth(number).locator('[role=row] > [role=cell]:last-child');
                 // A season's table opens with its latest matches.
                 await expect(cells.first()).toBeVisible();
                 const shown = (await cells.allInnerTexts()).map(Number);

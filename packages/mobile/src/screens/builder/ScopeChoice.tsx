@@ -47,11 +47,13 @@ export const ScopeChoice = memo(function ScopeChoice({ value, scopes, change }: 
 const styles = StyleSheet.create({
     line: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignContent: 'center',
         alignItems: 'center',
-        gap: space.xs,
+        columnGap: space.xs,
         minHeight: TOUCH_TARGET,
         marginVertical: -space.s,
         borderRadius: radius.control,
     },
-    chosen: { flex: 1, textAlign: 'right' },
+    chosen: { flexGrow: 1, maxWidth: '90%', textAlign: 'right' },
 });

@@ -18,6 +18,8 @@ interface StepperProps extends Steps {
     onLeave?(): void;
 }
 
+const UNIT_WIDTH = 18;
+
 /** The number pads of iOS have no minus. */
 function keypadFor({ least, whole }: Steps): KeyboardTypeOptions {
     if (least < 0) return Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
@@ -97,6 +99,7 @@ const styles = StyleSheet.create({
         fontSize: 17,
         textAlign: 'center',
     },
-    beforeUnit: { textAlign: 'right' },
-    unit: { ...strong, flexGrow: 1, fontSize: 17, paddingLeft: 2 },
+    // The unit takes its room from the number's box, so that the stepper is no wider for it.
+    beforeUnit: { textAlign: 'right', marginLeft: -UNIT_WIDTH / 2 },
+    unit: { ...strong, flexGrow: 1, fontSize: 15, paddingLeft: 1, marginRight: -UNIT_WIDTH / 2 },
 });
