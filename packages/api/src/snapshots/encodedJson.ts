@@ -7,7 +7,7 @@ const gzip = promisify(zlib.gzip);
 export const gunzip = promisify(zlib.gunzip);
 
 /** Columns differ in their characters, so shorter blocks, each with its own codes, come out a little smaller. */
-const SHORT_BLOCKS = { memLevel: 5 };
+const SHORT_BLOCKS = { memLevel: 4 };
 
 /** An answer that is made once and sent many times. */
 export interface EncodedJson {

@@ -25,12 +25,12 @@ const STORAGE: Record<string, Record<string, string>> = { '1.0': stores10.storag
 
 const asStored = (version: string, key: string) => JSON.parse(STORAGE[version][key]);
 
-async function openAfterUpdate(version: string, now = TEST_NOW) {
+async function openAfterUpdate(version: string, { now = TEST_NOW, online = false } = {}) {
     await AsyncStorage.multiSet(Object.entries(STORAGE[version]));
     if (version === '1.0') keychain.set('session', stores10.keychain.session);
     const file = new TestSqlFile(new Uint8Array(readFileSync(path.join(__dirname, `release-${version}/football.db`))));
     const services = createTestServices({ firstRun: true, clock: () => now, football: new FootballLibrary(file) });
-    services.network.online = false;
+    services.network.online = online;
     const store = createAppStore(services);
     await store.dispatch(restoreApp());
     return { ...services, file, store, state: store.getState() };
@@ -102,7 +102,7 @@ describe('after version 1.0', () => {
     });
 
     it('stays signed in, and tells the backend what was waiting', async () => {
-        const { state, store, server, session, accounts } = await openAfterUpdate('1.0');
+        const { state, store, server, session, accounts } = await openAfterUpdate('1.0', { online: true });
         const [signOut, put, remove] = (['signOut', 'putFavourite', 'removeFavourite'] as const).map((call) =>
             jest.spyOn(accounts, call).mockResolvedValue()
         );
@@ -119,7 +119,7 @@ describe('after version 1.0', () => {
 
     it('does not announce again a kick-off that the system has shown', async () => {
         phone.permission = 'granted';
-        const { push } = await openAfterUpdate('1.0', TEST_NOW + 3 * HOUR);
+        const { push } = await openAfterUpdate('1.0', { now: TEST_NOW + 3 * HOUR });
         await push.deliver([{ ...asStored('1.0', 'favourite:next').match, status: 'live' }]);
         await push.deliver([{ ...asStored('1.0', 'favourite:next').match, status: 'finished', homeGoals: 2, awayGoals: 1 }]);
         expect(phone.shown).toEqual([expect.stringContaining('Çamlık 2–1 Meşe')]);
