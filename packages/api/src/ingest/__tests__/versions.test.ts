@@ -71,6 +71,15 @@ describe('nothing is lost to', () => {
         expect(afterVersions(ALL, other)).toEqual([...ALL.map(dated), ...other].sort());
     });
 
+    it('a download that stops in the middle of a row’s figures', () => {
+        const whole = ALL.with(2, `${ALL[2]} (0-1)`);
+        expect(afterVersions(whole, ALL.slice(0, 3))).toEqual(whole.map(dated));
+    });
+
+    it('the next meeting of teams whose result has just left a rolling window', () => {
+        expect(afterVersions(ALL, [...ALL.slice(1), '12-06 A v B'])).toEqual([...ALL, '12-06 A v B'].map(dated));
+    });
+
     it('a second meeting with the same score in a rolling window', () => {
         const again = '12-06 A v B 1-0';
         expect(afterVersions(ALL, [...WEEK_3, again])).toEqual([...ALL, again].map(dated));

@@ -7,7 +7,7 @@ const [GOALS] = FIGURES;
 
 /** Gives `match` the figures that it lacks and `other` has. Returns those on which the two disagree. */
 export function fillFigures(match: MatchFigures, other: MatchFigures): Figure[] {
-    const sameScore = !disagree(match, other, GOALS);
+    const sameScore = !disagreeOnScore(match, other);
     // A source that does not know of the extra time has counted its corners and cards too.
     const sameLength = match.homeGoalsAET === null || other.homeGoalsAET !== null;
     const comparable = FIGURES.filter(
@@ -23,6 +23,10 @@ export function fillFigures(match: MatchFigures, other: MatchFigures): Figure[] 
 
 function disagree(one: MatchFigures, other: MatchFigures, { home, away }: Figure): boolean {
     return [home, away].some((side) => one[side] !== null && other[side] !== null && one[side] !== other[side]);
+}
+
+export function disagreeOnScore(one: MatchFigures, other: MatchFigures): boolean {
+    return disagree(one, other, GOALS);
 }
 
 export function haveSameScore(one: MatchFigures, other: MatchFigures): boolean {

@@ -1,9 +1,11 @@
-import { isInPlay } from '@football-filter/shared';
+import { FIGURES, isInPlay } from '@football-filter/shared';
 import { groupBy } from '../../utils/collections';
 import type { Batch, MatchRecord } from '../records';
 import { exactTeamKey } from '../sources/names';
-import { fillFigures, haveSameScore } from './figures';
+import { disagreeOnScore, fillFigures } from './figures';
 import { groupByDay, isResult } from './match';
+
+const AFTER_ANY_MINUTE = 1000;
 
 /** The batch with each match once, and for the line of each repeat the line that stands for it. */
 export function foldRepeats(batch: Batch): { batch: Batch; keptLines: Map<number, number> } {
@@ -19,14 +21,14 @@ export function foldRepeats(batch: Batch): { batch: Batch; keptLines: Map<number
         const best = rows.reduce((one, other) => (progress(other) > progress(one) ? other : one));
         const match = { ...best };
         for (const row of rows.filter((each) => each !== best)) {
-            const disagrees = isResult(row) && !haveSameScore(row, best);
+            const disagrees = isResult(row) && disagreeOnScore(row, best);
             remarks.push({
                 line: row.line,
                 reason: `repeats the match on line ${best.line}${disagrees ? ', with another score' : ''}`,
                 skipped: true,
             });
             keptLines.set(row.line, best.line);
-            if (isResult(row)) fillFigures(match, row);
+            if (isResult(row) && !disagrees) fillFigures(match, row);
             if (row.timeKnown && !match.timeKnown) Object.assign(match, { kickoff: row.kickoff, timeKnown: true });
             match.referee ??= row.referee;
             match.stage ??= row.stage;
@@ -38,7 +40,10 @@ export function foldRepeats(batch: Batch): { batch: Batch; keptLines: Map<number
     return { batch: { ...batch, matches: matches.sort((one, other) => one.line - other.line), remarks }, keptLines };
 }
 
-function progress({ status, minute }: MatchRecord): number {
-    if (status === 'finished') return Infinity;
+/** Of two results the fuller counts, since some files leave a bare 0-0 on the date that a match was moved from. */
+function progress(match: MatchRecord): number {
+    const { status, minute } = match;
+    if (status === 'finished')
+        return AFTER_ANY_MINUTE + FIGURES.slice(1).filter(({ home, away }) => match[home] || match[away]).length;
     return isInPlay(status) ? 2 + (minute ?? 45) : Number(status !== 'scheduled');
 }

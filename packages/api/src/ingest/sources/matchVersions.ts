@@ -1,3 +1,4 @@
+import { MATCH_FIGURES } from '@football-filter/shared';
 import { groupBy } from '../../utils/collections';
 import { haveSameScore } from '../matches/figures';
 import { dayOf, isCalledOff, isResult, isSameDay, lastResultOf, periodOf, periodsAround } from '../matches/match';
@@ -108,19 +109,20 @@ function findSuccessors(unlisted: MatchRecord[], { older, newer, repeats, additi
     // The same score on a later date may be a new meeting, unless nothing else has left the file.
     const areAllRedated = unlisted.filter(isResult).every(redated);
     const lastResult = lastResultOf(older);
-    const isCorrection = (result?: MatchRecord): boolean => areAllRedated || (repeats.size > 0 && result!.kickoff <= lastResult);
+    const correctionOf = (result: MatchRecord): MatchRecord | undefined => {
+        const other = redated(result);
+        return other && (areAllRedated || (repeats.size > 0 && other.kickoff <= lastResult)) ? other : undefined;
+    };
+    const isMove = (record: MatchRecord, other: MatchRecord): boolean =>
+        (!isResult(record) || (!isResult(other) && other.kickoff < record.kickoff)) &&
+        hasMoved(record, other, { hasRepeats, isContradicted: covers(record) });
 
     for (const record of unlisted) {
-        const sameScore = isResult(record) ? redated(record) : undefined;
+        const ofItsTeams = sidesOf(record).flatMap(({ team }) => byTeam.get(team) ?? []);
         const successor =
-            sidesOf(record)
-                .flatMap(({ team }) => byTeam.get(team) ?? [])
-                .find(({ match }) => dayOf(match) === dayOf(record))?.match ??
-            (sameScore && isCorrection(sameScore) ? sameScore : undefined) ??
-            meetingsOf(record).find(
-                (other) =>
-                    ![record, other].every(isResult) && hasMoved(record, other, { hasRepeats, isContradicted: covers(record) })
-            );
+            ofItsTeams.find(({ match }) => dayOf(match) === dayOf(record))?.match ??
+            (isResult(record) ? correctionOf(record) : undefined) ??
+            meetingsOf(record).find((other) => isMove(record, other));
         if (successor) successors.set(record, successor);
     }
     return successors;
@@ -130,13 +132,29 @@ function sidesOf(match: MatchRecord): { team: string; match: MatchRecord }[] {
     return [match.home, match.away].map((team) => ({ team: teamKey(team), match }));
 }
 
-/** A fixture in place of a result takes that result back only within the days of the version's own results. */
-function earlierStateTest({ newer, repeats, additions }: Comparison): (successor: MatchRecord, record: MatchRecord) => boolean {
+/** Gives the test of whether a new record only knows less of a match than the old one did. */
+function earlierStateTest({
+    older,
+    newer,
+    repeats,
+    additions,
+}: Comparison): (successor: MatchRecord, record: MatchRecord) => boolean {
     const lastResultDay = dayOf({ kickoff: lastResultOf(newer) });
     const bringsResults =
         additions.some(isResult) || [...repeats].some(([record, repeat]) => isResult(repeat) && !isResult(record));
+    const isCutOff = !repeats.has(older.at(-1)!);
+
     return (successor, record) => {
-        if (!isResult(record) || isResult(successor) || (isCalledOff(successor) && repeats.has(record))) return false;
-        return dayOf(record) > lastResultDay || (dayOf(record) === lastResultDay && !bringsResults);
+        if (!isResult(record)) return false;
+        // A download can stop in the middle of a row.
+        if (isResult(successor))
+            return isCutOff && repeats.get(record) === newer.at(-1) && countFigures(successor) < countFigures(record);
+        if (!repeats.has(record)) return true;
+        // A fixture takes a result back only within the days of the version's own results.
+        return !isCalledOff(successor) && (dayOf(record) > lastResultDay || (dayOf(record) === lastResultDay && !bringsResults));
     };
+}
+
+function countFigures(match: MatchRecord): number {
+    return MATCH_FIGURES.filter((figure) => match[figure] !== null).length;
 }
