@@ -11,6 +11,8 @@ export const START_TIME = '2027-01-06T12:00:00Z';
 export interface BackendOptions {
     /** Files and folders to import into a database of the test's own, which may stay empty. Without it: the sample world. */
     imports?: string[];
+    /** A folder for the server to watch. */
+    watch?: string;
     /** Where the clocks start, if not at `START_TIME`. */
     time?: string;
     /** More of the backend's environment variables. */
@@ -20,12 +22,12 @@ export interface BackendOptions {
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
 /** The real command line, serving the web build on a free loopback port. */
-export async function startBackend({ imports, time = START_TIME, settings }: BackendOptions = {}) {
+export async function startBackend({ imports, watch, time = START_TIME, settings }: BackendOptions = {}) {
     const folder = await mkdtemp(path.join(tmpdir(), 'football-filter-e2e-'));
     const DATABASE_URL = imports ? path.join(folder, 'database') : '';
     const cli = commandLine({ DATA_DIR: folder, DATABASE_URL, FIXED_TIME: time, FEED_TOKEN, ...settings });
     if (imports?.length) await cli.run('import', ...imports);
-    const server = await cli.serve();
+    const server = await cli.serve(...(watch ? ['--watch', watch] : []));
 
     return {
         url: server.url,
