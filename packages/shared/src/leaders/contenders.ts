@@ -1,5 +1,5 @@
 import type { FootballIndex, SeasonMatches } from '../engine';
-import { figureSetOf, type SnapshotLeague, type StoredLeague } from '../football';
+import { figureSetOf, STAGE_NAMES, type SnapshotLeague, type StoredLeague } from '../football';
 import { MEASURES, roundedQuotient } from '../measures';
 import { countsTableOnly, leastOnBoard, type Board, type BoardQuery } from './boards';
 import { shownStage } from './shownStage';
@@ -34,9 +34,12 @@ function countedMatches(stored: StoredLeague, { measure, venue }: BoardQuery): S
     return stage === null ? null : { venue, stage };
 }
 
-/** A stage that carries its points on counts the whole season so far, and needs no mention. */
-const stageNameOf = (stored: StoredLeague, { stage }: SeasonMatches): string | null =>
-    stage === undefined || stored.stages[stage].carries !== null ? null : stored.stages[stage].name;
+/** The stage after a split counts the whole season so far, and needs no mention. */
+function stageNameOf(stored: StoredLeague, { stage }: SeasonMatches): string | null {
+    if (stage === undefined) return null;
+    const name = stage === stored.standingsStage ? stored.league.stage : stored.stages[stage].name;
+    return name === STAGE_NAMES.afterSplit ? null : name;
+}
 
 const teams: FindContenders<'teams'> = (leagues, query, index) => {
     const found: Contender[] = [];

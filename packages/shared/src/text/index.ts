@@ -1,3 +1,3 @@
 export * from './fold';
-export { rankAmong, searchAmong, type Search } from './search';
+export { rankAmong, type Search } from './search';
 export * from './searchFixtures';

@@ -64,12 +64,3 @@ export function rankAmong<Item>(items: readonly Item[], namesOf: (item: Item) =>
         return byFit.flat();
     };
 }
-
-/** The same search, with the items left in their order. */
-export function searchAmong<Item>(items: readonly Item[], textOf: (item: Item) => string): Search<Item> {
-    const rank = rankAmong(items, (item) => [textOf(item)]);
-    return (query) => {
-        const found = new Set(rank(query));
-        return items.filter((item) => found.has(item));
-    };
-}

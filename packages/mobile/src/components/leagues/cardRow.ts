@@ -1,14 +1,11 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { centredColumn, COLUMN_WIDTH, radius, space, TOUCH_TARGET, type AppTheme } from '@/styles';
+import { radius, TOUCH_TARGET, type AppTheme } from '@/styles';
 import { fillColor, lineColor } from '../common';
 
 export interface CardPlace {
     first: boolean;
     last: boolean;
 }
-
-/** The middle column, for what is in a list that has the page's padding. */
-export const cardColumn: ViewStyle = { ...centredColumn, maxWidth: COLUMN_WIDTH - 2 * space.page };
 
 /** For a row of a long list that joins up with its neighbours into one card. */
 export function cardRowStyle({ first, last }: CardPlace, colors: AppTheme['colors']): StyleProp<ViewStyle> {
@@ -17,7 +14,6 @@ export function cardRowStyle({ first, last }: CardPlace, colors: AppTheme['color
 
 const styles = StyleSheet.create({
     row: {
-        ...cardColumn,
         flexDirection: 'row',
         alignItems: 'center',
         minHeight: TOUCH_TARGET,

@@ -8,11 +8,10 @@ import { MutedText, Text } from '../common';
 import { clockText } from '@/i18n/matchText';
 
 /** Room for "10:45 AM". It widens for anything longer, which is never cut. */
-export const CLOCK_WIDTH = 62;
+const CLOCK_WIDTH = 62;
 
 interface MatchClockProps {
     match: MatchState;
-    withDate?: boolean;
     /** Whether it has a line of its own, above the teams. */
     stacked: boolean;
     fontScale: number;
@@ -20,8 +19,8 @@ interface MatchClockProps {
     formats: Formats;
 }
 
-/** The kick-off time, then the minute, then how the match ended, all in the same room. */
-export function MatchClock({ match, withDate, stacked, fontScale, t, formats }: MatchClockProps): ReactElement {
+/** The date, over the kick-off time, then the minute, then how the match ended, all in the same room. */
+export function MatchClock({ match, stacked, fontScale, t, formats }: MatchClockProps): ReactElement {
     const { colors, tints } = useAppTheme();
     const look = isInPlay(match.status)
         ? [styles.pill, { backgroundColor: tints.live.fill, color: tints.live.text }]
@@ -29,7 +28,7 @@ export function MatchClock({ match, withDate, stacked, fontScale, t, formats }: 
 
     return (
         <View style={stacked ? styles.line : [styles.column, { minWidth: CLOCK_WIDTH * fontScale }]}>
-            {withDate && <MutedText style={styles.date}>{formats.shortDate(match)}</MutedText>}
+            <MutedText style={styles.date}>{formats.shortDate(match)}</MutedText>
             <Text variant="labelMedium" style={[styles.time, look]}>
                 {clockText(t, formats, match)}
             </Text>

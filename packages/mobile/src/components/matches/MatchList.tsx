@@ -35,7 +35,6 @@ const Row = memo(function Row({ listed, leagueId, teamId }: Context & { listed: 
     return (
         <MatchRow
             match={match}
-            withDate
             values={competition && <MutedText>{competition}</MutedText>}
             valuesLabel={[outcome && t(`match.outcomes.${outcome}`), competition].filter(Boolean).join(', ')}
             trailing={awaitsResult(listed.status) ? <StarToggle match={match} /> : chip}

@@ -2,7 +2,7 @@ import type { MatchSummary } from '@football-filter/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Tappable, Text } from '@/components/common';
+import { fillColor, lineColor, Tappable, Text } from '@/components/common';
 import { useFormats } from '@/hooks/useFormats';
 import { LARGE_TEXT, space, strong, tabular, useAppTheme } from '@/styles';
 import { MatchClock } from './MatchClock';
@@ -14,61 +14,51 @@ const SCORE_WIDTH = 20;
 
 interface MatchRowProps {
     match: MatchSummary;
-    /** For lists without day headings. */
-    withDate?: boolean;
-    /** Where the teams need the whole width, so that the clock goes above them. */
-    narrow?: boolean;
-    /** Shown at the end of each team's line. */
-    beside?(team: (typeof TEAMS)[number]): ReactNode;
     /** Shown under the teams. */
     values?: ReactNode;
-    /** What those two show, for screen readers, which hear a row as one label. */
+    /** What they show, for screen readers, which hear a row as one label. */
     valuesLabel?: string;
     /** Controls beside the teams. They stay outside the row's own button. */
     trailing?: ReactNode;
-    /** In place of opening the match's page. */
-    onPress?(): void;
 }
 
-/** The clock and the score have their room from the start, so a row keeps its height from kick-off to full time. */
-export function MatchRow({ match, withDate, narrow, beside, values, valuesLabel, trailing, onPress }: MatchRowProps): ReactElement {
+/** Opens the match's page. The clock and the score have their room from the start, so a row keeps its height from kick-off to full time. */
+export function MatchRow({ match, values, valuesLabel, trailing }: MatchRowProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const formats = useFormats();
     const { fontScale } = useWindowDimensions();
-    const large = fontScale > LARGE_TEXT;
-    const stacked = narrow || large;
+    const stacked = fontScale > LARGE_TEXT;
     const scoreWidth = SCORE_WIDTH * fontScale;
     const score = shownScore(match);
     const label = [spokenMatch(t, formats, match), valuesLabel].filter(Boolean).join(', ');
 
-    const content = (
-        <View style={[styles.content, !trailing && styles.inset]}>
-            <View style={!stacked && styles.line}>
-                <MatchClock {...{ match, withDate, stacked, fontScale, t, formats }} />
-                <View style={[large ? styles.largeTeams : styles.teams, !stacked && styles.rest]}>
-                    {TEAMS.map((team, side) => (
-                        <View key={team} style={[styles.line, styles.team]}>
-                            <Text variant="bodyMedium" style={[styles.name, !score && { marginRight: scoreWidth + space.xs }]}>
-                                {match[team]}
-                            </Text>
-                            {score && (
-                                <Text variant="bodyMedium" numberOfLines={1} style={[styles.goals, { width: scoreWidth }]}>
-                                    {score[side]}
-                                </Text>
-                            )}
-                            {beside?.(team)}
-                        </View>
-                    ))}
-                </View>
-            </View>
-            {values}
-        </View>
-    );
     return (
-        <View style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
-            <Tappable role="button" aria-label={label} onPress={onPress ?? (() => openMatch(match))} style={styles.rest}>
-                {content}
+        <View style={[styles.row, fillColor(colors.surface), lineColor(colors.outlineVariant)]}>
+            <Tappable
+                role="button"
+                aria-label={label}
+                onPress={() => openMatch(match)}
+                style={[styles.content, !trailing && styles.inset]}
+            >
+                <View style={!stacked && styles.line}>
+                    <MatchClock {...{ match, stacked, fontScale, t, formats }} />
+                    <View style={stacked ? styles.largeTeams : styles.teams}>
+                        {TEAMS.map((team, side) => (
+                            <View key={team} style={[styles.line, styles.team]}>
+                                <Text variant="bodyMedium" style={[styles.name, !score && { marginRight: scoreWidth + space.xs }]}>
+                                    {match[team]}
+                                </Text>
+                                {score && (
+                                    <Text variant="bodyMedium" numberOfLines={1} style={[styles.goals, { width: scoreWidth }]}>
+                                        {score[side]}
+                                    </Text>
+                                )}
+                            </View>
+                        ))}
+                    </View>
+                </View>
+                {values}
             </Tappable>
             {trailing && <View style={styles.trailing}>{trailing}</View>}
         </View>
@@ -77,11 +67,10 @@ export function MatchRow({ match, withDate, narrow, beside, values, valuesLabel,
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth },
-    rest: { flex: 1 },
-    content: { gap: 6, paddingVertical: space.s, paddingLeft: space.page, paddingRight: space.s },
+    content: { flex: 1, gap: 6, paddingVertical: space.s, paddingLeft: space.page, paddingRight: space.s },
     inset: { paddingRight: space.page },
     line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    teams: { gap: 3 },
+    teams: { flex: 1, gap: 3 },
     largeTeams: { gap: space.m },
     team: { minHeight: 22 },
     name: { flex: 1, minWidth: 0, fontSize: 15, lineHeight: 18 },

@@ -1,22 +1,22 @@
-import { countsTableOnly, type Leader, type Ranking } from '@football-filter/shared';
+import { BOARD_LENGTH, countsTableOnly, type BoardQuery, type Ranking } from '@football-filter/shared';
 import type { TFunction } from 'i18next';
-import { useCallback, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Disclaimer, EmptyNotice, FoundList, MutedText } from '@/components/common';
-import { cardColumn } from '@/components/leagues/cardRow';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Disclaimer, EmptyNotice, MutedText } from '@/components/common';
 import { UnavailableLeague } from '@/components/leagues/UnavailableLeague';
 import { MissingLeaguesNote } from '@/components/runs/MissingLeaguesNote';
 import { useLeague } from '@/hooks/useFootball';
 import { useAppSelector } from '@/state/hooks';
 import { selectMissingCount } from '@/state/sync';
-import { space } from '@/styles';
+import { centredColumn, space } from '@/styles';
 import { BoardControls } from './BoardControls';
 import { LeaderRow } from './LeaderRow';
-import { useBoardQuery } from './useBoardQuery';
-import { useRanking } from './useRanking';
+import { useBoard } from './useBoard';
 
-const NOBODY: Leader[] = [];
+/** At their least, so that the rows built at first always run past the screen's edge. */
+const CONTROLS_HEIGHT = 220;
+const ROW_HEIGHT = 52;
 
 /** Which matches the board counts. */
 function basisOf(t: TFunction, { query, leastMatches }: Ranking): string {
@@ -45,40 +45,38 @@ function NobodyRanked({ ranking: { query } }: { ranking: Ranking }): ReactElemen
 
 export function LeaderBoards(): ReactElement {
     const { t } = useTranslation();
-    const [query, choose] = useBoardQuery();
-    const ranking = useRanking(query);
-    const renderLeader = useCallback(
-        ({ item, index }: { item: Leader; index: number }) =>
-            ranking && (
-                <LeaderRow leader={item} query={ranking.query} first={index === 0} last={index === ranking.leaders.length - 1} />
-            ),
-        [ranking]
-    );
+    const { height } = useWindowDimensions();
+    const { query, ranking, choose } = useBoard();
+    // A board is too short to repay a recycling list's layout passes. Rows below the screen wait for the first scroll.
+    const [scrolled, setScrolled] = useState<BoardQuery>();
+    const rowCount = scrolled === query ? BOARD_LENGTH : Math.ceil((height - CONTROLS_HEIGHT) / ROW_HEIGHT);
 
     return (
-        <FoundList
-            search={query.leagueId}
+        <ScrollView
             testID="leaders"
             tabIndex={0}
-            data={ranking?.leaders ?? NOBODY}
-            renderItem={renderLeader}
-            contentContainerStyle={styles.list}
-            ListHeaderComponent={
-                <View style={styles.header}>
-                    <BoardControls query={query} onChoose={choose} />
-                    {!query.leagueId && <MissingLeagues />}
-                    {ranking && <MutedText>{basisOf(t, ranking)}</MutedText>}
-                </View>
-            }
-            ListEmptyComponent={ranking && <NobodyRanked ranking={ranking} />}
-            ListFooterComponent={ranking && Disclaimer}
-            ListFooterComponentStyle={styles.foot}
-        />
+            scrollEventThrottle={100}
+            onScroll={() => startTransition(() => setScrolled(query))}
+            contentContainerStyle={styles.page}
+        >
+            <BoardControls query={query} onChoose={choose} />
+            {!query.leagueId && <MissingLeagues />}
+            {ranking && (
+                <>
+                    <MutedText>{basisOf(t, ranking)}</MutedText>
+                    <View>
+                        {ranking.leaders.slice(0, rowCount).map((leader, at, { length }) => (
+                            <LeaderRow key={at} leader={leader} query={ranking.query} first={at === 0} last={at === length - 1} />
+                        ))}
+                        {ranking.leaders.length === 0 && <NobodyRanked ranking={ranking} />}
+                    </View>
+                    {ranking.leaders.length <= rowCount && <Disclaimer />}
+                </>
+            )}
+        </ScrollView>
     );
 }
 
 const styles = StyleSheet.create({
-    list: { paddingHorizontal: space.page },
-    header: { ...cardColumn, gap: space.m, paddingTop: space.page, paddingBottom: space.m },
-    foot: { ...cardColumn, paddingVertical: space.m },
+    page: { ...centredColumn, gap: space.m, padding: space.page },
 });

@@ -7,7 +7,6 @@ import { cardRowStyle, type CardPlace } from '@/components/leagues/cardRow';
 import { stageName } from '@/components/leagues/stageName';
 import { openLeague, openTeam } from '@/components/matches/openPages';
 import { useFormats } from '@/hooks/useFormats';
-import { flagOf } from '@/i18n/countries';
 import type { Formats } from '@/i18n/formats';
 import { LARGE_TEXT, space, tabular, useAppTheme } from '@/styles';
 
@@ -53,7 +52,7 @@ export const LeaderRow = memo(function LeaderRow({ leader, query, ...place }: Le
             </MutedText>
             <View style={styles.words}>
                 <Text variant="titleSmall">{name}</Text>
-                <MutedText>{`${flagOf(league.countryCode)} ${origin.filter(Boolean).join(' · ')}`}</MutedText>
+                <MutedText>{origin.filter(Boolean).join(' · ')}</MutedText>
             </View>
             <View style={stacked ? styles.ownLine : styles.figure}>
                 <Text variant="titleMedium" style={styles.value}>

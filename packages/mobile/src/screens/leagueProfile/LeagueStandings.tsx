@@ -11,11 +11,13 @@ const FIRST_ROWS = 9;
 
 export function LeagueStandings({ league, openingStage }: { league: StoredLeague; openingStage: number }): ReactElement {
     const { t } = useTranslation();
-    const stages = seasonStages(league);
     // A sync may move a stage's position, but not its name.
     const [chosenName, setChosenName] = useState<string | null>();
-    const stage = stages.find((at) => league.stages[at].name === chosenName) ?? openingStage;
-    const tables = useMemo(() => tablesOfStage(t, league, stage), [t, league, stage]);
+    const { stages, stage, tables } = useMemo(() => {
+        const ofSeason = seasonStages(league);
+        const shown = ofSeason.find((at) => league.stages[at].name === chosenName) ?? openingStage;
+        return { stages: ofSeason, stage: shown, tables: tablesOfStage(t, league, shown) };
+    }, [t, league, chosenName, openingStage]);
     const painted = useDeferredValue(true, false);
     const nameOf = (at: number): string => stageName(t, league.stages[at].name ?? t('leagueProfile.tabs.table'));
 

@@ -37,16 +37,18 @@ export function LeagueBrowser(): ReactElement {
     const hasLeagues = useAppSelector(selectListedLeagues).length > 0;
     const { football } = useServices();
     const [typed, setTyped] = useState('');
-    // The field shows each letter at once, and the list follows.
-    const search = useDeferredValue(typed.trim());
+    const search = typed.trim();
+    // There are twenty times as many teams as leagues, so they follow a moment later.
+    const teamSearch = useDeferredValue(search);
     const countries = useCountryGroups(search);
     const pinned = useAppSelector(selectPinnedLeagues);
-    const teams = useMemo(() => searchTeams(football.announced(), search), [football, search]);
+    const teams = useMemo(() => searchTeams(football.announced(), teamSearch), [football, teamSearch]);
     const browsing = useMemo(() => ({ search, pinned, teams }), [search, pinned, teams]);
 
-    const nothingFound = (
-        <EmptyNotice icon="magnify-close" title={t('leagues.notFound.nothing')} message={t('leagues.notFound.message')} />
-    );
+    const nothingFound =
+        teamSearch !== search ? null : (
+            <EmptyNotice icon="magnify-close" title={t('leagues.notFound.nothing')} message={t('leagues.notFound.message')} />
+        );
 
     return (
         <>

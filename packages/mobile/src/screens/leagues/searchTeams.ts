@@ -7,6 +7,7 @@ type SpeltTeam = FoundTeam & { spellings: readonly string[] };
 /** One letter is in most names. */
 const LEAST_LETTERS = 2;
 const MOST_FOUND = 20;
+const NO_TEAMS: readonly FoundTeam[] = [];
 
 /** Each team once, those of the best-known leagues first. Its league is the one where it hosts matches this season, if there is one. */
 function everyTeam({ leagues }: FootballIndex): SpeltTeam[] {
@@ -28,7 +29,7 @@ const searches = new WeakMap<FootballIndex, Search<SpeltTeam>>();
 
 /** The best matches among all downloaded teams. */
 export function searchTeams(index: FootballIndex, query: string): readonly FoundTeam[] {
-    if (query.length < LEAST_LETTERS) return [];
+    if (query.length < LEAST_LETTERS) return NO_TEAMS;
     const search = searches.get(index) ?? rankAmong(everyTeam(index), ({ name, spellings }) => [name, ...spellings]);
     searches.set(index, search);
     return search(query).slice(0, MOST_FOUND);

@@ -1,20 +1,20 @@
-import { rankAmong, searchAmong, searchFixtures } from '..';
+import { rankAmong, searchFixtures } from '..';
 
 test('a search wants every word, in any order', () => {
     const leagues = ['Süper Lig Türkiye', 'La Liga Spain'];
-    const find = searchAmong(leagues, String);
+    const find = rankAmong(leagues, (name) => [name]);
     expect(find(' TURK  lig')).toEqual(['Süper Lig Türkiye']);
     expect(find('super spain')).toEqual([]);
     expect(find(' ')).toEqual(leagues);
 });
 
 test('no text is read before the first letter, and none again after it', () => {
-    const textOf = jest.fn(String);
-    const find = searchAmong(['Avon', 'Brent'], textOf);
+    const namesOf = jest.fn((name: string) => [name]);
+    const find = rankAmong(['Avon', 'Brent'], namesOf);
     find('');
-    expect(textOf).not.toHaveBeenCalled();
+    expect(namesOf).not.toHaveBeenCalled();
     expect(['n', 'nt'].map(find)).toEqual([['Avon', 'Brent'], ['Brent']]);
-    expect(textOf).toHaveBeenCalledTimes(2);
+    expect(namesOf).toHaveBeenCalledTimes(2);
 });
 
 test('the best match comes first: the whole name, whole words, its start, the starts of words, then their insides', () => {
