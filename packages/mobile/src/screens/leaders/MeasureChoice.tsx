@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, PickerButton } from '@/components/common';
 import { MeasurePicker } from '@/components/measures/MeasurePicker';
-import { useCriterionWording } from '@/i18n/describeCriterion';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 
 interface MeasureChoiceProps {
     board: Board;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GridCell, GridRow, MAX_CELL_SCALE, MutedText, Panel, SectionHeading, Text, type Column } from '@/components/common';
 import { useFormats } from '@/hooks/useFormats';
-import { useCriterionWording } from '@/i18n/describeCriterion';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { space, tabular } from '@/styles';
 
 const VENUES = ['all', 'home', 'away'] as const;
