@@ -1,4 +1,4 @@
-import { groupBy } from '../../utils/collections';
+import { distinct, groupBy } from '../../utils/collections';
 import type { Competitions, SourceRecords } from '../competitions';
 import { indexAliases } from './aliases';
 import { cannotBeOne, haveDifferentIds } from './apart';
@@ -68,7 +68,10 @@ function joinByAlias(clubs: Clubs): void {
     for (const [listing, entries] of groupBy(listed, (entry) => entry.listing)) {
         const areApart = (one: Club, other: Club): boolean =>
             cannotBeOne(one, other) || (!listing.isOperators && haveDifferentIds(one, other));
-        for (const [first, ...rest] of groupBy(entries, ({ club }) => club.spellings[0].category).values()) {
+        for (const alike of groupBy(entries, ({ club }) => club.spellings[0].category).values()) {
+            // A line that fits two teams of a country, such as `FCSB` and `Steaua`, does not say which of them plays abroad.
+            if (distinct(alike.flatMap(({ club }) => club.domestic ?? [])).length > 1) continue;
+            const [first, ...rest] = alike;
             rest.forEach(({ club }) => clubs.join([first.club, club], `the alias list ${listing.list}`, areApart));
         }
     }

@@ -248,6 +248,17 @@ describe('in a competition between countries', () => {
         expect(leagueOf({ name: inCup, countryCode: 'CO' }, 'copa.l', domesticTeams(['co.1', { name }]))).toBe(expected);
     });
 
+    it('a club’s own name outranks an alias that it shares with another of its country', () => {
+        const domestic = domesticTeams(['eng.2', { name: 'Alder' }], ['eng.1', { name: 'New Alder' }]);
+        for (const name of ['Alder', 'New Alder']) {
+            const cup = source('csv', [
+                match('2025-09-17 Home v Rowan', { leagueId: 'uefa.cl', home: { name, countryCode: 'GB-ENG' } }),
+            ]);
+            const { teams } = resolve([cup, aliasList('openfootball', ['New Alder', 'Alder'])], domestic);
+            expect(teams[0].key).toBe(domestic.find((team) => team.name === name)!.key);
+        }
+    });
+
     it('a national team is no club, nor another nation', () => {
         const nations = inNewLeague('Friendlies', 'INT', [
             '2025-09-06 Andorra v Guinea 0-0',
