@@ -19,7 +19,7 @@ export function haveDifferentIds(one: Club, other: Club): boolean {
     );
 }
 
-export function haveSameProviderId(one: Club, other: Club): boolean {
+function haveSameProviderId(one: Club, other: Club): boolean {
     return anyPair(one.spellings, other.spellings, (a, b) => a.providerId !== undefined && a.providerId === b.providerId);
 }
 

@@ -50,7 +50,7 @@ export interface Doubt {
     sides: [DoubtedTeams, DoubtedTeams];
 }
 
-export interface DoubtedTeams {
+interface DoubtedTeams {
     path: string;
     teams: ResolvedTeam[];
 }
