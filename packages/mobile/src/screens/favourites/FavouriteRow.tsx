@@ -39,7 +39,6 @@ export function FavouriteRow({ favourite, now }: { favourite: Favourite; now: nu
         <SwipeToUnstar key={match.id} onSwiped={remove}>
             <MatchRow
                 match={match}
-                withDate
                 values={
                     <View style={styles.details}>
                         {remark && <ToneChip tone="warning" label={remark} />}
