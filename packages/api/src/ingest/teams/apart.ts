@@ -1,4 +1,5 @@
 import { anyPair } from '../../utils/collections';
+import type { SourceKind } from '../records';
 import { areTwoMatches, sharedDays } from './calendars';
 import { liesWithin, type Club } from './clubs';
 import type { Appearance } from './types';
@@ -46,9 +47,20 @@ function areOnOneRoster(one: Club, other: Club): boolean {
 
 /** A source may spell a club one way in the league and another in the cup, but then not both ways in the cup. */
 function areUsedSideBySide(one: Club, other: Club): boolean {
-    const bothIn = (where: 'season' | 'leagueId'): boolean =>
-        anyPair(one.appearances, other.appearances, (a, b) => a.kind === b.kind && a[where] === b[where]);
-    return !one.domestic && !other.domestic && bothIn('season') && bothIn('leagueId');
+    if (one.domestic || other.domestic) return false;
+    const hasBothAtOnce = (kind: SourceKind): boolean =>
+        anyPair(one.appearances, other.appearances, (a, b) => a.kind === kind && b.kind === kind && a.season === b.season);
+    return anyPair(
+        one.appearances,
+        other.appearances,
+        (a, b) =>
+            a.kind === b.kind &&
+            a.leagueId === b.leagueId &&
+            !a.regular &&
+            !b.regular &&
+            a.season !== b.season &&
+            hasBothAtOnce(a.kind)
+    );
 }
 
 export function isSameSeason(one: Appearance, other: Appearance): boolean {

@@ -74,6 +74,12 @@ describe('a longer name in the cup', () => {
         expect(joined(leagueAndCup('csv', 'Portuguesa', 'Portuguesa Santista'))).toEqual([]);
     });
 
+    it('is another club if the source has had the shorter name in the cup too', () => {
+        const earlier = source('csv', [match('2024-10-01 Dijon v Rowan 1-0', { leagueId: 'eng.cup' })]);
+        const later = leagueAndCup('csv', 'Dijon', 'ASPTT Dijon');
+        expect([joined(later).length, joined(later, earlier).length]).toEqual([1, 0]);
+    });
+
     it.each([
         ['Mirassol FC', 'Mirassol SP', 1],
         ['Botafogo RJ', 'Botafogo PB', 0],
@@ -191,6 +197,13 @@ describe('one season from two sources', () => {
             { seed: SEED, numRuns: 25 }
         );
     });
+});
+
+it('a list of players may spell a team in its own way', () => {
+    const team = { name: 'Leeds United' };
+    const player = { line: 1, leagueId: 'eng.1', season: null, name: 'Number Nine', team, goals: 3, assists: 0, yellowCards: 0 };
+    const results = source('csv', ['2024-09-07 Leeds v Rowan 1-0', '2025-09-06 Leeds v Rowan 2-0']);
+    expect(joined(results, source('csv', [], { players: [player] }))).toEqual([['Leeds', 'Leeds United']]);
 });
 
 describe('an alias list', () => {
