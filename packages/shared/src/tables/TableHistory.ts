@@ -1,6 +1,8 @@
 import { currentStage, MINUTE, type StageTable, type StoredLeague } from '../football';
 import { StageTally } from './StageTally';
 
+const GOALS = 0;
+
 export interface PastTables {
     /** A position in the league's `stages`. */
     stage: number;
@@ -10,9 +12,9 @@ export interface PastTables {
 /** Whether a stage's tables count this match's result. */
 export function countsForTable(league: StoredLeague, stage: number, match: number): boolean {
     const ofMatch = league.stageOf(match);
-    const [goals] = league.figures;
-    const isOfStage = ofMatch === stage || ofMatch === league.stages[stage].carries;
-    return isOfStage && league.status(match) === 'finished' && (goals[2 * match] | goals[2 * match + 1]) >= 0;
+    if (ofMatch < 0 || (ofMatch !== stage && ofMatch !== league.stages[stage].carries)) return false;
+    const goals = league.sidesOf(GOALS);
+    return league.status(match) === 'finished' && (goals[2 * match] | goals[2 * match + 1]) >= 0;
 }
 
 /** A league's tables as they stood on past days. Asked in order of time, it reads each result once. */
@@ -30,11 +32,15 @@ export class TableHistory {
         const end = league.firstMatchFrom(time);
         let progress = this.progress.get(stage);
         if (!progress || progress.nextMatch > end) {
-            progress = { tally: new StageTally(league.stages, stage, league.teamNames), nextMatch: 0 };
+            const firstMatches = [stage, league.stages[stage].carries ?? stage].map((counted) =>
+                league.matchStages.indexOf(counted)
+            );
+            const nextMatch = Math.min(end, ...firstMatches.filter((match) => match >= 0));
+            progress = { tally: new StageTally(league.stages, stage, league.teamNames), nextMatch };
             this.progress.set(stage, progress);
         }
 
-        const [goals] = league.figures;
+        const goals = league.sidesOf(GOALS);
         for (let match = progress.nextMatch; match < end; match++) {
             if (!countsForTable(league, stage, match)) continue;
             progress.tally.add(
