@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useCriterionWording } from '@/i18n/describeCriterion';
 import { regular, space, strong, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { fillColor, lineColor, Tappable, Text } from '../common';
-import type { ValueColumn } from './useRowLayout';
+import type { RowLayout, ValueColumn } from './useRowLayout';
 
 interface ColumnHeadsProps {
     criteria: readonly Criterion[];
-    columns: ValueColumn[] | null;
+    layout: RowLayout;
     /** Over the teams, and over the stars. A list with no stars leaves `trailing` out. */
     leading: ReactNode;
     trailing?: ReactNode;
@@ -18,7 +18,7 @@ interface ColumnHeadsProps {
 }
 
 /** Names the columns of a list, each by its criteria's numbers and their quantity. */
-export function ColumnHeads({ criteria, columns, leading, trailing, sortedBy, onSort }: ColumnHeadsProps): ReactElement {
+export function ColumnHeads({ criteria, layout, leading, trailing, sortedBy, onSort }: ColumnHeadsProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const wording = useCriterionWording();
@@ -34,7 +34,7 @@ export function ColumnHeads({ criteria, columns, leading, trailing, sortedBy, on
                 {name}
             </Text>
         );
-        const style = [styles.head, { width }];
+        const style = [styles.head, layout.columns?.length === 1 && styles.alone, { width }];
         return onSort ? (
             <Tappable
                 key={positions[0]}
@@ -52,21 +52,25 @@ export function ColumnHeads({ criteria, columns, leading, trailing, sortedBy, on
         );
     }
 
+    const heads = layout.columns?.map(head);
+    const end = trailing === undefined ? space.m : TOUCH_TARGET;
     return (
         <View style={[styles.heads, fillColor(colors.surface), lineColor(colors.outlineVariant)]}>
             <View style={styles.leading}>{leading}</View>
-            {columns?.map(head)}
-            <View style={trailing === undefined ? styles.margin : styles.trailing}>{trailing}</View>
+            {!layout.columnsBelow && heads}
+            <View style={[styles.trailing, { width: end }]}>{trailing}</View>
+            {layout.columnsBelow && <View style={[styles.below, { paddingRight: end }]}>{heads}</View>}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    heads: { flexDirection: 'row', minHeight: TOUCH_TARGET, borderTopWidth: StyleSheet.hairlineWidth, borderBottomWidth: 1 },
-    leading: { flex: 1, justifyContent: 'center', paddingLeft: space.page },
-    head: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: 3, paddingHorizontal: 1 },
+    heads: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: StyleSheet.hairlineWidth, borderBottomWidth: 1 },
+    leading: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingLeft: space.page },
+    head: { minHeight: TOUCH_TARGET, paddingVertical: 4 },
+    alone: { justifyContent: 'center' },
     name: { ...regular, fontSize: 10, lineHeight: 11, textAlign: 'center' },
     numbers: { ...strong, fontSize: 10, lineHeight: 12 },
-    trailing: { width: TOUCH_TARGET, justifyContent: 'center' },
-    margin: { width: space.m },
+    trailing: { justifyContent: 'center' },
+    below: { width: '100%', flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -8,7 +8,7 @@ import type { Formats } from '@/i18n/formats';
 import { radius, regular, space, strong, tabular, TOUCH_TARGET, type AppTheme } from '@/styles';
 import { fillColor, lineColor, Tappable, textColor } from '../common';
 import { StarToggle } from '../favourites/StarToggle';
-import { clockText, shownScore, spokenMatch } from '../matches/matchText';
+import { clockText, shownScore, spokenMatch } from '@/i18n/matchText';
 import { LINE_HEIGHT, valueColumns, valueLines } from './rowValues';
 import type { RowLayout } from './useRowLayout';
 import type { RowReader } from './useRowReader';
@@ -81,12 +81,12 @@ function teams({ theme, layout }: RowContext, live: MatchSummary): ReactElement 
         <>
             <View style={styles.rest}>
                 {names.map((name, side) => (
-                    <Text key={side} numberOfLines={1} style={[styles.name, ink]}>
+                    <Text key={side} numberOfLines={1} style={[styles.name, layout.smallNames && styles.smallName, ink]}>
                         {name}
                     </Text>
                 ))}
             </View>
-            {score && <Text style={goals}>{score.join('\n')}</Text>}
+            {score && <Text style={[goals, styles.score, fillColor(theme.colors.surfaceVariant)]}>{score.join('\n')}</Text>}
         </>
     );
 }
@@ -100,6 +100,7 @@ export const FixtureRow = memo(function FixtureRow(props: FixtureRowProps): Reac
     const reading = context.read(match);
     if (!reading) return null;
 
+    const columns = layout.columns && valueColumns(reading, layout.columns, theme, sortedBy);
     const indent = !layout.large && { marginLeft: layout.clockWidth };
     const label = [spokenMatch(t, formats, live), withLeague && match.leagueName, isNew && t('results.new'), reading.spoken];
     return (
@@ -119,9 +120,10 @@ export const FixtureRow = memo(function FixtureRow(props: FixtureRowProps): Reac
                 <View style={!layout.large && styles.line}>
                     {clock(props, live)}
                     {teams(context, live)}
-                    {layout.columns && valueColumns(reading, layout.columns, theme, sortedBy)}
+                    {!layout.columnsBelow && columns}
                 </View>
-                {!layout.columns && <View style={[styles.lines, indent]}>{valueLines(reading, layout, theme, sortedBy)}</View>}
+                {layout.columnsBelow && <View style={styles.below}>{columns}</View>}
+                {!columns && <View style={[styles.lines, indent]}>{valueLines(reading, theme, sortedBy)}</View>}
                 {reading.warning && <Text style={[styles.note, indent, textColor(tints.warning.text)]}>{reading.warning}</Text>}
             </Tappable>
             {withStar && (
@@ -138,7 +140,8 @@ const styles = StyleSheet.create({
     content: { flex: 1, minHeight: TOUCH_TARGET, paddingVertical: 6, paddingLeft: space.page },
     withoutStar: { paddingRight: space.m },
     line: { flexDirection: 'row' },
-    lines: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: 2 },
+    lines: { paddingTop: 2 },
+    below: { flexDirection: 'row', justifyContent: 'flex-end', paddingTop: 2 },
     rest: { flex: 1 },
     clock: { alignItems: 'flex-start', justifyContent: 'center', overflow: 'hidden' },
     clockAbove: { flexDirection: 'row', alignItems: 'center', gap: space.s },
@@ -147,6 +150,8 @@ const styles = StyleSheet.create({
     pill: { minWidth: 34, borderRadius: radius.chip, paddingVertical: 2, textAlign: 'center', overflow: 'hidden' },
     newTag: { ...strong, fontSize: 9, lineHeight: 12, paddingHorizontal: 4, borderRadius: 4, overflow: 'hidden' },
     name: { ...regular, fontSize: 14, lineHeight: LINE_HEIGHT },
+    smallName: { fontSize: 13 },
+    score: { marginHorizontal: 2, borderRadius: radius.chip, overflow: 'hidden' },
     goals: { ...strong, ...tabular, fontSize: 14, lineHeight: LINE_HEIGHT, textAlign: 'center' },
     note: { ...regular, fontSize: 11, lineHeight: 16 },
     star: { paddingTop: 4 },

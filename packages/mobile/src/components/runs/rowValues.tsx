@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { radius, regular, space, strong, tabular, type AppTheme } from '@/styles';
 import { fillColor, textColor } from '../common';
-import type { RowLayout, ValueColumn } from './useRowLayout';
+import type { ValueColumn } from './useRowLayout';
 import type { RowReading } from './useRowReader';
 
 // These are parts of `FixtureRow`, and no components of their own: a list draws them by the dozen.
@@ -16,7 +16,7 @@ const PLACES = StyleSheet.create({
     between: { marginVertical: 'auto' },
 });
 
-/** The values beside the teams, each on its team's line. Those that the list is sorted by are filled. */
+/** The values in their columns, each on its team's line. Those that the list is sorted by are filled. */
 export function valueColumns({ values }: RowReading, columns: ValueColumn[], theme: AppTheme, sortedBy?: number): ReactElement[] {
     const { colors, tints } = theme;
     return columns.map(({ positions, width }, column) => (
@@ -42,14 +42,13 @@ export function valueColumns({ values }: RowReading, columns: ValueColumn[], the
 }
 
 /** The values under the teams, each with its name. */
-export function valueLines(reading: RowReading, layout: RowLayout, theme: AppTheme, sortedBy?: number): ReactElement[] {
+export function valueLines(reading: RowReading, theme: AppTheme, sortedBy?: number): ReactElement[] {
     const { colors, tints } = theme;
     const ink = textColor(tints[reading.passed ? 'neutral' : 'fail'].text);
     const muted = textColor(colors.onSurfaceVariant);
-    const inPairs = layout.valuesPerLine === 2;
     return reading.values.map(({ position, label, text, shortfall }) => (
-        <View key={position} style={inPairs ? styles.half : styles.whole}>
-            <Text numberOfLines={inPairs ? 1 : undefined} style={[styles.label, muted]}>
+        <View key={position} style={styles.line}>
+            <Text style={[styles.label, muted]}>
                 {label}
             </Text>
             <Text style={[styles.value, ink, position === sortedBy && fillColor(colors.primaryContainer)]}>
@@ -73,8 +72,7 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
     },
     plain: regular,
-    whole: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.s },
-    half: { width: '50%', flexDirection: 'row', justifyContent: 'space-between', gap: space.xs, paddingRight: space.s },
+    line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.s },
     label: { ...regular, flexShrink: 1, fontSize: 11, lineHeight: 18 },
     value: { ...strong, ...tabular, maxWidth: '100%', fontSize: 12, lineHeight: 18, borderRadius: 4 },
 });

@@ -10,15 +10,16 @@ import { groupCriteria } from './criterionGroups';
 
 /** Of a letter or digit in the clock's small type. */
 const LETTER_WIDTH = 6.4;
+const CLOCK_GAP = 10;
 /** Room for "10.40", and for "66.67%" or "120/380". */
 const NARROW_COLUMN = TOUCH_TARGET;
 const WIDE_COLUMN = 54;
 const WIDEST_COLUMN = 76;
-/** With less for the teams, the values go under them. With more, the columns take the rest. */
-const LEAST_FOR_TEAMS = 104;
+/** With less for the teams, the columns go under them. With more, the columns take the rest. */
+const LEAST_FOR_TEAMS = 100;
 const ENOUGH_FOR_TEAMS = 168;
-/** From here on, two named values fit on a line under the teams. */
-const ROOM_FOR_PAIRS = 260;
+/** With less, the names are set smaller. */
+const USUAL_FOR_TEAMS = 136;
 
 export type ListKind = 'results' | 'misses' | 'played';
 
@@ -33,29 +34,40 @@ export interface RowLayout {
     large: boolean;
     fontScale: number;
     clockWidth: number;
-    /** `null` where there is no room beside the teams, so that values are listed under them by name. */
+    /** `null` where there is no room for them, so that values are listed by name. */
     columns: ValueColumn[] | null;
-    valuesPerLine: number;
+    /** Whether the columns stand under the teams instead of beside them. */
+    columnsBelow: boolean;
+    smallNames: boolean;
 }
+
+type Columns = Pick<RowLayout, 'columns' | 'columnsBelow' | 'smallNames'>;
+
+const NO_COLUMNS: Columns = { columns: null, columnsBelow: false, smallNames: false };
 
 function clockWidthOf(formats: Formats): number {
     const weekdays = Array.from({ length: 7 }, (_, day) => formats.shortDay(dateOf(20 + day)));
     const times = [10 * HOUR, 16 * HOUR, 22 * HOUR].map((time) => formats.time(time));
-    return Math.ceil(LETTER_WIDTH * Math.max(...[...weekdays, ...times].map(({ length }) => length))) + space.s;
+    return Math.ceil(LETTER_WIDTH * Math.max(...[...weekdays, ...times].map(({ length }) => length))) + CLOCK_GAP;
 }
 
-function columnsWithin(room: number, criteria: readonly Criterion[], fontScale: number): ValueColumn[] | null {
+/** `room` is the width between the page's margin and the stars. */
+function fitColumns(criteria: readonly Criterion[], room: number, clockWidth: number, fontScale: number): Columns {
     const groups = groupCriteria(criteria);
     const leastWidths = groups.map(([position]) =>
         isPercentage(criteria[position]) || criteria[position].subject === 'league' ? WIDE_COLUMN : NARROW_COLUMN
     );
-    const forTeams = room / fontScale - leastWidths.reduce((sum, width) => sum + width, 0);
-    if (forTeams < LEAST_FOR_TEAMS) return null;
-    const spare = Math.max(0, forTeams - ENOUGH_FOR_TEAMS) / groups.length;
-    return groups.map((positions, at) => ({
+    const left = room / fontScale - leastWidths.reduce((sum, width) => sum + width, 0);
+    if (left < 0) return NO_COLUMNS;
+
+    const forTeams = left - clockWidth;
+    const columnsBelow = forTeams < LEAST_FOR_TEAMS;
+    const spare = Math.max(0, columnsBelow ? forTeams : forTeams - ENOUGH_FOR_TEAMS) / groups.length;
+    const columns = groups.map((positions, at) => ({
         positions,
         width: Math.floor(Math.min(WIDEST_COLUMN, leastWidths[at] + spare) * fontScale),
     }));
+    return { columns, columnsBelow, smallNames: !columnsBelow && forTeams < USUAL_FOR_TEAMS };
 }
 
 /** How the rows of one list share its width. A list of misses has no columns, since each row fails in its own way. */
@@ -65,15 +77,9 @@ export function useRowLayout(criteria: readonly Criterion[], kind: ListKind): Ro
     return useMemo(() => {
         const fontScale = Math.max(1, deviceScale);
         const large = fontScale > LARGE_TEXT;
-        const clockWidth = clockWidthOf(formats) * fontScale;
-        const room = Math.min(width, COLUMN_WIDTH) - space.page - clockWidth - TOUCH_TARGET;
-        const listsByName = large || kind === 'misses';
-        return {
-            large,
-            fontScale,
-            clockWidth,
-            columns: listsByName ? null : columnsWithin(room, criteria, fontScale),
-            valuesPerLine: listsByName || room / fontScale < ROOM_FOR_PAIRS ? 1 : 2,
-        };
+        const clockWidth = clockWidthOf(formats);
+        const room = Math.min(width, COLUMN_WIDTH) - space.page - TOUCH_TARGET;
+        const columns = large || kind === 'misses' ? NO_COLUMNS : fitColumns(criteria, room, clockWidth, fontScale);
+        return { large, fontScale, clockWidth: clockWidth * fontScale, ...columns };
     }, [criteria, deviceScale, formats, kind, width]);
 }

@@ -2,7 +2,7 @@ import { LOOK_BACK_DAYS, type LookBack } from '@football-filter/shared';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Disclaimer, EmptyNotice, FoundList, ScreenTitle, Segments, Text } from '@/components/common';
+import { Disclaimer, EmptyNotice, FoundList, MutedText, ScreenTitle, Segments, Text } from '@/components/common';
 import { ColumnHeads } from '@/components/runs/ColumnHeads';
 import { DayHeading } from '@/components/runs/DayHeading';
 import { FixtureRow } from '@/components/runs/FixtureRow';
@@ -57,7 +57,7 @@ export const LookBackPage = memo(function LookBackPage({ run }: { run: FrozenRun
             if (item.type === 'match') return <FixtureRow match={item.match} context={context} />;
             if (item.type === 'day') return <DayHeading day={item.day} count={item.count} />;
             const title = <Text variant="labelMedium">{t('lookBack.matches')}</Text>;
-            return <ColumnHeads criteria={criteria} columns={context.layout.columns} leading={title} />;
+            return <ColumnHeads criteria={criteria} layout={context.layout} leading={title} />;
         },
         [context, criteria, t]
     );
@@ -110,9 +110,9 @@ export const LookBackPage = memo(function LookBackPage({ run }: { run: FrozenRun
                 </View>
             )}
             {lookBack && lookBack.found.matches > 0 && (
-                <Text variant="bodySmall" style={styles.method}>
+                <MutedText style={styles.method}>
                     {t('lookBack.method')}
-                </Text>
+                </MutedText>
             )}
         </View>
     );

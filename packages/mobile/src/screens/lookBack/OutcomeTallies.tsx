@@ -51,7 +51,7 @@ export const OutcomeTallies = memo(function OutcomeTallies({ lookBack: { found, 
         return (
             <View aria-hidden style={styles.bars}>
                 <View style={[styles.bar, fillColor(colors.primary), { width: share(ofFound) }]} />
-                <View style={[styles.bar, fillColor(colors.outlineVariant), { width: share(ofAll) }]} />
+                <View style={[styles.bar, fillColor(colors.inversePrimary), { width: share(ofAll) }]} />
             </View>
         );
     }

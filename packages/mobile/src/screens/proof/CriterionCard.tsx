@@ -79,7 +79,6 @@ export function CriterionCard({ group, words, folding, children }: CriterionCard
             </View>
             {joinsTwoTeams(criterion.subject) && (
                 <View style={[styles.joined, lineColor(colors.outlineVariant)]}>
-                    <MutedText>{joining ?? words.t('proof.needsBothValues')}</MutedText>
                     <ValueAgainstThreshold
                         value={proof.value === null ? words.t('common.noData') : words.values.value(criterion, proof)}
                         isMissing={proof.value === null}
@@ -87,6 +86,7 @@ export function CriterionCard({ group, words, folding, children }: CriterionCard
                         needs={words.values.needs(criterion)}
                         words={words}
                     />
+                    <MutedText style={[styles.joining, { width: stripWidth }]}>{joining ?? words.t('proof.needsBothValues')}</MutedText>
                 </View>
             )}
             {teamsDiffer && <MutedText>{words.t(proof.passed ? 'proof.oneIsEnough' : 'proof.bothMustPass')}</MutedText>}
@@ -110,9 +110,10 @@ export function CriterionCard({ group, words, folding, children }: CriterionCard
 const styles = StyleSheet.create({
     card: { padding: 0, gap: 0 },
     summary: { gap: 6, paddingHorizontal: PADDING, paddingVertical: 10 },
-    claim: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
-    sentence: { ...strong, flex: 1, fontSize: 13, lineHeight: 17, paddingLeft: 0 },
+    claim: { flexDirection: 'row', alignItems: 'flex-start', gap: 5 },
+    sentence: { ...strong, flex: 1, fontSize: 13, lineHeight: 17 },
     sideBySide: { flexDirection: 'row', justifyContent: 'space-between' },
     stacked: { gap: space.m },
-    joined: { paddingTop: 6, borderTopWidth: StyleSheet.hairlineWidth },
+    joining: { fontSize: 11, lineHeight: 14 },
+    joined: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', paddingTop: 6, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -24,7 +24,7 @@ function captionOf(props: PartProps): string | null {
     const { criterion, part, words } = props;
     if (part.table) return `${tableTitle(words.t, part.table)} · ${tableDate(words, part.table)}`;
     if (modeOf(criterion) === 'table' || part.rows.length === 0) return null;
-    const orientation = isOfATeam(part) ? words.t('proof.table.orientation', { team: part.name }) : null;
+    const orientation = isOfATeam(part) ? words.t('proof.table.orientation') : null;
     return [whichMatches(props), orientation].filter(Boolean).join(' · ');
 }
 

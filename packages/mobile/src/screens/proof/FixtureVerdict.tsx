@@ -1,10 +1,11 @@
-import { isInPlay, type Proof, type TeamSide } from '@football-filter/shared';
+import { isInPlay, type Criterion, type Proof, type TeamSide } from '@football-filter/shared';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fillColor, Icon, MutedText, Panel, Tappable, Text } from '@/components/common';
 import { StarToggle } from '@/components/favourites/StarToggle';
-import { clockText, shownScore } from '@/components/matches/matchText';
+import { clockText, shownScore } from '@/i18n/matchText';
 import { openMatch, openTeam } from '@/components/matches/openPages';
+import { MOST_UNFOLDED } from '@/components/runs/CriteriaKey';
 import { useLiveMatch } from '@/hooks/useLiveMatch';
 import { useLivePolling } from '@/hooks/useLivePolling';
 import { flagOf } from '@/i18n/countries';
@@ -18,8 +19,21 @@ function verdictText({ t }: ProofWords, { passed, criteria }: Proof): string {
     return total === 1 ? t('proof.failsOnly') : t('proof.fails', { count: failed, total });
 }
 
+/** "3. Away · Wins": of many criteria, those that failed may lie below the first screen. */
+function failedText({ wording }: ProofWords, criteria: readonly Criterion[], proof: Proof): string {
+    if (criteria.length <= MOST_UNFOLDED) return '';
+    const failed = criteria.flatMap((criterion, at) => (proof.criteria[at].passed ? [] : `${at + 1}.\u00a0${wording.label(criterion)}`));
+    return failed.join(', ');
+}
+
+interface FixtureVerdictProps {
+    criteria: readonly Criterion[];
+    proof: Proof;
+    words: ProofWords;
+}
+
 /** The fixture, and whether it meets the filter as a whole. */
-export function FixtureVerdict({ proof, words }: { proof: Proof; words: ProofWords }): ReactElement {
+export function FixtureVerdict({ criteria, proof, words }: FixtureVerdictProps): ReactElement {
     const { match, passed } = proof;
     const { t, formats } = words;
     const { colors, tints } = useAppTheme();
@@ -31,6 +45,8 @@ export function FixtureVerdict({ proof, words }: { proof: Proof; words: ProofWor
     const score = shownScore(live);
     const clock = clockText(t, formats, live);
     const inPlay = isInPlay(live.status);
+
+    const details = [failedText(words, criteria, proof), match.status === 'finished' && t('proof.asItStood')].filter(Boolean).join('\n');
 
     function team(side: TeamSide): ReactElement {
         const id = match[`${side}Id`];
@@ -74,9 +90,9 @@ export function FixtureVerdict({ proof, words }: { proof: Proof; words: ProofWor
                     <Text role="heading" variant="titleSmall" color={text}>
                         {verdictText(words, proof)}
                     </Text>
-                    {match.status === 'finished' && (
+                    {details !== '' && (
                         <Text variant="bodySmall" color={text}>
-                            {t('proof.asItStood')}
+                            {details}
                         </Text>
                     )}
                 </View>

@@ -2,25 +2,27 @@ import { FIGURES, type FigurePair, type MatchSummary, type ProofRow } from '@foo
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { fillColor, lineColor, MAX_CELL_SCALE, Tappable, textColor } from '@/components/common';
-import { scoreText } from '@/components/matches/matchText';
+import { scoreText } from '@/i18n/matchText';
 import { openMatch, openTeam } from '@/components/matches/openPages';
-import { OutcomeChip, outcomeOf } from '@/components/matches/OutcomeChip';
+import { OutcomeChip } from '@/components/matches/OutcomeChip';
+import { outcomeOf } from '@/components/matches/outcomes';
 import type { Translation } from '@/i18n/locales';
 import { radius, regular, space, strong, tabular, TOUCH_TARGET, type AppTheme } from '@/styles';
-import { isOfATeam, type PartProps, type ProofWords } from './proofWords';
+import { isOfATeam, matchValueText, type PartProps, type ProofWords } from './proofWords';
 import { readsYesNo } from './stripRules';
 
 export const SCORE_WIDTH = 84;
-export const VALUE_WIDTH = 46;
+export const VALUE_WIDTH = 54;
 const CAPPED = { maxFontSizeMultiplier: MAX_CELL_SCALE };
 
 type ShownFigure = keyof Translation['proof']['figures'];
 
 /** "Corners 9–6". */
 function figureText({ t, formats }: ProofWords, { figure, own, opponent }: FigurePair): string {
-    const name = FIGURES.find((each) => each.own === figure)?.name as ShownFigure;
-    const score = [own, opponent].map((amount) => (amount === null ? '?' : formats.number(amount))).join('–');
-    return `${t(`proof.figures.${name}`)} ${score}`;
+    const { name, hundredths } = FIGURES.find((each) => each.own === figure)!;
+    const format = hundredths ? formats.average : formats.number;
+    const score = [own, opponent].map((amount) => (amount === null ? '?' : format(amount))).join('–');
+    return `${t(`proof.figures.${name as ShownFigure}`)} ${score}`;
 }
 
 /** How a match that went on ended, with the goals in the order of its row. */
@@ -61,7 +63,7 @@ export function HistoryRow({ criterion, part, words, row, theme: { colors, tints
 
     function valueText(): string {
         if (value === null) return t('proof.table.noData');
-        return readsYesNo(criterion) ? t(value ? 'proof.yes' : 'proof.no') : formats.number(value);
+        return readsYesNo(criterion) ? t(value ? 'proof.yes' : 'proof.no') : matchValueText(criterion, words, value);
     }
 
     return (

@@ -2,15 +2,17 @@ import { modeOf, type ProofRow } from '@football-filter/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View, type TextStyle } from 'react-native';
 import { fillColor, lineColor, textColor } from '@/components/common';
-import { OutcomeChip, outcomeOf } from '@/components/matches/OutcomeChip';
+import { OutcomeChip } from '@/components/matches/OutcomeChip';
+import { outcomeOf } from '@/components/matches/outcomes';
 import { MODEST_SCALE, radius, regular, strong, tabular, useAppTheme } from '@/styles';
 import { historyLines, keyOfLine, type HistoryLine } from './historyLines';
-import type { PartProps } from './proofWords';
+import { matchValueText, type PartProps } from './proofWords';
 import { perMatchLevel, readsYesNo, showsChips, showsOutcomes, stripScale } from './stripRules';
 
 const BAR_HEIGHT = 28;
 /** A zero still shows, as a sliver on the axis. */
 const SLIVER = 2;
+const WIDEST_BAR = 34;
 const DIGIT_WIDTH = 6.5;
 const GAP = 3;
 const LARGEST_CHIP = 26;
@@ -35,7 +37,7 @@ function Chips({ criterion, width, lines, asOutcomes }: StripProps & { lines: Hi
         Math.floor((width + GAP) / perLine) - GAP
     );
     const box = [styles.chip, { width: size, fontSize: size * 0.55, lineHeight: size - 2 }];
-    const outlined = [box, textColor(colors.onSurfaceVariant), lineColor(colors.outline)];
+    const outlined = [box, textColor(colors.onSurfaceVariant), lineColor(colors.outlineVariant)];
     const filled = (fill: string, ink: string): TextStyle[] => [...box, fillColor(fill), lineColor(fill), textColor(ink)];
 
     function chip(line: HistoryLine): ReactElement {
@@ -70,8 +72,8 @@ function Bars({ criterion, part, words, width, alongside, rows }: StripProps & {
         [level ?? 0, ...[...rows, ...alongside.slice(0, MOST_BARS)].map(({ value }) => value ?? 0)],
         BAR_HEIGHT
     );
-    const captions = rows.map(({ value }) => (value === null ? '–' : words.formats.number(value)));
-    const step = width / rows.length;
+    const captions = rows.map(({ value }) => (value === null ? '–' : matchValueText(criterion, words, value)));
+    const step = Math.min(WIDEST_BAR, width / rows.length);
     const hasCaptions = captions.every(({ length }) => length * DIGIT_WIDTH <= step);
     const gap = step > 8 ? GAP : 1;
 
@@ -79,7 +81,7 @@ function Bars({ criterion, part, words, width, alongside, rows }: StripProps & {
     function bar({ match, value, met }: ProofRow, at: number): ReactElement {
         const [low, high] = [Math.min(0, value ?? 0), Math.max(0, value ?? 0)].map(heightOf);
         const length = value === null ? 0 : Math.max(SLIVER, high - low);
-        const color = met || level === null ? tints.neutral.mark : colors.outlineVariant;
+        const color = met || level === null ? tints.neutral.mark : colors.inversePrimary;
         return (
             <Text
                 key={match.id}
@@ -98,7 +100,7 @@ function Bars({ criterion, part, words, width, alongside, rows }: StripProps & {
 
     const captionHeight = hasCaptions ? styles.bar.lineHeight : 0;
     return (
-        <View style={[styles.bars, { width, height: BAR_HEIGHT + SLIVER + captionHeight }]}>
+        <View style={[styles.bars, { width: step * rows.length, height: BAR_HEIGHT + SLIVER + captionHeight }]}>
             {rows.map(bar)}
             {level !== null && (
                 <View style={[styles.level, fillColor(tints.warning.mark), { bottom: captionHeight + heightOf(level) - 1 }]} />
@@ -119,7 +121,7 @@ export function MatchStrip(props: StripProps): ReactElement {
     const lines = modeOf(criterion) === 'streak' ? historyLines({ ...part, rows }) : rows.map((row) => ({ row }));
 
     return (
-        <View aria-hidden testID="strip">
+        <View aria-hidden testID="strip" style={{ width: props.width }}>
             {asChips ? <Chips {...props} lines={lines} asOutcomes={asOutcomes} /> : <Bars {...props} rows={rows} />}
             {part.rows.length > most && (
                 <Text style={[styles.latest, textColor(colors.onSurfaceVariant)]}>

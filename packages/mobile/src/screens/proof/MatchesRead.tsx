@@ -1,3 +1,4 @@
+import { scopeOf } from '@football-filter/shared';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton, lineColor, MAX_CELL_SCALE, MutedText } from '@/components/common';
@@ -6,22 +7,22 @@ import { historyLines, keyOfLine } from './historyLines';
 import { HistoryRow, SCORE_WIDTH, UnresolvedRow, VALUE_WIDTH } from './HistoryRow';
 import { isOfATeam, type PartProps } from './proofWords';
 
-/** Any window of matches shows whole. A longer list, such as a season, starts with its latest and grows on request. */
-const MOST_SHOWN_WHOLE = 24;
-const FIRST_OF_MANY = 10;
+/** A window of matches shows whole. A season starts with its latest, unless it is hardly longer, and grows on request. */
+const FIRST_OF_SEASON = 8;
+const MOST_SHOWN_WHOLE = 12;
 const MORE_AT_ONCE = 30;
 
 /** Every match that was looked at, newest first. */
 export function MatchesRead({ label, ...props }: PartProps & { label: string }): ReactElement | null {
-    const { part, words } = props;
+    const { criterion, part, words } = props;
     const { t } = words;
     const theme = useAppTheme();
     const { fontScale } = useWindowDimensions();
-    const [most, setMost] = useState(FIRST_OF_MANY);
+    const [most, setMost] = useState(FIRST_OF_SEASON);
     const lines = historyLines(part);
     if (lines.length === 0) return null;
 
-    const shown = lines.length <= MOST_SHOWN_WHOLE ? lines : lines.slice(0, most);
+    const shown = scopeOf(criterion) !== 'season' || lines.length <= MOST_SHOWN_WHOLE ? lines : lines.slice(0, most);
     const left = lines.length - shown.length;
     const scale = Math.min(fontScale, MAX_CELL_SCALE);
     const large = fontScale > LARGE_TEXT;

@@ -9,6 +9,9 @@ import type { PartProps, ProofWords } from './proofWords';
 import { hasStrip } from './stripRules';
 import { TableStrip } from './TableStrip';
 
+/** In characters: "10.40" leaves room for its threshold beside it, and "60.11%" does not. */
+const MOST_AT_FULL_SIZE = 5;
+
 interface ValueAgainstThresholdProps {
     value: string;
     /** Whether `value` is a reason in place of a number. */
@@ -24,7 +27,7 @@ export function ValueAgainstThreshold({ value, isMissing, passed, needs, words: 
     const color = passed === null ? colors.onSurface : tints[passed ? 'pass' : 'fail'].text;
     return (
         <View style={styles.figure}>
-            <Text color={color} {...MODEST_SCALE} style={isMissing ? styles.reason : styles.value}>
+            <Text color={color} {...MODEST_SCALE} style={isMissing ? styles.reason : [styles.value, value.length > MOST_AT_FULL_SIZE && styles.long]}>
                 {value}
             </Text>
             {passed !== null && (
@@ -84,8 +87,9 @@ const styles = StyleSheet.create({
     upright: { gap: space.xs },
     across: { flexDirection: 'row', alignItems: 'center', gap: space.m },
     rest: { flex: 1 },
-    figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+    figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
     value: { ...strong, ...tabular, fontSize: 24, lineHeight: 30 },
+    long: { fontSize: 20 },
     reason: { ...strong, flexShrink: 1, fontSize: 13, lineHeight: 18 },
     needs: { fontSize: 11, lineHeight: 13 },
     verdict: { ...strong, fontSize: 11, lineHeight: 13 },

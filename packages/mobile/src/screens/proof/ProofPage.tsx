@@ -58,7 +58,7 @@ export function ProofPage({ run, matchId, ofOpenedRun }: ProofPageProps): ReactE
             >
                 {proof ? (
                     <>
-                        <FixtureVerdict proof={proof} words={words} />
+                        <FixtureVerdict criteria={criteria} proof={proof} words={words} />
                         <LeagueGapsNote gaps={gaps} ofHistory />
                         <ProofCards criteria={criteria} proof={proof} words={words} />
                         <Disclaimer />

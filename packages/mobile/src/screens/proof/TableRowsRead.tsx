@@ -1,11 +1,12 @@
 import type { TableProof } from '@football-filter/shared';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { StandingsTable } from '@/components/common';
+import { stageName } from '@/components/leagues/stageName';
+import { StandingsTable } from '@/components/leagues/StandingsTable';
 import type { ProofWords } from './proofWords';
 
-export function tableTitle(_t: TFunction, { leagueName, stage, group }: TableProof): string {
-    return [leagueName, stage, group].filter(Boolean).join(' · ');
+export function tableTitle(t: TFunction, { leagueName, stage, group }: TableProof): string {
+    return [leagueName, stage && stageName(t, stage), group && stageName(t, group)].filter(Boolean).join(' · ');
 }
 
 /** The team's row of the league table, with the row that it was compared to. */

@@ -10,7 +10,7 @@ import {
 } from '@football-filter/shared';
 import { isCountOfMatches } from '@/components/runs/useValueWording';
 import { COMPARATOR_SIGNS } from '@/i18n/describeCriterion';
-import type { PartProps, ProofWords } from './proofWords';
+import { matchValueText, type PartProps, type ProofWords } from './proofWords';
 
 /** A longer sum is no longer checked by eye, so only its total is given. */
 const MOST_TERMS = 20;
@@ -25,7 +25,8 @@ const FORMS: Record<Calculation['operator'], (left: string, right: string) => st
 
 /** "17 (the leader's points) − 13 (points) = 4". */
 function equation({ left, operator, right }: Calculation, operand: (operand: Operand) => string, result: string): string {
-    return `${FORMS[operator](operand(left), operand(right))} =\u00a0${result}`;
+    const second = right.value < 0 ? `[${operand(right)}]` : operand(right);
+    return `${FORMS[operator](operand(left), second)} =\u00a0${result}`;
 }
 
 /** "5.40 (Avon) + 5.80 (Brent) = 11.20": how the two teams' values join. */
@@ -65,11 +66,12 @@ export function calculationText(props: PartProps): string | null {
         return t('proof.working.equation', { measure, equation: calculation ? equation(calculation, named, result) : result });
     }
 
+    const amount = (term: number): string => matchValueText(criterion, words, term);
     const sum = terms
-        .map((term, at) => (at === 0 ? formats.number(term) : `${term < 0 ? '−' : '+'}\u00a0${formats.number(Math.abs(term))}`))
+        .map((term, at) => (at === 0 ? amount(term) : `${term < 0 ? '−' : '+'}\u00a0${amount(Math.abs(term))}`))
         .join(' ');
     const steps = calculation
-        ? [`(${sum}) ÷\u00a0${terms.length}`, `${formats.number(calculation.left.value)}\u00a0÷\u00a0${terms.length}`, result]
+        ? [`(${sum}) ÷\u00a0${terms.length}`, `${amount(calculation.left.value)}\u00a0÷\u00a0${terms.length}`, result]
         : [sum, result];
     return t('proof.working.equation', { measure, equation: steps.join(' =\u00a0') });
 }

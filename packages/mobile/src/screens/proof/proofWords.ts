@@ -1,4 +1,4 @@
-import type { Criterion, PartProof } from '@football-filter/shared';
+import { findMeasure, type Criterion, type PartProof } from '@football-filter/shared';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +28,13 @@ export function useProofWords(): ProofWords {
     const wording = useCriterionWording();
     const values = useValueWording();
     return useMemo(() => ({ t, formats, wording, values }), [t, formats, wording, values]);
+}
+
+/** One match's amount: "9", or with two decimals throughout for expected goals, or "62.5%". */
+export function matchValueText({ measureKey }: Criterion, { formats }: ProofWords, value: number): string {
+    const measure = findMeasure(measureKey);
+    if (measure?.kind === 'perMatch' && measure.percent) return formats.percent(value);
+    return measure?.whole ? formats.number(value) : formats.average(value);
 }
 
 /** A referee's and a league's matches belong to neither team, so they are shown with both teams' names. */

@@ -17,7 +17,7 @@ const DayChip = memo(function DayChip(
     props: { day: number | null; label: string; count: string; selected: boolean } & Pick<ResultsView, 'change'>
 ): ReactElement {
     const { day, label, count, selected, change } = props;
-    return <Chip label={label} detail={count} selected={selected} onPress={() => change({ day })} />;
+    return <Chip label={label} detail={`(${count})`} selected={selected} onPress={() => change({ day })} />;
 });
 
 export const DayChips = memo(function DayChips({ days, day: chosen, at, change }: DayChipsProps): ReactElement {

@@ -52,7 +52,7 @@ export const ResultsList = memo(function ResultsList({ run }: { run: FrozenRun }
         if (item.type === 'match') return <FixtureRow match={item.match} context={context} isNew={newIds.has(item.key)} />;
         if (item.type === 'league') return <LeagueHeading item={item} context={context} onToggle={toggleLeague} />;
         if (item.type === 'day') return <DayHeading day={item.day} count={item.count} />;
-        return <SortBar criteria={filter.criteria} columns={context.layout.columns} view={view} />;
+        return <SortBar criteria={filter.criteria} layout={context.layout} view={view} />;
     }
 
     const hasMatches = outcome.matches.length > 0;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionSheet, Icon, IconAction, Tappable, Text, type SheetItem } from '@/components/common';
 import { ColumnHeads } from '@/components/runs/ColumnHeads';
-import type { ValueColumn } from '@/components/runs/useRowLayout';
+import type { RowLayout } from '@/components/runs/useRowLayout';
 import { useCriterionWording } from '@/i18n/describeCriterion';
 import { MODEST_SCALE, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { nextColumnSort, sortByValue } from './arrangement';
@@ -12,12 +12,12 @@ import type { ResultsView } from './useResultsView';
 
 interface SortBarProps {
     criteria: readonly Criterion[];
-    columns: ValueColumn[] | null;
+    layout: RowLayout;
     view: ResultsView;
 }
 
 /** The line over the list: how it is sorted, the names of its columns, and the way to fold every league. */
-export function SortBar({ criteria, columns, view: { sort, items, change } }: SortBarProps): ReactElement {
+export function SortBar({ criteria, layout, view: { sort, items, change } }: SortBarProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const wording = useCriterionWording();
@@ -54,7 +54,7 @@ export function SortBar({ criteria, columns, view: { sort, items, change } }: So
 
     const reverse = byValue && (
         <IconAction
-            icon={byValue.descending ? 'sort-descending' : 'sort-ascending'}
+            icon={byValue.descending ? 'arrow-down' : 'arrow-up'}
             label={t('results.sort.reverse', { order: order(byValue.descending) })}
             onPress={() => change({ sort: { ...byValue, descending: !byValue.descending } })}
         />
@@ -63,7 +63,7 @@ export function SortBar({ criteria, columns, view: { sort, items, change } }: So
         <>
             <ColumnHeads
                 criteria={criteria}
-                columns={columns}
+                layout={layout}
                 sortedBy={byValue}
                 onSort={(positions) => change({ sort: nextColumnSort(criteria, positions, sort) })}
                 leading={
