@@ -1,8 +1,10 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { MINUTE } from '@football-filter/shared';
 import type { Page, TestInfo } from '@playwright/test';
-import { expect, openApp, test, type Backend, type BackendOptions } from './support';
-import { fixtureRows, openMiss, proofRows, runHomeWins } from './support/results';
+import { expect, openApp, PHONE, test, type Backend, type BackendOptions } from './support';
+import { accessibilityFaults } from './support/accessibility';
+import { averageOf, button, finishFirstRun, fixtureRows, openMiss, proofRows, runCriteria, runHomeWins, shownFixtures, sortBy } from './support/results';
 
 /** Each host's home results, oldest first. All of them host again on 8 January. */
 const HOME_RESULTS = {
@@ -11,6 +13,11 @@ const HOME_RESULTS = {
     Calder: ['1-0', '0-1', '2-0', '0-0', '1-3'],
     Derwent: ['1-0', '0-1', '2-0', '0-0', '3-2'],
 };
+
+const RIVERS = (
+    'Avon Brent Calder Derwent Eden Frome Goyt Humber Irwell Kennet Lune Mersey Nene Ouse Ribble Severn Tees Wye ' +
+    'Aire Cam Dart Exe Fowey Hull Itchen Lea Medway Otter'
+).split(' ');
 
 async function openSmallLeague(page: Page, ownBackend: (options: BackendOptions) => Promise<Backend>, { outputDir }: TestInfo) {
     const lines = Object.entries(HOME_RESULTS).flatMap(([host, scores]) => [
@@ -27,27 +34,74 @@ async function openSmallLeague(page: Page, ownBackend: (options: BackendOptions)
     await runHomeWins(page, 3);
 }
 
-test('acceptance check 1: Criterion with full history', async ({ page, ownBackend }, testInfo) => {
-    await openSmallLeague(page, ownBackend, testInfo);
-    await expect(fixtureRows(page)).toHaveCount(2);
+const SORT_ORDERS = [/^By league/, /^By time/, /^Home · Wins/];
 
-    for (const row of await fixtureRows(page).all()) {
-        await row.click();
-        const matches = await proofRows(page);
-        const wins = matches.filter(({ score }) => parseInt(score) > parseInt(score.split('–')[1]));
-        expect(matches.map(({ venue }) => venue)).toEqual(Array(5).fill('Home'));
-        expect(wins.length).toBeGreaterThanOrEqual(3);
-        await page.getByRole('button', { name: 'Back' }).click();
+test('acceptance checks 1 and 2, in each sort order: full and short history', async ({ page, ownBackend }, testInfo) => {
+    await openSmallLeague(page, ownBackend, testInfo);
+
+    for (const order of SORT_ORDERS) {
+        await sortBy(page, order);
+        await expect(fixtureRows(page)).toHaveText([/Avon|Derwent/, /Avon|Derwent/]);
+        for (const row of await fixtureRows(page).all()) {
+            await row.click();
+            const matches = await proofRows(page);
+            const wins = matches.filter(({ score }) => parseInt(score) > parseInt(score.split('–')[1]));
+            expect(matches.map(({ venue }) => venue)).toEqual(Array(5).fill('Home'));
+            expect(wins.length).toBeGreaterThanOrEqual(3);
+            await button(page, 'Back').click();
+        }
+
+        await openMiss(page, 'Brent');
+        await expect(page.getByTestId('criterion-proof')).toContainText('Only 2 matches available');
+        expect((await proofRows(page)).map(({ score }) => score)).toEqual(['4–0', '2–0']);
+        await button(page, 'Back').click();
+        await button(page, 'Back').click();
     }
 });
 
-test('acceptance check 2: Criterion with short history', async ({ page, ownBackend }, testInfo) => {
-    await openSmallLeague(page, ownBackend, testInfo);
-    await expect(fixtureRows(page)).toHaveText([/Avon|Derwent/, /Avon|Derwent/]);
+test('acceptance check 8, in each sort order: a live refresh moves and resizes no row', async ({ page, ownBackend }) => {
+    const backend = await ownBackend({ imports: [] });
+    const match = (home: string, away: string, kickoff: string, state: object) => ({
+        ...{ leagueId: 'eng.1', season: '2026/27', home, away, kickoff },
+        ...state,
+    });
+    const won = { status: 'finished', homeGoals: 1, awayGoals: 0 };
+    const feed = (state: object) =>
+        backend.feed({ matches: RIVERS.map((host) => match(host, `${host} Rival of a Rather Long Name`, backend.time, state)) });
+    const history = RIVERS.flatMap((host) =>
+        [10, 13, 16, 19, 22].map((day) => match(host, `${host} Guest ${day}`, `2026-12-${day}T15:00:00Z`, won))
+    );
+    await backend.feed({ matches: history });
+    await feed({ status: 'scheduled' });
+    await openApp(page, backend);
+    await runHomeWins(page, 3);
 
-    await openMiss(page, 'Brent');
-    await expect(page.getByTestId('criterion-proof')).toContainText('Only 2 matches available');
-    expect((await proofRows(page)).map(({ score }) => score)).toEqual(['4–0', '2–0']);
+    const list = page.getByTestId('results');
+    const positions = async () => ({
+        offset: await list.evaluate((element) => element.scrollTop),
+        rows: (await shownFixtures(page))
+            .filter(({ top }) => top > 0 && top < PHONE.viewport.height)
+            .map(({ top, label }) => `${label.split(' ')[0]} at ${top}`),
+    });
+    const updates = [
+        [{ status: 'live', minute: 10, homeGoals: 0, awayGoals: 0 }, /0–0 .*minute 10/],
+        [{ status: 'live', minute: 11, homeGoals: 1, awayGoals: 0 }, /1–0 .*minute 11/],
+        [{ status: 'finished', homeGoals: 1, awayGoals: 1, homeShootOut: 4, awayShootOut: 3 }, /1–1 .*4–3 pens/],
+    ] as const;
+
+    for (const [turn, order] of SORT_ORDERS.entries()) {
+        await sortBy(page, order);
+        await list.evaluate((element) => void (element.scrollTop = (element.scrollHeight - element.clientHeight) / 2));
+        await page.waitForTimeout(1000);
+        const before = await positions();
+        expect(before.offset).toBeGreaterThan(300);
+
+        const [state, label] = updates[turn];
+        await feed(state);
+        await page.clock.fastForward(MINUTE);
+        await expect(button(page, label)).toBeAttached();
+        expect(await positions()).toEqual(before);
+    }
 });
 
 test('results, misses and a proof each survive a reload', async ({ page, ownBackend }, testInfo) => {
@@ -76,7 +130,7 @@ test('coming back from a proof keeps the position in a long list', async ({ page
     const middle = { x: 150, y: 450 };
     const rowInTheMiddle = () =>
         page.evaluate(({ x, y }) => {
-            const rows = [0, 40, 80].map((below) => document.elementFromPoint(x, y + below)?.closest('[role=button]'));
+            const rows = [0, 40, 80].map((below) => document.elementFromPoint(x, y + below)?.closest('[data-testid=fixture]'));
             const row = rows.find(Boolean);
             return row && { label: row.getAttribute('aria-label')!, top: row.getBoundingClientRect().top };
         }, middle);
@@ -93,30 +147,41 @@ test('coming back from a proof keeps the position in a long list', async ({ page
     await expect.poll(rowInTheMiddle).toEqual(before);
 });
 
-test('a search of the misses starts at the top, and a proof leads to the criterion that failed', async ({
-    page,
-    sampleBackend,
-}) => {
+test('four criteria leave six fixtures, and a whole verdict, on the first screen', async ({ page, sampleBackend }) => {
     await openApp(page, sampleBackend);
-    await runHomeWins(page, 3);
-    await page.getByRole('button', { name: 'Edit filter' }).click();
-    await page.getByRole('button', { name: 'Add the same for the other team' }).click();
-    await page.getByRole('button', { name: 'Run', exact: true }).click();
-    await page.getByRole('button', { name: /^Did not match/ }).click();
+    await finishFirstRun(page);
+    await runCriteria(page, [
+        averageOf('goalsFor', 'home', 1.4),
+        averageOf('points', 'home', 1.4),
+        averageOf('goalsAgainst', 'away', 1.2),
+        averageOf('totalCorners', 'away', 9),
+    ]);
+    await expect(fixtureRows(page).nth(5)).toBeInViewport({ ratio: 1 });
 
-    const listTop = page.getByText(/^Nearest misses first/);
-    await fixtureRows(page).first().hover();
-    await page.mouse.wheel(0, 5000);
-    await expect(listTop).not.toBeInViewport();
-    await page.getByRole('searchbox').fill('a');
-    await expect(listTop).toBeInViewport();
+    await fixtureRows(page).first().click();
+    await expect(page.getByTestId('criterion-proof').nth(3)).toBeInViewport({ ratio: 1 });
+    await button(page, 'Open all tables').click();
+    await expect(page.getByTestId('evidence')).toHaveCount(4);
+    expect(await accessibilityFaults(page)).toEqual([]);
+    await button(page, 'Back').click();
 
-    await page
-        .getByRole('button', { name: / vs .*Away · Wins 2\/5/ })
-        .first()
-        .click();
-    const second = page.getByTestId('criterion-proof').nth(1).getByText('Fail', { exact: true });
-    await expect(second).not.toBeInViewport();
-    await page.getByRole('button', { name: /^2 Away · Wins/ }).click();
-    await expect(second).toBeInViewport();
+    await test.step('a search of the misses starts at the top', async () => {
+        await button(page, /^Did not match/).click();
+        const listTop = page.getByText('Nearest misses first');
+        await fixtureRows(page).first().hover();
+        await page.mouse.wheel(0, 5000);
+        await expect(listTop).not.toBeInViewport();
+        await page.getByRole('searchbox').fill('a');
+        await expect(listTop).toBeInViewport();
+        await button(page, 'Back').click();
+    });
+
+    await test.step('Look back leads to a proof as it stood', async () => {
+        await button(page, 'Look back').click();
+        await page.getByRole('radio', { name: '180 days' }).click();
+        await expect(page.getByRole('table', { name: 'How they ended' })).toBeVisible();
+        expect(await accessibilityFaults(page)).toEqual([]);
+        await fixtureRows(page).first().click();
+        await expect(page.getByTestId('proof-fixture').last()).toContainText('Meets 4 of 4 criteriaAs it stood before kick-off');
+    });
 });

@@ -1,7 +1,7 @@
 import { changeCriterion, newCriterion, type Criterion, type MeasureKey } from '@football-filter/shared';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Dimensions } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import { openResults } from '@/state/results';
 import { renderApp } from './renderApp';
 import { austria, england } from './smallLeagues';
@@ -31,7 +31,11 @@ export async function runFilter(
     return { store, services };
 }
 
-export const rows = () => screen.queryAllByTestId('fixture');
+type Element = ReturnType<typeof screen.getByTestId>;
+const topOf = (element: Element): number => (StyleSheet.flatten(element.props.style)?.top as number) ?? topOf(element.parent!);
+
+/** From the top down. A list recycles its rows, so the tree has them in no order. */
+export const rows = () => screen.queryAllByTestId('fixture').sort((a, b) => topOf(a) - topOf(b));
 export const rowLabels = () => rows().map((row) => (row.props.accessibilityLabel ?? row.props['aria-label']) as string);
 export const hosts = () => rowLabels().map((label) => label.split(' ')[0]);
 

@@ -2,7 +2,7 @@ import type { Criterion } from '@football-filter/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCriterionWording } from '@/i18n/describeCriterion';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { regular, space, strong, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { fillColor, lineColor, Tappable, Text } from '../common';
 import type { RowLayout, ValueColumn } from './useRowLayout';

@@ -1,7 +1,7 @@
 import type { Criterion } from '@football-filter/shared';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCriterionWording } from '@/i18n/describeCriterion';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { space } from '@/styles';
 import { Text } from '../common';
 import { CriterionBadge } from './CriterionBadge';

@@ -5,7 +5,7 @@ import { dateOf } from '@/i18n/calendarDays';
 import { space, tabular, useAppTheme } from '@/styles';
 import { fillColor, MutedText, Text } from '../common';
 
-export function DayHeading({ day, count }: { day: number; count: number }): ReactElement {
+export function DayHeading({ day, count }: { day: number; count?: number }): ReactElement {
     const formats = useFormats();
     const { tints } = useAppTheme();
     return (
@@ -13,7 +13,7 @@ export function DayHeading({ day, count }: { day: number; count: number }): Reac
             <Text role="heading" variant="titleSmall" style={styles.day}>
                 {formats.day(dateOf(day))}
             </Text>
-            <MutedText style={tabular}>{formats.number(count)}</MutedText>
+            {count !== undefined && <MutedText style={tabular}>{formats.number(count)}</MutedText>}
         </View>
     );
 }

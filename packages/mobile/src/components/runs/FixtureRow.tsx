@@ -1,6 +1,6 @@
 import { isInPlay, type MatchSummary } from '@football-filter/shared';
 import type { TFunction } from 'i18next';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useLiveMatch } from '@/hooks/useLiveMatch';
 import { flagOf } from '@/i18n/countries';
@@ -91,6 +91,12 @@ function teams({ theme, layout }: RowContext, live: MatchSummary): ReactElement 
     );
 }
 
+/** A star is slow to mount, so it follows the first paint, in room that is kept for it. */
+function RowStar({ match, underLeague }: { match: MatchSummary; underLeague: boolean }): ReactElement {
+    const painted = useDeferredValue(true, false);
+    return <View style={[styles.star, underLeague && styles.underLeague]}>{painted && <StarToggle match={match} />}</View>;
+}
+
 /** A match with every value, or a miss with those that it failed. */
 export const FixtureRow = memo(function FixtureRow(props: FixtureRowProps): ReactElement | null {
     const { match, context, isNew } = props;
@@ -126,11 +132,7 @@ export const FixtureRow = memo(function FixtureRow(props: FixtureRowProps): Reac
                 {!columns && <View style={[styles.lines, indent]}>{valueLines(reading, theme, sortedBy)}</View>}
                 {reading.warning && <Text style={[styles.note, indent, textColor(tints.warning.text)]}>{reading.warning}</Text>}
             </Tappable>
-            {withStar && (
-                <View style={withLeague ? styles.starUnderLeague : styles.star}>
-                    <StarToggle match={live} />
-                </View>
-            )}
+            {withStar && <RowStar match={live} underLeague={withLeague} />}
         </View>
     );
 });
@@ -154,6 +156,6 @@ const styles = StyleSheet.create({
     score: { marginHorizontal: 2, borderRadius: radius.chip, overflow: 'hidden' },
     goals: { ...strong, ...tabular, fontSize: 14, lineHeight: LINE_HEIGHT, textAlign: 'center' },
     note: { ...regular, fontSize: 11, lineHeight: 16 },
-    star: { paddingTop: 4 },
-    starUnderLeague: { paddingTop: 20 },
+    star: { width: TOUCH_TARGET, paddingTop: 4 },
+    underLeague: { paddingTop: 20 },
 });

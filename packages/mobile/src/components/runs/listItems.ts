@@ -45,7 +45,7 @@ export function splitByKey<Key>(items: readonly MatchItem[], keyOf: (item: Match
 export function withDayHeadings(items: readonly MatchItem[]): (DayItem | MatchItem)[] {
     return splitByKey(items, ({ day }) => day).flatMap((section) => {
         const [{ day }] = section;
-        return [{ type: 'day', key: `day:${day}`, day, count: section.length }, ...section];
+        return [{ type: 'day', key: `day:${section[0].key}`, day, count: section.length }, ...section];
     });
 }
 

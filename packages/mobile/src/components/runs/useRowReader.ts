@@ -1,7 +1,7 @@
 import { joinsTwoTeams, type Criterion, type CriterionVerdict, type MatchSummary, type PartSubject } from '@football-filter/shared';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCriterionWording } from '@/i18n/describeCriterion';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 import type { FrozenRun } from './useFrozenRun';
 import { useValueWording } from './useValueWording';
 

@@ -7,7 +7,6 @@ import { ColumnHeads } from '@/components/runs/ColumnHeads';
 import { DayHeading } from '@/components/runs/DayHeading';
 import { FixtureRow } from '@/components/runs/FixtureRow';
 import {
-    compareKickoffs,
     HEADS_ITEM,
     keyOfItem,
     STICKY_HEADS,
@@ -21,7 +20,7 @@ import { AwaitingLeagues, lacksFixtures, LeagueGapsNote } from '@/components/run
 import { NewerAnswerOffer } from '@/components/runs/NewerAnswerOffer';
 import { RunHeadline } from '@/components/runs/RunHeadline';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
-import { useListPadding } from '@/components/runs/useListPadding';
+import { useFirstRows, useListPadding } from '@/components/runs/listMetrics';
 import { useRowContext } from '@/components/runs/useRowContext';
 import { useFormats } from '@/hooks/useFormats';
 import { space } from '@/styles';
@@ -29,6 +28,11 @@ import { LookBackProgress } from './LookBackProgress';
 import { OutcomeTallies } from './OutcomeTallies';
 import { useLookBackRun, type LookBackRequest } from './useLookBackRun';
 
+/** At their lowest. */
+const TALLY_HEIGHT = 480;
+const ROW_HEIGHT = 68;
+/** Half a year can hold tens of thousands, so the list grows as it is scrolled. */
+const FIRST_MATCHES = 200;
 const AT_FIRST: LookBackRequest = { days: 30 };
 
 type Item = DayItem | MatchItem | typeof HEADS_ITEM;
@@ -38,29 +42,35 @@ export const LookBackPage = memo(function LookBackPage({ run }: { run: FrozenRun
     const { t } = useTranslation();
     const formats = useFormats();
     const padding = useListPadding();
+    const firstRows = useFirstRows(TALLY_HEIGHT, ROW_HEIGHT);
     const { name, criteria } = run.filter;
     const [request, setRequest] = useState(AT_FIRST);
     const { days } = request;
     const state = useLookBackRun(run, request);
     const lookBack = state.status === 'done' ? state.lookBack : undefined;
 
-    const items = useMemo(
-        () => toMatchItems(lookBack?.matches ?? [], formats).sort((a, b) => compareKickoffs(b, a)),
-        [formats, lookBack]
+    const [most, setMost] = useState(FIRST_MATCHES);
+    const shown = useMemo(() => lookBack?.latest(most) ?? [], [lookBack, most]);
+    const data = useMemo(
+        (): Item[] => (shown.length > 0 ? [HEADS_ITEM, ...withDayHeadings(toMatchItems(shown, formats))] : []),
+        [formats, shown]
     );
-    const data = useMemo((): Item[] => (items.length > 0 ? [HEADS_ITEM, ...withDayHeadings(items)] : []), [items]);
-    const shown = useMemo(() => items.map(({ match }) => match), [items]);
     const context = useRowContext(run, { kind: 'played', shown, withDay: false, withLeague: true });
 
     const renderItem = useCallback(
         ({ item }: { item: Item }): ReactElement => {
             if (item.type === 'match') return <FixtureRow match={item.match} context={context} />;
-            if (item.type === 'day') return <DayHeading day={item.day} count={item.count} />;
+            if (item.type === 'day') return <DayHeading day={item.day} />;
             const title = <Text variant="labelMedium">{t('lookBack.matches')}</Text>;
             return <ColumnHeads criteria={criteria} layout={context.layout} leading={title} />;
         },
         [context, criteria, t]
     );
+
+    function choosePeriod(value: string): void {
+        setRequest({ days: Number(value) });
+        setMost(FIRST_MATCHES);
+    }
 
     function answer({ found, all, since }: LookBack): ReactElement {
         if (all.matches === 0 && lacksFixtures(run.gaps)) return <AwaitingLeagues />;
@@ -83,7 +93,7 @@ export const LookBackPage = memo(function LookBackPage({ run }: { run: FrozenRun
                 label={t('lookBack.period')}
                 options={LOOK_BACK_DAYS.map((count) => ({ value: String(count), label: t('lookBack.days', { count }) }))}
                 value={String(days)}
-                onChange={(value) => setRequest({ days: Number(value) })}
+                onChange={choosePeriod}
             />
             <LeagueGapsNote gaps={run.gaps} />
             {state.status === 'working' && (
@@ -122,8 +132,9 @@ export const LookBackPage = memo(function LookBackPage({ run }: { run: FrozenRun
             <ScreenTitle title={name ? t('lookBack.titleOf', { name }) : t('lookBack.title')} />
             <FoundList
                 testID="look-back"
-                tallRows
-                search={String(days)}
+                firstRows={firstRows}
+                onEndReached={() => setMost(Math.max(most, 2 * shown.length))}
+                search={`${days} ${state.status}`}
                 data={data}
                 keyExtractor={keyOfItem}
                 getItemType={typeOfItem}

@@ -4,7 +4,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useValueWording, type ValueWording } from '@/components/runs/useValueWording';
 import { useFormats } from '@/hooks/useFormats';
-import { useCriterionWording, type CriterionWording } from '@/i18n/describeCriterion';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
+import type { CriterionWording } from '@/i18n/describeCriterion';
 import type { Formats } from '@/i18n/formats';
 
 /** All that words a proof. It is made once for the screen and handed down. */

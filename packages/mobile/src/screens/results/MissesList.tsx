@@ -8,12 +8,16 @@ import { FixtureRow } from '@/components/runs/FixtureRow';
 import { AwaitingLeagues, lacksFixtures, LeagueGapsNote } from '@/components/runs/MissingLeaguesNote';
 import { RunHeadline } from '@/components/runs/RunHeadline';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
-import { useListPadding } from '@/components/runs/useListPadding';
+import { useFirstRows, useListPadding } from '@/components/runs/listMetrics';
 import { useRowContext } from '@/components/runs/useRowContext';
 import { useFormats } from '@/hooks/useFormats';
 import { centredColumn, space } from '@/styles';
 import { ResultsRefresher } from './ResultsRefresher';
 import { useRefresh } from './useRefresh';
+
+/** At their lowest. */
+const CONTROLS_HEIGHT = 116;
+const ROW_HEIGHT = 88;
 
 const idOf = ({ id }: MatchSummary): string => id;
 
@@ -22,6 +26,7 @@ export const MissesList = memo(function MissesList({ run }: { run: FrozenRun }):
     const formats = useFormats();
     const [search, setSearch] = useState('');
     const padding = useListPadding();
+    const firstRows = useFirstRows(CONTROLS_HEIGHT, ROW_HEIGHT);
     const refresh = useRefresh();
 
     const misses = useMemo(() => run.index.misses(run.filter, run.at).map(({ match }) => match), [run]);
@@ -54,7 +59,7 @@ export const MissesList = memo(function MissesList({ run }: { run: FrozenRun }):
                 <SearchField label={t('results.search')} value={search} onChange={setSearch} />
             </View>
             <FoundList
-                tallRows
+                firstRows={firstRows}
                 search={search}
                 data={found}
                 keyExtractor={idOf}

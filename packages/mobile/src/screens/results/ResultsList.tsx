@@ -7,7 +7,7 @@ import { DayHeading } from '@/components/runs/DayHeading';
 import { FixtureRow } from '@/components/runs/FixtureRow';
 import { HEADS_ITEM, keyOfItem, STICKY_HEADS, typeOfItem } from '@/components/runs/listItems';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
-import { useListPadding } from '@/components/runs/useListPadding';
+import { useFirstRows, useListPadding } from '@/components/runs/listMetrics';
 import { useRowContext } from '@/components/runs/useRowContext';
 import { space } from '@/styles';
 import type { ResultItem } from './arrangement';
@@ -23,10 +23,15 @@ import { useNewFixtures } from './useNewFixtures';
 import { useRefresh } from './useRefresh';
 import { useResultsView } from './useResultsView';
 
+/** At their lowest, and a heading and a fixture on average. */
+const CONTROLS_HEIGHT = 190;
+const ROW_HEIGHT = 50;
+
 export const ResultsList = memo(function ResultsList({ run }: { run: FrozenRun }): ReactElement {
     const { t } = useTranslation();
     const { filter, index, at } = run;
     const padding = useListPadding();
+    const firstRows = useFirstRows(CONTROLS_HEIGHT, ROW_HEIGHT);
     const edit = useEditAction(filter);
     const refresh = useRefresh();
 
@@ -83,6 +88,7 @@ export const ResultsList = memo(function ResultsList({ run }: { run: FrozenRun }
                 testID="results"
                 search={JSON.stringify([day, search, sort])}
                 data={data}
+                firstRows={firstRows}
                 keyExtractor={keyOfItem}
                 getItemType={typeOfItem}
                 renderItem={renderItem}

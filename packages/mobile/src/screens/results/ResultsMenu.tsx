@@ -7,7 +7,7 @@ import type { FrozenRun } from '@/components/runs/useFrozenRun';
 import { useRowReader } from '@/components/runs/useRowReader';
 import { useFormats } from '@/hooks/useFormats';
 import { useSnackbar } from '@/hooks/useSnackbar';
-import { useCriterionWording } from '@/i18n/describeCriterion';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { csvFileName, listAsCsv, listAsText } from './exports';
 import { shareCsvFile } from './shareCsvFile';
 

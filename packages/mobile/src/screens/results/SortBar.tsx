@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ActionSheet, Icon, IconAction, Tappable, Text, type SheetItem } from '@/components/common';
 import { ColumnHeads } from '@/components/runs/ColumnHeads';
 import type { RowLayout } from '@/components/runs/useRowLayout';
-import { useCriterionWording } from '@/i18n/describeCriterion';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { MODEST_SCALE, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { nextColumnSort, sortByValue } from './arrangement';
 import type { ResultsView } from './useResultsView';

@@ -10,7 +10,7 @@ export interface LeagueGaps {
 
 /** `null` where every listed league is downloaded. */
 export function findLeagueGaps(index: FootballIndex, listed: readonly League[], { leagueIds }: FilterQuery): LeagueGaps | null {
-    const held = new Set(index.leagues.map(({ league }) => league.id));
+    const held = new Set(index.leagues.map(({ id }) => id));
     const missing = listed.filter(({ id }) => !held.has(id));
     if (held.size > 0 && missing.length === 0) return null;
     const chosen = missing.filter(({ id }) => leagueIds.length === 0 || leagueIds.includes(id));

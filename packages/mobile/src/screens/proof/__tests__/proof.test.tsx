@@ -21,8 +21,14 @@ const spanishMatches: MatchSketch[] = [
     { id: 'sil', home: 'Sil', away: 'Turia', kickoff: NOW + DAY },
 ];
 
+const table = [
+    { team: 'Sil', played: 1, points: 3, goalDiff: 4 },
+    { team: 'Tajo', played: 1, points: 3, goalDiff: 1 },
+    { team: 'Ebro', played: 2, points: 0, goalDiff: -5 },
+];
+
 const services = () =>
-    createTestServices({ snapshots: [austria(), england(), buildSnapshot({ id: 'es.1', countryCode: 'ES', matches: spanishMatches })] });
+    createTestServices({ snapshots: [austria(), england(), buildSnapshot({ id: 'es.1', countryCode: 'ES', matches: spanishMatches, table })] });
 
 const lastTwo = { venue: 'all', window: 2 } as const;
 
@@ -37,7 +43,7 @@ describe('a proof never misleads', () => {
     it.each<Case>([
         [
             'a table is dated by its latest result, and says what it lacks',
-            'avon',
+            'tajo',
             criterion('tablePosition'),
             [/Position 2 of 3\sResults up to 30\/12\/26/, 'The table lacks 1 result of this season.'],
         ],
