@@ -2,7 +2,18 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parse } from 'papaparse';
 import { expect, openApp, test } from './support';
-import { averageOf, button, finishFirstRun, fixtureRows, openMiss, proofRows, runCriteria, runHomeWins, shownFixtures, sortBy } from './support/results';
+import {
+    averageOf,
+    button,
+    finishFirstRun,
+    fixtureRows,
+    openMiss,
+    proofRows,
+    runCriteria,
+    runHomeWins,
+    shownFixtures,
+    sortBy,
+} from './support/results';
 
 const DATA = path.resolve(process.env.REAL_DATA_DIR ?? '', 'data');
 const IMPORTS = [
@@ -64,7 +75,10 @@ test('a filter runs into real fixtures, and its proofs agree with the files', as
     });
 
     await test.step('from a run of four criteria to a starred fixture’s proof after a restart', async () => {
-        const criteria = (['home', 'away'] as const).flatMap((side) => [averageOf('goalsFor', side, 0.6), averageOf('points', side, 0.4)]);
+        const criteria = (['home', 'away'] as const).flatMap((side) => [
+            averageOf('goalsFor', side, 0.6),
+            averageOf('points', side, 0.4),
+        ]);
         await runCriteria(page, criteria);
         await button(page, 'Save filter').click();
         await page.getByRole('textbox', { name: 'Name' }).fill('Scoring sides');
@@ -78,7 +92,12 @@ test('a filter runs into real fixtures, and its proofs agree with the files', as
         await expect(fixtureRows(page)).toHaveCount(count);
         const shown = await shownFixtures(page);
         // A row reads: league, time, the two teams, then each pair of values.
-        const onScreen = shown.map(({ lines: [, time, home, away, ...values] }) => [time, home, away, ...values.slice(0, 4).map(Number)]);
+        const onScreen = shown.map(({ lines: [, time, home, away, ...values] }) => [
+            time,
+            home,
+            away,
+            ...values.slice(0, 4).map(Number),
+        ]);
         const homeGoals = onScreen.map((row) => Number(row[3]));
         expect(homeGoals).toEqual([...homeGoals].sort((a, b) => b - a));
 
@@ -150,7 +169,10 @@ test('a result corrected in a watched file is in the proof, once, after "Refresh
     expect(await provedScores()).toEqual([`${Number(FTHG) + 3}–${FTAG}`, ...scores.slice(1)]);
 });
 
-test('an analyst’s folder of 200 leagues syncs by itself, and a corners proof agrees with its file', async ({ page, ownBackend }) => {
+test('an analyst’s folder of 200 leagues syncs by itself, and a corners proof agrees with its file', async ({
+    page,
+    ownBackend,
+}) => {
     test.slow();
     const imports = [path.join(DATA, 'analyst'), '--timezone', 'America/Sao_Paulo'];
     const backend = await ownBackend({ imports, time: '2026-06-20T12:00:00Z' });

@@ -4,7 +4,18 @@ import { MINUTE } from '@football-filter/shared';
 import type { Page, TestInfo } from '@playwright/test';
 import { expect, openApp, PHONE, test, type Backend, type BackendOptions } from './support';
 import { accessibilityFaults } from './support/accessibility';
-import { averageOf, button, finishFirstRun, fixtureRows, openMiss, proofRows, runCriteria, runHomeWins, shownFixtures, sortBy } from './support/results';
+import {
+    averageOf,
+    button,
+    finishFirstRun,
+    fixtureRows,
+    openMiss,
+    proofRows,
+    runCriteria,
+    runHomeWins,
+    shownFixtures,
+    sortBy,
+} from './support/results';
 
 /** Each host's home results, oldest first. All of them host again on 8 January. */
 const HOME_RESULTS = {

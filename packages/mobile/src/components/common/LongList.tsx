@@ -14,17 +14,19 @@ export interface LongListProps<Item> extends FlashListProps<Item> {
     data: readonly Item[];
     /** Whether a few rows fill the screen. */
     tallRows?: boolean;
+    /** How many rows the first paint needs, where a tall header leaves room for fewer than a screenful. */
+    firstRows?: number;
     /** Changes when the list starts again from its top with other rows. */
     contentKey?: string;
 }
 
 /** A list that may have thousands of rows. Whatever lies beyond the screen's edge waits for the first paint. */
-export function LongList<Item>({ data, tallRows, contentKey = '', ...props }: LongListProps<Item>): ReactElement {
+export function LongList<Item>({ data, tallRows, firstRows, contentKey = '', ...props }: LongListProps<Item>): ReactElement {
     const { height } = useWindowDimensions();
     const painted = useDeferredValue<string | null>(contentKey, null) === contentKey;
     return (
         <FlashList
-            data={painted ? data : data.slice(0, (props.initialScrollIndex ?? 0) + Math.ceil(height / LOWEST_ROW))}
+            data={painted ? data : data.slice(0, (props.initialScrollIndex ?? 0) + (firstRows ?? Math.ceil(height / LOWEST_ROW)))}
             drawDistance={painted ? LOOK_AHEAD : 0}
             overrideProps={tallRows ? undefined : AT_ONCE}
             {...props}

@@ -48,9 +48,7 @@ export function valueLines(reading: RowReading, theme: AppTheme, sortedBy?: numb
     const muted = textColor(colors.onSurfaceVariant);
     return reading.values.map(({ position, label, text, shortfall }) => (
         <View key={position} style={styles.line}>
-            <Text style={[styles.label, muted]}>
-                {label}
-            </Text>
+            <Text style={[styles.label, muted]}>{label}</Text>
             <Text style={[styles.value, ink, position === sortedBy && fillColor(colors.primaryContainer)]}>
                 {text}
                 {shortfall && <Text style={[styles.plain, muted]}>{`  ${shortfall}`}</Text>}

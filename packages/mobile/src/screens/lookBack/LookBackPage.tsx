@@ -16,11 +16,11 @@ import {
     type DayItem,
     type MatchItem,
 } from '@/components/runs/listItems';
+import { useFirstRows, useListPadding } from '@/components/runs/listMetrics';
 import { AwaitingLeagues, lacksFixtures, LeagueGapsNote } from '@/components/runs/MissingLeaguesNote';
 import { NewerAnswerOffer } from '@/components/runs/NewerAnswerOffer';
 import { RunHeadline } from '@/components/runs/RunHeadline';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
-import { useFirstRows, useListPadding } from '@/components/runs/listMetrics';
 import { useRowContext } from '@/components/runs/useRowContext';
 import { useFormats } from '@/hooks/useFormats';
 import { space } from '@/styles';
@@ -119,11 +119,7 @@ export const LookBackPage = memo(function LookBackPage({ run }: { run: FrozenRun
                     )}
                 </View>
             )}
-            {lookBack && lookBack.found.matches > 0 && (
-                <MutedText style={styles.method}>
-                    {t('lookBack.method')}
-                </MutedText>
-            )}
+            {lookBack && lookBack.found.matches > 0 && <MutedText style={styles.method}>{t('lookBack.method')}</MutedText>}
         </View>
     );
 

@@ -86,7 +86,9 @@ export function CriterionCard({ group, words, folding, children }: CriterionCard
                         needs={words.values.needs(criterion)}
                         words={words}
                     />
-                    <MutedText style={[styles.joining, { width: stripWidth }]}>{joining ?? words.t('proof.needsBothValues')}</MutedText>
+                    <MutedText style={[styles.joining, { width: stripWidth }]}>
+                        {joining ?? words.t('proof.needsBothValues')}
+                    </MutedText>
                 </View>
             )}
             {teamsDiffer && <MutedText>{words.t(proof.passed ? 'proof.oneIsEnough' : 'proof.bothMustPass')}</MutedText>}
@@ -115,5 +117,12 @@ const styles = StyleSheet.create({
     sideBySide: { flexDirection: 'row', justifyContent: 'space-between' },
     stacked: { gap: space.m },
     joining: { fontSize: 11, lineHeight: 14 },
-    joined: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', paddingTop: 6, borderTopWidth: StyleSheet.hairlineWidth },
+    joined: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        paddingTop: 6,
+        borderTopWidth: StyleSheet.hairlineWidth,
+    },
 });

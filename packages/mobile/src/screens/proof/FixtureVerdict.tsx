@@ -3,12 +3,12 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fillColor, Icon, MutedText, Panel, Tappable, Text } from '@/components/common';
 import { StarToggle } from '@/components/favourites/StarToggle';
-import { clockText, shownScore } from '@/i18n/matchText';
 import { openMatch, openTeam } from '@/components/matches/openPages';
 import { MOST_UNFOLDED } from '@/components/runs/CriteriaKey';
 import { useLiveMatch } from '@/hooks/useLiveMatch';
 import { useLivePolling } from '@/hooks/useLivePolling';
 import { flagOf } from '@/i18n/countries';
+import { clockText, shownScore } from '@/i18n/matchText';
 import { LARGE_TEXT, MODEST_SCALE, radius, space, strong, tabular, TOUCH_TARGET, useAppTheme } from '@/styles';
 import type { ProofWords } from './proofWords';
 
@@ -22,7 +22,9 @@ function verdictText({ t }: ProofWords, { passed, criteria }: Proof): string {
 /** "3. Away · Wins": of many criteria, those that failed may lie below the first screen. */
 function failedText({ wording }: ProofWords, criteria: readonly Criterion[], proof: Proof): string {
     if (criteria.length <= MOST_UNFOLDED) return '';
-    const failed = criteria.flatMap((criterion, at) => (proof.criteria[at].passed ? [] : `${at + 1}.\u00a0${wording.label(criterion)}`));
+    const failed = criteria.flatMap((criterion, at) =>
+        proof.criteria[at].passed ? [] : `${at + 1}.\u00a0${wording.label(criterion)}`
+    );
     return failed.join(', ');
 }
 
@@ -46,7 +48,9 @@ export function FixtureVerdict({ criteria, proof, words }: FixtureVerdictProps):
     const clock = clockText(t, formats, live);
     const inPlay = isInPlay(live.status);
 
-    const details = [failedText(words, criteria, proof), match.status === 'finished' && t('proof.asItStood')].filter(Boolean).join('\n');
+    const details = [failedText(words, criteria, proof), match.status === 'finished' && t('proof.asItStood')]
+        .filter(Boolean)
+        .join('\n');
 
     function team(side: TeamSide): ReactElement {
         const id = match[`${side}Id`];

@@ -2,11 +2,11 @@ import { FIGURES, type FigurePair, type MatchSummary, type ProofRow } from '@foo
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { fillColor, lineColor, MAX_CELL_SCALE, Tappable, textColor } from '@/components/common';
-import { scoreText } from '@/i18n/matchText';
 import { openMatch, openTeam } from '@/components/matches/openPages';
 import { OutcomeChip } from '@/components/matches/OutcomeChip';
 import { outcomeOf } from '@/components/matches/outcomes';
 import type { Translation } from '@/i18n/locales';
+import { scoreText } from '@/i18n/matchText';
 import { radius, regular, space, strong, tabular, TOUCH_TARGET, type AppTheme } from '@/styles';
 import { isOfATeam, matchValueText, type PartProps, type ProofWords } from './proofWords';
 import { readsYesNo } from './stripRules';

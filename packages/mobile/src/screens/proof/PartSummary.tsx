@@ -27,7 +27,11 @@ export function ValueAgainstThreshold({ value, isMissing, passed, needs, words: 
     const color = passed === null ? colors.onSurface : tints[passed ? 'pass' : 'fail'].text;
     return (
         <View style={styles.figure}>
-            <Text color={color} {...MODEST_SCALE} style={isMissing ? styles.reason : [styles.value, value.length > MOST_AT_FULL_SIZE && styles.long]}>
+            <Text
+                color={color}
+                {...MODEST_SCALE}
+                style={isMissing ? styles.reason : [styles.value, value.length > MOST_AT_FULL_SIZE && styles.long]}
+            >
                 {value}
             </Text>
             {passed !== null && (

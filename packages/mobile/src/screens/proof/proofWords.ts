@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useValueWording, type ValueWording } from '@/components/runs/useValueWording';
-import { useFormats } from '@/hooks/useFormats';
 import { useCriterionWording } from '@/hooks/useCriterionWording';
+import { useFormats } from '@/hooks/useFormats';
 import type { CriterionWording } from '@/i18n/describeCriterion';
 import type { Formats } from '@/i18n/formats';
 

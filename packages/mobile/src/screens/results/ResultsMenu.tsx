@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetItem } from '@/components/common';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
 import { useRowReader } from '@/components/runs/useRowReader';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { useFormats } from '@/hooks/useFormats';
 import { useSnackbar } from '@/hooks/useSnackbar';
-import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { csvFileName, listAsCsv, listAsText } from './exports';
 import { shareCsvFile } from './shareCsvFile';
 

@@ -9,7 +9,8 @@ import { selectOpenedFilter } from './resultsSlice';
 /** In milliseconds: long enough for the screen that shows the new leagues to be drawn first. */
 const AFTER_PAINT = 300;
 
-const likeliestFilter = (state: RootState): FilterQuery => selectOpenedFilter(state) ?? selectSavedFilters(state)[0] ?? TEMPLATES[0];
+const likeliestFilter = (state: RootState): FilterQuery =>
+    selectOpenedFilter(state) ?? selectSavedFilters(state)[0] ?? TEMPLATES[0];
 
 /**
  * Does while the user is still reading what the first Results would otherwise wait for, whichever filter it shows:

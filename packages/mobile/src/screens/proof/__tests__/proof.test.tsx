@@ -28,7 +28,9 @@ const table = [
 ];
 
 const services = () =>
-    createTestServices({ snapshots: [austria(), england(), buildSnapshot({ id: 'es.1', countryCode: 'ES', matches: spanishMatches, table })] });
+    createTestServices({
+        snapshots: [austria(), england(), buildSnapshot({ id: 'es.1', countryCode: 'ES', matches: spanishMatches, table })],
+    });
 
 const lastTwo = { venue: 'all', window: 2 } as const;
 
@@ -110,7 +112,12 @@ describe('Proof', () => {
             criterion('goalsFor', { subject: 'combined', ...lastTwo }),
             ['1.50 (Tajo) + 1.00 (Ebro) = 2.50'],
         ],
-        ['a lead', 'tajo', criterion('goalsFor', { subject: 'awayLead', ...lastTwo }), ['1.00 (Ebro) − 1.50 (Tajo) = −0.50', 'Fail']],
+        [
+            'a lead',
+            'tajo',
+            criterion('goalsFor', { subject: 'awayLead', ...lastTwo }),
+            ['1.00 (Ebro) − 1.50 (Tajo) = −0.50', 'Fail'],
+        ],
         [
             'one team of two',
             'tajo',

@@ -31,7 +31,8 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 const TWO_HOME_WINS = criterion('win', { threshold: 2 });
 
 const search = (text: string) => fireEvent.changeText(screen.getByLabelText('Team or league'), text);
-const withMatches = (...matches: MatchSketch[]) => createTestServices({ snapshots: [austria(), england([...englishMatches, ...matches])] });
+const withMatches = (...matches: MatchSketch[]) =>
+    createTestServices({ snapshots: [austria(), england([...englishMatches, ...matches])] });
 
 async function sortBy(name: RegExp) {
     await press(/^Sort: /);
@@ -126,8 +127,15 @@ describe('Results', () => {
     });
 
     it('exports and copies what is shown, and a name stays text in a spreadsheet', async () => {
-        const formula = [...hosted('=1+1', Array(5).fill(WIN)), { home: '=1+1', away: 'Wye, "B"', kickoff: '2027-01-07T10:00:00Z' }];
-        await runFilter([TWO_HOME_WINS, criterion('goalDifference', { comparator: 'lte', threshold: 5 })], '/results', withMatches(...formula));
+        const formula = [
+            ...hosted('=1+1', Array(5).fill(WIN)),
+            { home: '=1+1', away: 'Wye, "B"', kickoff: '2027-01-07T10:00:00Z' },
+        ];
+        await runFilter(
+            [TWO_HOME_WINS, criterion('goalDifference', { comparator: 'lte', threshold: 5 })],
+            '/results',
+            withMatches(...formula)
+        );
         await press('Sort by Wins');
         expect((await exportedLines()).slice(-1)).toEqual([expect.stringMatching(/,Calder,Frome,2,-1$/)]);
 
@@ -141,12 +149,18 @@ describe('Results', () => {
         await search('murz');
         await press('More actions');
         await press(/^Copy as text/);
-        expect(jest.mocked(setStringAsync).mock.lastCall![0]).toMatch(/^1 fixture\n• The home team won[^]*Mürz vs Enns\nHome · Wins 3\/5/);
+        expect(jest.mocked(setStringAsync).mock.lastCall![0]).toMatch(
+            /^1 fixture\n• The home team won[^]*Mürz vs Enns\nHome · Wins 3\/5/
+        );
     });
 
     it('exports with semicolons where the decimal mark is a comma', async () => {
         const deviceLocale = { languageTag: 'en-ZA', regionCode: 'ZA' };
-        await runFilter([criterion('goalsFor', { threshold: 1.5 })], '/results', createTestServices({ snapshots: [england()], deviceLocale }));
+        await runFilter(
+            [criterion('goalsFor', { threshold: 1.5 })],
+            '/results',
+            createTestServices({ snapshots: [england()], deviceLocale })
+        );
         expect((await exportedLines())[1]).toMatch(/;Avon;Derwent;1,8$/);
     });
 
@@ -195,7 +209,9 @@ describe('Results', () => {
 });
 
 describe('an open Results', () => {
-    const finished = englishMatches.map((match): MatchSketch => (match.id === 'avon' ? { ...match, status: 'finished', score: [2, 1] } : match));
+    const finished = englishMatches.map((match): MatchSketch =>
+        match.id === 'avon' ? { ...match, status: 'finished', score: [2, 1] } : match
+    );
 
     it('keeps its rows through a finish and the re-sync, until newer data is asked for', async () => {
         const { store, services } = await runFilter([THREE_HOME_WINS]);
