@@ -1,23 +1,34 @@
-import { MAX_DAYS_BACK, type FilterQuery } from '../filters';
+import { MAX_DAYS_BACK, modeOf, type FilterQuery } from '../filters';
 import { DAY } from '../football';
 import type { DayContext } from './context';
 import { Evaluation } from './evaluation';
 import { listFixtures, periodOf, type Period } from './fixtureColumns';
 import { FoundMatches } from './foundMatches';
 import { OutcomeCounter } from './outcomeTally';
+import { partsOf } from './parts';
 import { positionsBetween } from './positions';
 import type { LookBackSteps } from './types';
 import { isChosenBy } from './upcomingFixtures';
 
-/** About how many matches a step judges. It takes whole leagues, so that each league's past tables are computed once. */
-const MATCHES_PER_STEP = 800;
+/** How much a step does, where reading one team's matches for one match is 1. That takes a few milliseconds on Hermes. */
+const WORK_PER_STEP = 8000;
+/** What listing and tallying a match takes, and what computing its day's table does. */
+const BASIC_WORK = 2;
+const TABLE_WORK = 80;
 
-function inSteps(periods: Period[]): Period[][] {
+function matchesPerStep({ criteria }: FilterQuery): number {
+    const readsTable = criteria.some((criterion) => modeOf(criterion) === 'table');
+    return WORK_PER_STEP / (BASIC_WORK + criteria.flatMap(partsOf).length + (readsTable ? TABLE_WORK : 0));
+}
+
+/** A step takes whole leagues, so that each league's past tables are computed once. */
+function inSteps(periods: Period[], size: number): Period[][] {
     const steps: Period[][] = [];
     let room = 0;
     for (const period of periods) {
-        if (room <= 0) steps.push([]);
-        room = (room <= 0 ? MATCHES_PER_STEP : room) - (period.to - period.from);
+        const count = period.to - period.from;
+        if (count > room) steps.push([]);
+        room = (count > room ? size : room) - count;
         steps[steps.length - 1].push(period);
     }
     return steps;
@@ -27,7 +38,10 @@ function inSteps(periods: Period[]): Period[][] {
 export function* lookBack(context: DayContext, query: FilterQuery, days: number, now: number): LookBackSteps {
     const since = now - Math.min(days, MAX_DAYS_BACK) * DAY;
     const periods = context.leagues.filter(isChosenBy(query)).map((league) => periodOf(league, since, now));
-    const steps = inSteps(periods.filter(({ from, to }) => to > from));
+    const steps = inSteps(
+        periods.filter(({ from, to }) => to > from),
+        matchesPerStep(query)
+    );
     const counter = new OutcomeCounter();
     const found = new FoundMatches();
 

@@ -118,7 +118,7 @@ test('a look-back goes in steps that report their progress, and lists its newest
             kickoff: NOW - (hours + 1) * HOUR,
             score: [1, 0] as const,
         }));
-    const steps = buildIndex(...['a.1', 'b.1', 'c.1', 'd.1'].map((id) => ({ id, matches: matchesOf(id) }))).lookBack(
+    const steps = buildIndex(...['a.1', 'b.1', 'c.1', 'd.1', 'e.1', 'f.1'].map((id) => ({ id, matches: matchesOf(id) }))).lookBack(
         query(HOME_WINS),
         30,
         NOW
@@ -128,6 +128,6 @@ test('a look-back goes in steps that report their progress, and lists its newest
     for (; !step.done; step = steps.next()) progress.push(step.value);
 
     expect(progress).toEqual([0, 0.5]);
-    expect(step.value).toMatchObject({ all: { matches: 2000 }, found: { matches: 1900, homeWin: { value: 100 }, corners: null } });
-    expect(step.value.latest(5).map(({ kickoff }) => (NOW - kickoff) / HOUR)).toEqual([1, 1, 1, 1, 2]);
+    expect(step.value).toMatchObject({ all: { matches: 3000 }, found: { matches: 2850, homeWin: { value: 100 }, corners: null } });
+    expect(step.value.latest(7).map(({ kickoff }) => (NOW - kickoff) / HOUR)).toEqual([1, 1, 1, 1, 1, 1, 2]);
 });

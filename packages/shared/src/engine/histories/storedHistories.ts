@@ -1,6 +1,6 @@
+import type { StoredLeague } from '../../football';
 import { MISSING } from '../../football/layout';
 import { firstListOf, type ListKind } from '../../football/sideLists';
-import type { StoredLeague } from '../../football';
 import type { FixtureColumns, LeagueRange } from '../fixtureColumns';
 import type { MatchChoice } from '../parts';
 import { copyOf, emptyColumns, setHistory } from './columns';
