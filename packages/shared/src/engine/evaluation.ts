@@ -6,10 +6,11 @@ import { partsOf, type Part } from './parts';
 import { eitherWithin, itemsAt, itemsWithin, within } from './positions';
 import { RecentlyUsed } from './recentlyUsed';
 import { scorerKeyOf } from './values/matchScorer';
-import { readMatchValues, type SeasonTotals } from './values/matchValues';
+import { readMatchValues } from './values/matchValues';
 import { TableFinder } from './values/tables';
 import { readTableValues } from './values/tableValues';
 import { joinerOf } from './values/twoTeams';
+import type { SeasonTotals } from './values/valueLoops';
 
 const UNREAD = Infinity;
 

@@ -27,13 +27,15 @@ export function firstListOf(kind: ListKind, teamCount: number): number {
     return kind === 'referee' ? 2 + 3 * teamCount : 1 + (kind === 'home' ? 0 : kind === 'away' ? 1 : 2) * teamCount;
 }
 
-/** Stands for a score that is missing, or too high for three bits a team. Every other scoreline is below it. */
-export const ODD_SCORELINE = 2 ** 6;
+/** A scoreline has this many bits for each team's goals. */
+export const SCORELINE_BITS = 3;
+/** Stands for a score that is missing, or too high for them. Every other scoreline is below it. */
+export const ODD_SCORELINE = 2 ** (2 * SCORELINE_BITS);
 
 export function scorelineOf(goals: ArrayLike<number>, side: number): number {
     const scored = goals[side];
     const conceded = goals[side ^ 1];
-    return (scored | conceded) >> 3 === 0 ? (scored << 3) | conceded : ODD_SCORELINE;
+    return (scored | conceded) >> SCORELINE_BITS === 0 ? (scored << SCORELINE_BITS) | conceded : ODD_SCORELINE;
 }
 
 export function emptySideList(length: number): SideList {

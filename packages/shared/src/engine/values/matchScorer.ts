@@ -2,7 +2,8 @@ import { hasMatchCondition, rangeOf, type Criterion } from '../../filters';
 import { figureSetOf, TEAM_FIGURES, type StoredLeague } from '../../football';
 import type { MatchMeasure } from '../../measures';
 import type { DayContext } from '../context';
-import { NO_DATA, rangeReadersOf, type RangeReader, type ScoreOf } from './rangeReaders';
+import { NO_DATA, overFigures, type RangeReader, type ScoreOf } from './rangeReaders';
+import { overScorelines, scorelineTablesOf, type ScorelineTables } from './scorelineReaders';
 
 export interface MatchScorer {
     /** The figures that it reads, as `figureSetOf` writes them. */
@@ -11,8 +12,8 @@ export interface MatchScorer {
     valueOf(league: StoredLeague, side: number): number | null;
     scoreOf: ScoreOf;
     totalOf: RangeReader;
-    /** For a streak of the score: how many of the newest matches score 1, or `NO_DATA` if any of the matches has none. */
-    runOf?: RangeReader;
+    /** For a measure that needs only the score. */
+    scorelines: ScorelineTables | null;
 }
 
 /** Half of a team figure's place is its position in `FIGURES`, and an odd one is the opponent's. */
@@ -21,10 +22,17 @@ const placesOf = ({ needs }: MatchMeasure): number[] => needs.map((figure) => TE
 /** A match scores 1 if its value is in this range. */
 export type Counted = [least: number, most: number];
 
+/** Turns what a formula gave into a score. */
+function scoring({ scale }: MatchMeasure, counted?: Counted): (scaled: number | boolean | null) => number {
+    if (!counted) return (scaled) => (scaled === null ? NO_DATA : +scaled);
+    const [least, most] = counted;
+    return (scaled) => (scaled === null ? NO_DATA : +(+scaled / scale >= least && +scaled / scale <= most));
+}
+
 export function matchReadersOf(measure: MatchMeasure, counted?: Counted): Pick<MatchScorer, 'valueOf' | 'scoreOf'> {
     const { formula, scale } = measure;
     const [a, b = a, c = a, d = a] = placesOf(measure);
-    const [least, most] = counted ?? [];
+    const score = scoring(measure, counted);
     let latest: StoredLeague | undefined;
     let firsts: ArrayLike<number>, seconds: ArrayLike<number>, thirds: ArrayLike<number>, fourths: ArrayLike<number>;
 
@@ -36,34 +44,35 @@ export function matchReadersOf(measure: MatchMeasure, counted?: Counted): Pick<M
         fourths = d === a ? firsts : league.sidesOf(d >> 1);
     }
 
-    function scaledValueOf(league: StoredLeague, side: number): number | null {
+    function scaledValueOf(league: StoredLeague, side: number): number | boolean | null {
         if (league !== latest) turnTo(league);
         const first = firsts[side ^ (a & 1)];
         const second = seconds[side ^ (b & 1)];
         const third = thirds[side ^ (c & 1)];
         const fourth = fourths[side ^ (d & 1)];
-        const value = (first | second | third | fourth) < 0 ? null : formula(first, second, third, fourth);
-        return value === null ? null : +value;
+        return (first | second | third | fourth) < 0 ? null : formula(first, second, third, fourth);
     }
 
     function valueOf(league: StoredLeague, side: number): number | null {
         const scaled = scaledValueOf(league, side);
-        return scaled === null ? null : scaled / scale;
+        return scaled === null ? null : +scaled / scale;
     }
 
-    function scoreOf(league: StoredLeague, side: number): number {
-        const scaled = scaledValueOf(league, side);
-        if (scaled === null) return NO_DATA;
-        return counted ? +(scaled / scale >= least! && scaled / scale <= most!) : scaled;
-    }
+    return { valueOf, scoreOf: (league, side) => score(scaledValueOf(league, side)) };
+}
 
-    return { valueOf, scoreOf };
+function tablesOf(measure: MatchMeasure, counted?: Counted): ScorelineTables {
+    const [first, second] = measure.needs.map((figure) => figure === 'goalsFor');
+    const score = scoring(measure, counted);
+    return scorelineTablesOf((scored, conceded) => score(measure.formula(first ? scored : conceded, second ? scored : conceded, 0, 0)));
 }
 
 export function scorerOf(measure: MatchMeasure, counted?: Counted): MatchScorer {
     const { valueOf, scoreOf } = matchReadersOf(measure, counted);
-    const { totalOf, runOf } = rangeReadersOf(scoreOf, [...new Set(placesOf(measure).map((place) => place >> 1))]);
-    return { figures: figureSetOf(measure.needs), valueOf, scoreOf, totalOf, runOf };
+    const needsOnlyScore = measure.needs.every((figure) => figure === 'goalsFor' || figure === 'goalsAgainst');
+    const scorelines = needsOnlyScore ? tablesOf(measure, counted) : null;
+    const totalOf = scorelines ? overScorelines(scorelines, scoreOf) : overFigures(scoreOf, [...new Set(placesOf(measure).map((place) => place >> 1))]);
+    return { figures: figureSetOf(measure.needs), valueOf, scoreOf, totalOf, scorelines };
 }
 
 /** All that decides a criterion's scores. */

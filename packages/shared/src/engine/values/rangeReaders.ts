@@ -1,5 +1,5 @@
 import { FIGURES, MAX_FIGURE, type StoredLeague } from '../../football';
-import { ODD_SCORELINE, type SideList } from '../../football/sideLists';
+import type { SideList } from '../../football/sideLists';
 
 // A match's score is what it adds to a total: its value times the measure's scale; for a count, a share or a streak, 1 or 0.
 
@@ -20,49 +20,6 @@ export type ScoreOf = (league: StoredLeague, side: number) => number;
 // The loops copy what they need into locals and declare nothing in a branch, as an interpreter likes.
 
 const BIAS = 2 ** 13;
-const GOALS = 0;
-
-function overScorelines(scoreOf: ScoreOf): { totalOf: RangeReader; runOf: RangeReader } {
-    const ofOne = new Int16Array(ODD_SCORELINE);
-    const ofTwo = new Int16Array(ODD_SCORELINE << 8);
-
-    function learnOne(league: StoredLeague, { sides, scorelines }: SideList, at: number): number {
-        return ofOne[scorelines[at]] || (ofOne[scorelines[at]] = scoreOf(league, sides[at]) + BIAS);
-    }
-
-    function learnTwo(league: StoredLeague, list: SideList, pair: number): number {
-        const key = list.scorelinePairs[pair];
-        const one = ofOne[key & 0xff];
-        const other = ofOne[key >> 8];
-        return one && other ? (ofTwo[key] = one + other) : learnOne(league, list, 2 * pair) + learnOne(league, list, 2 * pair + 1);
-    }
-
-    function totalOf(league: StoredLeague, list: SideList, from: number, to: number): number {
-        const pairs = list.scorelinePairs;
-        const scores = ofTwo;
-        let total = (from - to) * BIAS;
-        if (from & 1) total += ofOne[list.scorelines[from]] || learnOne(league, list, from);
-        if (to & 1) total += ofOne[list.scorelines[to - 1]] || learnOne(league, list, to - 1);
-        for (let pair = (from + 1) >> 1, end = to >> 1; pair < end; pair++)
-            total += scores[pairs[pair]] || learnTwo(league, list, pair);
-        return total;
-    }
-
-    function runOf(league: StoredLeague, list: SideList, from: number, to: number): number {
-        const { scorelines } = list;
-        const scores = ofOne;
-        const continues = BIAS + 1;
-        let end = to;
-        for (let at = to - 1; at >= from; at--) {
-            const score = scores[scorelines[at]] || learnOne(league, list, at);
-            if (score > continues) return NO_DATA;
-            if (score < continues) end = at;
-        }
-        return end - from;
-    }
-
-    return { totalOf, runOf };
-}
 
 function overOneFigure(scoreOf: ScoreOf, figure: number): RangeReader {
     const known = new Int32Array(2 ** 13 + 2 ** 11);
@@ -115,11 +72,9 @@ export function overEachMatch(scoreOf: ScoreOf): RangeReader {
     };
 }
 
-/** The quickest readers for a score that depends on these of `FIGURES`. */
-export function rangeReadersOf(scoreOf: ScoreOf, figures: number[]): { totalOf: RangeReader; runOf?: RangeReader } {
+/** The quickest way to add up scores that depend on these of `FIGURES`. */
+export function overFigures(scoreOf: ScoreOf, figures: number[]): RangeReader {
     const [one, other] = figures;
-    if (figures.length > 2 || figures.some((figure) => FIGURES[figure].most > MAX_FIGURE))
-        return { totalOf: overEachMatch(scoreOf) };
-    if (other !== undefined) return { totalOf: overTwoFigures(scoreOf, one, other) };
-    return one === GOALS ? overScorelines(scoreOf) : { totalOf: overOneFigure(scoreOf, one) };
+    if (figures.length > 2 || figures.some((figure) => FIGURES[figure].most > MAX_FIGURE)) return overEachMatch(scoreOf);
+    return other === undefined ? overOneFigure(scoreOf, one) : overTwoFigures(scoreOf, one, other);
 }
