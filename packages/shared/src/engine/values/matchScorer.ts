@@ -64,14 +64,18 @@ export function matchReadersOf(measure: MatchMeasure, counted?: Counted): Pick<M
 function tablesOf(measure: MatchMeasure, counted?: Counted): ScorelineTables {
     const [first, second] = measure.needs.map((figure) => figure === 'goalsFor');
     const score = scoring(measure, counted);
-    return scorelineTablesOf((scored, conceded) => score(measure.formula(first ? scored : conceded, second ? scored : conceded, 0, 0)));
+    return scorelineTablesOf((scored, conceded) =>
+        score(measure.formula(first ? scored : conceded, second ? scored : conceded, 0, 0))
+    );
 }
 
 export function scorerOf(measure: MatchMeasure, counted?: Counted): MatchScorer {
     const { valueOf, scoreOf } = matchReadersOf(measure, counted);
     const needsOnlyScore = measure.needs.every((figure) => figure === 'goalsFor' || figure === 'goalsAgainst');
     const scorelines = needsOnlyScore ? tablesOf(measure, counted) : null;
-    const totalOf = scorelines ? overScorelines(scorelines, scoreOf) : overFigures(scoreOf, [...new Set(placesOf(measure).map((place) => place >> 1))]);
+    const totalOf = scorelines
+        ? overScorelines(scorelines, scoreOf)
+        : overFigures(scoreOf, [...new Set(placesOf(measure).map((place) => place >> 1))]);
     return { figures: figureSetOf(measure.needs), valueOf, scoreOf, totalOf, scorelines };
 }
 

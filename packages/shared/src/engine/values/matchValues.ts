@@ -6,7 +6,15 @@ import type { HistoryColumns } from '../histories/types';
 import type { Part } from '../parts';
 import { scorerFor } from './matchScorer';
 import { runOverScorelines } from './scorelineReaders';
-import { copyFromTwins, readByWalking, readSeasons, readWindows, readWindowsOfScores, type Job, type SeasonTotals } from './valueLoops';
+import {
+    copyFromTwins,
+    readByWalking,
+    readSeasons,
+    readWindows,
+    readWindowsOfScores,
+    type Job,
+    type SeasonTotals,
+} from './valueLoops';
 import { aggregateOf, walkOf } from './walk';
 
 /** Writes the part's value at each position, or `NaN` where there are too few matches. */

@@ -38,7 +38,8 @@ function plus(scores: Int32Array, score: number): Int32Array {
 export function overScorelines({ ofOne, ofTwo }: ScorelineTables, scoreOf: ScoreOf): RangeReader {
     function withOddOnes(league: StoredLeague, { sides, scorelines }: SideList, from: number, to: number): number {
         let total = 0;
-        for (let at = from; at < to; at++) total += scorelines[at] === ODD_SCORELINE ? scoreOf(league, sides[at]) : ofOne[scorelines[at]];
+        for (let at = from; at < to; at++)
+            total += scorelines[at] === ODD_SCORELINE ? scoreOf(league, sides[at]) : ofOne[scorelines[at]];
         return total;
     }
 

@@ -60,7 +60,10 @@ export function readWindows({ ranges, histories, positions, values, window, figu
 }
 
 /** The same for the measures that most filters use, with `overScorelines` written in place: the call would be a fifth of the time. */
-export function readWindowsOfScores({ ranges, histories, positions, values, window, aggregate, walkAt }: Job, { ofOne, ofTwo }: ScorelineTables): void {
+export function readWindowsOfScores(
+    { ranges, histories, positions, values, window, aggregate, walkAt }: Job,
+    { ofOne, ofTwo }: ScorelineTables
+): void {
     const { from: froms, to: tos, olderAt, list: commonList } = histories;
     const usual = USUAL_TOTALS;
     const knownValues = new Float64Array(aggregate ? 2 * usual : 0);
@@ -80,7 +83,11 @@ export function readWindowsOfScores({ ranges, histories, positions, values, wind
         const from = froms[position];
         const to = from + window;
         const fits = to <= tos[position];
-        let total = !fits ? (olderAt[position] ? doubtful : none) : (from & 1 ? ofOne[scorelines[from]] : 0) + (to & 1 ? ofOne[scorelines[to - 1]] : 0);
+        let total = !fits
+            ? olderAt[position]
+                ? doubtful
+                : none
+            : (from & 1 ? ofOne[scorelines[from]] : 0) + (to & 1 ? ofOne[scorelines[to - 1]] : 0);
         for (let pair = (from + 1) >> 1, stop = fits ? to >> 1 : 0; pair < stop; pair++) total += ofTwo[scorelinePairs[pair]];
 
         if (total >= doubtful) values[position] = walkAt(position, ranges[number].league);
@@ -121,8 +128,7 @@ export function readSeasons(job: Job, seasonTotals: SeasonTotals, { league, end 
 }
 
 export function readByWalking({ positions, values, walkAt }: Job, { league, end }: LeagueRange, next: number): number {
-    for (let position = positions[next]; position < end; position = positions[++next])
-        values[position] = walkAt(position, league);
+    for (let position = positions[next]; position < end; position = positions[++next]) values[position] = walkAt(position, league);
     return next;
 }
 
