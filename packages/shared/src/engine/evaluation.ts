@@ -1,4 +1,4 @@
-import { isValidCriterion, joinsTwoTeams, modeOf, rangeOf, readsTwoTeams, type Criterion, type TeamSide } from '../filters';
+import { isValidCriterion, joinsTwoTeams, modeOf, rangeOf, readsTwoTeams, type Criterion, type FixtureSide } from '../filters';
 import { findMeasure } from '../measures';
 import type { FixtureColumns, Positions } from './fixtureColumns';
 import { Histories } from './histories';
@@ -115,7 +115,7 @@ export class Evaluation {
         const measure = findMeasure(part.criterion.measureKey)!;
         if (positions.length === 0) return;
         if (measure.kind === 'table')
-            return readTableValues(part.subject as TeamSide, measure, fixtures, this.tables, positions, values);
+            return readTableValues(part.subject as FixtureSide, measure, fixtures, this.tables, positions, values);
 
         const seasonTotals = this.seasonTotals.get(scorerKeyOf(part.criterion), () => new Map());
         readMatchValues(part, measure, fixtures, { histories: this.histories.of(part), seasonTotals }, positions, values);

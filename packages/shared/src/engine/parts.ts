@@ -1,10 +1,10 @@
-import { readsTwoTeams, scopeOf, type Criterion, type Scope, type TeamSide } from '../filters';
+import { readsTwoTeams, scopeOf, type Criterion, type Scope, type FixtureSide } from '../filters';
 import type { PartSubject } from './types';
 
 /** Which matches a part of a criterion reads. */
 export interface MatchChoice {
     subject: PartSubject;
-    venue: TeamSide | 'all';
+    venue: FixtureSide | 'all';
     scope: Scope;
 }
 

@@ -1,4 +1,4 @@
-import type { TeamSide } from '../filters';
+import type { FixtureSide } from '../filters';
 import type { MatchSummary, Standing, TeamFigure } from '../football';
 import type { TableOperand } from '../measures';
 
@@ -15,7 +15,7 @@ export interface CriterionValues {
     /** As `CriterionVerdict.value`. */
     values: Float64Array;
     /** Each team's own, for a subject that reads two. */
-    teams: Record<TeamSide, Float64Array> | null;
+    teams: Record<FixtureSide, Float64Array> | null;
 }
 
 export interface Miss {
@@ -25,7 +25,7 @@ export interface Miss {
 }
 
 /** Whose matches, or whose table row, a part of a criterion reads. */
-export type PartSubject = TeamSide | 'headToHead' | 'referee' | 'league';
+export type PartSubject = FixtureSide | 'headToHead' | 'referee' | 'league';
 
 export type MissingReason =
     /** Only `available` matches have a value. */
@@ -102,7 +102,7 @@ export interface ProofRow {
     /** With its competition, and how it ended if it went on after 90 minutes. */
     match: MatchSummary;
     /** The side that the value is read from: always `home` for a referee or a league. */
-    venue: TeamSide;
+    venue: FixtureSide;
     opponent: string;
     /** The score after 90 minutes, as that side sees it. */
     goalsFor: number | null;
@@ -199,10 +199,10 @@ export interface TeamMatches {
 }
 
 /** Both teams' results and their meetings before a match, newest first. */
-export type MatchHistory = Record<TeamSide | 'meetings', MatchSummary[]>;
+export type MatchHistory = Record<FixtureSide | 'meetings', MatchSummary[]>;
 
 export interface SeasonMatches {
-    venue?: TeamSide | 'all';
+    venue?: FixtureSide | 'all';
     /** Only the matches that the tables of this one of the league's `stages` count. */
     stage?: number;
 }

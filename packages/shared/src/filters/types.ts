@@ -1,5 +1,5 @@
 /** One of the fixture's two teams. */
-export type TeamSide = 'home' | 'away';
+export type FixtureSide = 'home' | 'away';
 
 /** Subjects whose value is worked out from both teams' values. */
 export const JOINED_SUBJECTS = ['combined', 'mean', 'homeLead', 'awayLead'] as const;

@@ -1,4 +1,4 @@
-import type { TeamSide } from '../../filters';
+import type { FixtureSide } from '../../filters';
 import type { MatchChoice } from '../parts';
 import type { Membership } from './participants';
 import { storedHistories } from './storedHistories';
@@ -13,7 +13,7 @@ export function matchesOfTeam({ league, number }: Membership, venue: MatchChoice
 }
 
 /** The matches of one of the fixture's teams. */
-export function teamFamily(side: TeamSide): HistoryFamily {
+export function teamFamily(side: FixtureSide): HistoryFamily {
     return {
         hasTwins: false,
         historiesOf: (fixtures, choice, others) =>

@@ -1,4 +1,4 @@
-import { isValidCriterion, joinsTwoTeams, satisfies, type Criterion, type TeamSide } from '../../filters';
+import { isValidCriterion, joinsTwoTeams, satisfies, type Criterion, type FixtureSide } from '../../filters';
 import type { MatchSummary } from '../../football';
 import { findMeasure } from '../../measures';
 import type { DayContext } from '../context';
@@ -25,7 +25,7 @@ function findingsOf(question: Question, part: Part, value: number | null): PartF
     const measure = findMeasure(part.criterion.measureKey);
     if (!measure || !isValidCriterion(part.criterion)) return { ...NOTHING_READ, missing: 'invalidCriterion' };
     return measure.kind === 'table'
-        ? tableFindings(question, part.subject as TeamSide, measure, value)
+        ? tableFindings(question, part.subject as FixtureSide, measure, value)
         : matchFindings(question, part, measure, value);
 }
 
@@ -61,7 +61,7 @@ function judge(question: Question, criterion: Criterion): JudgedCriterion {
 function joinOf({ subject }: Criterion, { value, parts }: CriterionVerdict): Calculation | null {
     if (!joinsTwoTeams(subject) || value === null) return null;
     const { left, operator, right } = JOINS[subject];
-    const operandOf = (side: TeamSide): Operand => ({ name: `${side}Value`, value: parts[side === 'home' ? 0 : 1].value! });
+    const operandOf = (side: FixtureSide): Operand => ({ name: `${side}Value`, value: parts[side === 'home' ? 0 : 1].value! });
     return { left: operandOf(left), operator, right: operandOf(right), result: value };
 }
 

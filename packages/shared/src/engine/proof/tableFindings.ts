@@ -1,4 +1,4 @@
-import type { TeamSide } from '../../filters';
+import type { FixtureSide } from '../../filters';
 import { MINUTE, standingsOf, type MatchSummary } from '../../football';
 import { TABLE_COLUMNS, TABLE_ROW_LENGTH } from '../../football/tableRows';
 import type { TableMeasure, TableOperand } from '../../measures';
@@ -78,7 +78,7 @@ function calculationOf({ tables, team, opponent }: TableEntry, { formula }: Tabl
 
 export function tableFindings(
     { fixture, evaluation, now }: Question,
-    side: TeamSide,
+    side: FixtureSide,
     measure: TableMeasure,
     value: number | null
 ): PartFindings {

@@ -1,4 +1,4 @@
-import type { TeamSide } from '../../filters';
+import type { FixtureSide } from '../../filters';
 import { TABLE_COLUMNS, TABLE_ROW_LENGTH } from '../../football/tableRows';
 import { applyTableFormula, type TableMeasure, type TableOperand } from '../../measures';
 import { forEachRange, type FixtureColumns, type LeagueRange, type Positions } from '../fixtureColumns';
@@ -41,7 +41,7 @@ function valueReader({ formula: { operator, left, right }, fromSeasonStart }: Ta
 
 /** Writes the measure's value for one of the teams at each position, or `NaN` where it has none. */
 export function readTableValues(
-    side: TeamSide,
+    side: FixtureSide,
     measure: TableMeasure,
     fixtures: FixtureColumns,
     finder: TableFinder,

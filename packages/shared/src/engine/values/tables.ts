@@ -1,4 +1,4 @@
-import type { TeamSide } from '../../filters';
+import type { FixtureSide } from '../../filters';
 import { DAY, MINUTE, type StageTable, type StoredLeague } from '../../football';
 import { firstListOf } from '../../football/sideLists';
 import { tableRowsOf } from '../../football/tableRows';
@@ -59,7 +59,7 @@ export class TableFinder {
     constructor(private readonly fixtures: FixtureColumns) {}
 
     /** A cup tie's team is in its own league's table, where an opponent from another league is nobody. */
-    entryOf({ league, match }: Fixture, side: TeamSide): TableEntry | null {
+    entryOf({ league, match }: Fixture, side: FixtureSide): TableEntry | null {
         const team = league[side][match];
         const opponent = league[side === 'home' ? 'away' : 'home'][match];
         const time = this.fixtures.isPast ? dayOf(league.kickoffs[match] * MINUTE) * DAY : undefined;

@@ -1,12 +1,12 @@
-import { joinsTwoTeams, type Criterion, type JoinedSubject, type TeamSide, type TwoTeamSubject } from '../../filters';
+import { joinsTwoTeams, type Criterion, type JoinedSubject, type FixtureSide, type TwoTeamSubject } from '../../filters';
 import { roundedQuotient } from '../../measures';
 
 // How two teams' values become the one number that is compared. No value is `NaN`.
 
 export interface Join {
-    left: TeamSide;
+    left: FixtureSide;
     operator: keyof typeof OPERATIONS;
-    right: TeamSide;
+    right: FixtureSide;
 }
 
 // Values have at most two decimals, so their sum, in hundredths, is within a hair of a whole number.
