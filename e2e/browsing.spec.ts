@@ -84,7 +84,7 @@ test.describe('on real files', () => {
 
     test('a provider’s day, posted as it is, shows its live matches', async ({ page, ownBackend }) => {
         const backend = await ownBackend({ imports: [], time: '2026-05-08T01:42:00Z' });
-        await backend.feed(JSON.parse(await readFile(path.join(DATA, 'api-football/day/2026-05-08.json'), 'utf8')));
+        await backend.feed(await readFile(path.join(DATA, 'api-football/day/2026-05-08.json')));
         await openApp(page, backend, '/competitions');
         await openLeague(page, 'sudamericana');
         await choose(page, 'Fixtures');

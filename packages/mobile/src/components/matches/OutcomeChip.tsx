@@ -5,8 +5,6 @@ import { MODEST_SCALE, radius, strong, useAppTheme, type Tone } from '@/styles';
 import { fillColor, lineColor, textColor } from '../common';
 import type { Form, TeamOutcome } from './outcomes';
 
-export { outcomeOf, type TeamOutcome as Outcome } from './outcomes';
-
 const TONES: Record<TeamOutcome, Tone> = { win: 'pass', draw: 'neutral', loss: 'fail' };
 const SIZE = 22;
 

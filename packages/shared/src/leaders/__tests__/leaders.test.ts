@@ -24,6 +24,7 @@ describe('points', () => {
     test('move on to a new stage with its first result, as the profile does', () => {
         const withClausura = (played: number) =>
             stored({
+                stage: 'Clausura',
                 matches: [...matches, ...games(played, 'B', 'A', 2, { stage: 'Clausura' })],
                 stages: [
                     { name: 'Apertura', table: table(5) },

@@ -100,7 +100,7 @@ it('says that a league is missing, and why', async () => {
     services.backend.snapshot = async (id) => (id === 'es.1' ? parseSnapshot(spain) : Promise.reject(new BackendFailure('server')));
     await writeStored(WELCOMED_KEY, true);
     await renderApp('/leaders', services);
-    expect(await screen.findByText(/^1 league is still missing/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^1 league is not downloaded yet/)).toBeOnTheScreen();
 
     await act(() => router.setParams({ league: 'eng.1' }));
     expect(await screen.findByText(/^The server has a problem\. Next try/)).toBeOnTheScreen();
