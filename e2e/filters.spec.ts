@@ -114,7 +114,7 @@ test('the picker opens at the chosen measure, and the further controls are acces
     const { press, subject, measure, scope } = builderOn(page);
     await subject('Both teams');
     await scope('This season');
-    await measure('over 4.5 cards');
+    await measure('over 4.5 cards', 'Total cards: over 4.5');
     await expect(criteria(page)).toContainText('At least 60% of each team’s matches this season had over 4.5 cards');
     expect(await accessibilityFaults(page)).toEqual([]);
 

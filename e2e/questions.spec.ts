@@ -124,7 +124,7 @@ test('corners together, either team, meetings, this season, the referee and shot
             sentence: 'The two teams took at least 10 corners on average in their last 5 matches, added together',
             async build({ subject, measure, type }) {
                 await subject('Together');
-                await measure('corners taken');
+                await measure('Corners taken');
                 await type(/^Average per match/, '10');
             },
             tables: corners,
@@ -134,7 +134,7 @@ test('corners together, either team, meetings, this season, the referee and shot
             sentence: 'At least one team scored at least 2 goals on average in its last 5 matches',
             async build({ subject, measure, choose }) {
                 await subject('Either team');
-                await measure('goals scored');
+                await measure('Goals scored');
                 await choose('All');
             },
             tables: scored,
@@ -144,7 +144,7 @@ test('corners together, either team, meetings, this season, the referee and shot
             sentence: 'At least 3 of the two teams’ last 5 meetings had over 2.5 goals',
             async build({ subject, measure }) {
                 await subject('Head-to-head');
-                await measure('over 2.5');
+                await measure('over 2.5', 'Total goals: over 2.5');
             },
             tables: [meetings],
             shows: [`${over(meetings)}/5`],
@@ -153,7 +153,7 @@ test('corners together, either team, meetings, this season, the referee and shot
             sentence: 'At least 60% of the home team’s matches this season had over 2.5 goals',
             async build({ scope, measure, choose }) {
                 await scope('This season');
-                await measure('o2.5');
+                await measure('o2.5', 'Total goals: over 2.5');
                 await choose('All');
             },
             tables: [seasonGoals],
@@ -163,7 +163,7 @@ test('corners together, either team, meetings, this season, the referee and shot
             sentence: 'The referee’s last 10 matches had at least 4.5 cards on average',
             async build({ subject, measure, type }) {
                 await subject('Referee');
-                await measure('total cards');
+                await measure('Total cards');
                 await type('Average per match', '4.5');
                 await type('Last matches', '10');
             },
@@ -174,7 +174,7 @@ test('corners together, either team, meetings, this season, the referee and shot
             sentence: 'The away team had at least 5 shots on target on average in its last 5 away matches',
             async build({ measure, choose }) {
                 await choose('Away team');
-                await measure('sot');
+                await measure('sot', 'Shots on target');
             },
             tables: [shots],
             shows: [average(shots).toFixed(2)],
@@ -199,13 +199,13 @@ test('expected goals and late goals', async ({ page, ownBackend }) => {
     await ask(page, [
         {
             sentence: 'The home team created at least 1.6 xG on average in its last 5 home matches',
-            build: ({ measure }) => measure('xg'),
+            build: ({ measure }) => measure('xg', 'Expected goals .xG.'),
             tables: [expected],
             shows: [average(expected).toFixed(2)],
         },
         {
             sentence: 'At least 3 of the home team’s last 5 home matches had over 0.5 goals after the 75th minute',
-            build: ({ measure }) => measure('late goals over 0.5'),
+            build: ({ measure }) => measure('late goals over 0.5', 'Total late goals: over 0.5'),
             tables: [late],
             shows: [`${late.filter(Boolean).length}/5`],
         },

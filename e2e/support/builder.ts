@@ -12,11 +12,13 @@ export function builderOn(page: Page) {
             await press(/^Whose record: /);
             await choose(new RegExp(`^${name},`));
         },
-        /** Takes the first that the search finds. */
-        async measure(search: string) {
+        async measure(search: string, name = search) {
             await press(/^Measure: /);
             await page.getByRole('searchbox', { name: 'Search measures' }).fill(search);
-            await page.getByRole('dialog').getByRole('radio', { name: /.{20}/ }).first().click();
+            await page
+                .getByRole('dialog')
+                .getByRole('radio', { name: new RegExp(`^${name} [A-Z]`) })
+                .click();
         },
         async scope(name: string) {
             await press(/^Matches from: /);

@@ -13,18 +13,21 @@ export interface MatchesPhrase {
     part: string;
 }
 
-const OWNERS: Record<Subject, keyof Translation['criteria']['owners']> = {
-    home: 'home',
-    away: 'away',
-    both: 'both',
-    either: 'either',
-    combined: 'two',
-    mean: 'two',
-    homeLead: 'two',
-    awayLead: 'two',
-    headToHead: 'two',
-    referee: 'referee',
-    league: 'league',
+type Words = Translation['criteria'];
+
+/** For each subject, the team that a sentence is about, and whose matches they are. */
+export const SUBJECT_WORDS: Record<Subject, { team: keyof Words['teams']; owner: keyof Words['owners'] }> = {
+    home: { team: 'home', owner: 'home' },
+    away: { team: 'away', owner: 'away' },
+    both: { team: 'both', owner: 'both' },
+    either: { team: 'either', owner: 'either' },
+    combined: { team: 'two', owner: 'two' },
+    mean: { team: 'two', owner: 'two' },
+    homeLead: { team: 'home', owner: 'two' },
+    awayLead: { team: 'away', owner: 'two' },
+    headToHead: { team: 'home', owner: 'two' },
+    referee: { team: 'hosts', owner: 'referee' },
+    league: { team: 'hosts', owner: 'league' },
 };
 
 /** `numbered` is false where the window does not limit the matches: "its home matches this season". */
@@ -40,7 +43,7 @@ export function describeMatches(
     const kind = subject === 'headToHead' ? 'meetings' : ground;
     const limits = [kind === 'meetings' ? ground : 'all', scope] as const;
     const words = {
-        owner: t(`criteria.owners.${OWNERS[subject]}`),
+        owner: t(`criteria.owners.${SUBJECT_WORDS[subject].owner}`),
         matches: numbered ? t(`criteria.recent.${kind}`, { count: window }) : t(`criteria.every.${kind}`),
         where: limits.flatMap((limit) => (limit === 'all' ? [] : t(`criteria.where.${limit}`))).join(' '),
     };

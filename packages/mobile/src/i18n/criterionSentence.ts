@@ -15,9 +15,8 @@ import {
     type Subject,
 } from '@football-filter/shared';
 import type { TFunction } from 'i18next';
-import { describeMatches, type MatchesPhrase, type Possession } from './criterionMatches';
+import { describeMatches, SUBJECT_WORDS, type MatchesPhrase, type Possession } from './criterionMatches';
 import type { Formats } from './formats';
-import type { Translation } from './locales';
 import { isCounted, isPercentage, unitOf, type Unit } from './measureUnits';
 
 /*
@@ -41,20 +40,6 @@ interface Phrasing {
     amount?: string;
 }
 
-const TEAMS: Record<Subject, keyof Translation['criteria']['teams']> = {
-    home: 'home',
-    away: 'away',
-    both: 'both',
-    either: 'either',
-    combined: 'two',
-    mean: 'two',
-    homeLead: 'home',
-    awayLead: 'away',
-    headToHead: 'home',
-    referee: 'hosts',
-    league: 'hosts',
-};
-
 const isLead = (subject: Subject): boolean => subject === 'homeLead' || subject === 'awayLead';
 const readsOneMatch = (criterion: Criterion): boolean => criterion.window === 1 && scopeOf(criterion) !== 'season';
 const asksForZero = ({ subject, comparator, threshold }: Criterion): boolean =>
@@ -66,8 +51,8 @@ function topicOf(measureKey: MeasureKey): Topic {
 }
 
 function possessionOf(subject: Subject, topic: Topic): Possession {
-    if (topic === 'match' || subject === 'headToHead' || TEAMS[subject] === 'hosts') return 'owned';
-    return TEAMS[subject] === 'two' ? 'their' : 'its';
+    if (topic === 'match' || subject === 'headToHead' || SUBJECT_WORDS[subject].team === 'hosts') return 'owned';
+    return SUBJECT_WORDS[subject].team === 'two' ? 'their' : 'its';
 }
 
 /** Whether the value says how often something happened, and not how much of it there was. */
@@ -99,7 +84,7 @@ export function createSentenceWriter(
         return bound(isLine ? (comparator === 'gte' ? 'over' : 'under') : comparator, value, unit);
     }
 
-    const teamOf = ({ subject }: Criterion): string => t(`criteria.teams.${TEAMS[subject]}`);
+    const teamOf = ({ subject }: Criterion): string => t(`criteria.teams.${SUBJECT_WORDS[subject].team}`);
     const clauseOf = (measureKey: MeasureKey, parts: { team?: string; span?: string; amount?: string }): string =>
         t(`measures.${measureKey}.clause`, { replace: parts });
 
@@ -150,7 +135,11 @@ export function createSentenceWriter(
         const { subject, measureKey } = criterion;
         const topic = topicOf(measureKey);
         const { frame, ...parts } = phrasingOf(criterion, describeMatches(t, criterion, possessionOf(subject, topic)));
-        const words = { team: teamOf(criterion), clause: clauseOf(measureKey, parts), count: TEAMS[subject] === 'two' ? 2 : 1 };
+        const words = {
+            team: teamOf(criterion),
+            clause: clauseOf(measureKey, parts),
+            count: SUBJECT_WORDS[subject].team === 'two' ? 2 : 1,
+        };
         const sentence = t(`criteria.frames.${topic}.${frame}`, words);
         return joinsTwoTeams(subject) ? t(`criteria.frames.joined.${subject}`, { sentence }) : sentence;
     }
