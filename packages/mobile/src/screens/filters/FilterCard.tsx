@@ -73,7 +73,7 @@ export const FilterCard = memo(function FilterCard({ filter, onMenu }: FilterCar
             </Tappable>
             <View style={[styles.row, styles.footer]}>
                 <View style={styles.facts}>
-                    <MutedText>{`${t('filters.days', { count: daysAhead })} · ${leagues}`}</MutedText>
+                    <MutedText>{[t('filters.days', { count: daysAhead }), leagues].join(cramped ? '\n' : ' · ')}</MutedText>
                     {valid ? (
                         <LastCount filterId={id} />
                     ) : (
@@ -98,7 +98,7 @@ export const FilterCard = memo(function FilterCard({ filter, onMenu }: FilterCar
 const styles = StyleSheet.create({
     card: { flexGrow: 1, gap: 0, padding: 0, paddingTop: space.xs, paddingLeft: space.m, paddingBottom: space.m },
     row: { flexDirection: 'row', alignItems: 'center', columnGap: space.s },
-    name: { flex: 1, lineHeight: 20 },
+    name: { flex: 1, lineHeight: 20, paddingVertical: 6 },
     sentences: { flexGrow: 1, gap: space.s, paddingRight: space.m, paddingBottom: space.s, borderRadius: radius.chip },
     sentence: { borderLeftWidth: 3, paddingLeft: space.s },
     footer: { flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.xs, paddingRight: space.m },
