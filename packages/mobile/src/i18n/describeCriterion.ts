@@ -11,9 +11,6 @@ import {
     type MeasureKey,
 } from '@football-filter/shared';
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormats } from '@/hooks/useFormats';
 import { createSentenceWriter } from './criterionSentence';
 import type { Formats } from './formats';
 
@@ -82,10 +79,4 @@ export function createCriterionWording(t: TFunction, formats: Formats): Criterio
         measureDefinition,
         categoryName: (category) => t(`criteria.categories.${category}`),
     };
-}
-
-export function useCriterionWording(): CriterionWording {
-    const { t } = useTranslation();
-    const formats = useFormats();
-    return useMemo(() => createCriterionWording(t, formats), [t, formats]);
 }

@@ -25,7 +25,6 @@ export * from './ScreenTitle';
 export * from './SearchField';
 export * from './SectionHeading';
 export * from './Segments';
-export * from './StandingsTable';
 export * from './Tappable';
 export * from './Text';
 export * from './ToneChip';

@@ -1,9 +1,9 @@
 import { MEASURE_KEYS, MEASURES, type MeasureCategory, type MeasureKey } from '@football-filter/shared';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { useFootballIndex } from '@/hooks/useFootball';
 import { useFormats } from '@/hooks/useFormats';
-import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { EmptyNotice, FoundList, PickerSheet, SearchField } from '../common';
 import { CategoryChips } from './CategoryChips';
 import { CategoryHeading } from './CategoryHeading';

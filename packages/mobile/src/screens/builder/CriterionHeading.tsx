@@ -3,8 +3,8 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fillColor, Icon, MutedText, Tappable, Text, ToneChip } from '@/components/common';
-import { useFormats } from '@/hooks/useFormats';
 import { useCriterionWording } from '@/hooks/useCriterionWording';
+import { useFormats } from '@/hooks/useFormats';
 import { MODEST_SCALE, space, tabular, useAppTheme } from '@/styles';
 
 export interface AloneCount {

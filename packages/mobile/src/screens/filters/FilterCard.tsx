@@ -16,9 +16,9 @@ import {
 } from '@/components/common';
 import { openInBuilder } from '@/components/filters/openInBuilder';
 import { useRunFilter } from '@/components/filters/useRunFilter';
+import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { useFormats } from '@/hooks/useFormats';
 import { useLeagueChoiceLabel } from '@/hooks/useLeagueChoiceLabel';
-import { useCriterionWording } from '@/hooks/useCriterionWording';
 import { selectLastCount } from '@/state/filters/filtersSlice';
 import { useAppSelector } from '@/state/hooks';
 import { radius, space, useAppTheme } from '@/styles';

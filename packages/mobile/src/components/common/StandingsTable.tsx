@@ -1,1 +1,0 @@
-export { StandingsTable } from '../leagues/StandingsTable';
