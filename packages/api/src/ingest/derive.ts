@@ -11,7 +11,7 @@ import { deriveSeasons, type LeagueSeason } from './seasons/deriveSeasons';
 import { rankSources, type RankedSource, type Source, type SourceRemark } from './sources/source';
 
 /** All that is remembered of the past, since phones hold ids. */
-export interface KnownIds extends NameRegistry {
+interface KnownIds extends NameRegistry {
     matches: KnownMatch[];
 }
 

@@ -5,7 +5,7 @@ import type { Batch, LineRemark } from './records';
 import type { RefreshedRegion } from './refreshRegion';
 import { NO_LINE } from './sources/source';
 
-export interface ChangeCounts {
+interface ChangeCounts {
     added: number;
     changed: number;
     unchanged: number;
@@ -52,7 +52,7 @@ export function startReport(batch: Batch): IngestReport {
 }
 
 /** Says which line of which report a statement is, if it is one of those that have just come. */
-export type Locate = (statement: Statement) => { report: IngestReport; line: number } | undefined;
+type Locate = (statement: Statement) => { report: IngestReport; line: number } | undefined;
 
 /** Adds what a region made of the statements that have just come. What is new is credited to the first that has it. */
 export function reportMatches(region: RefreshedRegion, locate: Locate): void {

@@ -16,7 +16,7 @@ export interface ImportProgress {
     total: number;
 }
 
-export interface ForgetOutcome {
+interface ForgetOutcome {
     /** The paths of the sources that are withdrawn. */
     forgotten: string[];
     /** The names that mean no source. */

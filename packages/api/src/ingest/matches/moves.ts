@@ -5,7 +5,7 @@ import { haveSameScore } from './figures';
 import { dayOf, isCalledOff, isResult, timeBetween } from './match';
 
 /** Whether a source lists a league's matches around this date, and so would have listed one more. */
-export type Coverage = (date: Kickoff) => boolean;
+type Coverage = (date: Kickoff) => boolean;
 
 interface Circumstances {
     /** Whether the source of one date covers the other date, and has no such match there. */

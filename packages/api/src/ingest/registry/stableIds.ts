@@ -3,7 +3,7 @@ import { contentId } from '../ids';
 /** Each key that a team or a league has gone by, oldest first, with the id that it had last. */
 export type IdRegistry = Map<string, string>;
 
-export interface Identifiable {
+interface Identifiable {
     keys: string[];
     /** The id that it must have, whatever it had before. */
     fixedId?: string;

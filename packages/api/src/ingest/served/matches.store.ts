@@ -21,7 +21,7 @@ export interface MatchChange {
     after: MatchStatus;
 }
 
-export type LiveScore = Pick<MatchState, 'id' | 'status' | 'minute' | 'homeGoals' | 'awayGoals'>;
+type LiveScore = Pick<MatchState, 'id' | 'status' | 'minute' | 'homeGoals' | 'awayGoals'>;
 
 interface MatchRow extends KnownMatch, Omit<FollowedMatch, 'ending'> {
     region: string;

@@ -11,7 +11,7 @@ export const RULES_VERSION = 1;
 const RULES = `${RULES_VERSION} ${hash('sha1', JSON.stringify(CATALOGUE), 'base64url')}`;
 
 /** What the competitions between countries need to know of a region. */
-export interface RegionClubs {
+interface RegionClubs {
     teams: Team[];
     aliasLists: Source[];
 }
