@@ -3,9 +3,9 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Formats } from '@/i18n/formats';
+import { clockText } from '@/i18n/matchText';
 import { radius, space, tabular, useAppTheme } from '@/styles';
 import { MutedText, Text } from '../common';
-import { clockText } from '@/i18n/matchText';
 
 /** Room for "10:45 AM". It widens for anything longer, which is never cut. */
 const CLOCK_WIDTH = 62;

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fillColor, lineColor, Tappable, Text } from '@/components/common';
 import { useFormats } from '@/hooks/useFormats';
+import { shownScore, spokenMatch } from '@/i18n/matchText';
 import { LARGE_TEXT, space, strong, tabular, useAppTheme } from '@/styles';
 import { MatchClock } from './MatchClock';
-import { shownScore, spokenMatch } from '@/i18n/matchText';
 import { openMatch } from './openPages';
 
 const TEAMS = ['home', 'away'] as const;

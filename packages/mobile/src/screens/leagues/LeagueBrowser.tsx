@@ -11,8 +11,8 @@ import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectPinnedLeagues } from '@/state/leagues';
 import { refreshLeagues, selectIsOffline, selectListedLeagues } from '@/state/sync';
 import { centredColumn, space, useAppTheme } from '@/styles';
-import { searchTeams } from './searchTeams';
 import { SyncSummary } from './SyncSummary';
+import { teamsCalled } from './teamsCalled';
 
 function RefreshAction(): ReactElement | null {
     const { t } = useTranslation();
@@ -42,7 +42,7 @@ export function LeagueBrowser(): ReactElement {
     const teamSearch = useDeferredValue(search);
     const countries = useCountryGroups(search);
     const pinned = useAppSelector(selectPinnedLeagues);
-    const teams = useMemo(() => searchTeams(football.announced(), teamSearch), [football, teamSearch]);
+    const teams = useMemo(() => teamsCalled(football.announced(), teamSearch), [football, teamSearch]);
     const browsing = useMemo(() => ({ search, pinned, teams }), [search, pinned, teams]);
 
     const nothingFound =

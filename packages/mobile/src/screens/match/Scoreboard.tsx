@@ -6,12 +6,12 @@ import { MutedText, Tappable, Text, ToneChip } from '@/components/common';
 import { StarToggle } from '@/components/favourites/StarToggle';
 import { LeagueLink } from '@/components/leagues/LeagueLink';
 import { RowsPanel } from '@/components/matches/LinkRow';
-import { needsYear, shownScore, statusText } from '@/i18n/matchText';
 import { openTeam } from '@/components/matches/openPages';
 import { useFormats } from '@/hooks/useFormats';
 import { useLiveMatch } from '@/hooks/useLiveMatch';
 import { useLivePolling } from '@/hooks/useLivePolling';
 import { useServices } from '@/hooks/useServices';
+import { needsYear, shownScore, statusText } from '@/i18n/matchText';
 import { MODEST_SCALE, space, tabular, TOUCH_TARGET } from '@/styles';
 
 function TeamLine({ id, name, goals }: { id?: string; name: string; goals?: number }): ReactElement {

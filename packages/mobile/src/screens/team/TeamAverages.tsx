@@ -3,8 +3,8 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GridCell, GridRow, MAX_CELL_SCALE, MutedText, Panel, SectionHeading, Text, type Column } from '@/components/common';
-import { useFormats } from '@/hooks/useFormats';
 import { useCriterionWording } from '@/hooks/useCriterionWording';
+import { useFormats } from '@/hooks/useFormats';
 import { space, tabular } from '@/styles';
 
 const VENUES = ['all', 'home', 'away'] as const;

@@ -28,7 +28,7 @@ function everyTeam({ leagues }: FootballIndex): SpeltTeam[] {
 const searches = new WeakMap<FootballIndex, Search<SpeltTeam>>();
 
 /** The best matches among all downloaded teams. */
-export function searchTeams(index: FootballIndex, query: string): readonly FoundTeam[] {
+export function teamsCalled(index: FootballIndex, query: string): readonly FoundTeam[] {
     if (query.length < LEAST_LETTERS) return NO_TEAMS;
     const search = searches.get(index) ?? rankAmong(everyTeam(index), ({ name, spellings }) => [name, ...spellings]);
     searches.set(index, search);
