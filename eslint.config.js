@@ -77,6 +77,10 @@ module.exports = defineConfig([
             'no-restricted-syntax': [
                 'error',
                 { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours come from the theme.' },
+                {
+                    selector: ':matches(JSXAttribute[name.name=/^(icon|source)$/], Property[key.name="icon"]) TemplateLiteral',
+                    message: 'Write an icon’s name whole, so that the web’s font gets its glyph.',
+                },
             ],
         },
     },

@@ -34,7 +34,8 @@ export async function startBackend({ imports, watch, time = START_TIME, settings
         time,
         async feed(body: unknown) {
             const headers = { authorization: `Bearer ${FEED_TOKEN}`, 'content-type': 'application/json' };
-            const response = await fetch(`${server.url}/feed/matches`, { method: 'POST', headers, body: JSON.stringify(body) });
+            const sent = body instanceof Uint8Array ? new Uint8Array(body) : JSON.stringify(body);
+            const response = await fetch(`${server.url}/feed/matches`, { method: 'POST', headers, body: sent });
             const answer = await response.text();
             if (!response.ok) throw new Error(`The feed refused the batch: ${answer}`);
         },
