@@ -1,11 +1,11 @@
-import { FootballIndex, MAX_DAYS_BACK, packLeague, unpackLeague } from '@football-filter/shared';
+import { MAX_DAYS_BACK } from '@football-filter/shared';
 import { z } from 'zod';
 import { isoTimeSchema } from '../config/settings';
 import { withServices, type DatabaseOption } from './context';
 import { asJson } from './run/asJson';
 import { asText } from './run/asText';
 import { readFilter } from './run/readFilter';
-import { runFilter } from './run/report';
+import { indexOf, runFilter } from './run/report';
 
 interface RunOptions extends DatabaseOption {
     at?: string;
@@ -39,7 +39,7 @@ export async function runCommand(source: string, options: RunOptions): Promise<v
     }));
     if (snapshots.length === 0) throw new Error('The database has no matches. Import some first, or name another with --db.');
 
-    const index = new FootballIndex(snapshots.map((snapshot) => unpackLeague(packLeague(snapshot))));
+    const index = indexOf(snapshots);
     const filter = filterFor(index.leagues.map(({ id }) => id));
     const absent = filter.leagueIds.filter((id) => !index.findLeague(id));
     if (absent.length > 0) console.warn(`warning: There is no data for ${absent.join(', ')}.`);

@@ -58,8 +58,5 @@ export function* lookBack(context: DayContext, query: FilterQuery, days: number,
         found: counter.tallyOf('found'),
         all: counter.tallyOf('all'),
         latest: (count) => found.latest(count),
-        get matches() {
-            return found.latest(Infinity);
-        },
     };
 }

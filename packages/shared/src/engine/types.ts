@@ -173,8 +173,6 @@ export interface LookBack {
     since: number;
     /** The newest `count` of those that the filter would have found, newest first. There can be tens of thousands, so each is made when first asked for. */
     latest(count: number): MatchSummary[];
-    /** @deprecated */
-    readonly matches: MatchSummary[];
     found: OutcomeTally;
     /** Every candidate. */
     all: OutcomeTally;

@@ -12,7 +12,21 @@ export interface StageRules extends Pick<Stage, 'tieBreak' | 'carries' | 'adjust
     tables: (Pick<StageTable, 'group' | 'sections'> & { rows: { team: number }[] })[];
 }
 
-const NOTHING_PLAYED = { played: 0, won: 0, drawn: 0, goalsFor: 0, goalDiff: 0, points: 0, earlierPoints: 0, laterPoints: 0 };
+function emptyRecord(team: number, nameOrder: number): TeamRecord {
+    return {
+        team,
+        nameOrder,
+        played: 0,
+        won: 0,
+        drawn: 0,
+        goalsFor: 0,
+        goalDiff: 0,
+        points: 0,
+        earlierPoints: 0,
+        laterPoints: 0,
+        results: [],
+    };
+}
 
 /** Computes one stage's tables from results that are added one by one. */
 export class StageTally {
@@ -32,7 +46,7 @@ export class StageTally {
         tables
             .flatMap(({ rows }) => rows.map(({ team }) => ({ team, name: foldText(teamNames[team]) })))
             .sort((one, other) => (one.name === other.name ? one.team - other.team : one.name < other.name ? -1 : 1))
-            .forEach(({ team }, nameOrder) => (this.records[team] = { team, nameOrder, ...NOTHING_PLAYED, results: [] }));
+            .forEach(({ team }, nameOrder) => (this.records[team] = emptyRecord(team, nameOrder)));
 
         this.sections = tables.map(({ rows, sections }) => {
             const records = rows.map(({ team }) => this.records[team]!);
@@ -57,7 +71,7 @@ export class StageTally {
             const rows: StageTableRow[] = [];
             for (const records of this.sections[table]) {
                 rankRecords(records, this.rules.tieBreak);
-                for (const record of records) rows.push(rowOf(record, rows.length + 1));
+                for (let at = 0; at < records.length; at++) rows.push(rowOf(records[at], rows.length + 1));
             }
             return { group, published: false, sections, rows };
         }));

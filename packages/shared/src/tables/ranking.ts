@@ -73,9 +73,10 @@ export const pointsFor = (scored: number, conceded: number): number => (scored >
 function recordAgainst({ team, results }: TeamRecord, tied: number[], meetings: number): MeetingsRecord | null {
     const record = { points: 0, goalDiff: 0, goalsFor: 0, awayGoals: 0 };
     const timesMet = tied.map((other): number => (other === team ? meetings : 0));
-    for (const { opponent, scored, conceded, away } of results) {
-        const place = tied.indexOf(opponent);
+    for (let at = 0; at < results.length; at++) {
+        const place = tied.indexOf(results[at].opponent);
         if (place < 0) continue;
+        const { scored, conceded, away } = results[at];
         timesMet[place]++;
         record.points += pointsFor(scored, conceded);
         record.goalDiff += scored - conceded;

@@ -1,4 +1,13 @@
-import type { FootballIndex, LookBack, MatchSummary, NamedFilter, Proof } from '@football-filter/shared';
+import {
+    FootballIndex,
+    packLeague,
+    unpackLeague,
+    type LookBack,
+    type MatchSummary,
+    type NamedFilter,
+    type Proof,
+    type Snapshot,
+} from '@football-filter/shared';
 
 export interface RunRequest {
     filter: NamedFilter;
@@ -12,6 +21,10 @@ export interface RunReport extends RunRequest {
     proofs: Proof[];
     candidateCount: number;
     back?: LookBack;
+}
+
+export function indexOf(snapshots: Snapshot[]): FootballIndex {
+    return new FootballIndex(snapshots.map((snapshot) => unpackLeague(packLeague(snapshot))));
 }
 
 function lookBack(index: FootballIndex, filter: NamedFilter, days: number, now: number): LookBack {

@@ -87,13 +87,15 @@ function ownMeetings(fixtures: FixtureColumns, { venue, scope }: MatchChoice): H
     const meetings = new MeetingList(matches.length);
     const columns = { ...emptyColumns(fixtures), list: meetings.list };
     const { from, to } = columns;
+    const isSeasonal = scope === 'season';
     fixtures.ranges.forEach(({ league, start, end }) => {
         const { previous } = league.meetings;
         const add = meetings.adderFor(league, venue, context.meetingsCutoff);
         for (let position = start; position < end; position++) {
             const match = matches[position];
             from[position] = meetings.length;
-            add(previous[match], sideLimits[position], scope === 'season' ? league.seasonOf(match) : undefined);
+            const first = previous[match];
+            if (first !== NO_MEETING) add(first, sideLimits[position], isSeasonal ? league.seasonOf(match) : undefined);
             to[position] = meetings.length;
         }
     });
@@ -113,11 +115,8 @@ function withOtherLeagues(
         const side: number | undefined = latest[pairs.indexOf(pairOf(number, opponent))];
         if (side === undefined) return null;
         const from = meetings.length;
-        meetings.adderFor(
-            league,
-            venue,
-            context.meetingsCutoff
-        )(side + Number(league.home[side >> 1] !== number), 2 * league.firstMatchFrom(until));
+        const add = meetings.adderFor(league, venue, context.meetingsCutoff);
+        add(league.home[side >> 1] === number ? side : side + 1, 2 * league.firstMatchFrom(until));
         return meetings.length > from ? { league, list: meetings.list, from, to: meetings.length, older: null } : null;
     }
 

@@ -72,8 +72,8 @@ function trimToSeasons(
         const season = matchSeasons[matches[first]];
         while (next < end && matchSeasons[matches[next]] === season) next++;
         trim(columns, { league, start: first, end: next }, Math.max(cutoff, seasonStarts[season]));
-        if (seasonStarts[season] === MISSING)
-            for (let position = first; position < next; position++) keepSeason(columns, position, league, season);
+        if (seasonStarts[season] !== MISSING) continue;
+        for (let position = first; position < next; position++) keepSeason(columns, position, league, season);
     }
 }
 
@@ -99,13 +99,9 @@ function withOtherLeagues(
         for (let position = start; position < end; position++) {
             const match = matches[position];
             const participant = shared[numbers[match]];
-            if (participant)
-                setHistory(
-                    columns,
-                    position,
-                    league,
-                    before(participants.historyOf(participant, subject.kind), league.kickoffs[match])
-                );
+            if (!participant) continue;
+            const history = participants.historyOf(participant, subject.kind);
+            setHistory(columns, position, league, before(history, league.kickoffs[match]));
         }
     }
     return columns;
