@@ -84,7 +84,8 @@ describe('sending', () => {
 describe('receiving', () => {
     it('opens a link that starts the app, on a fresh install', async () => {
         system.startedBy = LINK;
-        await renderApp('', createTestServices({ firstRun: true }));
+        // With no address of its own, the router asks the phone.
+        await renderApp(null as never, createTestServices({ firstRun: true }));
         expect(await screen.findByText(SENTENCE)).toBeOnTheScreen();
     });
 
