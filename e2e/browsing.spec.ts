@@ -51,6 +51,25 @@ test('every team and match leads somewhere, and each page survives a reload', as
     await expectLeadersToAgree(page);
 });
 
+test('pinning a league leaves its row where it is, and a cleared search starts at the top', async ({ page, sampleBackend }) => {
+    await openApp(page, sampleBackend, '/competitions');
+    await button(page, /^Premier League, England/).hover();
+    await page.mouse.wheel(0, 3000);
+    await expect(heading(page, 'England')).toBeHidden();
+    const pin = page.getByRole('button', { name: /^Pin / }).nth(5);
+    await pin.hover();
+    const before = await pin.boundingBox();
+    await pin.click();
+    const topsOfPinned = () =>
+        page.getByRole('button', { name: /^Unpin / }).evaluateAll((pins) => pins.map((each) => each.getBoundingClientRect().y));
+    await expect.poll(async () => (await topsOfPinned()).some((y) => Math.abs(y - before!.y) < 4)).toBe(true);
+
+    await page.getByRole('searchbox').fill('zambia');
+    await expect(heading(page, 'Zambia')).toBeInViewport();
+    await page.getByRole('searchbox').fill('');
+    await expect(heading(page, 'England')).toBeInViewport();
+});
+
 test('a result’s date stays whole when the browser enlarges text', async ({ page, sampleBackend }) => {
     await openApp(page, sampleBackend, '/competition/eng.1');
     await choose(page, 'Results');

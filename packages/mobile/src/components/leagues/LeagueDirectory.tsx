@@ -1,6 +1,6 @@
 import type { ListedLeague } from '@football-filter/shared';
 import type { FlashListProps } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CountryGroup } from '@/i18n/groupByCountry';
@@ -22,6 +22,10 @@ interface LeagueDirectoryProps extends ListParts {
         teams: readonly FoundTeam[];
     };
 }
+
+/** A pin adds a row further up, which must not move the one under the finger. */
+const HOLD_ROWS = { disabled: false };
+const LET_ROWS_MOVE = { disabled: true };
 
 const keyOf = ({ id }: DirectoryLine): string => id;
 const typeOf = ({ type }: DirectoryLine): string => type;
@@ -56,6 +60,9 @@ export function LeagueDirectory({ countries, browsing, ...list }: LeagueDirector
         ];
     }, [countries, browsing, t]);
 
+    const search = browsing?.search ?? '';
+    // Held at once, a cleared search would stay at the league that it had found.
+    const searchBefore = useDeferredValue(search);
     const downloadOnly = !browsing;
     const renderLine = useCallback(
         ({ item: line }: { item: DirectoryLine }) => (
@@ -69,12 +76,13 @@ export function LeagueDirectory({ countries, browsing, ...list }: LeagueDirector
     );
     return (
         <FoundList
-            search={browsing?.search ?? ''}
+            search={search}
             {...list}
             data={lines}
             renderItem={renderLine}
             keyExtractor={keyOf}
             getItemType={typeOf}
+            maintainVisibleContentPosition={search || searchBefore ? LET_ROWS_MOVE : HOLD_ROWS}
             refreshing={false}
             tabIndex={0}
             contentContainerStyle={styles.list}

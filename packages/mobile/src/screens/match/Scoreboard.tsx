@@ -26,9 +26,11 @@ function TeamLine({ id, name, goals }: { id?: string; name: string; goals?: numb
             <Text variant="titleLarge" {...MODEST_SCALE} style={styles.team}>
                 {name}
             </Text>
-            <Text variant="titleLarge" {...MODEST_SCALE} style={styles.goals}>
-                {goals}
-            </Text>
+            {goals !== undefined && (
+                <Text variant="titleLarge" {...MODEST_SCALE} style={styles.goals}>
+                    {goals}
+                </Text>
+            )}
         </Tappable>
     );
 }
