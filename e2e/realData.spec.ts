@@ -176,19 +176,19 @@ test('an analyst’s folder of 200 leagues syncs by itself, and a corners proof 
     test.slow();
     const imports = [path.join(DATA, 'analyst'), '--timezone', 'America/Sao_Paulo'];
     const backend = await ownBackend({ imports, time: '2026-06-20T12:00:00Z' });
-    const fixture = { leagueId: 'ke.1', season: '2025/26', home: 'KCB', away: 'Bidco United', kickoff: '2026-06-21T12:00:00Z' };
+    const fixture = { leagueId: 'jm.1', season: '2025/26', home: 'Cavalier', away: 'Waterhouse', kickoff: '2026-06-21T12:00:00Z' };
     await backend.feed({ matches: [{ ...fixture, status: 'scheduled' }] });
 
     await openApp(page, backend);
     await expect(page.getByText(/^(2\d\d) of \1 leagues downloaded/)).toBeVisible({ timeout: 120_000 });
     await finishFirstRun(page);
     await runCriteria(page, [averageOf('totalCorners', 'home', 1)]);
-    await page.getByRole('searchbox').fill('kcb vs bidco');
-    await button(page, /^KCB vs Bidco/).click();
+    await page.getByRole('searchbox').fill('cavalier vs waterhouse');
+    await button(page, /^Cavalier vs Waterhouse/).click();
 
-    const file = await readFile(path.join(DATA, 'analyst/by-file-name/KENYA_KENYAN_PREMIER_LEAGUE_all.csv'), 'utf8');
+    const file = await readFile(path.join(DATA, 'analyst/by-file-name/JAMAICA_JAMAICA_NATIONAL_PREMIER_LEAGUE_all.csv'), 'utf8');
     const expected = csvRows(file)
-        .filter(({ HomeTeam }) => HomeTeam === 'KCB')
+        .filter(({ HomeTeam }) => HomeTeam === 'Cavalier')
         .sort((a, b) => b.Date.localeCompare(a.Date))
         .slice(0, 5)
         .map(({ AwayTeam, HC, AC }) => ({ opponent: AwayTeam, value: String(Number(HC) + Number(AC)) }));

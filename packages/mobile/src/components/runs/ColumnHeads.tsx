@@ -7,6 +7,15 @@ import { regular, space, strong, TOUCH_TARGET, useAppTheme } from '@/styles';
 import { fillColor, lineColor, Tappable, Text } from '../common';
 import type { RowLayout, ValueColumn } from './useRowLayout';
 
+/** Of a letter in a column's name. */
+const LETTER_WIDTH = 5.7;
+
+/** Shortens each word that is wider than its column, which would otherwise break anywhere: "Unbeat. streak". */
+function fitWords(name: string, width: number): string {
+    const most = Math.floor(width / LETTER_WIDTH);
+    return name.replace(/[^\s-]+/g, (word) => (word.length > most ? `${word.slice(0, most - 1)}.` : word));
+}
+
 interface ColumnHeadsProps {
     criteria: readonly Criterion[];
     layout: RowLayout;
@@ -31,7 +40,7 @@ export function ColumnHeads({ criteria, layout, leading, trailing, sortedBy, onS
         const words = (
             <Text numberOfLines={4} color={isSorted ? colors.onSurface : colors.onSurfaceVariant} style={styles.name}>
                 {numbers[0] !== '' && <Text color={colors.primary} style={styles.numbers}>{`${numbers.join(' · ')}\n`}</Text>}
-                {name}
+                {fitWords(name, width / layout.fontScale)}
             </Text>
         );
         const style = [styles.head, layout.columns?.length === 1 && styles.alone, { width }];

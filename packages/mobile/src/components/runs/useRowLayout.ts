@@ -8,8 +8,9 @@ import { isPercentage } from '@/i18n/measureUnits';
 import { COLUMN_WIDTH, LARGE_TEXT, space, TOUCH_TARGET } from '@/styles';
 import { groupCriteria } from './criterionGroups';
 
-/** Of a letter or digit in the clock's small type. */
-const LETTER_WIDTH = 6.4;
+/** Of a letter or digit in a row's day, and in its time. */
+const DAY_LETTER = 6.4;
+const TIME_LETTER = 7.2;
 const CLOCK_GAP = 10;
 /** Room for "10.40", and for "66.67%" or "120/380". */
 const NARROW_COLUMN = TOUCH_TARGET;
@@ -48,7 +49,8 @@ const NO_COLUMNS: Columns = { columns: null, columnsBelow: false, smallNames: fa
 function clockWidthOf(formats: Formats): number {
     const weekdays = Array.from({ length: 7 }, (_, day) => formats.shortDay(dateOf(20 + day)));
     const times = [10 * HOUR, 16 * HOUR, 22 * HOUR].map((time) => formats.time(time));
-    return Math.ceil(LETTER_WIDTH * Math.max(...[...weekdays, ...times].map(({ length }) => length))) + CLOCK_GAP;
+    const widths = [...weekdays.map(({ length }) => length * DAY_LETTER), ...times.map(({ length }) => length * TIME_LETTER)];
+    return Math.ceil(Math.max(...widths)) + CLOCK_GAP;
 }
 
 /** `room` is the width between the page's margin and the stars. */

@@ -1,4 +1,4 @@
-import { isInPlay, type Criterion, type Proof, type TeamSide } from '@football-filter/shared';
+import { isInPlay, type Criterion, type Proof, type FixtureSide } from '@football-filter/shared';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fillColor, Icon, MutedText, Panel, Tappable, Text } from '@/components/common';
@@ -52,7 +52,7 @@ export function FixtureVerdict({ criteria, proof, words }: FixtureVerdictProps):
         .filter(Boolean)
         .join('\n');
 
-    function team(side: TeamSide): ReactElement {
+    function team(side: FixtureSide): ReactElement {
         const id = match[`${side}Id`];
         return (
             <Tappable

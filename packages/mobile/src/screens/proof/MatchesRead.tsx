@@ -1,7 +1,7 @@
 import { scopeOf } from '@football-filter/shared';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ActionButton, lineColor, MAX_CELL_SCALE, MutedText } from '@/components/common';
+import { ActionButton, lineColor, MAX_CELL_SCALE, MutedText, useIsCramped } from '@/components/common';
 import { LARGE_TEXT, space, useAppTheme } from '@/styles';
 import { historyLines, keyOfLine } from './historyLines';
 import { HistoryRow, SCORE_WIDTH, UnresolvedRow, VALUE_WIDTH } from './HistoryRow';
@@ -11,6 +11,8 @@ import { isOfATeam, type PartProps } from './proofWords';
 const FIRST_OF_SEASON = 8;
 const MOST_SHOWN_WHOLE = 12;
 const MORE_AT_ONCE = 30;
+/** On a small phone, the narrow columns shrink to this share, for the sake of the names. */
+const SQUEEZE = 0.85;
 
 /** Every match that was looked at, newest first. */
 export function MatchesRead({ label, ...props }: PartProps & { label: string }): ReactElement | null {
@@ -18,14 +20,15 @@ export function MatchesRead({ label, ...props }: PartProps & { label: string }):
     const { t } = words;
     const theme = useAppTheme();
     const { fontScale } = useWindowDimensions();
+    const cramped = useIsCramped();
     const [most, setMost] = useState(FIRST_OF_SEASON);
     const lines = historyLines(part);
     if (lines.length === 0) return null;
 
     const shown = scopeOf(criterion) !== 'season' || lines.length <= MOST_SHOWN_WHOLE ? lines : lines.slice(0, most);
     const left = lines.length - shown.length;
-    const scale = Math.min(fontScale, MAX_CELL_SCALE);
     const large = fontScale > LARGE_TEXT;
+    const scale = Math.min(fontScale, MAX_CELL_SCALE) * (cramped && !large ? SQUEEZE : 1);
     const heading = (text: string, width?: number): ReactElement => (
         <MutedText
             role="columnheader"

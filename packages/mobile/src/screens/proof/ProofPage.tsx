@@ -8,11 +8,14 @@ import { NewerAnswerOffer } from '@/components/runs/NewerAnswerOffer';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
 import { useAppSelector } from '@/state/hooks';
 import { selectProofOrder } from '@/state/results';
-import { centredColumn, space } from '@/styles';
+import { centredColumn, space, TOUCH_TARGET } from '@/styles';
 import { FixtureVerdict } from './FixtureVerdict';
 import { ProofCards } from './ProofCards';
 import { ProofStepper, STEPPER_HEIGHT } from './ProofStepper';
 import { useProofWords } from './proofWords';
+
+/** The offer of newer data floats over the foot of the page, and must not hide the disclaimer for good. */
+const ROOM_FOR_OFFER = TOUCH_TARGET + space.section;
 
 interface ProofPageProps {
     run: FrozenRun;
@@ -54,7 +57,7 @@ export function ProofPage({ run, matchId, ofOpenedRun }: ProofPageProps): ReactE
             <ScrollView
                 ref={page}
                 tabIndex={0}
-                contentContainerStyle={[styles.page, { paddingBottom: space.section + (place < 0 ? bottom : 0) }]}
+                contentContainerStyle={[styles.page, { paddingBottom: ROOM_FOR_OFFER + (place < 0 ? bottom : 0) }]}
             >
                 {proof ? (
                     <>

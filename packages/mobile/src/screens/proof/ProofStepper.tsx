@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fillColor, Icon, lineColor, MutedText, Tappable, Text } from '@/components/common';
-import { centredColumn, MODEST_SCALE, space, tabular, useAppTheme } from '@/styles';
+import { centredColumn, LARGE_TEXT, MODEST_SCALE, space, tabular, useAppTheme } from '@/styles';
 import type { ProofWords } from './proofWords';
 
 export const STEPPER_HEIGHT = 48;
@@ -17,6 +17,7 @@ interface ProofStepperProps {
 /** Leads through the fixtures of the list that the proof was opened from, in that list's order. */
 export function ProofStepper({ order, place, words: { t, formats }, onStep }: ProofStepperProps): ReactElement {
     const { colors } = useAppTheme();
+    const hasRoomForWords = useWindowDimensions().fontScale <= LARGE_TEXT;
     const { bottom } = useSafeAreaInsets();
 
     function step(direction: 'previous' | 'next'): ReactElement {
@@ -32,9 +33,11 @@ export function ProofStepper({ order, place, words: { t, formats }, onStep }: Pr
                 style={[styles.step, isNext && styles.reversed]}
             >
                 <Icon source={isNext ? 'chevron-right' : 'chevron-left'} size={24} color={color} />
-                <Text variant="labelLarge" color={color} numberOfLines={1} {...MODEST_SCALE} style={styles.label}>
-                    {t(`proof.step.${direction}`)}
-                </Text>
+                {hasRoomForWords && (
+                    <Text variant="labelLarge" color={color} style={styles.label}>
+                        {t(`proof.step.${direction}`)}
+                    </Text>
+                )}
             </Tappable>
         );
     }

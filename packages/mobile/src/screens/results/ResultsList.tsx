@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, FoundList, SearchField } from '@/components/common';
+import { ActionButton, FoundList, SearchField, useIsCramped } from '@/components/common';
 import { DayHeading } from '@/components/runs/DayHeading';
 import { FixtureRow } from '@/components/runs/FixtureRow';
 import { HEADS_ITEM, keyOfItem, STICKY_HEADS, typeOfItem } from '@/components/runs/listItems';
@@ -32,6 +32,7 @@ export const ResultsList = memo(function ResultsList({ run }: { run: FrozenRun }
     const { filter, index, at } = run;
     const padding = useListPadding();
     const firstRows = useFirstRows(CONTROLS_HEIGHT, ROW_HEIGHT);
+    const cramped = useIsCramped();
     const edit = useEditAction(filter);
     const refresh = useRefresh();
 
@@ -72,7 +73,7 @@ export const ResultsList = memo(function ResultsList({ run }: { run: FrozenRun }
                 )}
                 <ActionButton
                     mode="tonal"
-                    icon="history"
+                    icon={cramped ? undefined : 'history'}
                     label={t('lookBack.title')}
                     onPress={() => router.navigate('/look-back')}
                 />

@@ -2,13 +2,13 @@ import type { FilterRun } from '@football-filter/shared';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/common';
 import { LeagueGapsNote } from '@/components/runs/MissingLeaguesNote';
 import { RunHeadline } from '@/components/runs/RunHeadline';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
 import { useFormats } from '@/hooks/useFormats';
-import { TOUCH_TARGET, useAppTheme } from '@/styles';
+import { space, TOUCH_TARGET, useAppTheme } from '@/styles';
 
 interface RunSummaryProps {
     run: FrozenRun;
@@ -47,12 +47,13 @@ export const RunSummary = memo(function RunSummary({ run, outcome, newCount }: R
                 criteria={run.filter.criteria}
                 aside={misses}
             />
-            <LeagueGapsNote gaps={run.gaps} />
+            {run.gaps && (<View style={styles.note}><LeagueGapsNote gaps={run.gaps} /></View>)}
         </>
     );
 });
 
 const styles = StyleSheet.create({
     misses: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET, marginLeft: 'auto', marginRight: -6 },
+    note: { paddingBottom: space.xs },
     missesLabel: { flexShrink: 1, textAlign: 'right' },
 });
