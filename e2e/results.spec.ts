@@ -4,6 +4,7 @@ import { MINUTE } from '@football-filter/shared';
 import type { Page, TestInfo } from '@playwright/test';
 import { expect, openApp, PHONE, test, type Backend, type BackendOptions } from './support';
 import { accessibilityFaults } from './support/accessibility';
+import { homeWins, nextMatches } from './support/matches';
 import {
     averageOf,
     button,
@@ -72,17 +73,8 @@ test('acceptance checks 1 and 2, in each sort order: full and short history', as
 
 test('acceptance check 8, in each sort order: a live refresh moves and resizes no row', async ({ page, ownBackend }) => {
     const backend = await ownBackend({ imports: [] });
-    const match = (home: string, away: string, kickoff: string, state: object) => ({
-        ...{ leagueId: 'eng.1', season: '2026/27', home, away, kickoff },
-        ...state,
-    });
-    const won = { status: 'finished', homeGoals: 1, awayGoals: 0 };
-    const feed = (state: object) =>
-        backend.feed({ matches: RIVERS.map((host) => match(host, `${host} Rival of a Rather Long Name`, backend.time, state)) });
-    const history = RIVERS.flatMap((host) =>
-        [10, 13, 16, 19, 22].map((day) => match(host, `${host} Guest ${day}`, `2026-12-${day}T15:00:00Z`, won))
-    );
-    await backend.feed({ matches: history });
+    const feed = (state: object) => backend.feed({ matches: nextMatches(RIVERS, backend.time, state) });
+    await backend.feed({ matches: homeWins(RIVERS) });
     await feed({ status: 'scheduled' });
     await openApp(page, backend);
     await runHomeWins(page, 3);
