@@ -47,7 +47,11 @@ export const RunSummary = memo(function RunSummary({ run, outcome, newCount }: R
                 criteria={run.filter.criteria}
                 aside={misses}
             />
-            {run.gaps && (<View style={styles.note}><LeagueGapsNote gaps={run.gaps} /></View>)}
+            {run.gaps && (
+                <View style={styles.note}>
+                    <LeagueGapsNote gaps={run.gaps} />
+                </View>
+            )}
         </>
     );
 });
