@@ -45,7 +45,9 @@ export function createImportService(ingest: IngestService, clock: Clock): Import
         if (earlier) return { path: file, state: 'unchanged', report: asUnchanged(earlier) };
 
         try {
-            return { ...version, batch: readBatch({ path: file, bytes }, options, clock(), leagues) };
+            const batch = readBatch({ path: file, bytes }, options, clock(), leagues);
+            // A record that was built field by field takes five times the memory of its copy, and all of them are held.
+            return { ...version, batch: { ...batch, matches: batch.matches.map((match) => ({ ...match })) } };
         } catch (error) {
             return refusal(file, error as Error);
         }

@@ -65,6 +65,13 @@ describe('one match', () => {
         expect(await lines()).toEqual([`${FIXTURE} 2-1 (2-0)`]);
     });
 
+    it('is not doubled by a source that gives it another of the league’s teams as the opponent', async () => {
+        const others = ['2025-08-02 Birch v Cedar 0-1', '2025-08-09 Cedar v Alder 0-2', '2025-08-23 Birch v Alder 3-3'];
+        await store('csv', [...others, `${FIXTURE} 2-1`]);
+        await store('openfootball', [...others, '2025-08-16 Cedar v Birch 2-1 (2-0)']);
+        expect(await lines()).toEqual([...others, `${FIXTURE} 2-1 (2-0)`].sort());
+    });
+
     it('follows its provider’s id to any date', async () => {
         const providerId = 'api-football:7';
         await storeBatch(ingest, batch('api-football', [match(FIXTURE, { providerId, playOff: true })]), '/august.json');

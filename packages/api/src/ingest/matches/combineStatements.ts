@@ -94,7 +94,7 @@ function addStatement(match: LeagueMatch, lead: Statement, other: Statement, ran
     }
     if (!isResult(match)) return [];
 
-    const figures: MatchFigures = other.home === lead.home ? record : withSidesSwapped(record);
+    const figures: MatchFigures = other.home === lead.away ? withSidesSwapped(record) : record;
     const conflicts = fillFigures(match, figures).map((figure) => {
         const kept = ranked.find((each) => each.record[figure.home] !== null);
         return conflict(describeFigure(match, figure), describeFigure(figures, figure), kept);

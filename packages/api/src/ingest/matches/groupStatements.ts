@@ -2,7 +2,7 @@ import { anyPair, groupBy } from '../../utils/collections';
 import { memoize } from '../../utils/memoize';
 import type { MatchRecord } from '../records';
 import { pairingKey } from '../sources/names';
-import { groupByDay, isResult, isSameDay, timeBetween } from './match';
+import { dayOf, groupByDay, isResult, isSameDay, timeBetween } from './match';
 import { coverageOf, hasMoved, showsRepeats } from './moves';
 import type { Statement } from './statement';
 
@@ -13,17 +13,29 @@ export function groupStatements(statements: Statement[]): Statement[][] {
     // A provider's id outranks names and dates, so its statements go wherever the highest of them goes.
     const identified = [...groupBy(statements, (statement) => statement.record.providerId ?? statement).values()];
     const isMoved = movedMatchTest(statements);
+    const pairings = groupBy(identified, ([{ home, away }]) => (home < away ? home + away : away + home));
 
-    return [...groupBy(identified, ([{ home, away }]) => (home < away ? home + away : away + home)).values()].flatMap(
-        (meetings) => {
-            const byDay = [...groupBy(meetings, ([{ leagueId, home }]) => leagueId + home).values()]
-                .flatMap((hosted) => groupByDay(hosted, ([{ record }]) => record))
-                .map((sets) => sets.flat());
-            if (byDay.every((set) => set.every(({ source }) => source === byDay[0][0].source))) return byDay;
-            const matches = joinClosest(joinClosest(byDay, isOnOneDay), isMoved);
-            return matches.map((set) => set.sort((one, other) => one.source.rank - other.source.rank));
-        }
+    const matches = [...pairings.values()].flatMap((meetings) => {
+        const byDay = [...groupBy(meetings, ([{ leagueId, home }]) => leagueId + home).values()]
+            .flatMap((hosted) => groupByDay(hosted, ([{ record }]) => record))
+            .map((sets) => sets.flat());
+        const hasOneSource = byDay.every((set) => set.every(({ source }) => source === byDay[0][0].source));
+        return hasOneSource ? byDay : joinClosest(joinClosest(byDay, isOnOneDay), isMoved);
+    });
+    return joinSameResults(joinSameResults(matches, 'home'), 'away').map((set) =>
+        set.sort((one, other) => one.source.rank - other.source.rank)
     );
+}
+
+/** A source that has one name for two clubs gives a match the wrong opponent. The team, the day and the score still tell which it is. */
+function joinSameResults(sets: Statement[][], side: 'home' | 'away'): Statement[][] {
+    const alike = groupBy(sets, (set) => {
+        const [{ leagueId, record, [side]: team }] = set;
+        return isResult(record) && record.homeGoals !== null
+            ? `${leagueId} ${team} ${dayOf(record)} ${record.homeGoals} ${record.awayGoals}`
+            : set;
+    });
+    return [...alike.values()].flatMap((results) => (results.length > 1 ? joinClosest(results, () => true) : results));
 }
 
 /** Sources differ on who is at home on neutral ground, and on whether play-offs are a competition of their own. */

@@ -8,10 +8,9 @@ const { app, services } = createTestApp({ database: sharedTestDatabase() });
 const idsUpTo = (count: number) => Array.from({ length: count }, (_, number) => `match-${number}`).join();
 
 it('gives the state of each known match once, in the order asked', async () => {
-    const { matchIds } = await services.ingest.store(
-        batchOf([matchOn('2026-03-14', 'Ash 1-0 Birch', { status: 'live', minute: 37 }), matchOn('2026-03-15', 'Cedar v Elm')])
-    );
-    const [live, coming] = matchIds;
+    const matches = [matchOn('2026-03-14', 'Ash 1-0 Birch', { status: 'live', minute: 37 }), matchOn('2026-03-15', 'Cedar v Elm')];
+    const { ids } = await services.ingest.takeFeedCall(batchOf(matches, { kind: 'feed' }), { everyMatch: true });
+    const [live, coming] = [ids.get(1), ids.get(2)];
 
     await request(app)
         .get('/live')
