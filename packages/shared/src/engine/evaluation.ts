@@ -44,18 +44,15 @@ export class Evaluation {
         return criteria.reduce((remaining, criterion) => this.passing(criterion, remaining, candidates), candidates);
     }
 
-    /** The same as items, given one for each position. Where the last criterion has one part, judging it and picking them is one pass. */
+    /** The same as items, given one for each position. A last criterion of one part is judged in the pass that picks them. */
     matchingItems<Item>(criteria: readonly Criterion[], candidates: Positions, items: Item[]): Item[] {
         const last = criteria[criteria.length - 1];
-        if (!last || readsTwoTeams(last.subject) || !isValidCriterion(last))
-            return itemsAt(this.matching(criteria, candidates), items);
+        const hasOnePart = last && !readsTwoTeams(last.subject) && isValidCriterion(last);
+        if (!hasOnePart) return itemsAt(this.matching(criteria, candidates), items);
+
         const remaining = this.matching(criteria.slice(0, -1), candidates);
-        return itemsWithin(
-            remaining,
-            this.valuesOfValid(last, remaining, candidates),
-            rangeOf(last.comparator, last.threshold),
-            items
-        );
+        const values = this.valuesOfValid(last, remaining, candidates);
+        return itemsWithin(remaining, values, rangeOf(last.comparator, last.threshold), items);
     }
 
     /** The numbers that are compared with the threshold, by position, filled in at these positions at least. */
@@ -76,8 +73,9 @@ export class Evaluation {
         if (joinsTwoTeams(subject)) return within(positions, this.valuesOfValid(criterion, positions, candidates), least, most);
 
         const parts = partsOf(criterion);
-        if (subject !== 'either')
+        if (subject !== 'either') {
             return parts.reduce((left, part) => within(left, this.valuesOfPart(part, left, candidates), least, most), positions);
+        }
         const [home, away] = parts.map((part) => this.valuesOfPart(part, positions, candidates));
         return eitherWithin(positions, home, away, least, most);
     }
@@ -114,10 +112,11 @@ export class Evaluation {
         const { fixtures } = this;
         const measure = findMeasure(part.criterion.measureKey)!;
         if (positions.length === 0) return;
-        if (measure.kind === 'table')
-            return readTableValues(part.subject as FixtureSide, measure, fixtures, this.tables, positions, values);
-
-        const seasonTotals = this.seasonTotals.get(scorerKeyOf(part.criterion), () => new Map());
-        readMatchValues(part, measure, fixtures, { histories: this.histories.of(part), seasonTotals }, positions, values);
+        if (measure.kind === 'table') {
+            readTableValues(part.subject as FixtureSide, measure, fixtures, this.tables, positions, values);
+        } else {
+            const seasonTotals = this.seasonTotals.get(scorerKeyOf(part.criterion), () => new Map());
+            readMatchValues(part, measure, fixtures, { histories: this.histories.of(part), seasonTotals }, positions, values);
+        }
     }
 }

@@ -24,7 +24,7 @@ function countBelow(positions: Positions, limit: number): number {
 }
 
 /** How much time is listed and sorted in one go, in minutes. */
-const STRETCH = DAY / MINUTE / 4;
+const LISTED_AT_ONCE = DAY / MINUTE / 4;
 
 /** The matches that a look-back found, listed from the newest only as far as they are asked for. */
 export class FoundMatches {
@@ -46,7 +46,7 @@ export class FoundMatches {
     }
 
     private listMore(): void {
-        const since = this.unlisted.reduce((newest, each) => Math.max(newest, newestOf(each)), 0) - STRETCH;
+        const since = this.unlisted.reduce((newest, each) => Math.max(newest, newestOf(each)), 0) - LISTED_AT_ONCE;
         const more: MatchSummary[] = [];
         this.unlisted.forEach((each) => {
             const { league, matches, positions, first } = each;

@@ -111,8 +111,10 @@ export interface ProofRow {
     figures: FigurePair[];
     /** `null` is "no data": the match was passed over. */
     value: number | null;
-    /** For a count or share, it was counted; for a streak, it is in the run; else it would pass if every match were like it,
-     * which is never said of a lead. */
+    /**
+     * For a count or share, it was counted; for a streak, it is in the run. Else the criterion would pass if every match
+     * were like it, which is never said of a lead.
+     */
     met: boolean;
     endedStreak: boolean;
 }
@@ -171,7 +173,7 @@ export interface OutcomeTally extends Record<Outcome, Average | null> {
 export interface LookBack {
     /** The earliest kick-off that was looked at. */
     since: number;
-    /** The newest `count` of those that the filter would have found, newest first. There can be tens of thousands, so each is made when first asked for. */
+    /** The newest of those that the filter would have found, newest first. There can be thousands, so each is made when asked for. */
     latest(count: number): MatchSummary[];
     found: OutcomeTally;
     /** Every candidate. */

@@ -1,4 +1,4 @@
-import { hasMatchCondition, isStreakWithinWindow, modeOf, satisfies, joinsTwoTeams, type Criterion } from '../../filters';
+import { hasMatchCondition, isStreakWithinWindow, modeOf, satisfies, type Criterion } from '../../filters';
 import { FIGURES, MINUTE, type MatchSummary, type StoredLeague } from '../../football';
 import type { MatchMeasure } from '../../measures';
 import type { Fixture } from '../fixtureColumns';
@@ -68,7 +68,7 @@ function figuresBehind({ league, side }: ExaminedMatch, { needs }: MatchMeasure)
 
 /** Whether the criterion would pass if every match were like this one. A lead has no such thing. */
 function wouldPass(value: number, { subject, aggregation, comparator, threshold }: Criterion, matches: number): boolean {
-    if (joinsTwoTeams(subject) && subject !== 'combined' && subject !== 'mean') return false;
+    if (subject === 'homeLead' || subject === 'awayLead') return false;
     const times = (aggregation === 'sum' ? matches : 1) * (subject === 'combined' ? 2 : 1);
     return satisfies(Math.round(100 * value * times) / 100, comparator, threshold);
 }

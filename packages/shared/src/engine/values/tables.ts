@@ -8,7 +8,7 @@ import type { Fixture, FixtureColumns } from '../fixtureColumns';
 import type { Membership } from '../histories/participants';
 import { before, storedHistory } from '../histories/segments';
 
-export const NOBODY = -1;
+const NOBODY = -1;
 
 /** A league's tables at some time. */
 export interface Tables {
