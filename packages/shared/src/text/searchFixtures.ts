@@ -1,9 +1,11 @@
 import { foldText } from './fold';
 import { searchableText, testFor, type Search } from './search';
 
+/** Each list is folded only once, so give the same one for the same team or league. */
 export interface FixtureNames {
-    home: string;
-    away: string;
+    /** Every spelling of the team. */
+    home: readonly string[];
+    away: readonly string[];
     /** Whatever else finds it, such as its league and country. */
     others: readonly string[];
 }
@@ -11,17 +13,14 @@ export interface FixtureNames {
 /** Between two teams, in each language. At the end it is a query still being typed. */
 const VERSUS = / (?:vs?\.?|x|[-–—]|versus|gegen|contra|contre)(?: |$)/;
 
-function remembered<Value>(compute: (key: string) => Value): (key: string) => Value {
-    const values = new Map<string, Value>();
-    return (key) => {
-        if (!values.has(key)) values.set(key, compute(key));
-        return values.get(key)!;
-    };
-}
-
 /** Gives a search of fixtures by team, league or "A vs B", either way round. They keep their order. */
 export function searchFixtures<Item>(items: readonly Item[], namesOf: (item: Item) => FixtureNames): Search<Item> {
-    const textOf = remembered((name) => searchableText([name]));
+    const textsOfLists = new Map<readonly string[], string>();
+    function textOf(names: readonly string[]): string {
+        const text = textsOfLists.get(names) ?? searchableText(names);
+        textsOfLists.set(names, text);
+        return text;
+    }
     let texts: Record<'home' | 'away' | 'all', string>[] | undefined;
 
     return (typed) => {
@@ -30,7 +29,7 @@ export function searchFixtures<Item>(items: readonly Item[], namesOf: (item: Ite
         const folded = (texts ??= items.map(namesOf).map(({ home, away, others }) => ({
             home: textOf(home),
             away: textOf(away),
-            all: [home, away, ...others].map(textOf).join(''),
+            all: textOf(home) + textOf(away) + textOf(others),
         })));
         const isOne = testFor(one);
         if (!other) return items.filter((_item, at) => isOne(folded[at].all));

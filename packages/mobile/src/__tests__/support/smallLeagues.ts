@@ -44,6 +44,7 @@ export const austria = () =>
         id: 'at.1',
         name: 'Bundesliga',
         countryCode: 'AT',
+        spellings: { Mürz: ['Styrian Lions'] },
         matches: [
             ...hosted('Mürz', [WIN, DEFEAT, WIN, DEFEAT, WIN]),
             { id: 'murz', home: 'Mürz', away: 'Enns', kickoff: '2027-01-07T18:00:00Z' },

@@ -30,7 +30,7 @@ export const MissesList = memo(function MissesList({ run }: { run: FrozenRun }):
     const refresh = useRefresh();
 
     const misses = useMemo(() => run.index.misses(run.filter, run.at).map(({ match }) => match), [run]);
-    const find = useMemo(() => searchMatches(misses, (match) => match, formats), [misses, formats]);
+    const find = useMemo(() => searchMatches(misses, (match) => match, run.index, formats), [formats, misses, run.index]);
     const found = useMemo(() => find(search), [find, search]);
     const context = useRowContext(run, { kind: 'misses', shown: found, withDay: true, withLeague: true });
     const renderItem = useCallback(({ item }: { item: MatchSummary }) => <FixtureRow match={item} context={context} />, [context]);
@@ -55,7 +55,7 @@ export const MissesList = memo(function MissesList({ run }: { run: FrozenRun }):
     return (
         <>
             <ScreenTitle title={t('results.misses.title', { total: formats.number(misses.length) })} />
-            <View style={styles.search}>
+            <View onFocus={() => void find('a')} style={styles.search}>
                 <SearchField label={t('results.search')} value={search} onChange={setSearch} />
             </View>
             <FoundList

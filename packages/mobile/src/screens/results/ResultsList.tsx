@@ -67,7 +67,7 @@ export const ResultsList = memo(function ResultsList({ run }: { run: FrozenRun }
             <RunSummary run={run} outcome={outcome} newCount={newCount} />
             <View style={styles.tools}>
                 {hasMatches && (
-                    <View style={styles.search}>
+                    <View onFocus={view.prepareSearch} style={styles.search}>
                         <SearchField label={t('results.search')} value={search} onChange={(text) => change({ search: text })} />
                     </View>
                 )}

@@ -25,6 +25,8 @@ export interface DayCount {
 
 export interface ResultsView extends ViewChoices {
     change(changes: Partial<ViewChoices>): void;
+    /** Reads the names, which the first letter typed would otherwise wait for. */
+    prepareSearch(): void;
     /** Every day that the run has a match on, with how many of them the search finds. */
     days: DayCount[];
     items: ResultItem[];
@@ -45,7 +47,7 @@ export function useResultsView(run: FrozenRun, { matches }: FilterRun): ResultsV
     const { search, sort, folded } = choices;
 
     const all = useMemo(() => inLeagueOrder(toMatchItems(matches, formats), places), [formats, matches, places]);
-    const find = useMemo(() => searchMatches(all, ({ match }) => match, formats), [all, formats]);
+    const find = useMemo(() => searchMatches(all, ({ match }) => match, run.index, formats), [all, formats, run.index]);
     const found = useMemo(() => find(search), [find, search]);
     const valuesOf = useMemo(() => lazyValues(run), [run]);
 
@@ -65,5 +67,5 @@ export function useResultsView(run: FrozenRun, { matches }: FilterRun): ResultsV
     const shown = useMemo(() => items.filter((item) => item.type === 'match').map(({ match }) => match), [items]);
     const [change] = useState(() => (changes: Partial<ViewChoices>) => setChoices((before) => ({ ...before, ...changes })));
 
-    return { ...choices, day, change, days, items, shown };
+    return { ...choices, day, change, prepareSearch: () => void find('a'), days, items, shown };
 }

@@ -45,7 +45,7 @@ describe('fixtures', () => {
         { home: 'Arsenal', away: 'Chelsea', others: ['FA Cup', 'England'] },
         { home: 'Arsenal Sarandí', away: 'Boca', others: ['Liga', 'Argentina'] },
     ];
-    const find = searchFixtures(fixtures, (names) => names);
+    const find = searchFixtures(fixtures, ({ home, away, others }) => ({ home: [home], away: [away], others }));
 
     test.each([
         ['', [0, 1, 2]],

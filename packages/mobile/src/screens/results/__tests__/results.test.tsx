@@ -305,7 +305,7 @@ describe('Did not match', () => {
             expect.stringMatching(/^Brent.*Only 2 matches available$/),
         ]);
 
-        await search('murz vs enns');
+        await search('styrian vs enns');
         expect(hosts()).toEqual(['Mürz']);
     });
 });
