@@ -75,7 +75,7 @@ export function scorerOf(measure: MatchMeasure, counted?: Counted): MatchScorer 
     const scorelines = needsOnlyScore ? tablesOf(measure, counted) : null;
     const totalOf = scorelines
         ? overScorelines(scorelines, scoreOf)
-        : overFigures(scoreOf, [...new Set(placesOf(measure).map((place) => place >> 1))]);
+        : overFigures(scoreOf, placesOf(measure), measure.ofWholeMatch);
     return { figures: figureSetOf(measure.needs), valueOf, scoreOf, totalOf, scorelines };
 }
 

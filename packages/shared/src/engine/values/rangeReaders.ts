@@ -21,6 +21,35 @@ export type ScoreOf = (league: StoredLeague, side: number) => number;
 
 const BIAS = 2 ** 13;
 
+/** For a score that is the same for both sides, so that the pair of figures is all of its key. */
+function overWholeMatch(scoreOf: ScoreOf, figure: number): RangeReader {
+    const known = new Int32Array(2 ** 13);
+    return (league, { sides }, from, to) => {
+        const pairs = league.figurePairs[figure] || league.pairsOf(figure);
+        const scores = known;
+        let total = (from - to) * BIAS;
+        for (let at = from; at < to; at++) {
+            total += scores[pairs[sides[at] >> 1]] || (scores[pairs[sides[at] >> 1]] = scoreOf(league, sides[at]) + BIAS);
+        }
+        return total;
+    };
+}
+
+/** For a score that needs only the side's own value of a figure. */
+function overOwnFigure(scoreOf: ScoreOf, figure: number): RangeReader {
+    const known = new Int32Array(MAX_FIGURE + 1);
+    let latest: StoredLeague | undefined;
+    let latestValues: ArrayLike<number>;
+    return (league, { sides }, from, to) => {
+        const values = league === latest ? latestValues : (latestValues = (latest = league).sidesOf(figure));
+        const scores = known;
+        let total = (from - to) * BIAS;
+        for (let at = from; at < to; at++)
+            total += scores[values[sides[at]]] || (scores[values[sides[at]]] = scoreOf(league, sides[at]) + BIAS);
+        return total;
+    };
+}
+
 function overOneFigure(scoreOf: ScoreOf, figure: number): RangeReader {
     const known = new Int32Array(2 ** 13 + 2 ** 11);
     return (league, { sides }, from, to) => {
@@ -39,7 +68,7 @@ function overOneFigure(scoreOf: ScoreOf, figure: number): RangeReader {
 /** Two pairs share a key of the same size as long as each figure fits four bits. A larger or missing one has these bits. */
 const OVERFLOW = 0xf0f0;
 
-function overTwoFigures(scoreOf: ScoreOf, one: number, other: number): RangeReader {
+function overTwoFigures(scoreOf: ScoreOf, one: number, other: number, ofWholeMatch: boolean): RangeReader {
     const known = new Int32Array(2 ** 15);
     return (league, { sides }, from, to) => {
         const { figurePairs } = league;
@@ -47,13 +76,14 @@ function overTwoFigures(scoreOf: ScoreOf, one: number, other: number): RangeRead
         const seconds = figurePairs[other] || league.pairsOf(other);
         const scores = known;
         const overflow = OVERFLOW;
+        const sideBit = ofWholeMatch ? 0 : 1;
         let total = (from - to) * BIAS;
         for (let at = from; at < to; at++) {
             const side = sides[at];
             const match = side >> 1;
             const first = firsts[match];
             const second = seconds[match];
-            const key = 2 * first + 32 * second + (side & 1);
+            const key = 2 * first + 32 * second + (side & sideBit);
             total +=
                 (first | second) & overflow
                     ? scoreOf(league, side) + BIAS
@@ -72,9 +102,12 @@ export function overEachMatch(scoreOf: ScoreOf): RangeReader {
     };
 }
 
-/** The quickest way to add up scores that depend on these of `FIGURES`. */
-export function overFigures(scoreOf: ScoreOf, figures: number[]): RangeReader {
+/** The quickest way to add up scores that depend on these places in `TEAM_FIGURES`. */
+export function overFigures(scoreOf: ScoreOf, places: number[], ofWholeMatch: boolean): RangeReader {
+    const figures = [...new Set(places.map((place) => place >> 1))];
     const [one, other] = figures;
     if (figures.length > 2 || figures.some((figure) => FIGURES[figure].most > MAX_FIGURE)) return overEachMatch(scoreOf);
-    return other === undefined ? overOneFigure(scoreOf, one) : overTwoFigures(scoreOf, one, other);
+    if (other !== undefined) return overTwoFigures(scoreOf, one, other, ofWholeMatch);
+    if (ofWholeMatch) return overWholeMatch(scoreOf, one);
+    return places.every((place) => place === 2 * one) ? overOwnFigure(scoreOf, one) : overOneFigure(scoreOf, one);
 }

@@ -1,6 +1,6 @@
 import type { StoredLeague } from '../../football';
 import { ODD_SCORELINE, SCORELINE_BITS, type SideList } from '../../football/sideLists';
-import { GAPLESS, NO_DATA, type RangeReader, type ScoreOf } from './rangeReaders';
+import { GAPLESS, gapsIn, NO_DATA, type RangeReader, type ScoreOf } from './rangeReaders';
 
 /** What each scoreline scores, and what each two in a row do. An odd scoreline counts as `NO_DATA`, and must be looked up. */
 export interface ScorelineTables {
@@ -36,10 +36,12 @@ function plus(scores: Int32Array, score: number): Int32Array {
 
 /** For a measure that needs only the score, which is read two matches at a time. */
 export function overScorelines({ ofOne, ofTwo }: ScorelineTables, scoreOf: ScoreOf): RangeReader {
-    function withOddOnes(league: StoredLeague, { sides, scorelines }: SideList, from: number, to: number): number {
-        let total = 0;
-        for (let at = from; at < to; at++)
-            total += scorelines[at] === ODD_SCORELINE ? scoreOf(league, sides[at]) : ofOne[scorelines[at]];
+    /** Puts the real score of each odd scoreline in a total in place of its `NO_DATA`. */
+    function withOddOnes(total: number, league: StoredLeague, { sides, scorelines }: SideList, from: number): number {
+        for (let left = gapsIn(total), at = from - 1; left > 0; left--) {
+            at = scorelines.indexOf(ODD_SCORELINE, at + 1);
+            total += scoreOf(league, sides[at]) - NO_DATA;
+        }
         return total;
     }
 
@@ -48,7 +50,7 @@ export function overScorelines({ ofOne, ofTwo }: ScorelineTables, scoreOf: Score
         const scores = ofTwo;
         let total = (from & 1 ? ofOne[list.scorelines[from]] : 0) + (to & 1 ? ofOne[list.scorelines[to - 1]] : 0);
         for (let pair = (from + 1) >> 1, end = to >> 1; pair < end; pair++) total += scores[pairs[pair]];
-        return total < GAPLESS ? total : withOddOnes(league, list, from, to);
+        return total < GAPLESS ? total : withOddOnes(total, league, list, from);
     };
 }
 

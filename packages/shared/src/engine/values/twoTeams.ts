@@ -9,13 +9,16 @@ export interface Join {
     right: FixtureSide;
 }
 
-// Values have at most two decimals, so their sum, in hundredths, is within a hair of a whole number.
-const inHundredths = (value: number): number => (value >= 0 ? (100 * value + 0.5) | 0 : value < 0 ? (100 * value - 0.5) | 0 : NaN);
+/** Values have at most two decimals, so their sum, in hundredths, is within a hair of a whole number. */
+function plus(left: number, right: number): number {
+    const hundredths = 100 * (left + right);
+    return hundredths >= 0 ? ((hundredths + 0.5) | 0) / 100 : hundredths < 0 ? ((hundredths - 0.5) | 0) / 100 : hundredths;
+}
 
 const OPERATIONS = {
-    plus: (left: number, right: number): number => inHundredths(left + right) / 100,
-    minus: (left: number, right: number): number => inHundredths(left - right) / 100,
-    meanWith: (left: number, right: number): number => roundedQuotient(inHundredths(left + right), 200),
+    plus,
+    minus: (left: number, right: number): number => plus(left, -right),
+    meanWith: (left: number, right: number): number => roundedQuotient(Math.round(100 * (left + right)), 200),
 };
 
 export const JOINS: Record<JoinedSubject, Join> = {
