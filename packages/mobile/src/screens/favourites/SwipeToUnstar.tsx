@@ -1,4 +1,4 @@
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -12,10 +12,13 @@ export function SwipeToUnstar({ onSwiped, children }: PropsWithChildren<{ onSwip
     const { t } = useTranslation();
     const { fill, text } = useAppTheme().tints.fail;
     const row = useRef<SwipeableMethods>(null);
+    const [isDragged, setIsDragged] = useState(false);
     return (
         <Swipeable
             ref={row}
             rightThreshold={SWIPE_DISTANCE}
+            onSwipeableOpenStartDrag={() => setIsDragged(true)}
+            onSwipeableClose={() => setIsDragged(false)}
             // The row is still there if the change could not be stored.
             onSwipeableOpen={() => void onSwiped().then(() => row.current?.close())}
             renderRightActions={() => (
@@ -27,11 +30,13 @@ export function SwipeToUnstar({ onSwiped, children }: PropsWithChildren<{ onSwip
                 </View>
             )}
         >
-            {children}
+            {/* A mouse ends a drag with a click, which would open the match. */}
+            <View style={isDragged && styles.untouchable}>{children}</View>
         </Swipeable>
     );
 }
 
 const styles = StyleSheet.create({
+    untouchable: { pointerEvents: 'none' },
     behind: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.s, padding: space.page },
 });
