@@ -8,11 +8,12 @@ const PAGES = {
     '/builder': [/^Measure: /, /^Leagues: /, /^Save$/],
     '/shared?f=damaged': [],
     '/misses': [],
+    '/look-back': [],
     '/starred': [],
     '/competitions': [],
     '/competition/eng.1': [],
     '/leaders': [/^Measure: /, /^League: /],
-    '/settings': [],
+    '/settings': [/^Change server/],
     '/profile': [],
 };
 
