@@ -141,7 +141,8 @@ test('a result corrected in a watched file is in the proof, once, after "Refresh
     const season = await readFile(path.join(DATA, 'football-data/updates/E0-2026-05.csv'), 'utf8');
     await mkdir(watch);
     await writeFile(copy, season);
-    const imports = ['2024-25', '2025-26', 'updates'].map((folder) => path.join(DATA, 'football-data', folder));
+    // The copy has later results than the imported file of that season, which makes it the source that wins.
+    const imports = ['2024-25', '2025-26'].map((folder) => path.join(DATA, 'football-data', folder));
     const backend = await ownBackend({ imports, watch, time: '2026-08-20T12:00:00Z' });
     const fixture = { leagueId: 'eng.1', season: '2026/27', home: 'Arsenal', away: 'Chelsea', kickoff: '2026-08-22T14:00:00Z' };
     await backend.feed({ matches: [{ ...fixture, status: 'scheduled' }] });
