@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { EXPO_CLI, inRoot, runNode } from './support.mjs';
+import { cutWebFonts } from './webFonts.mjs';
 
 const COMPRESSIBLE = /\.(js|html|ttf|wasm|webmanifest)$/;
 /** The highest quality saves a tenth more, and takes twenty times as long. */
@@ -41,6 +42,7 @@ async function addCompressedCopies(folder) {
 }
 
 export async function buildWeb(folder) {
+    await cutWebFonts();
     runNode([EXPO_CLI, 'export', '--platform', 'web', '--output-dir', folder], {
         cwd: inRoot('packages/mobile'),
         env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

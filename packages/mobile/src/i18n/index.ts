@@ -3,7 +3,8 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { withBareVerb } from './bareVerb';
-import { translations, type Translation } from './locales';
+import type { Language } from './languages';
+import { loadTranslation, translations, type Translation } from './locales';
 
 declare module 'i18next' {
     interface CustomTypeOptions {
@@ -30,3 +31,9 @@ void i18n.use(initReactI18next).init({
 });
 
 i18n.services.formatter?.add('bare', withBareVerb);
+
+/** Comes before anything is shown in that language. */
+export async function loadLanguage(language: Language): Promise<void> {
+    if (language in translations) return;
+    i18n.addResourceBundle(pluralLocale(language), 'translation', await loadTranslation(language));
+}

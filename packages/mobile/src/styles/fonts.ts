@@ -1,11 +1,5 @@
-import FontAwesome from '@expo/vector-icons/FontAwesome';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
-
-export const fontFiles = { Inter_400Regular, Inter_600SemiBold, ...FontAwesome.font, ...MaterialCommunityIcons.font };
 
 // Each weight is a family of its own. Asking for a weight as well would make Android fall back to the system font.
 export const regular = { fontFamily: 'Inter_400Regular', fontWeight: 'normal' } as const;

@@ -1,3 +1,4 @@
+export * from './fontFiles';
 export * from './fonts';
 export * from './layout';
 export * from './theme';

@@ -21,7 +21,8 @@ jest.mock('expo-notifications', () => require('./fakeNotifications').fakeNotific
 jest.mock('expo-secure-store', () => require('./fakeKeychain').fakeSecureStoreModule);
 // Only Metro has `require.context`.
 jest.mock('@/i18n/locales/files', () => ({
-    localeFiles: require('expo-router/build/testing-library/require-context-ponyfill').default(
+    laterFiles: {},
+    builtInFiles: require('expo-router/build/testing-library/require-context-ponyfill').default(
         `${__dirname}/../../i18n/locales`,
         true,
         /\.json$/

@@ -1,27 +1,31 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import { ICON_FAMILIES, ICON_GLYPHS, type IconSet } from '@/styles';
 import { textColor } from './colorStyles';
 
 interface IconProps {
-    /** The name of a Material Community icon. */
+    /** The icon's name. Write it whole: the web's fonts have only the icons that the code names. */
     source: string;
+    set?: IconSet;
     size: number;
     color: string;
     style?: StyleProp<TextStyle>;
 }
 
-const GLYPHS = MaterialCommunityIcons.getRawGlyphMap() as Record<string, number>;
-
 /** One glyph of the icon font, where Paper's icon is five components. It only decorates, so screen readers pass over it. */
-export function Icon({ source, size, color, style }: IconProps): ReactElement {
+export function Icon({ source, set = 'material', size, color, style }: IconProps): ReactElement {
+    const glyph = ICON_GLYPHS[set][source];
+    if (__DEV__ && !glyph) throw new Error(`The icon font has no ${source}.`);
     return (
-        <Text aria-hidden allowFontScaling={false} style={[styles.glyph, textColor(color), { fontSize: size }, style]}>
-            {String.fromCodePoint(GLYPHS[source] ?? GLYPHS.help)}
+        <Text aria-hidden allowFontScaling={false} style={[styles[set], textColor(color), { fontSize: size }, style]}>
+            {glyph ? String.fromCodePoint(glyph) : '?'}
         </Text>
     );
 }
 
+const GLYPH = { fontWeight: 'normal', userSelect: 'none' } as const;
+
 const styles = StyleSheet.create({
-    glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), fontWeight: 'normal', userSelect: 'none' },
+    material: { ...GLYPH, fontFamily: ICON_FAMILIES.material },
+    fontAwesome: { ...GLYPH, fontFamily: ICON_FAMILIES.fontAwesome },
 });

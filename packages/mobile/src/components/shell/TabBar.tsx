@@ -1,9 +1,9 @@
-import FontAwesome from '@expo/vector-icons/FontAwesome';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, strong, useAppTheme } from '@/styles';
+import { Icon } from '../common';
 
 // The web build shares an origin with the API, so no route may be named `leagues`, `favourites` or `account`.
 export const TABS = [
@@ -48,7 +48,7 @@ export function TabBar({ current, onChoose }: TabBarProps): ReactElement {
                         style={({ pressed }) => [styles.tab, pressed && { backgroundColor: tints.neutral.fill }]}
                     >
                         <View style={[styles.pill, selected && { backgroundColor: colors.outlineVariant }]}>
-                            <FontAwesome aria-hidden name={icon} size={22} color={color} />
+                            <Icon set="fontAwesome" source={icon} size={22} color={color} />
                         </View>
                         <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color }]}>
                             {label}

@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { ThemeProvider, type DefaultTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ComponentProps, type PropsWithChildren, type ReactElement } from 'react';
@@ -7,12 +6,10 @@ import { PaperProvider } from 'react-native-paper';
 import { useAppSelector } from '@/state/hooks';
 import { selectAppearance } from '@/state/preferences/preferencesSlice';
 import { dayTheme, nightTheme, regular, strong, type AppTheme } from '@/styles';
-
-type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+import { Icon } from '../common';
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
-    // Icons only ever decorate a labelled control, so screen readers pass over them.
-    icon: ({ name, size, color }) => <MaterialCommunityIcons aria-hidden name={name as IconName} size={size} color={color} />,
+    icon: ({ name, size, color }) => <Icon source={name} size={size} color={color!} />,
 };
 
 const SCHEMES = { system: 'unspecified', day: 'light', night: 'dark' } as const;

@@ -1,8 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text } from '@/components/common';
+import { Icon, Text } from '@/components/common';
 import { space, useAppTheme, type Tone } from '@/styles';
 
 interface NoticeStripProps {

@@ -1,5 +1,5 @@
 import type { Language } from '../languages';
-import { localeFiles } from './files';
+import { builtInFiles, laterFiles, type LocaleFiles } from './files';
 
 /** The English files give the keys their types. A test holds the other languages to the same keys. */
 export interface Translation {
@@ -23,10 +23,20 @@ export interface Translation {
     team: typeof import('./en/team.json');
 }
 
-/** `de/builder.json` is `translations.de.builder`. */
+/** The languages that are loaded. `de/builder.json` is `translations.de.builder`. */
 export const translations = {} as Record<Language, Translation>;
 
-for (const file of localeFiles.keys()) {
-    const [language, topic] = file.match(/\w+/g) as [Language, keyof Translation];
-    translations[language] = { ...translations[language], [topic]: localeFiles(file) };
+function addFiles(files: LocaleFiles): void {
+    for (const file of files.keys()) {
+        const [language, topic] = file.match(/\w+/g) as [Language, keyof Translation];
+        translations[language] = { ...translations[language], [topic]: files(file) };
+    }
+}
+
+addFiles(builtInFiles);
+
+export async function loadTranslation(language: Language): Promise<Translation> {
+    const later = await laterFiles[language]?.();
+    if (later) addFiles(later.default);
+    return translations[language];
 }

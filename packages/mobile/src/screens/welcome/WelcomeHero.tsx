@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
-import { MutedText, Panel, Text, ToneChip } from '@/components/common';
+import { Icon, MutedText, Panel, Text, ToneChip } from '@/components/common';
 import { centredColumn, radius, space, tabular, useAppTheme } from '@/styles';
 
 /** The scores of the pictured example, from the home team's side. */

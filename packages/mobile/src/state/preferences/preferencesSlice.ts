@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
-import { i18n } from '@/i18n';
+import { i18n, loadLanguage } from '@/i18n';
 import type { DeviceLocale } from '@/i18n/deviceLocale';
 import { createFormats } from '@/i18n/formats';
 import { LANGUAGES, supportedLanguage, type Language } from '@/i18n/languages';
@@ -34,8 +34,9 @@ export const preferencesSlice = createSlice({
 
 export const selectAppearance = (state: RootState): (typeof APPEARANCES)[number] => state.preferences.choices.theme ?? 'system';
 
-export const selectLanguage = ({ preferences }: RootState): Language =>
-    preferences.choices.language ?? supportedLanguage(preferences.device.languageTag);
+const languageOf = ({ choices, device }: PreferencesState): Language => choices.language ?? supportedLanguage(device.languageTag);
+
+export const selectLanguage = (state: RootState): Language => languageOf(state.preferences);
 
 export const selectRegion = (state: RootState): string | null => state.preferences.device.regionCode;
 
@@ -44,8 +45,9 @@ export const selectFormats = createSelector([selectLanguage, (state: RootState) 
 const applyPreferences =
     (change: Partial<PreferencesState>): AppThunk =>
     async (dispatch, getState) => {
+        const language = languageOf({ ...getState().preferences, ...change });
+        await loadLanguage(language);
         dispatch(preferencesSlice.actions.preferencesChanged(change));
-        const language = selectLanguage(getState());
         if (language !== i18n.language) await i18n.changeLanguage(language);
     };
 
@@ -63,7 +65,7 @@ export const followDevice = (): AppThunk<() => void> => (dispatch, getState, ser
         if (!shallowEqual(device, getState().preferences.device)) void dispatch(applyPreferences({ device }));
     });
 
-/** Applies at once, and rejects if the choice could not be stored. */
+/** Applies before it stores, and rejects if either fails. */
 export const choosePreference =
     (choice: Choices): AppThunk =>
     async (dispatch, getState) => {
