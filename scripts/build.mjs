@@ -3,7 +3,9 @@ import { build } from 'esbuild';
 import { inRoot, whenStale } from './support.mjs';
 
 const COMMON_SOURCES = ['package-lock.json', 'scripts', 'packages/shared/src'];
-const APP_SOURCES = ['app', 'app.json', 'assets', 'metro.config.js', 'public', 'src'].map((name) => `packages/mobile/${name}`);
+const APP_SOURCES = ['app', 'app.json', 'assets', 'babel.config.js', 'metro.config.js', 'public', 'src'].map(
+    (name) => `packages/mobile/${name}`
+);
 
 await whenStale({ stamp: 'dist/.backend-built', sources: [...COMMON_SOURCES, 'packages/api/src'] }, async () => {
     await build({

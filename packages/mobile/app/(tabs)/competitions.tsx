@@ -1,1 +1,11 @@
-export { LeagueBrowser as default } from '@/screens/leagues/LeagueBrowser';
+import type { ReactElement } from 'react';
+import { TabScreen } from '@/components/shell/TabScreen';
+import { LeagueBrowser, RefreshAction } from '@/screens/leagues/LeagueBrowser';
+
+export default function LeaguesRoute(): ReactElement {
+    return (
+        <TabScreen name="leagues" action={<RefreshAction />}>
+            <LeagueBrowser />
+        </TabScreen>
+    );
+}

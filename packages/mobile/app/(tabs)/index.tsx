@@ -1,15 +1,12 @@
-import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { TabScreen } from '@/components/shell/TabScreen';
 import { PasteLinkButton } from '@/components/sharing/PasteLinkButton';
 import { FiltersHome } from '@/screens/filters/FiltersHome';
 
-const OPTIONS = { headerRight: () => <PasteLinkButton /> };
-
 export default function FiltersRoute(): ReactElement {
     return (
-        <>
-            <Tabs.Screen options={OPTIONS} />
+        <TabScreen name="filters" action={<PasteLinkButton />}>
             <FiltersHome />
-        </>
+        </TabScreen>
     );
 }

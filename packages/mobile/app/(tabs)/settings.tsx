@@ -1,1 +1,11 @@
-export { SettingsPage as default } from '@/screens/settings/SettingsPage';
+import type { ReactElement } from 'react';
+import { TabScreen } from '@/components/shell/TabScreen';
+import { SettingsPage } from '@/screens/settings/SettingsPage';
+
+export default function SettingsRoute(): ReactElement {
+    return (
+        <TabScreen name="settings">
+            <SettingsPage />
+        </TabScreen>
+    );
+}

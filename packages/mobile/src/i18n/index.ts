@@ -32,8 +32,7 @@ void i18n.use(initReactI18next).init({
 
 i18n.services.formatter?.add('bare', withBareVerb);
 
-/** Comes before anything is shown in that language. */
+/** For a language that `translations` lacks, before anything is shown in it. */
 export async function loadLanguage(language: Language): Promise<void> {
-    if (language in translations) return;
     i18n.addResourceBundle(pluralLocale(language), 'translation', await loadTranslation(language));
 }

@@ -5,7 +5,7 @@ import { restorePins } from './leagues/pinsSlice';
 import { followDevice, restorePreferences } from './preferences/preferencesSlice';
 import { keepIndexReady, restoreResults } from './results';
 import type { AppThunk } from './store';
-import { restoreLeagues } from './sync/persistedSyncState';
+import { restoreLeagueList, restoreLeagues } from './sync/persistedSyncState';
 import { startLeagueSync } from './sync/syncService';
 import { restoreWelcome } from './welcome/welcomeSlice';
 
@@ -15,7 +15,7 @@ type Stop = () => void;
 const RESTORERS: (() => AppThunk)[] = [
     restorePreferences,
     restoreWelcome,
-    restoreLeagues,
+    restoreLeagueList,
     restoreFilters,
     restoreResults,
     restorePins,
@@ -25,9 +25,14 @@ const RESTORERS: (() => AppThunk)[] = [
 /** What runs for as long as the app does. */
 const BACKGROUND_SERVICES: (() => AppThunk<Stop>)[] = [followDevice, startFollowing, startLeagueSync, keepIndexReady];
 
-export const restoreApp = (): AppThunk => async (dispatch) => {
-    await Promise.all(RESTORERS.map((restore) => dispatch(restore())));
-};
+/** The leagues take longest to read, and the first screen need not wait for them. */
+export const restoreApp =
+    (onFirstScreenReady?: () => void): AppThunk =>
+    async (dispatch) => {
+        await Promise.all(RESTORERS.map((restore) => dispatch(restore())));
+        onFirstScreenReady?.();
+        await dispatch(restoreLeagues());
+    };
 
 export const startBackgroundServices = (): AppThunk<Stop> => (dispatch) => {
     const stops = BACKGROUND_SERVICES.map((start) => dispatch(start()));

@@ -12,3 +12,17 @@ export const listen =
     (dispatch) =>
         // The listener middleware answers this action with that function, which a thunk's `dispatch` is not typed to know.
         dispatch(addAppListener({ predicate, effect })) as unknown as UnsubscribeListener;
+
+/** Resolves once the state is as asked. */
+export const until =
+    (isReached: (state: RootState) => boolean): AppThunk =>
+    (dispatch, getState) =>
+        new Promise((resolve) => {
+            if (isReached(getState())) return resolve();
+            const stop = dispatch(
+                listen(
+                    (_action, state) => isReached(state),
+                    () => resolve(stop())
+                )
+            );
+        });

@@ -7,8 +7,8 @@ export type IconSet = 'material' | 'fontAwesome';
 
 /** The code point of each icon, by its name. */
 export const ICON_GLYPHS: Record<IconSet, Record<string, number>> = {
-    material: MaterialCommunityIcons.getRawGlyphMap(),
-    fontAwesome: FontAwesome.getRawGlyphMap(),
+    material: MaterialCommunityIcons.getRawGlyphMap() as Record<string, number>,
+    fontAwesome: FontAwesome.getRawGlyphMap() as Record<string, number>,
 };
 
 export const ICON_FAMILIES = { material: MaterialCommunityIcons.getFontFamily(), fontAwesome: FontAwesome.getFontFamily() };

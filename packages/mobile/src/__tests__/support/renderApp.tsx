@@ -9,6 +9,7 @@ export async function renderApp(url = '/', services = createTestServices()) {
     const store = createAppStore(services);
     const layout = { default: () => <AppRoot services={services} store={store} />, unstable_settings: { anchor: '(tabs)' } };
     await renderRouter({ appDir: path.join(__dirname, '../../../app'), overrides: { _layout: layout } }, { initialUrl: url });
+    await waitFor(() => expect(store.getState().sync.opened).toBe(true));
     await waitFor(() => expect(screen.getAllByRole('heading')).not.toHaveLength(0));
     return { store, services };
 }

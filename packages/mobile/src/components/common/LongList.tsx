@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, type ReactElement, type Ref } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement, type Ref } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 /** No row is lower than this, in pixels. */
@@ -23,7 +23,12 @@ export interface LongListProps<Item> extends FlashListProps<Item> {
 /** A list that may have thousands of rows. Whatever lies beyond the screen's edge waits for the first paint. */
 export function LongList<Item>({ data, tallRows, firstRows, contentKey = '', ...props }: LongListProps<Item>): ReactElement {
     const { height } = useWindowDimensions();
-    const painted = useDeferredValue<string | null>(contentKey, null) === contentKey;
+    const deferredKey = useDeferredValue<string | null>(contentKey, null);
+    const [paintedKey, setPaintedKey] = useState(deferredKey);
+    // FlashList changes its layouts while it renders, so it must not get its rows in a render that a tap can interrupt.
+    // eslint-disable-next-line react-hooks/set-state-in-effect
+    useEffect(() => setPaintedKey(deferredKey), [deferredKey]);
+    const painted = paintedKey === contentKey;
     return (
         <FlashList
             data={painted ? data : data.slice(0, (props.initialScrollIndex ?? 0) + (firstRows ?? Math.ceil(height / LOWEST_ROW)))}

@@ -21,7 +21,6 @@ export * from './Page';
 export * from './Panel';
 export * from './PickerButton';
 export * from './PickerSheet';
-export * from './ScreenTitle';
 export * from './SearchField';
 export * from './SectionHeading';
 export * from './Segments';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectIsPinned, togglePin } from '@/state/leagues';
-import type { HeaderAction } from '../common';
+import type { HeaderAction } from '../shell/AppHeader';
 
 /** The button that adds a league to "My leagues", or takes it out. */
 export function usePin({ id, name }: Pick<League, 'id' | 'name'>): HeaderAction & { pinned: boolean } {

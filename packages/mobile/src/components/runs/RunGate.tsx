@@ -3,21 +3,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '@/state/hooks';
 import { selectOpenedFilter } from '@/state/results';
-import { EmptyNotice, Page, ScreenTitle } from '../common';
+import { EmptyNotice, Page } from '../common';
+import { AppHeader } from '../shell/AppHeader';
 import { useFrozenRun, type FrozenRun } from './useFrozenRun';
 
 /** A screen that has no filter to show, with the way to one. */
 export function NoFilter({ title, reason }: { title: string; reason: string }): ReactElement {
     const { t } = useTranslation();
     return (
-        <Page>
-            <ScreenTitle title={title} />
-            <EmptyNotice
-                icon="filter-outline"
-                title={reason}
-                action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}
-            />
-        </Page>
+        <>
+            <AppHeader title={title} />
+            <Page>
+                <EmptyNotice
+                    icon="filter-outline"
+                    title={reason}
+                    action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}
+                />
+            </Page>
+        </>
     );
 }
 
@@ -33,5 +36,5 @@ export function RunGate({ title, children }: RunGateProps): ReactElement {
     const filter = useAppSelector(selectOpenedFilter);
     const run = useFrozenRun();
     if (run) return children(run);
-    return filter ? <ScreenTitle title={title} /> : <NoFilter title={title} reason={t('results.noFilter')} />;
+    return filter ? <AppHeader title={title} /> : <NoFilter title={title} reason={t('results.noFilter')} />;
 }

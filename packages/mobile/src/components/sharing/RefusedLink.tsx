@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyNotice, Page, ScreenTitle } from '../common';
+import { EmptyNotice, Page } from '../common';
+import { AppHeader } from '../shell/AppHeader';
 import { useLinkRefusal, type LinkRefusal } from './useLinkRefusal';
 
 const ICONS: Record<LinkRefusal, string> = {
@@ -14,13 +15,15 @@ const ICONS: Record<LinkRefusal, string> = {
 export function RefusedLink({ refusal }: { refusal: LinkRefusal }): ReactElement {
     const { t } = useTranslation();
     return (
-        <Page>
-            <ScreenTitle title={t('sharing.sharedFilter')} />
-            <EmptyNotice
-                {...useLinkRefusal(refusal)}
-                icon={ICONS[refusal]}
-                action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}
-            />
-        </Page>
+        <>
+            <AppHeader title={t('sharing.sharedFilter')} />
+            <Page>
+                <EmptyNotice
+                    {...useLinkRefusal(refusal)}
+                    icon={ICONS[refusal]}
+                    action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}
+                />
+            </Page>
+        </>
     );
 }

@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import { Provider as ReduxProvider } from 'react-redux';
 import { ConfirmationProvider } from '@/hooks/useConfirmation';
@@ -9,41 +9,61 @@ import { ServicesContext } from '@/hooks/useServices';
 import { SnackbarProvider } from '@/hooks/useSnackbar';
 import type { Services } from '@/services';
 import { keepOfflineCopy } from '@/services/offlineCopy';
+import { useAppSelector } from '@/state/hooks';
 import { restoreApp, startBackgroundServices } from '@/state/lifecycle';
 import type { AppStore } from '@/state/store';
+import { selectLeaguesOpened } from '@/state/sync';
 import { fontFiles } from '@/styles';
 import { KeyboardProvider } from '../common';
-import { AppHeader } from './AppHeader';
 import { KeptScreens } from './KeptScreens';
 import { Themed } from './Themed';
+
+const OWN_HEADERS = { headerShown: false };
 
 interface AppRootProps {
     services: Services;
     store: AppStore;
 }
 
-/** Restores what the phone has stored, then keeps the background services running. */
+/** Restores what the phone has stored, then keeps the background services running. True once the first screen can show. */
 function useRunningApp(store: AppStore): boolean {
-    const [restored, setRestored] = useState(false);
+    const [canShow, setCanShow] = useState(false);
     const [failure, setFailure] = useState<unknown>();
     if (failure) throw failure;
 
     useEffect(() => {
-        store.dispatch(restoreApp()).then(() => setRestored(true), setFailure);
+        let stop: (() => void) | undefined;
+        let isMounted = true;
+        store
+            .dispatch(restoreApp(() => setCanShow(true)))
+            .then(() => (stop = isMounted ? store.dispatch(startBackgroundServices()) : undefined))
+            .catch(setFailure);
+        return () => {
+            isMounted = false;
+            stop?.();
+        };
     }, [store]);
-    useEffect(() => (restored ? store.dispatch(startBackgroundServices()) : undefined), [restored, store]);
-    return restored;
+    return canShow;
+}
+
+/** Only the Filters tab shows before the leagues have been read. A link to any other screen keeps the splash screen until then. */
+function AfterSplash({ children }: PropsWithChildren): ReactNode {
+    const [shown, setShown] = useState(false);
+    const isHome = usePathname() === '/';
+    const opened = useAppSelector(selectLeaguesOpened);
+    if (!shown && (isHome || opened)) setShown(true);
+
+    useEffect(() => {
+        if (!shown) return;
+        SplashScreen.hide();
+        return keepOfflineCopy();
+    }, [shown]);
+    return shown ? children : null;
 }
 
 export function AppRoot({ services, store }: AppRootProps): ReactElement | null {
     const [fontsLoaded, fontError] = useFonts(fontFiles);
     const ready = useRunningApp(store) && (fontsLoaded || fontError !== null);
-
-    useEffect(() => {
-        if (!ready) return;
-        SplashScreen.hide();
-        return keepOfflineCopy();
-    }, [ready]);
 
     if (!ready) return null;
     return (
@@ -56,19 +76,9 @@ export function AppRoot({ services, store }: AppRootProps): ReactElement | null 
                             <SnackbarProvider>
                                 {/* A host below the providers, so that what opens in a portal can use them. */}
                                 <Portal.Host>
-                                    <Stack
-                                        screenOptions={{
-                                            header: ({ options, back }) => (
-                                                <AppHeader
-                                                    title={options.title}
-                                                    headerRight={options.headerRight}
-                                                    canGoBack={!!back}
-                                                />
-                                            ),
-                                        }}
-                                    >
-                                        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-                                    </Stack>
+                                    <AfterSplash>
+                                        <Stack screenOptions={OWN_HEADERS} />
+                                    </AfterSplash>
                                 </Portal.Host>
                             </SnackbarProvider>
                         </ConfirmationProvider>

@@ -1,7 +1,8 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormPage, ScreenTitle } from '@/components/common';
+import { FormPage } from '@/components/common';
+import { AppHeader } from '@/components/shell/AppHeader';
 import { useFavouriteChanges } from '@/components/favourites/useFavouriteChanges';
 import { selectAccountEmail } from '@/state/account/accountSlice';
 import { useAppSelector } from '@/state/hooks';
@@ -31,10 +32,12 @@ export function AccountPage(): ReactElement {
     }
 
     return (
-        <FormPage>
-            <ScreenTitle title={t('account.title')} />
-            {email === null ? <CredentialsCard onSignedIn={returnToBell} /> : <SignedInCard email={email} />}
-            <PermissionCard />
-        </FormPage>
+        <>
+            <AppHeader title={t('account.title')} />
+            <FormPage>
+                {email === null ? <CredentialsCard onSignedIn={returnToBell} /> : <SignedInCard email={email} />}
+                <PermissionCard />
+            </FormPage>
+        </>
     );
 }

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { useCallback, useDeferredValue, useEffect, useMemo, useReducer, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { FormPage, InlineNote, ScreenTitle } from '@/components/common';
+import { FormPage, InlineNote } from '@/components/common';
+import { AppHeader } from '@/components/shell/AppHeader';
 import { SaveFilterDialog } from '@/components/filters/SaveFilterDialog';
 import { useRunFilter } from '@/components/filters/useRunFilter';
 import { useLookBack } from '@/components/runs/useLookBack';
@@ -72,7 +73,7 @@ export function FilterBuilder(start: StartingPoint): ReactElement {
 
     return (
         <>
-            <ScreenTitle title={filter.name || t(origin === 'link' ? 'sharing.sharedFilter' : 'filters.new')} actions={actions} />
+            <AppHeader title={filter.name || t(origin === 'link' ? 'sharing.sharedFilter' : 'filters.new')} actions={actions} />
             <FormPage ref={page} footerHeight={MOST_FOOTER_HEIGHT}>
                 {origin === 'template' && <InlineNote message={t('builder.fromTemplate')} />}
                 {origin === 'link' && <InlineNote icon="link-variant" message={t('builder.fromLink')} />}

@@ -1,7 +1,8 @@
 import { shownStage, type StoredLeague } from '@football-filter/shared';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page, ScreenTitle, Segments } from '@/components/common';
+import { Page, Segments } from '@/components/common';
+import { AppHeader } from '@/components/shell/AppHeader';
 import { nextFixtures } from '@/components/leagues/leagueMatches';
 import { UnavailableLeague } from '@/components/leagues/UnavailableLeague';
 import { usePin } from '@/components/leagues/usePin';
@@ -47,16 +48,18 @@ export function LeagueProfile({ id }: { id: string }): ReactElement {
     const pin = usePin({ id, name: name ?? id });
     const actions = useMemo(() => (name ? [pin] : []), [name, pin]);
     return (
-        <Page>
-            <ScreenTitle title={name ?? t('common.tabs.leagues')} actions={actions} />
-            {stored ? (
-                <>
-                    <LeagueOverview league={stored} />
-                    <LeagueTabs league={stored} />
-                </>
-            ) : (
-                <UnavailableLeague id={id} />
-            )}
-        </Page>
+        <>
+            <AppHeader title={name ?? t('common.tabs.leagues')} actions={actions} />
+            <Page>
+                {stored ? (
+                    <>
+                        <LeagueOverview league={stored} />
+                        <LeagueTabs league={stored} />
+                    </>
+                ) : (
+                    <UnavailableLeague id={id} />
+                )}
+            </Page>
+        </>
     );
 }

@@ -1,4 +1,3 @@
-import { Tabs } from 'expo-router/js-tabs';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +13,7 @@ import { centredColumn, space, useAppTheme } from '@/styles';
 import { SyncSummary } from './SyncSummary';
 import { teamsCalled } from './teamsCalled';
 
-function RefreshAction(): ReactElement | null {
+export function RefreshAction(): ReactElement | null {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const dispatch = useAppDispatch();
@@ -28,8 +27,6 @@ function RefreshAction(): ReactElement | null {
         />
     );
 }
-
-const OPTIONS = { headerRight: () => <RefreshAction /> };
 
 export function LeagueBrowser(): ReactElement {
     const { t } = useTranslation();
@@ -52,7 +49,6 @@ export function LeagueBrowser(): ReactElement {
 
     return (
         <>
-            <Tabs.Screen options={OPTIONS} />
             {hasLeagues && (
                 <View style={styles.search}>
                     <SearchField label={t('leagues.searchAll')} value={typed} onChange={setTyped} />

@@ -2,7 +2,8 @@ import { LOOK_BACK_DAYS, type LookBack } from '@football-filter/shared';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Disclaimer, EmptyNotice, FoundList, MutedText, ScreenTitle, Segments, Text } from '@/components/common';
+import { Disclaimer, EmptyNotice, FoundList, MutedText, Segments, Text } from '@/components/common';
+import { AppHeader } from '@/components/shell/AppHeader';
 import { ColumnHeads } from '@/components/runs/ColumnHeads';
 import { DayHeading } from '@/components/runs/DayHeading';
 import { FixtureRow } from '@/components/runs/FixtureRow';
@@ -125,7 +126,7 @@ export const LookBackPage = memo(function LookBackPage({ run }: { run: FrozenRun
 
     return (
         <>
-            <ScreenTitle title={name ? t('lookBack.titleOf', { name }) : t('lookBack.title')} />
+            <AppHeader title={name ? t('lookBack.titleOf', { name }) : t('lookBack.title')} />
             <FoundList
                 testID="look-back"
                 firstRows={firstRows}

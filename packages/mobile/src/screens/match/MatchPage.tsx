@@ -1,7 +1,8 @@
 import type { FootballIndex, MatchSummary } from '@football-filter/shared';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InlineNote, MutedText, Page, ScreenTitle, SectionHeading } from '@/components/common';
+import { InlineNote, MutedText, Page, SectionHeading } from '@/components/common';
+import { AppHeader } from '@/components/shell/AppHeader';
 import { NotOnPhone } from '@/components/leagues/NotOnPhone';
 import { TeamsInTable } from '@/components/leagues/TeamsInTable';
 import { LinkRow, RowsPanel } from '@/components/matches/LinkRow';
@@ -77,10 +78,12 @@ export function MatchPage({ id }: { id: string }): ReactElement {
     const [opened] = useState(starred);
     const match = stored ?? starred ?? opened;
     return (
-        <Page>
-            <ScreenTitle title={t('match.title')} />
-            {match ? <Scoreboard match={match} isStored={stored !== null} /> : <NotOnPhone title={t('match.notFound')} />}
-            {stored ? <Background index={index} match={stored} /> : match && <InlineNote message={t('match.leagueGone')} />}
-        </Page>
+        <>
+            <AppHeader title={t('match.title')} />
+            <Page>
+                {match ? <Scoreboard match={match} isStored={stored !== null} /> : <NotOnPhone title={t('match.notFound')} />}
+                {stored ? <Background index={index} match={stored} /> : match && <InlineNote message={t('match.leagueGone')} />}
+            </Page>
+        </>
     );
 }

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Disclaimer, EmptyNotice, ScreenTitle } from '@/components/common';
+import { Disclaimer, EmptyNotice } from '@/components/common';
+import { AppHeader } from '@/components/shell/AppHeader';
 import { AwaitingLeagues, LeagueGapsNote } from '@/components/runs/MissingLeaguesNote';
 import { NewerAnswerOffer } from '@/components/runs/NewerAnswerOffer';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
@@ -53,7 +54,7 @@ export function ProofPage({ run, matchId, ofOpenedRun }: ProofPageProps): ReactE
 
     return (
         <>
-            <ScreenTitle title={filter.name ? t('proof.titleOf', { name: filter.name }) : t('proof.title')} />
+            <AppHeader title={filter.name ? t('proof.titleOf', { name: filter.name }) : t('proof.title')} />
             <ScrollView
                 ref={page}
                 tabIndex={0}

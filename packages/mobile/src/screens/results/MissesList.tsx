@@ -2,7 +2,7 @@ import type { MatchSummary } from '@football-filter/shared';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyNotice, FoundList, ScreenTitle, SearchField } from '@/components/common';
+import { EmptyNotice, FoundList, SearchField } from '@/components/common';
 import { searchMatches } from '@/components/matches/searchMatches';
 import { FixtureRow } from '@/components/runs/FixtureRow';
 import { useFirstRows, useListPadding } from '@/components/runs/listMetrics';
@@ -10,6 +10,7 @@ import { AwaitingLeagues, lacksFixtures, LeagueGapsNote } from '@/components/run
 import { RunHeadline } from '@/components/runs/RunHeadline';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
 import { useRowContext } from '@/components/runs/useRowContext';
+import { AppHeader } from '@/components/shell/AppHeader';
 import { useFormats } from '@/hooks/useFormats';
 import { centredColumn, space } from '@/styles';
 import { ResultsRefresher } from './ResultsRefresher';
@@ -54,7 +55,7 @@ export const MissesList = memo(function MissesList({ run }: { run: FrozenRun }):
 
     return (
         <>
-            <ScreenTitle title={t('results.misses.title', { total: formats.number(misses.length) })} />
+            <AppHeader title={t('results.misses.title', { total: formats.number(misses.length) })} />
             <View onFocus={() => void find('a')} style={styles.search}>
                 <SearchField label={t('results.search')} value={search} onChange={setSearch} />
             </View>

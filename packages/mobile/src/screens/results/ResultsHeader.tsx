@@ -1,7 +1,7 @@
 import type { MatchSummary } from '@football-filter/shared';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenTitle, type HeaderAction } from '@/components/common';
+import { AppHeader, type HeaderAction } from '@/components/shell/AppHeader';
 import { SaveFilterDialog } from '@/components/filters/SaveFilterDialog';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
 import { selectSavedFilterAsking } from '@/state/filters/filtersSlice';
@@ -33,7 +33,7 @@ export function ResultsHeader({ run, shown, edit, onRefresh }: ResultsHeaderProp
 
     return (
         <>
-            <ScreenTitle title={filter.name || t('results.title')} actions={actions} />
+            <AppHeader title={filter.name || t('results.title')} actions={actions} />
             {open === 'menu' && <ResultsMenu run={run} shown={shown} onRefresh={onRefresh} onClose={close} />}
             {open === 'save' && (
                 <SaveFilterDialog

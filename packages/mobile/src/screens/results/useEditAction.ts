@@ -2,7 +2,7 @@ import { encodeFilterLink, payloadOfLink } from '@football-filter/shared';
 import { router, useNavigation } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { HeaderAction } from '@/components/common';
+import type { HeaderAction } from '@/components/shell/AppHeader';
 import type { BuilderParams } from '@/components/filters/openInBuilder';
 import { selectCardsAsking } from '@/state/filters/filtersSlice';
 import { useAppDispatch } from '@/state/hooks';

@@ -1,7 +1,8 @@
 import type { FootballIndex, StoredLeague } from '@football-filter/shared';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page, ScreenTitle, SectionHeading } from '@/components/common';
+import { Page, SectionHeading } from '@/components/common';
+import { AppHeader } from '@/components/shell/AppHeader';
 import { LeagueLink } from '@/components/leagues/LeagueLink';
 import { NotOnPhone } from '@/components/leagues/NotOnPhone';
 import { RowsPanel } from '@/components/matches/LinkRow';
@@ -39,9 +40,11 @@ export function TeamPage({ id }: { id: string }): ReactElement {
     const team = useMemo(() => index.findTeam(id), [index, id]);
     const league = team && index.findLeague(team.leagueId);
     return (
-        <Page>
-            <ScreenTitle title={team?.name ?? t('leagueProfile.columns.team')} />
-            {league ? <TeamRecord index={index} teamId={id} league={league} /> : <NotOnPhone title={t('team.notFound')} />}
-        </Page>
+        <>
+            <AppHeader title={team?.name ?? t('leagueProfile.columns.team')} />
+            <Page>
+                {league ? <TeamRecord index={index} teamId={id} league={league} /> : <NotOnPhone title={t('team.notFound')} />}
+            </Page>
+        </>
     );
 }

@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
-import { i18n, loadLanguage } from '@/i18n';
+import { i18n, loadLanguage, translations } from '@/i18n';
 import type { DeviceLocale } from '@/i18n/deviceLocale';
 import { createFormats } from '@/i18n/formats';
 import { LANGUAGES, supportedLanguage, type Language } from '@/i18n/languages';
@@ -46,7 +46,7 @@ const applyPreferences =
     (change: Partial<PreferencesState>): AppThunk =>
     async (dispatch, getState) => {
         const language = languageOf({ ...getState().preferences, ...change });
-        await loadLanguage(language);
+        if (!(language in translations)) await loadLanguage(language);
         dispatch(preferencesSlice.actions.preferencesChanged(change));
         if (language !== i18n.language) await i18n.changeLanguage(language);
     };

@@ -39,6 +39,12 @@ function restoredDownload(version: string, held?: HeldLeague, retryState?: Retry
     return held?.version === version ? { ...download, syncState: 'ready' } : download;
 }
 
+/** The leagues' names and whether they are invented, which is all that the first screen says of them. */
+export const restoreLeagueList = (): AppThunk => async (dispatch) => {
+    const stored = await readStored(SYNC_STATE_KEY, persistedSyncSchema);
+    if (stored) dispatch(syncChanged({ list: stored.list }));
+};
+
 export const restoreLeagues =
     (): AppThunk =>
     async (dispatch, _getState, { football, network }) => {
@@ -57,7 +63,7 @@ export const restoreLeagues =
         const downloads = Object.fromEntries(
             list.leagues.map(({ id, version }) => [id, restoredDownload(version, heldById.get(id), setbacks[id])])
         );
-        dispatch(syncChanged({ ...persisted, list, downloads, online, storageProblem: problem, stopped: false }));
+        dispatch(syncChanged({ ...persisted, list, downloads, online, storageProblem: problem, stopped: false, opened: true }));
     };
 
 /** A state that cannot be written costs no more than some repeated requests after the next start. */

@@ -22,6 +22,8 @@ export const selectIsOffline = (state: RootState): boolean => !state.sync.online
 
 export const selectIsSample = (state: RootState): boolean => state.sync.list.sample;
 
+export const selectLeaguesOpened = (state: RootState): boolean => state.sync.opened;
+
 export const selectIsSyncing = (state: RootState): boolean => state.sync.running;
 
 export const selectOutage = (state: RootState): RetryState | null => state.sync.outage;

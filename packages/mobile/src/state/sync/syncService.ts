@@ -1,6 +1,6 @@
 import { SECOND, type LeagueList } from '@football-filter/shared';
 import { onForeground } from '@/services/foreground';
-import { listen } from '../listen';
+import { until } from '../listen';
 import type { AppThunk } from '../store';
 import { checkOnline, downloadPending } from './downloads';
 import { persistSyncState } from './persistedSyncState';
@@ -95,17 +95,6 @@ export const resyncLeague =
         return dispatch(getState().sync.outage ? syncWithList() : syncLeagues());
     };
 
-const untilIdle = (): AppThunk => (dispatch, getState) =>
-    new Promise((resolve) => {
-        if (!getState().sync.running) return resolve();
-        const stop = dispatch(
-            listen(
-                (_action, state) => !state.sync.running,
-                () => resolve(stop())
-            )
-        );
-    });
-
 /** Drops every league, lets the caller turn to another server while nothing is on its way, and starts from nothing. */
 export const syncAnew =
     (turnToServer: () => Promise<void>): AppThunk =>
@@ -113,7 +102,7 @@ export const syncAnew =
         dispatch(syncChanged({ stopped: true }));
         try {
             server.abortCalls();
-            await dispatch(untilIdle());
+            await dispatch(until(({ sync }) => !sync.running));
             dispatch(leaguesForgotten());
             await football.drop(() => true);
             await dispatch(persistSyncState());

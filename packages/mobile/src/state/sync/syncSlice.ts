@@ -26,6 +26,8 @@ export interface SyncState {
     running: boolean;
     /** Also set until what is stored has been read, as when the system wakes the app for a background task. */
     stopped: boolean;
+    /** Whether the stored leagues have been read. The Filters tab shows before that. */
+    opened: boolean;
     storageProblem: StorageProblem | null;
 }
 
@@ -39,6 +41,7 @@ const initialState: SyncState = {
     online: true,
     running: false,
     stopped: true,
+    opened: false,
     storageProblem: null,
 };
 
