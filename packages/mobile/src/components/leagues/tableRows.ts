@@ -11,8 +11,8 @@ function formsIn(league: StoredLeague, stage: number): Form[] {
     for (let match = league.matchCount - 1; match >= 0; match--) {
         const [home, away] = [forms[league.home[match]], forms[league.away[match]]];
         if ((home.length === FORM_LENGTH && away.length === FORM_LENGTH) || !countsForTable(league, stage, match)) continue;
-        if (home.length < FORM_LENGTH) home.unshift(outcomeOf(goals[2 * match], goals[2 * match + 1]));
-        if (away.length < FORM_LENGTH) away.unshift(outcomeOf(goals[2 * match + 1], goals[2 * match]));
+        if (home.length < FORM_LENGTH) home.push(outcomeOf(goals[2 * match], goals[2 * match + 1]));
+        if (away.length < FORM_LENGTH) away.push(outcomeOf(goals[2 * match + 1], goals[2 * match]));
     }
     return forms;
 }

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 export type TeamOutcome = 'win' | 'draw' | 'loss';
 
-/** A team's last results, oldest first. */
+/** A team's last results, newest first. */
 export type Form = (TeamOutcome | null)[];
 
 export const FORM_LENGTH = 5;
@@ -19,10 +19,7 @@ export const outcomeFor = (teamId: string, { homeId, homeGoals, awayGoals }: Mat
     homeId === teamId ? outcomeOf(homeGoals, awayGoals) : outcomeOf(awayGoals, homeGoals);
 
 export const formOf = (teamId: string, newestFirst: readonly MatchSummary[]): Form =>
-    newestFirst
-        .slice(0, FORM_LENGTH)
-        .map((match) => outcomeFor(teamId, match))
-        .reverse();
+    newestFirst.slice(0, FORM_LENGTH).map((match) => outcomeFor(teamId, match));
 
 export const spokenForm = (t: TFunction, form: Form): string =>
     form.map((outcome) => t(outcome ? `match.outcomes.${outcome}` : 'common.noData')).join(', ');

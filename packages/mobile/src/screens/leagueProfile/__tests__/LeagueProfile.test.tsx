@@ -34,7 +34,7 @@ const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('butto
 it('opens on the last stage with results: a full table, whose form leaves the play-offs out', async () => {
     await open();
     const row = screen.getByLabelText(
-        '1. Ash, played 2, won 1, drawn 1, lost 0, goals 2–1, goal difference +1, points 4, Win, Draw'
+        '1. Ash, played 2, won 1, drawn 1, lost 0, goals 2–1, goal difference +1, points 4, Draw, Win'
     );
     expect(screen.getByText('The table as its source published it.')).toBeOnTheScreen();
     expect(screen.getByText('2.00')).toBeOnTheScreen();

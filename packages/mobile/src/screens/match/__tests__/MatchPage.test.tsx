@@ -37,7 +37,7 @@ function saveWonLastMatch(id: string, subject: 'home' | 'away', leagueIds: strin
 
 it('shows both teams’ form, table rows and meetings, and a meeting leads to its own page', async () => {
     await open('next');
-    expect(button('Ash: Draw, Win')).toBeOnTheScreen();
+    expect(button('Ash: Win, Draw')).toBeOnTheScreen();
     expect(button('Birch: Draw')).toBeOnTheScreen();
     expect(screen.getAllByLabelText(/^\d\. /).map(({ props }) => props.accessibilityLabel.split(',')[0])).toEqual([
         '1. Ash',
