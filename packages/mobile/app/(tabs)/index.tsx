@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { TabScreen } from '@/components/shell/TabScreen';
 import { PasteLinkButton } from '@/components/sharing/PasteLinkButton';
+import { TabScreen } from '@/components/shell/TabScreen';
 import { FiltersHome } from '@/screens/filters/FiltersHome';
 
 export default function FiltersRoute(): ReactElement {

@@ -1,5 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- scripts/webFonts.mjs makes these files, so the compiler may not find them. */
-
 export const ICON_GLYPHS = require('../../web-fonts/glyphs.json');
 
 export const ICON_FAMILIES = { material: 'material', fontAwesome: 'fontAwesome' };

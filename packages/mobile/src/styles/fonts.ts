@@ -1,5 +1,5 @@
 import { StyleSheet, type TextStyle } from 'react-native';
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 // Each weight is a family of its own. Asking for a weight as well would make Android fall back to the system font.
 export const regular = { fontFamily: 'Inter_400Regular', fontWeight: 'normal' } as const;
@@ -11,7 +11,7 @@ export const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
 // As a style sheet, each variant becomes a class on the web, and is not worked out again for every text.
 export const typeScale = StyleSheet.create(
     Object.fromEntries(
-        Object.entries(MD3LightTheme.fonts).map(([variant, style]) => [
+        Object.entries(configureFonts()).map(([variant, style]) => [
             variant,
             { ...style, ...(/^(body|default)/.test(variant) ? regular : strong), letterSpacing: 0 },
         ])

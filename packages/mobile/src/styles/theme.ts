@@ -1,4 +1,4 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { useTheme, type MD3Theme } from 'react-native-paper';
 import { typeScale } from './fonts';
 import { amber, green, grey, navy, red, slate } from './palette';
 
@@ -64,11 +64,16 @@ export interface AppTheme extends MD3Theme {
     tints: Record<Tone, Tint>;
 }
 
-/** Sets every one of Paper's colours, so that none of its default lavender shows through. */
-function paperTheme(base: MD3Theme, roles: typeof day): AppTheme {
+/** Sets every one of Paper's values. Its own themes are lavender, and importing one brings all of Paper into the script. */
+function paperTheme(dark: boolean, roles: typeof day): AppTheme {
     const { primary, onPrimary, container, onContainer, surface, text, tints } = roles;
     return {
-        ...base,
+        dark,
+        version: 3,
+        isV3: true,
+        mode: 'adaptive',
+        roundness: 4,
+        animation: { scale: 1 },
         fonts: typeScale,
         tints,
         colors: {
@@ -118,8 +123,8 @@ function paperTheme(base: MD3Theme, roles: typeof day): AppTheme {
     };
 }
 
-export const dayTheme = paperTheme(MD3LightTheme, day);
-export const nightTheme = paperTheme(MD3DarkTheme, night);
+export const dayTheme = paperTheme(false, day);
+export const nightTheme = paperTheme(true, night);
 
 export function useAppTheme(): AppTheme {
     return useTheme<AppTheme>();

@@ -4,11 +4,11 @@ import { useCallback, useDeferredValue, useEffect, useMemo, useReducer, useRef, 
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { FormPage, InlineNote } from '@/components/common';
-import { AppHeader } from '@/components/shell/AppHeader';
 import { SaveFilterDialog } from '@/components/filters/SaveFilterDialog';
 import { useRunFilter } from '@/components/filters/useRunFilter';
 import { useLookBack } from '@/components/runs/useLookBack';
 import { ShareDialog } from '@/components/sharing/ShareDialog';
+import { AppHeader } from '@/components/shell/AppHeader';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { draftReducer, queryOf, startDraft } from '@/state/builder/draft';
 import { AddCriterion } from './AddCriterion';

@@ -2,9 +2,9 @@ import type { FilterRun } from '@football-filter/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyNotice } from '@/components/common';
-import type { HeaderAction } from '@/components/shell/AppHeader';
 import { AwaitingLeagues, lacksFixtures } from '@/components/runs/MissingLeaguesNote';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
+import type { HeaderAction } from '@/components/shell/AppHeader';
 import type { ResultsView } from './useResultsView';
 
 interface NoResultsProps {

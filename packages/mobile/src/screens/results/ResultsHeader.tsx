@@ -1,9 +1,9 @@
 import type { MatchSummary } from '@football-filter/shared';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppHeader, type HeaderAction } from '@/components/shell/AppHeader';
 import { SaveFilterDialog } from '@/components/filters/SaveFilterDialog';
 import type { FrozenRun } from '@/components/runs/useFrozenRun';
+import { AppHeader, type HeaderAction } from '@/components/shell/AppHeader';
 import { selectSavedFilterAsking } from '@/state/filters/filtersSlice';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { adoptSavedFilter } from '@/state/results';
