@@ -12,6 +12,7 @@ import { MatchList } from '../MatchList';
 import { csvReader } from './csvReader';
 import { kickoffReader } from './kickoffColumns';
 import { leagueFinder } from './leagueColumn';
+import { setAsideLeftoverRows } from './leftovers';
 import { checkScoreColumns, outcomeReader } from './outcomeColumns';
 import type { Header, Row } from './table';
 import { mayBeUnplayed, reopenTrailingGoalless, UNPLAYED } from './unplayed';
@@ -60,6 +61,7 @@ export function readMatches(rows: Row[], builder: BatchBuilder, header: Header, 
     }
     matches.finish();
     reopenTrailingGoalless(builder.batch);
+    if (hasStatistics) setAsideLeftoverRows(builder.batch);
     dropColumnsOfZeros(builder.batch, (figure) => figure in header.columns);
 }
 

@@ -1,4 +1,4 @@
-import { isClubWord, type NameParts } from './names';
+import { isClubWord, isLegalForm, type NameParts } from './names';
 
 const LONGEST_ABBREVIATION = 4;
 
@@ -34,7 +34,19 @@ export function differByPlace(one: NameParts, other: NameParts): boolean {
     // A Spanish club's formal name takes a `Real` that its everyday name, if long enough, does without.
     const words =
         long.words[0] === 'real' && short.words[0] !== 'real' && short.words.length > 1 ? long.words.slice(1) : long.words;
-    return isOpeningOf(short.words, words) && !words.slice(short.words.length).some(isClubWord) && areCompatible(one, other);
+    return (
+        isOpeningOf(short.words, words) &&
+        !words.slice(short.words.length).some(isClubWord) &&
+        !hasMarkOfItsOwn(short, long) &&
+        areCompatible(one, other)
+    );
+}
+
+/** `Bitlis 1916` is not short for `Bitlis Ozguzeldere`, nor `MKK Dnepr` for `Dnepr Mogilev`: each name has what the other lacks. */
+function hasMarkOfItsOwn({ numbers, form }: NameParts, long: NameParts): boolean {
+    // Each language has legal forms of two letters, such as `NK`.
+    const hasOwnInitials = form.length > 2 && !isLegalForm(form) && !occursIn(form, long.form + initialsOf(long.words));
+    return hasOwnInitials || numbers.some((number) => !long.numbers.includes(number));
 }
 
 /** `Leeds` and `Leeds United FC`, as one source shortens what another writes out. */

@@ -14,6 +14,7 @@ import {
     spellsOutInitials,
 } from './likeness';
 import type { NameParts } from './names';
+import type { Appearance } from './types';
 
 export type ClubTest = (one: Club, other: Club) => boolean;
 
@@ -26,6 +27,7 @@ export interface NameRule {
 
 /** A club that goes on under a new spelling is seen under both within this many years. */
 const MOST_YEARS_BETWEEN = 2;
+const LOWEST_UPPER_TIER = 2;
 
 const haveSameName: ClubTest = (one, other) =>
     one.keys.some((key) => other.keys.includes(key)) && anyPair(one.names, other.names, (a, b) => a.squad === b.squad);
@@ -56,12 +58,22 @@ const followEachOther: ClubTest = (one, other) => {
     return Math.max(...ones) + 1 === Math.min(...others) || Math.max(...others) + 1 === Math.min(...ones);
 };
 
-/** Only openfootball, which is typed by hand, spells a club in several ways at once. Elsewhere a longer name is another club. */
+/** Only openfootball, which is typed by hand, spells a club in several ways at once. */
+const areSpeltConsistently = (one: Appearance, other: Appearance): boolean =>
+    one.kind === other.kind && one.kind !== 'openfootball';
+
+/** In a source that spells consistently, a longer name is another club. */
 const mayBeRespelt: ClubTest = (one, other) =>
     inOneCountry(one, other) &&
     (isFromTopDivision(one, other) ||
         followEachOther(one, other) ||
-        !anyPair(one.appearances, other.appearances, (a, b) => a.kind === b.kind && a.kind !== 'openfootball'));
+        !anyPair(one.appearances, other.appearances, areSpeltConsistently));
+
+/** A town's small clubs often differ only in their legal form, as `Melilla` of the fourth tier and the cup's `Melilla CD` do. */
+const areNotSmallNeighbours: ClubTest = (one, other) =>
+    anyPair(one.names, other.names, (a, b) => a.form === b.form) ||
+    [one, other].some(({ appearances }) => appearances.some(({ tier }) => tier !== null && tier <= LOWEST_UPPER_TIER)) ||
+    !anyPair(one.appearances, other.appearances, (a, b) => areSpeltConsistently(a, b) && a.season === b.season);
 
 /** The one leaves a league just as the other enters it, which is how another source's name for a club looks. */
 const followInOneLeague: ClubTest = (one, other) =>
@@ -93,7 +105,7 @@ export const NAME_RULES: NameRule[] = [
     rule('exact', 'the same name in the top division', all(haveSameName, isFromTopDivision, shareKind)),
     rule('exact', 'the same name', haveSameName),
     rule('close', 'like names in one match', all(areAlike, repeatMatch)),
-    rule('close', 'the same name but for the legal form', alikeBy(haveSameCore, inOneCountry)),
+    rule('close', 'the same name but for the legal form', alikeBy(haveSameCore, all(inOneCountry, areNotSmallNeighbours))),
     rule('close', "a top division's name but for the legal form", alikeBy(haveSameCore, isFromTopDivision)),
     rule('close', 'an abbreviation', alikeBy(areAbbreviated, inOneCountry)),
     rule('loose', 'the same name but for a number', alikeBy(haveSameWords, mayBeRespelt)),

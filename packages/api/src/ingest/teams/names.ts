@@ -45,6 +45,10 @@ export function spellingKey(name: string): string {
     return tokensOf(foldText(name)).join(' ');
 }
 
+export function isLegalForm(initials: string): boolean {
+    return FORMS.has(initials);
+}
+
 export function isClubWord(word: string): boolean {
     return CLUB_WORDS.has(word);
 }

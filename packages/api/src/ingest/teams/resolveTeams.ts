@@ -4,6 +4,7 @@ import { indexAliases } from './aliases';
 import { cannotBeOne, haveDifferentIds } from './apart';
 import { Clubs, type Club } from './clubs';
 import { findDoubts } from './findDoubts';
+import { joinByKickoff } from './joinByKickoff';
 import { joinByName } from './joinByName';
 import { joinBySharedMatches } from './sharedMatches';
 import { indexSpellings } from './spellings';
@@ -32,7 +33,7 @@ export function resolveTeams(
     const unpaired = joinBySharedMatches(clubs, unpairedMatches(clubs, matches));
     joinByAlias(clubs);
     joinByName(clubs);
-    const leftUnpaired = joinBySharedMatches(clubs, stillUnpaired(clubs, unpaired));
+    const leftUnpaired = joinByKickoff(clubs, joinBySharedMatches(clubs, stillUnpaired(clubs, unpaired)));
 
     const teams = new Map(
         [...groupBy(spellings, (spelling) => clubs.of(spelling))].map(([club, own]) => [club, describeTeam(club, own)])

@@ -39,6 +39,7 @@ describe('from one season and division to the next', () => {
         ['Willem II', 'Willem II Tilburg'],
         ['Deportes Tolima', 'CD Tolima'],
         ['Din. Minsk', 'Dinamo Minsk'],
+        ['NK Krško', 'Krsko Posavje'],
     ])('%s goes on as %s', (first, second) => expect(joined(promoted(first, second))).toEqual([[first, second].sort()]));
 
     it.each([
@@ -49,6 +50,8 @@ describe('from one season and division to the next', () => {
         ['FC Sofia', 'Levski Sofia'],
         ['Ajax', 'Jong Ajax'],
         ['FC United', 'Forden United'],
+        ['Bitlis 1916', 'Bitlis Ozguzeldere'],
+        ['Dnepr Mogilev', 'MKK-Dnepr'],
     ])('%s is not %s', (first, second) => expect(joined(promoted(first, second))).toEqual([]));
 
     it('a join by likeness comes apart once both names play in one season', () => {
@@ -86,6 +89,47 @@ describe('a longer name in the cup', () => {
         ['Atletico-MG', 'Atletico GO', 0],
     ])('goes by the state in Brazil: %s and %s', (inLeague, inCup, count) => {
         expect(joined(leagueAndCup('csv', inLeague, inCup, 'br'))).toHaveLength(count);
+    });
+});
+
+describe('a name with a legal form in the cup', () => {
+    const inDivision = (kind: SourceKind, leagueId: string) =>
+        source(kind, [
+            match('2025-09-06 Melilla v Quince 1-0', { leagueId }),
+            match('2025-10-01 Melilla CD v Rowan 1-0', { leagueId: 'eng.cup' }),
+        ]);
+
+    it("is a small club's neighbour in a source that spells consistently", () => {
+        expect(joined(inDivision('csv', 'eng.4'))).toEqual([]);
+    });
+
+    it('is the same club in the upper divisions, and in openfootball', () => {
+        expect([joined(inDivision('csv', 'eng.2')).length, joined(inDivision('openfootball', 'eng.4')).length]).toEqual([1, 1]);
+    });
+});
+
+describe("a provider's fixture against a known team, under a name like no other", () => {
+    const results = source('csv', [
+        match('2025-08-16 Alder v Birch 1-0', { timeKnown: true }),
+        match('2025-08-23 Cedar v Alder 2-2', { timeKnown: true }),
+    ]);
+    const fixture = (home: string, more: Partial<MatchRecord> = {}) =>
+        source('api-football', [
+            match('2025-08-16 Home v Away', { home: withId(home, 1), away: withId('Birch', 2), timeKnown: true, ...more }),
+        ]);
+
+    it('names the team that plays it at that time', () => {
+        const sources = [fixture('Quince'), results];
+        expect([joined(...sources), resolve(sources).doubts]).toEqual([[['Alder', 'Quince']], []]);
+    });
+
+    it.each([{ kickoff: results.matches[0].kickoff + 3_600_000 }, { timeKnown: false }])('stays in doubt with %j', (more) => {
+        const sources = [fixture('Quince', more), results];
+        expect([joined(...sources), resolve(sources).doubts.length]).toEqual([[], 1]);
+    });
+
+    it('does not join two teams of the league if it is out of date', () => {
+        expect(joined(fixture('Cedar'), results)).toEqual([]);
     });
 });
 
