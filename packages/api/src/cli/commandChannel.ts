@@ -22,7 +22,7 @@ const MAX_REQUEST_BYTES = '10mb';
 
 const addressFile = (databaseFolder: string): string => path.join(databaseFolder, 'commands.json');
 
-/** Resolves to the function that stops taking them. */
+/** Lets other processes' commands use this import service. Resolves to the function that ends that. */
 export async function acceptCommands(databaseFolder: string, imports: ImportService): Promise<() => Promise<void>> {
     const token = randomUUID();
     const app = express().use((request, response, next) => (bearerToken(request) === token ? next() : response.sendStatus(401)));

@@ -27,7 +27,7 @@ export async function withServices<Result>(
     }
 }
 
-/** The same for work on sources, which goes through the server where one has the database open. */
+/** Like `withServices`, for work on sources. If a running server has the database open, that server does the work. */
 export async function withImports<Result>(
     option: DatabaseOption,
     work: (imports: ImportService) => Promise<Result>

@@ -14,7 +14,7 @@ export async function importCommand(paths: string[], { db, ...options }: Databas
     );
     if (outcomes.length === 0) throw new Error(`There are no data files in ${paths.join(', ')}.`);
 
-    // Refusals come last, where they are seen.
+    // Refused files come last, where they are seen.
     const refused = outcomes.filter(({ state }) => state === 'refused');
     const taken = outcomes.filter(({ state }) => state !== 'refused');
     console.log([...[...taken, ...refused].flatMap(describeOutcome), summariseImport(outcomes)].join('\n'));
@@ -22,14 +22,14 @@ export async function importCommand(paths: string[], { db, ...options }: Databas
 }
 
 function progressPrinter(): (progress: ImportProgress) => void {
-    let printed = '';
+    let printedBatch = '';
     return ({ step, position, total }) => {
         const text = `${step} file ${position} of ${total}`;
-        const stretch = `${step} ${Math.floor(position / FILES_PER_LINE)}`;
+        const batch = `${step} ${Math.floor(position / FILES_PER_LINE)}`;
         clearProgress();
         if (process.stderr.isTTY) process.stderr.write(text);
-        else if (stretch !== printed) console.error(text);
-        printed = stretch;
+        else if (batch !== printedBatch) console.error(text);
+        printedBatch = batch;
     };
 }
 

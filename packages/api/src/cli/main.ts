@@ -49,7 +49,7 @@ databaseCommand('sources')
     .action(async (options) => (await import('./sources.command')).sourcesCommand(options));
 
 databaseCommand('forget')
-    .description('withdraw what files or folders have said')
+    .description('remove the data that came from files or folders')
     .argument('<path...>', 'as "sources" lists them, or their folders')
     .action(async (paths, options) => (await import('./forget.command')).forgetCommand(paths, options));
 

@@ -18,15 +18,15 @@ export function startSampleBackend({ dataFolder, clock }: Settings, logger: Logg
     const database = openOnDemand(() => openDatabase(folder));
     const sample = createSampleWorld(clock);
 
-    let toldUntil = clock();
-    async function tellFollowers(): Promise<void> {
+    let queuedUntil = clock();
+    async function queueNewEvents(): Promise<void> {
         const now = clock();
-        if (existsSync(folder)) await queueEvents(database, sample.changesSince(toldUntil), now);
-        toldUntil = now;
+        if (existsSync(folder)) await queueEvents(database, sample.changesSince(queuedUntil), now);
+        queuedUntil = now;
     }
-    const stopTelling = repeat(EVENT_INTERVAL, () =>
-        tellFollowers().catch((error) => logger.error({ err: error }, 'The events of the sample world could not be queued'))
+    const stopQueueing = repeat(EVENT_INTERVAL, () =>
+        queueNewEvents().catch((error) => logger.error({ err: error }, 'The events of the sample world could not be queued'))
     );
 
-    return { services: createServices({ database, clock, logger, sample }), stop: () => stopTelling().finally(database.close) };
+    return { services: createServices({ database, clock, logger, sample }), stop: () => stopQueueing().finally(database.close) };
 }

@@ -22,7 +22,7 @@ interface ServeOptions extends DatabaseOption, ReadOptions {
 
 type Stop = () => Promise<void>;
 
-/** Starts what keeps the data up to date, and hands each part's way to stop to `onStop`. */
+/** Opens the database or the sample world. Each part that it starts registers its clean-up with `onStop`. */
 async function startBackend(
     options: ServeOptions,
     settings: Settings,

@@ -1,8 +1,8 @@
 import type { Credentials } from '@football-filter/shared';
 import type { RequestHandler } from 'express';
 import type { SessionHandler } from '../middleware/signedIn';
-import type { AccountService } from '../services/following/account.service';
-import type { SessionService } from '../services/following/session.service';
+import type { AccountService } from '../services/account.service';
+import type { SessionService } from '../services/session.service';
 
 type CredentialsHandler = RequestHandler<object, unknown, Credentials>;
 

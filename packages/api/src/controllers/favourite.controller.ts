@@ -1,7 +1,7 @@
 import type { FavouriteChoice } from '@football-filter/shared';
 import { z } from 'zod';
 import type { SessionHandler } from '../middleware/signedIn';
-import type { FavouriteService } from '../services/following/favourite.service';
+import type { FavouriteService } from '../services/favourite.service';
 
 export const favouriteParamsSchema = z.object({ matchId: z.string().max(200) });
 type FavouriteParams = z.infer<typeof favouriteParamsSchema>;

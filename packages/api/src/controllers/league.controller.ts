@@ -20,7 +20,7 @@ export function listLeagues(leagues: LeagueService): RequestHandler {
 
 export function sendSnapshot(leagues: LeagueService): RequestHandler<{ id: string }> {
     return async (request, response) => {
-        // Whatever is not a version is one that the backend does not have.
+        // A malformed `since` gets the whole snapshot, as an unknown version does.
         const { since } = request.query;
         const answer = await leagues.download(
             request.params.id,

@@ -1,7 +1,7 @@
 import { matchEventsSchema, type deviceSchema, type receiptSchema } from '@football-filter/shared';
 import { z } from 'zod';
 import type { SessionHandler } from '../middleware/signedIn';
-import type { NotificationService } from '../services/following/notification.service';
+import type { NotificationService } from '../services/notification.service';
 
 export function registerDevice(notifications: NotificationService): SessionHandler<z.infer<typeof deviceSchema>> {
     return async (request, response) => {

@@ -5,10 +5,10 @@ import { signedIn } from '../middleware/signedIn';
 import { validBody, validParams } from '../middleware/validate';
 import type { Services } from '../services';
 
-export function favouriteRoutes({ following }: Services): Router {
-    const { favourites } = following;
+export function favouriteRoutes(services: Services): Router {
+    const { favourites } = services;
     const validMatchId = validParams(favouriteParamsSchema);
     return Router()
-        .put('/favourites/:matchId', signedIn(following), validMatchId, validBody(favouriteChoiceSchema), putFavourite(favourites))
-        .delete('/favourites/:matchId', signedIn(following), validMatchId, removeFavourite(favourites));
+        .put('/favourites/:matchId', signedIn(services), validMatchId, validBody(favouriteChoiceSchema), putFavourite(favourites))
+        .delete('/favourites/:matchId', signedIn(services), validMatchId, removeFavourite(favourites));
 }

@@ -5,10 +5,10 @@ import { signedIn } from '../middleware/signedIn';
 import { validBody } from '../middleware/validate';
 import type { Services } from '../services';
 
-export function notificationRoutes({ following }: Services): Router {
-    const { notifications } = following;
+export function notificationRoutes(services: Services): Router {
+    const { notifications } = services;
     return Router()
-        .put('/account/device', signedIn(following), validBody(deviceSchema), registerDevice(notifications))
-        .get('/notifications', signedIn(following), listEvents(notifications))
-        .post('/notifications/received', signedIn(following), validBody(receiptSchema), acknowledgeEvents(notifications));
+        .put('/account/device', signedIn(services), validBody(deviceSchema), registerDevice(notifications))
+        .get('/notifications', signedIn(services), listEvents(notifications))
+        .post('/notifications/received', signedIn(services), validBody(receiptSchema), acknowledgeEvents(notifications));
 }

@@ -17,7 +17,7 @@ const sendFiles = (folder: string, caching?: { immutable: true; maxAge: string }
         serveStatic: { redirect: false, index: false, ...caching },
     });
 
-/** The app's web build. It finds its own way from the address, so every page of it is the same file. */
+/** The app's web build. The app routes by the address, so every page is `index.html`. */
 export function webRoutes(folder: string): Router {
     const router = Router();
     for (const hashed of HASHED_FOLDERS) {

@@ -6,12 +6,16 @@ import { createIngestService, type IngestService } from '../ingest';
 import type { SampleWorld } from '../sample';
 import { databaseSource } from '../snapshots/databaseSource';
 import { databaseSnapshotStore } from '../snapshots/snapshotStore';
+import { createAccountService, type AccountService } from './account.service';
+import { createFavouriteService, type FavouriteService } from './favourite.service';
 import { createFeedService, type FeedService } from './feed.service';
-import { createFollowingServices, type FollowingServices } from './following';
 import { queueEvents } from './following/queueEvents';
 import { createHealthService, type HealthService } from './health.service';
 import { createLeagueService, type LeagueService } from './league.service';
 import { createLiveService, type LiveService } from './live.service';
+import { createNotificationService, type NotificationService } from './notification.service';
+import { createPruningService, type PruningService } from './pruning.service';
+import { createSessionService, type SessionService } from './session.service';
 
 /** All that the services take from outside. */
 export interface Dependencies {
@@ -25,13 +29,17 @@ export interface Dependencies {
 }
 
 export interface Services {
-    following: FollowingServices;
+    accounts: AccountService;
+    favourites: FavouriteService;
     feed: FeedService;
     health: HealthService;
     imports: ImportService;
     ingest: IngestService;
     leagues: LeagueService;
     live: LiveService;
+    notifications: NotificationService;
+    pruning: PruningService;
+    sessions: SessionService;
 }
 
 /** The one place where services are made and handed to each other. */
@@ -43,13 +51,18 @@ export function createServices({ database, clock, sample, feedToken }: Dependenc
     });
     const live = sample ?? createLiveService(database);
     const records = sample ? { source: sample } : { source: databaseSource(database), store: databaseSnapshotStore(database) };
+    const sessions = createSessionService(database, clock);
     return {
+        accounts: createAccountService(database, sessions),
+        favourites: createFavouriteService(database, clock),
         feed: createFeedService(ingest, clock, sample ? undefined : feedToken),
-        following: createFollowingServices(database, live, clock),
         health: createHealthService(database),
         imports: createImportService(ingest, clock),
         ingest,
         leagues: createLeagueService({ ...records, clock }),
         live,
+        notifications: createNotificationService(database, live),
+        pruning: createPruningService(database, live, clock),
+        sessions,
     };
 }

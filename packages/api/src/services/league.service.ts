@@ -26,8 +26,8 @@ interface LeagueDependencies {
     clock: Clock;
 }
 
-/** The list, with what it was made from and the time for which it holds. */
-interface MadeList {
+/** The list, with what it was made from and the period in which it is fresh. */
+interface CachedList {
     list: LeagueList;
     encoded: EncodedJson;
     leagues: ReadonlyMap<string, RevisedLeague>;
@@ -39,16 +39,16 @@ export function createLeagueService({ source, store = memorySnapshotStore(), clo
     const { sample } = source;
     const cachedSnapshotsOf = createSnapshotCache(source, store);
     const partialDownload = createPartialDownloads(store);
-    let made: MadeList | undefined;
+    let cached: CachedList | undefined;
 
-    function holds(list: MadeList | undefined, leagues: MadeList['leagues']): list is MadeList {
+    function isFresh(list: CachedList | undefined, leagues: CachedList['leagues']): list is CachedList {
         const now = clock();
         return list?.leagues === leagues && list.from <= now && now < list.until && historyCutoff(now) === historyCutoff(list.from);
     }
 
-    const makeList = coalesce(async (): Promise<MadeList> => {
+    const buildList = coalesce(async (): Promise<CachedList> => {
         const leagues = await source.leagues();
-        if (holds(made, leagues)) return made;
+        if (isFresh(cached, leagues)) return cached;
 
         const now = clock();
         const snapshots = await cachedSnapshotsOf([...leagues.values()], { now, sample });
@@ -60,12 +60,12 @@ export function createLeagueService({ source, store = memorySnapshotStore(), clo
             ...snapshots.map(({ freshUntil }) => freshUntil),
             ...listed.map(({ nextFixture }) => nextFixture ?? Infinity)
         );
-        return (made = { list, encoded: await encodeJson(JSON.stringify(list)), leagues, from: now, until });
+        return (cached = { list, encoded: await encodeJson(JSON.stringify(list)), leagues, from: now, until });
     });
 
-    async function currentList(): Promise<MadeList> {
+    async function currentList(): Promise<CachedList> {
         const leagues = await source.leagues();
-        return holds(made, leagues) ? made : makeList();
+        return isFresh(cached, leagues) ? cached : buildList();
     }
 
     async function buildAll(context: BuildContext): Promise<Snapshot[]> {

@@ -5,7 +5,7 @@ import { encodeJson, type EncodedJson } from './encodedJson';
 import type { LeagueSource, RevisedLeague } from './leagueSource';
 import { listingOf, type Listing } from './listing';
 
-/** A league's snapshot, ready to send, with all that tells whether it is still the right one. */
+/** A league's snapshot, ready to send, with what `isFresh` needs. */
 export interface CachedSnapshot extends EncodedJson {
     leagueId: string;
     revision: number;

@@ -24,12 +24,12 @@ function inListOrder(leagues: RevisedLeague[]): Map<string, RevisedLeague> {
     return new Map(placed.map(({ id, revised }) => [id, revised]));
 }
 
-/** The leagues that have been imported. Every request asks which they are, so it troubles the database as little as it can. */
+/** The leagues that have been imported. Every request asks for them, so they are read again only after a revision has changed. */
 export function databaseSource(database: Database): LeagueSource {
     let known = { total: NaN, leagues: new Map<string, RevisedLeague>() };
     let writesSeen: number | undefined;
 
-    const ask = coalesce(async () => {
+    const reload = coalesce(async () => {
         const writes = database.writeCount?.();
         const total = await readRevisionTotal(database);
         if (total !== known.total) known = { total, leagues: inListOrder(await readLeagues(database)) };
@@ -39,7 +39,7 @@ export function databaseSource(database: Database): LeagueSource {
 
     return {
         sample: false,
-        leagues: async () => (writesSeen !== undefined && writesSeen === database.writeCount?.() ? known.leagues : ask()),
+        leagues: async () => (writesSeen !== undefined && writesSeen === database.writeCount?.() ? known.leagues : reload()),
         records: (leagueId, since) => readLeagueRecords(database, leagueId, since),
     };
 }

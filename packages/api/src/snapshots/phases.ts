@@ -1,7 +1,7 @@
 import { DAY, MAX_DAYS_AHEAD, type Kickoff } from '@football-filter/shared';
 
-/** Before a filter can reach a new season's first match, with a week to spare for phones that sync late. */
-const NOTICE = (MAX_DAYS_AHEAD + 7) * DAY;
+/** How long before its first match a phase becomes current: as far as a filter looks ahead, plus a week for phones that sync late. */
+const LEAD_TIME = (MAX_DAYS_AHEAD + 7) * DAY;
 
 /** A season, or a stage of one. */
 interface Phase {
@@ -9,7 +9,7 @@ interface Phase {
     lastKickoff: number;
 }
 
-/** Of some matches in order of kick-off. */
+/** The matches must be in order of kick-off. */
 export const phaseOf = (matches: Kickoff[]): Phase => ({ firstKickoff: matches[0].kickoff, lastKickoff: matches.at(-1)!.kickoff });
 
 /**
@@ -22,6 +22,6 @@ export function handoversOf(phases: Phase[]): number[] {
     return phases
         .slice(1)
         .map(({ firstKickoff }, before) =>
-            Math.min(firstKickoff, Math.max(firstKickoff - NOTICE, phases[before].lastKickoff + DAY))
+            Math.min(firstKickoff, Math.max(firstKickoff - LEAD_TIME, phases[before].lastKickoff + DAY))
         );
 }

@@ -7,13 +7,13 @@ interface RefereeList {
     positions: Map<string | null, number>;
 }
 
-/** Everyone who has charge of one of the matches, with their cards per match this season. */
+/** The referees of these matches, with their cards per match this season. */
 export function listReferees(countryCode: string, matches: LeagueMatch[], season: string): RefereeList {
     const positionsById = new Map<string, number>();
     const people: { id: string; name: string; finished: LeagueMatch[] }[] = [];
     const positions: RefereeList['positions'] = new Map();
 
-    function enrol(name: string): number {
+    function positionOf(name: string): number {
         // The same in all of a country's competitions.
         const id = `${countryCode}:${foldText(name)}`;
         if (!positionsById.has(id)) positionsById.set(id, people.push({ id, name, finished: [] }) - 1);
@@ -22,7 +22,7 @@ export function listReferees(countryCode: string, matches: LeagueMatch[], season
 
     for (const match of matches) {
         if (match.referee === null) continue;
-        const position = positions.get(match.referee) ?? enrol(match.referee);
+        const position = positions.get(match.referee) ?? positionOf(match.referee);
         positions.set(match.referee, position);
         if (match.season === season && match.status === 'finished') people[position].finished.push(match);
     }

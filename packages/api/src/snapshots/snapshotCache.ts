@@ -4,7 +4,7 @@ import { buildCachedSnapshot, isFresh, type CachedSnapshot } from './cachedSnaps
 import type { LeagueSource, RevisedLeague } from './leagueSource';
 import type { SnapshotStore } from './snapshotStore';
 
-/** Few enough to give other requests their turn in between, and enough that a crowd of those cannot hold up the list. */
+/** Other requests are answered between batches. With smaller batches, heavy traffic would delay the list of leagues. */
 const BUILDS_AT_ONCE = 4;
 
 /** The current snapshot of each of these leagues, in their order. One that has lost its matches meanwhile is left out. */

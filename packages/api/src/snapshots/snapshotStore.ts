@@ -1,7 +1,7 @@
 import type { Database } from '../db/database';
 import type { CachedSnapshot } from './cachedSnapshot';
 
-/** Of each league: over a week's worth. A phone that holds an older one downloads the whole snapshot. */
+/** Versions kept of each league, which is over a week's worth. A phone that holds an older one downloads the whole snapshot. */
 export const VERSIONS_KEPT = 32;
 
 /** Keeps built snapshots: the latest for other instances and later starts, and those before it for partial downloads. */

@@ -7,7 +7,7 @@ import { describeOutcome, summariseImport } from './describeImport';
 import { folderScanner } from './folderScanner';
 import type { FileOutcome } from './importFiles';
 
-/** A file counts as fully written once it has stood still from one scan to the next. */
+/** A file counts as fully written once it is unchanged from one scan to the next. */
 const SCAN_INTERVAL = 2 * SECOND;
 const RETRY_DELAY = 30 * SECOND;
 
@@ -20,10 +20,10 @@ export async function watchFolder(
 ): Promise<() => Promise<void>> {
     const folder = path.resolve(name);
     if (!(await stat(folder).catch(() => undefined))?.isDirectory())
-        throw new Error(`--watch needs a folder, and ${name} is none.`);
+        throw new Error(`--watch needs a folder, and ${name} is not one.`);
 
     const waiting = new Set([folder]);
-    /** These go along with the next change, which may be the alias list that they lacked. */
+    /** Refused files are tried again with the next change, which may be the alias list that they lacked. */
     const refused = new Set<string>();
     let retryAt = 0;
 

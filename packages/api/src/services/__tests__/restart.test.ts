@@ -1,7 +1,7 @@
 import path from 'node:path';
-import { commandLine } from '../../../__tests__/support/commandLine';
-import { temporaryFolder } from '../../../__tests__/support/folders';
-import { enter, FEED_TOKEN, feedMatch, LIVE, phoneWith } from '../../../__tests__/support/followers';
+import { commandLine } from '../../__tests__/support/commandLine';
+import { temporaryFolder } from '../../__tests__/support/folders';
+import { enter, FEED_TOKEN, feedMatch, LIVE, phoneWith } from '../../__tests__/support/followers';
 
 const RESULT = 'Div,Date,Time,HomeTeam,AwayTeam,FTHG,FTAG\nE0,14/03/2026,12:00,Alder,Birch,2,1\n';
 

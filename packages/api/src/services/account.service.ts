@@ -1,7 +1,7 @@
 import type { Credentials } from '@football-filter/shared';
 import bcrypt from 'bcrypt';
-import type { Database } from '../../db/database';
-import { HttpError } from '../httpError';
+import type { Database } from '../db/database';
+import { HttpError } from './httpError';
 import type { SessionService } from './session.service';
 
 const BCRYPT_COST = 11;
@@ -13,7 +13,7 @@ export interface AccountService {
     /** Both give the token of a new session. */
     signUp(credentials: Credentials): Promise<string>;
     signIn(credentials: Credentials): Promise<string>;
-    /** Its sessions, devices, favourites and events go too. */
+    /** Deletes the account with its sessions, devices, favourites and events. */
     erase(accountId: string): Promise<void>;
 }
 

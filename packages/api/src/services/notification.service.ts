@@ -1,6 +1,6 @@
 import { isInPlay, MAX_EVENTS_PER_CALL, type MatchEvent, type MatchStatus } from '@football-filter/shared';
-import type { Database } from '../../db/database';
-import type { LiveService } from '../live.service';
+import type { Database } from '../db/database';
+import type { LiveService } from './live.service';
 import type { Session } from './session.service';
 
 export interface NotificationService {

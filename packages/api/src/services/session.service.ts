@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY, type Clock } from '@football-filter/shared';
-import type { Database } from '../../db/database';
+import type { Database } from '../db/database';
 
 /** Counted from the last day of use. */
 const SESSION_LIFETIME = 90 * DAY;
@@ -11,11 +11,11 @@ export interface Session {
 }
 
 export interface SessionService {
-    /** Gives the token, which nobody can read back afterwards. */
+    /** Gives the new session's token. Only its hash is stored. */
     open(accountId: string): Promise<string>;
     /** The session that this token opens, if any. Using it keeps it alive. */
     resume(token: string): Promise<Session | undefined>;
-    /** Its device and the events waiting for it go too. */
+    /** Deletes the session with its device and its waiting events. */
     end(session: Session): Promise<void>;
 }
 
