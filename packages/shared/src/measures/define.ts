@@ -1,8 +1,8 @@
 import type { TeamFigure } from '../football';
-import type { Formula, MatchMeasure, MeasureCategory } from './types';
+import type { Formula, MatchMeasure, MeasureCategory, MeasureUnit } from './types';
 
 type Needs = readonly TeamFigure[];
-type Traits = Partial<Pick<MatchMeasure, 'most' | 'whole' | 'scale' | 'percent'>>;
+type Traits = Partial<Pick<MatchMeasure, 'unit' | 'most' | 'whole' | 'scale'>>;
 type Define<Value> = (needs: Needs, defaultThreshold: number, formula: Formula<Value>, traits?: Traits) => MatchMeasure;
 
 export const SCORE: Needs = ['goalsFor', 'goalsAgainst'];
@@ -30,19 +30,20 @@ function definer<Value extends number | boolean | null>(
     return (needs, defaultThreshold, formula, traits) => ({ ...usual, ...shape, needs, defaultThreshold, formula, ...traits });
 }
 
-/** The three shapes that a per-match measure of this category can take. */
+/** The three kinds of per-match measure: true or false, an amount that is never negative, and a number that can be. */
 export function measuresOf(category: MeasureCategory): {
     yesNo: Define<boolean>;
-    amount: Define<number | null>;
+    amount: (unit: MeasureUnit, ...entry: Parameters<Define<number | null>>) => MatchMeasure;
     signed: Define<number>;
 } {
     return {
         yesNo: definer({ category, yesNo: true, most: 1 }),
-        amount: definer({ category }),
+        amount: (unit, ...entry) => definer({ category, unit, percent: unit === 'percent' })(...entry),
         signed: definer({ category, least: -Infinity }),
     };
 }
 
+/** Marks a measure that is the same for both teams, such as total goals. */
 export const wholeMatch = (measure: MatchMeasure): MatchMeasure => ({ ...measure, ofWholeMatch: true });
 
 /** Its formula says whether a match continues the run. */

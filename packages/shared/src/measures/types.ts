@@ -3,11 +3,31 @@ import type { TeamFigure } from '../football';
 export const MEASURE_CATEGORIES = ['goals', 'corners', 'cards', 'shots', 'firstHalf', 'streak', 'table'] as const;
 export type MeasureCategory = (typeof MEASURE_CATEGORIES)[number];
 
+/** What a value counts. The app has each one's words under `units` in `criteria.json`. */
+export type MeasureUnit =
+    | 'goal'
+    | 'point'
+    | 'corner'
+    | 'yellowCard'
+    | 'redCard'
+    | 'card'
+    | 'bookingPoint'
+    | 'foul'
+    | 'shot'
+    | 'shotOnTarget'
+    | 'xg'
+    | 'half'
+    | 'match'
+    | 'place'
+    | 'percent';
+
 /** Takes the figures that the measure needs, in that order. It is never called with a missing one. */
 export type Formula<Value> = (first: number, second: number, third: number, fourth: number) => Value;
 
 interface MeasureTraits {
     category: MeasureCategory;
+    /** Without one the value is a plain number, as a difference is. */
+    unit?: MeasureUnit;
     /** Each match gives 1 or 0. */
     yesNo: boolean;
     /** The least and the greatest value that one match, or one table row, can give. Either may be infinite. */
@@ -26,7 +46,7 @@ export interface MatchMeasure extends MeasureTraits {
     formula: Formula<number | boolean | null>;
     /** 100 for expected goals, which are added up in exact hundredths; else 1. */
     scale: number;
-    /** The value is a percentage. */
+    /** The unit is `percent`. */
     percent: boolean;
     /** Both teams always have the same value, as with total goals. */
     ofWholeMatch: boolean;

@@ -197,7 +197,8 @@ it.each<[Language, Criterion, string]>([
 
 it('leaves no past tense after "did not"', () => {
     const { sentence } = wordingIn('en');
-    const denials = MEASURE_KEYS.filter((key) => MEASURES[key].kind === 'perMatch' && !MEASURES[key].ofWholeMatch).map((key) =>
+    const keys = MEASURE_KEYS.filter((key) => MEASURES[key].kind === 'perMatch' && !MEASURES[key].ofWholeMatch);
+    const denials = keys.map((key) =>
         sentence(
             criterion(key, {
                 aggregation: 'count',
@@ -208,9 +209,10 @@ it('leaves no past tense after "did not"', () => {
             })
         )
     );
-    const BARE_VERB =
-        /did not (collect|commit|concede|create|draw|drop|face|fail|have|keep|lead|lose|receive|recover|score|take|trail|win) /;
-    expect(denials.filter((denial) => !BARE_VERB.test(denial))).toEqual([]);
+    const pastTenses = keys.map((key) => translations.en.measures[key].clause.split(' ')[0]);
+    expect(denials.filter((denial, at) => !denial.includes('did not') || denial.includes(`did not ${pastTenses[at]} `))).toEqual(
+        []
+    );
 });
 
 it('labels a value with its team, its measure and how it was combined', () => {
