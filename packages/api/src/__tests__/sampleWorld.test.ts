@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE, type Snapshot } from '@football-filter/shared';
 import request from 'supertest';
 import { findLeague } from '../catalogue';
 import { createSampleWorld } from '../sample';
-import { queueEvents } from '../services/following/queueEvents';
+import { queueEvents } from '../services/queueEvents';
 import { createTestApp, TEST_NOW } from './support/app';
 import { sharedTestDatabase } from './support/database';
 

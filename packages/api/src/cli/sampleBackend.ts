@@ -7,7 +7,7 @@ import { openOnDemand } from '../db/onDemand';
 import { openDatabase } from '../db/open';
 import { createSampleWorld } from '../sample';
 import { createServices, type Services } from '../services';
-import { queueEvents } from '../services/following/queueEvents';
+import { queueEvents } from '../services/queueEvents';
 import { repeat } from '../utils/repeat';
 
 const EVENT_INTERVAL = 30 * SECOND;

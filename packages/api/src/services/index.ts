@@ -9,7 +9,7 @@ import { databaseSnapshotStore } from '../snapshots/snapshotStore';
 import { createAccountService, type AccountService } from './account.service';
 import { createFavouriteService, type FavouriteService } from './favourite.service';
 import { createFeedService, type FeedService } from './feed.service';
-import { queueEvents } from './following/queueEvents';
+import { queueEvents } from './queueEvents';
 import { createHealthService, type HealthService } from './health.service';
 import { createLeagueService, type LeagueService } from './league.service';
 import { createLiveService, type LiveService } from './live.service';

@@ -1,6 +1,6 @@
 import { isInPlay, EVENT_LIFETIME, type MatchEventKind } from '@football-filter/shared';
-import type { Queryable } from '../../db/database';
-import type { MatchChange } from '../../ingest';
+import type { Queryable } from '../db/database';
+import type { MatchChange } from '../ingest';
 
 function kindOf({ before, after }: MatchChange): MatchEventKind | null {
     if (before === 'finished') return null;
