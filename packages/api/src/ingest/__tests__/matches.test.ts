@@ -53,6 +53,11 @@ describe('one match', () => {
         expect(remarks).toEqual([{ line: 1, reason: 'repeats the match on line 2, with another score', skipped: true }]);
     });
 
+    it('has its real score beside a placeholder 0-0, also where the file has only goals', async () => {
+        await store('csv', [match(`${FIXTURE} 0-0`, { homeXg: 120, awayXg: 90 }), `${FIXTURE} 1-0`]);
+        expect(await lines()).toEqual([`${FIXTURE} 1-0`]);
+    });
+
     it('is not doubled by a source that missed its postponement', async () => {
         await store('csv', [...ROUND, '2025-12-02 Alder v Birch 1-0']);
         expect((await store('openfootball', [...ROUND, `${FIXTURE} 3-0`])).matches.added).toBe(0);
@@ -249,7 +254,7 @@ it('keeps players that come before their season’s matches, and says so', async
     expect(await servedBy(database)).toMatchObject([{ players: [{ name: 'Al Other' }, { name: 'Ann Other' }] }]);
 });
 
-describe('the hook', () => {
+describe('onMatchesChanged', () => {
     const withHook = (hook: (changes: MatchChange[]) => void) =>
         createIngestService({ database, clock: () => NOW, onMatchesChanged: async (_, changes) => hook(changes) });
 

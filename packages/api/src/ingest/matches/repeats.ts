@@ -40,10 +40,13 @@ export function foldRepeats(batch: Batch): { batch: Batch; keptLines: Map<number
     return { batch: { ...batch, matches: matches.sort((one, other) => one.line - other.line), remarks }, keptLines };
 }
 
-/** Of two results the fuller counts, since some files leave a bare 0-0 on the date that a match was moved from. */
+/**
+ * How far a row says that the match has got. Of two results the one with more figures above zero counts, since some files leave
+ * a bare 0-0 on the date that a match was moved from. Expected goals do not count: exports give them before the match.
+ */
 function progress(match: MatchRecord): number {
     const { status, minute } = match;
     if (status === 'finished')
-        return AFTER_ANY_MINUTE + FIGURES.slice(1).filter(({ home, away }) => match[home] || match[away]).length;
+        return AFTER_ANY_MINUTE + FIGURES.filter(({ name, home, away }) => name !== 'Xg' && (match[home] || match[away])).length;
     return isInPlay(status) ? 2 + (minute ?? 45) : Number(status !== 'scheduled');
 }
