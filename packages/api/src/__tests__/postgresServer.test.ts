@@ -29,7 +29,7 @@ async function startRelay(url: string) {
     return {
         url: Object.assign(new URL(url), { search: `host=127.0.0.1&port=${relayPort}` }).href,
         /** The open connections stay open, and carry nothing more. */
-        silence: () => sockets.forEach((socket) => socket.unpipe()),
+        stopForwarding: () => sockets.forEach((socket) => socket.unpipe()),
         mend: () => open(relayPort),
         async cut() {
             sockets.forEach((socket) => socket.destroy());
@@ -155,7 +155,7 @@ async function startRelay(url: string) {
         closers.push(relay.cut);
         const { http } = await startInstance(relay.url);
 
-        relay.silence();
+        relay.stopForwarding();
         await http.get('/leagues').expect(503);
         await http.get('/leagues').expect(200);
     });

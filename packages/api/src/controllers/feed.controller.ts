@@ -2,9 +2,9 @@ import type { RequestHandler } from 'express';
 import { bearerToken } from '../middleware/bearerToken';
 import type { FeedService } from '../services/feed.service';
 
-export function admitOperator(feed: FeedService): RequestHandler {
+export function requireFeedToken(feed: FeedService): RequestHandler {
     return (request, _response, next) => {
-        feed.admit(bearerToken(request));
+        feed.checkToken(bearerToken(request));
         next();
     };
 }

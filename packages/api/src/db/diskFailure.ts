@@ -6,7 +6,7 @@ const CAUSES: Partial<Record<string, string>> = {
     EIO: 'The disk has failed',
 };
 
-/** What to tell the operator, if this error is the disk's refusal to take a write. */
+/** What to tell the operator, if this error means that the disk cannot be written to. */
 export function describeDiskFailure(error: unknown, folder: string): string | undefined {
     const { code = '' } = error as NodeJS.ErrnoException;
     const cause = CAUSES[code];

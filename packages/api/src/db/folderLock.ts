@@ -10,7 +10,7 @@ const heldHere = new Set<string>();
 /**
  * Keeps other processes out of a folder, and returns the function that lets them in again.
  *
- * A long query holds up the lock's heartbeat, so silence alone frees it only after a minute.
+ * A long query holds up the lock's heartbeat, so a lock without one is freed only after a minute.
  * A lock whose owner is known to be dead is freed at once.
  */
 export async function lockFolder(folder: string): Promise<() => Promise<void>> {

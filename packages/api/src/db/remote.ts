@@ -5,7 +5,7 @@ import { DatabaseUnavailableError, type Database, type Transaction } from './dat
 /** SQLSTATE classes for a broken connection, a full disk or memory, and a server that is shutting down or starting up. */
 const UNAVAILABLE_STATES = /^(08|53|57P)/;
 
-// A server that vanishes without closing its connections is noticed only by its silence. An import may wait for another.
+// A server that vanishes without closing its connections is noticed only by a timeout. It is long, since an import may wait for another.
 const QUERY_PATIENCE = 10 * SECOND;
 const TRANSACTION_PATIENCE = 5 * MINUTE;
 
@@ -18,7 +18,7 @@ export function openRemote(url: string): Database {
     types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
     const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: QUERY_PATIENCE, keepAlive: true });
-    // The pool discards a dropped connection and its query fails. Left unheard, the event would end the process.
+    // The pool discards a dropped connection and its query fails. Without a listener, the event would end the process.
     pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
     async function connect(): Promise<PoolClient> {

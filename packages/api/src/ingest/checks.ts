@@ -4,7 +4,7 @@ import { hasHalfTimeAboveScore } from './matches/figures';
 import type { Batch, DeductionRecord, LineRemark, MatchRecord, PlayerRecord, StandingsRecord, TeamName } from './records';
 import { exactTeamKey } from './sources/names';
 
-export const MAX_NAME_LENGTH = 120;
+const MAX_NAME_LENGTH = 120;
 export const SELF_PLAY = 'a team cannot play itself';
 const MAX_SEASON_FIGURE = 999;
 
@@ -103,7 +103,7 @@ function withinLimits<Figures extends Partial<MatchFigures>>(given: Figures, lin
 
 function withSoundFigures(record: MatchRecord, remarks: LineRemark[]): MatchRecord {
     const { status, line } = record;
-    // Corners and cards count only once they are final, and goals only once the ball is rolling.
+    // Corners and cards count only once they are final, and goals only after kick-off.
     const early = status === 'finished' ? [] : isInPlay(status) ? FINAL_FIGURES : FIGURES;
     let match = withinLimits(without(record, early), line, remarks);
     const leaveOut = (figure: Figure, reason: string): void => {

@@ -1,6 +1,6 @@
 import { NO_FIGURES } from '@football-filter/shared';
 
-export type Columns = Record<string, unknown[]>;
+type Columns = Record<string, unknown[]>;
 
 /**
  * Matches as one list for each field, which is a quarter of the text and quicker to write and read.

@@ -8,8 +8,3 @@ export function haveSameFields<Row extends object>(one: Row, other: Row, ignored
     for (const field in other) if (!(field in one) && !isSame(field)) return false;
     return true;
 }
-
-/** The same on every machine, as `localeCompare` is not. */
-export function compareText(one: string, other: string): number {
-    return one < other ? -1 : Number(one > other);
-}

@@ -36,17 +36,17 @@ export interface FeedResult {
 export class RefusedCall extends Error {}
 
 export async function takeFeedCall(write: Write, batch: Batch, everyMatch: boolean): Promise<FeedResult> {
-    const { call, settled } = await write(async (writer) => {
+    const { call, result } = await write(async (writer) => {
         const call = await saveCall(writer, batch);
         const mayBeRefused = everyMatch && call.entries.filter(({ matchId }) => matchId).length < batch.matches.length;
         // Unless the call may have to be undone, each region gets a transaction of its own, which lets requests in between.
         if (call.regions.length > 1 && !mayBeRefused) return { call };
 
-        const settled = await settleCall(call, (work) => work(writer));
-        if (everyMatch) requireEveryMatch(batch, settled);
-        return { call, settled };
+        const result = await deriveCall(call, (work) => work(writer));
+        if (everyMatch) requireEveryMatch(batch, result);
+        return { call, result };
     });
-    return settled ?? settleCall(call, write);
+    return result ?? deriveCall(call, write);
 }
 
 function requireEveryMatch({ matches }: Batch, { ids, report }: FeedResult): void {
@@ -78,15 +78,15 @@ async function saveCall({ database, now }: Writer, unchecked: Batch): Promise<Sa
         )
     );
 
-    const news = entries.filter(({ change }) => change === 'match');
-    const withNews = distinct(news.flatMap(({ after, region }) => [region, rows.get(after.key)?.region ?? region]));
-    const regions = inDerivingOrder([...withNews, ...(await saveOtherRecords(database, batch, withNews))]);
+    const changed = entries.filter(({ change }) => change === 'match');
+    const changedRegions = distinct(changed.flatMap(({ after, region }) => [region, rows.get(after.key)?.region ?? region]));
+    const regions = inDerivingOrder([...changedRegions, ...(await saveOtherRecords(database, batch, changedRegions))]);
     await markStale(database, regions);
     return { batch, keptLines, entries, regions };
 }
 
 /** Derives the call's regions, and tells what has become of each of its matches. */
-async function settleCall({ batch, keptLines, entries, regions }: SavedCall, write: Write): Promise<FeedResult> {
+async function deriveCall({ batch, keptLines, entries, regions }: SavedCall, write: Write): Promise<FeedResult> {
     const report = startReport(batch);
     const ids = new Map<number, string>();
     const doubts = new Map<number | undefined, string>();
@@ -125,9 +125,9 @@ async function settleCall({ batch, keptLines, entries, regions }: SavedCall, wri
     return { report: finishReport(report), ids };
 }
 
-function whyNotTaken({ sent, refusal }: Entry, { status }: FollowedMatch): string | undefined {
+function whyNotTaken({ sent, whyIgnored }: Entry, { status }: FollowedMatch): string | undefined {
     return (
-        refusal ??
+        whyIgnored ??
         (status === sent.status ? undefined : `another source has the match as ${status}, so "${sent.status}" is not taken`)
     );
 }
@@ -163,10 +163,10 @@ async function findUpdates(
 }
 
 /** Saves a call's tables, players and statistics, and the competitions of the regions to derive. Returns the regions concerned. */
-async function saveOtherRecords(database: Queryable, batch: Batch, regionsWithNews: string[]): Promise<string[]> {
+async function saveOtherRecords(database: Queryable, batch: Batch, changedRegions: string[]): Promise<string[]> {
     const parts = [...splitByRegion({ ...batch, matches: [] })].filter(
         ([region, { standings, players }]) =>
-            regionsWithNews.includes(region) || batch.matches.length === 0 || standings.length + players.length > 0
+            changedRegions.includes(region) || batch.matches.length === 0 || standings.length + players.length > 0
     );
     const stored = parts.length > 0 ? await loadRegionsOfSource(database, FEED_PATH) : [];
     for (const [region, part] of parts) {

@@ -23,7 +23,7 @@ export interface IngestService {
     /** Stores each file whole or not at all, as the present version of its path. The outcomes are by path. */
     store(files: SourceFile[], onProgress?: (filesDone: number) => void): Promise<Map<string, StoreOutcome>>;
     /** The report on this version, if it is the present one of its path. */
-    recall(version: FileVersion): Promise<IngestReport | undefined>;
+    findReport(version: FileVersion): Promise<IngestReport | undefined>;
     /** With `everyMatch`, throws `RefusedCall` and stores nothing rather than leave a match out. */
     takeFeedCall(batch: Batch, options: { everyMatch: boolean }): Promise<FeedResult>;
     /** Those that are served, which a file or a call may name by their ids. */
@@ -35,7 +35,7 @@ export interface IngestService {
     catchUp(): Promise<void>;
 }
 
-interface IngestNeeds {
+interface IngestDependencies {
     database: Database;
     clock: Clock;
     /** Runs inside the transaction that makes the changes, and undoes them by throwing. */
@@ -43,7 +43,7 @@ interface IngestNeeds {
 }
 
 /** The one way in for football data. */
-export function createIngestService({ database, clock, onMatchesChanged }: IngestNeeds): IngestService {
+export function createIngestService({ database, clock, onMatchesChanged }: IngestDependencies): IngestService {
     function write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result> {
         return database.transaction(async (transaction) => {
             // Writers take turns across all instances, and each derives from what the one before it left.
@@ -75,7 +75,7 @@ export function createIngestService({ database, clock, onMatchesChanged }: Inges
     return {
         store: (files, onProgress) => thenRefreshStale(storeFiles(write, files.map(underPresentRules), onProgress)),
 
-        async recall(version) {
+        async findReport(version) {
             const { path, contentHash, reading } = underPresentRules(version);
             const [stored] = await versionTable.select(database, '(path, content_hash, reading) = ($1, $2, $3)', [
                 path,

@@ -31,7 +31,7 @@ export interface IngestReport extends Pick<Batch, 'figuresRead' | 'columnsPassed
     remarks: LineRemark[];
 }
 
-/** The report on a batch that has yet to meet the other sources. */
+/** Starts the report on a batch, before it is compared with the other sources. */
 export function startReport(batch: Batch): IngestReport {
     return {
         leagueIds: [],
@@ -70,7 +70,7 @@ export function reportMatches(region: RefreshedRegion, locate: Locate): void {
     }
 }
 
-/** Told to the source that is overruled, or else to the one that overrules. */
+/** A conflict goes in the report of the source that is overruled, or else in that of the one that overrules. */
 function reportConflict({ kept, keptText, overruled, overruledText }: Conflict, locate: Locate): void {
     const [loser, winner] = [locate(overruled), locate(kept)];
     const place = loser ?? winner;

@@ -40,7 +40,7 @@ export async function storeFiles(
     }
 
     let waiting = unchecked.map((file) => ({ ...file, batch: foldRepeats(checkBatch(file.batch)).batch }));
-    // A later file can bring the evidence that an earlier one lacked, so refusals are tried again while any file gets in.
+    // A later file can bring the evidence that an earlier one lacked, so refused files are tried again for as long as any file is stored.
     while (waiting.length > 0) {
         for (const files of groupByRegion(waiting)) {
             await attempt(files);

@@ -1,5 +1,5 @@
 import express, { Router } from 'express';
-import { admitOperator, takeMatches } from '../controllers/feed.controller';
+import { requireFeedToken, takeMatches } from '../controllers/feed.controller';
 import { MAX_FEED_BYTES } from '../importers';
 import type { Services } from '../services';
 
@@ -7,5 +7,5 @@ import type { Services } from '../services';
 const readBody = express.raw({ type: () => true, limit: MAX_FEED_BYTES });
 
 export function feedRoutes({ feed }: Services): Router {
-    return Router().post('/feed/matches', admitOperator(feed), readBody, takeMatches(feed));
+    return Router().post('/feed/matches', requireFeedToken(feed), readBody, takeMatches(feed));
 }

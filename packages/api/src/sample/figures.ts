@@ -1,6 +1,6 @@
 import { FIGURES, type FigureName, type MatchFigures } from '@football-filter/shared';
 import { traitsOf } from './leagueTraits';
-import { drawPair, type Pair, type Story } from './play';
+import { drawPair, type Pair, type SimulatedMatch } from './simulate';
 import type { Fixture } from './seasons';
 
 const FIRST_HALF_CORNERS = 0.46;
@@ -20,23 +20,23 @@ function record(figures: MatchFigures, name: FigureName, pair: Pair | undefined)
     figures[away] = pair[1];
 }
 
-export function goalsBetween({ goalMinutes }: Story, first: number, last: number): Pair {
+export function goalsBetween({ goalMinutes }: SimulatedMatch, first: number, last: number): Pair {
     return bothSides((side) => goalMinutes[side].reduce((goals, minute) => goals + Number(minute >= first && minute <= last), 0));
 }
 
-function recordGoalTiming(figures: MatchFigures, story: Story): void {
-    const [home, away] = bothSides((side) => Math.min(...story.goalMinutes[side]));
-    record(figures, 'EarlyGoals', goalsBetween(story, 1, 15));
-    record(figures, 'LateGoals', goalsBetween(story, 76, 90));
+function recordGoalTiming(figures: MatchFigures, simulated: SimulatedMatch): void {
+    const [home, away] = bothSides((side) => Math.min(...simulated.goalMinutes[side]));
+    record(figures, 'EarlyGoals', goalsBetween(simulated, 1, 15));
+    record(figures, 'LateGoals', goalsBetween(simulated, 76, 90));
     if (home !== away || home === Infinity) record(figures, 'ScoredFirst', [Number(home < away), Number(away < home)]);
 }
 
 /** Any figure with a typical value is drawn around it. Those that are part of another are then made to agree with it. */
-function recordDetail(figures: MatchFigures, story: Story, corners: Pair, hasExpectedGoals: boolean): void {
-    const random = story.random.copy();
-    for (const { name, typical } of DRAWN_FIGURES) record(figures, name, drawPair(random, typical!, story.edge / 3));
+function recordDetail(figures: MatchFigures, simulated: SimulatedMatch, corners: Pair, hasExpectedGoals: boolean): void {
+    const random = simulated.random.copy();
+    for (const { name, typical } of DRAWN_FIGURES) record(figures, name, drawPair(random, typical!, simulated.edge / 3));
 
-    const goals = goalsBetween(story, 1, 90);
+    const goals = goalsBetween(simulated, 1, 90);
     const shots: Pair = [Math.max(goals[0], figures.homeShots!), Math.max(goals[1], figures.awayShots!)];
     const onTarget = (side: number): number => goals[side] + random.successes(shots[side] - goals[side], SAVED_SHOTS);
     const beforeHalfTime = (side: number): number => random.successes(corners[side], FIRST_HALF_CORNERS);
@@ -50,15 +50,19 @@ function recordDetail(figures: MatchFigures, story: Story, corners: Pair, hasExp
 }
 
 /** Fills in all that the league records of a finished match. */
-export function withFinalFigures<Figures extends MatchFigures>(figures: Figures, fixture: Fixture, story: Story): Figures {
+export function withFinalFigures<Figures extends MatchFigures>(
+    figures: Figures,
+    fixture: Fixture,
+    simulated: SimulatedMatch
+): Figures {
     const { hasHalfTimes, hasDetail, hasExpectedGoals } = traitsOf(fixture.season.league);
-    record(figures, 'Goals', goalsBetween(story, 1, 90));
-    record(figures, 'Corners', story.corners);
-    record(figures, 'YellowCards', story.yellowCards);
-    record(figures, 'RedCards', story.redCards);
+    record(figures, 'Goals', goalsBetween(simulated, 1, 90));
+    record(figures, 'Corners', simulated.corners);
+    record(figures, 'YellowCards', simulated.yellowCards);
+    record(figures, 'RedCards', simulated.redCards);
     record(figures, 'ShootOut', fixture.shootOut);
-    if (hasHalfTimes) record(figures, 'GoalsHT', goalsBetween(story, 1, 45));
-    if (hasDetail) recordGoalTiming(figures, story);
-    if (hasDetail && story.corners) recordDetail(figures, story, story.corners, hasExpectedGoals);
+    if (hasHalfTimes) record(figures, 'GoalsHT', goalsBetween(simulated, 1, 45));
+    if (hasDetail) recordGoalTiming(figures, simulated);
+    if (hasDetail && simulated.corners) recordDetail(figures, simulated, simulated.corners, hasExpectedGoals);
     return figures;
 }

@@ -1,7 +1,7 @@
 import { DAY, INTERNATIONAL } from '@football-filter/shared';
 import { CATALOGUE, CONTINENTS, type CatalogueLeague } from '../catalogue';
 import { clubsOf, type Club } from './clubs';
-import { play } from './play';
+import { simulate } from './simulate';
 import { leagueFixtures } from './roundRobin';
 import { kickoffOn, seasonsDuring, type Fixture, type Season } from './seasons';
 import { SeededRandom } from './seededRandom';
@@ -26,7 +26,7 @@ function feedersOf(cup: CatalogueLeague): CatalogueLeague[] {
 
 /** Settles a draw by a shoot-out, and says whether the hosts go through. */
 function decide(tie: Fixture, random: SeededRandom): boolean {
-    const [home, away] = play(tie).goalMinutes.map(({ length }) => length);
+    const [home, away] = simulate(tie).goalMinutes.map(({ length }) => length);
     if (home !== away) return home > away;
     const hostsWin = random.chance(0.5);
     tie.shootOut = hostsWin ? [4, 3] : [4, 5];

@@ -4,13 +4,13 @@ import type { LeaguePlayer } from '../ingest/served/leagueRecords';
 import { clubsOf } from './clubs';
 import { traitsOf } from './leagueTraits';
 import { peopleNames } from './names';
-import { play } from './play';
+import { simulate } from './simulate';
 import { progressAt } from './progress';
 import { leagueFixtures } from './roundRobin';
 import { seasonAt } from './seasons';
 import { SeededRandom } from './seededRandom';
 
-/** The most that a club's striker, playmaker and stopper each take of its goals, assists and yellow cards. */
+/** The most that a club's striker, playmaker and defender each take of its goals, assists and yellow cards. */
 const ROLES = [
     { goals: 0.42, assists: 0.12, yellowCards: 0.08 },
     { goals: 0.2, assists: 0.3, yellowCards: 0.12 },
@@ -24,12 +24,12 @@ export function playersOf(league: CatalogueLeague, time: number): LeaguePlayer[]
     const season = seasonAt(league, time);
     const totals = new Map(clubsOf(league, season.year).map((club) => [club, { goals: 0, yellowCards: 0 }]));
     for (const fixture of leagueFixtures(season, { from: season.firstDay * DAY, to: time })) {
-        const story = play(fixture);
-        if (progressAt(fixture, story, time).status !== 'finished') continue;
+        const simulated = simulate(fixture);
+        if (progressAt(fixture, simulated, time).status !== 'finished') continue;
         [fixture.home, fixture.away].forEach((club, side) => {
             const total = totals.get(club)!;
-            total.goals += story.goalMinutes[side].length;
-            total.yellowCards += story.yellowCards?.[side] ?? 0;
+            total.goals += simulated.goalMinutes[side].length;
+            total.yellowCards += simulated.yellowCards?.[side] ?? 0;
         });
     }
 

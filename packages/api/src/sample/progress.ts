@@ -1,5 +1,5 @@
 import { DAY, MINUTE, type MatchState, type MatchStatus } from '@football-filter/shared';
-import type { Story } from './play';
+import type { SimulatedMatch } from './simulate';
 import type { Fixture } from './seasons';
 
 /** How long before its kick-off a match is called off, and how long after it a late result comes in. */
@@ -10,13 +10,13 @@ const BREAK = 15;
 const STOPPAGE = 4;
 const DURATION = 2 * HALF + BREAK + STOPPAGE;
 
-export type Progress = Pick<MatchState, 'status' | 'minute'>;
+type Progress = Pick<MatchState, 'status' | 'minute'>;
 
 const untimed = (status: MatchStatus): Progress => ({ status, minute: null });
 
-export function progressAt({ kickoff }: Fixture, { fate }: Story, time: number): Progress {
-    if (fate === 'postponed' || fate === 'cancelled') return untimed(time < kickoff - UPDATE_DELAY ? 'scheduled' : fate);
-    if (fate === 'lateResult') return untimed(time < kickoff + UPDATE_DELAY ? 'scheduled' : 'finished');
+export function progressAt({ kickoff }: Fixture, { course }: SimulatedMatch, time: number): Progress {
+    if (course === 'postponed' || course === 'cancelled') return untimed(time < kickoff - UPDATE_DELAY ? 'scheduled' : course);
+    if (course === 'lateResult') return untimed(time < kickoff + UPDATE_DELAY ? 'scheduled' : 'finished');
 
     const elapsed = Math.floor((time - kickoff) / MINUTE);
     if (elapsed < 0) return untimed('scheduled');
@@ -27,7 +27,7 @@ export function progressAt({ kickoff }: Fixture, { fate }: Story, time: number):
 }
 
 /** When the match is called off, kicks off or ends: the changes that a snapshot shows. */
-export function changeTimes({ kickoff }: Fixture, { fate }: Story): number[] {
-    if (fate === 'played') return [kickoff, kickoff + DURATION * MINUTE];
-    return [fate === 'lateResult' ? kickoff + UPDATE_DELAY : kickoff - UPDATE_DELAY];
+export function changeTimes({ kickoff }: Fixture, { course }: SimulatedMatch): number[] {
+    if (course === 'played') return [kickoff, kickoff + DURATION * MINUTE];
+    return [course === 'lateResult' ? kickoff + UPDATE_DELAY : kickoff - UPDATE_DELAY];
 }

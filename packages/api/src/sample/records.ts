@@ -3,7 +3,7 @@ import type { CatalogueLeague } from '../catalogue';
 import type { LeagueMatch, LeagueRecords } from '../ingest/served/leagueRecords';
 import type { Club } from './clubs';
 import { withFinalFigures } from './figures';
-import { play } from './play';
+import { simulate } from './simulate';
 import { playersOf } from './players';
 import { progressAt } from './progress';
 import { archiveStart, fixtureId, fixturesDuring, horizonAt, startOfDay } from './schedule';
@@ -27,8 +27,8 @@ const BLANK_MATCH: LeagueMatch = {
 
 function matchAt(fixture: Fixture, now: number): LeagueMatch {
     const { season, home, away, kickoff } = fixture;
-    const story = play(fixture);
-    const { status } = progressAt(fixture, story, now);
+    const simulated = simulate(fixture);
+    const { status } = progressAt(fixture, simulated, now);
     const match = { ...BLANK_MATCH };
     match.id = fixtureId(fixture);
     match.season = season.label;
@@ -37,8 +37,8 @@ function matchAt(fixture: Fixture, now: number): LeagueMatch {
     match.home = home.id;
     match.away = away.id;
     match.status = isInPlay(status) ? 'live' : status;
-    match.referee = story.referee;
-    return status === 'finished' ? withFinalFigures(match, fixture, story) : match;
+    match.referee = simulated.referee;
+    return status === 'finished' ? withFinalFigures(match, fixture, simulated) : match;
 }
 
 /** A league as it stands at `now`. A match depends on its league and date alone, so a later time never contradicts an earlier one. */

@@ -19,7 +19,7 @@ export interface Fixture {
     home: Club;
     away: Club;
     kickoff: number;
-    /** Of a drawn cup tie. */
+    /** Only a drawn cup tie has one. */
     shootOut?: [home: number, away: number];
 }
 

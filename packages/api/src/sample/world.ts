@@ -4,7 +4,7 @@ import type { FollowedMatch, MatchChange } from '../ingest';
 import type { RevisedLeague } from '../ingest/served/leagueRecords';
 import type { LeagueSource } from '../snapshots/leagueSource';
 import { goalsBetween, withFinalFigures } from './figures';
-import { play, type Story } from './play';
+import { simulate, type SimulatedMatch } from './simulate';
 import { changeTimes, progressAt, UPDATE_DELAY } from './progress';
 import { sampleRecords } from './records';
 import { archiveStart, fixtureId, fixturesDuring, horizonAt, startOfDay } from './schedule';
@@ -17,24 +17,24 @@ export interface SampleWorld extends LeagueSource {
     changesSince(time: number): MatchChange[];
 }
 
-interface PlayedFixture {
+interface SimulatedFixture {
     fixture: Fixture;
-    story: Story;
+    simulated: SimulatedMatch;
 }
 
 /** The matches whose status can change on this day. */
-function activeFixtures(league: CatalogueLeague, day: number): PlayedFixture[] {
+function activeFixtures(league: CatalogueLeague, day: number): SimulatedFixture[] {
     const period = { from: day - UPDATE_DELAY - DAY, to: day + DAY + UPDATE_DELAY };
-    return fixturesDuring(league, period).map((fixture) => ({ fixture, story: play(fixture) }));
+    return fixturesDuring(league, period).map((fixture) => ({ fixture, simulated: simulate(fixture) }));
 }
 
 function stateAt(fixture: Fixture, now: number): FollowedMatch {
-    const story = play(fixture);
-    const { status, minute } = progressAt(fixture, story, now);
+    const simulated = simulate(fixture);
+    const { status, minute } = progressAt(fixture, simulated, now);
     const finished = status === 'finished';
-    const [homeGoals, awayGoals] = finished || isInPlay(status) ? goalsBetween(story, 1, minute ?? Infinity) : [null, null];
+    const [homeGoals, awayGoals] = finished || isInPlay(status) ? goalsBetween(simulated, 1, minute ?? Infinity) : [null, null];
     const { kickoff, home, away } = fixture;
-    const ending = finished ? endingOf(withFinalFigures({ ...NO_FIGURES }, fixture, story)) : undefined;
+    const ending = finished ? endingOf(withFinalFigures({ ...NO_FIGURES }, fixture, simulated)) : undefined;
     return {
         id: fixtureId(fixture),
         status,
@@ -77,7 +77,9 @@ export function createSampleWorld(clock: Clock, leagues: readonly CatalogueLeagu
         const minute = Math.floor(now / MINUTE);
         if (minute === revised.minute) return revised.leagues;
         const latest = activeByLeague(now).map((active, position): RevisedLeague => {
-            const changes = active.flatMap(({ fixture, story }) => changeTimes(fixture, story)).filter((time) => time <= now);
+            const changes = active
+                .flatMap(({ fixture, simulated }) => changeTimes(fixture, simulated))
+                .filter((time) => time <= now);
             return { league: leagues[position], revision: Math.max(startOfDay(now), ...changes) / MINUTE };
         });
         const isSame = latest.every(({ league, revision }) => revised.leagues.get(league.id)?.revision === revision);
@@ -104,8 +106,8 @@ export function createSampleWorld(clock: Clock, leagues: readonly CatalogueLeagu
             const now = clock();
             return activeByLeague(now)
                 .flat()
-                .flatMap(({ fixture, story }) => {
-                    const [before, after] = [time, now].map((at) => progressAt(fixture, story, at).status);
+                .flatMap(({ fixture, simulated }) => {
+                    const [before, after] = [time, now].map((at) => progressAt(fixture, simulated, at).status);
                     return before === after ? [] : { id: fixtureId(fixture), kickoff: fixture.kickoff, before, after };
                 });
         },

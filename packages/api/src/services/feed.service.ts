@@ -13,8 +13,8 @@ type FeedReceipt = IngestReport['matches'] &
     };
 
 export interface FeedService {
-    /** Throws the fitting refusal unless the feed is on and this is its token. */
-    admit(token: string | undefined): void;
+    /** Throws an `HttpError` unless the feed is on and this is its token. */
+    checkToken(token: string | undefined): void;
     /** Takes matches in our own form, or a provider's reply as it is. */
     take(body: Uint8Array): Promise<FeedReceipt>;
 }
@@ -37,7 +37,7 @@ export function createFeedService(ingest: IngestService, clock: Clock, feedToken
     }
 
     return {
-        admit(token) {
+        checkToken(token) {
             if (!feedToken) throw new HttpError('notFound', 'The feed is off. Set FEED_TOKEN to turn it on.');
             // Hashes are all of one length, so the time taken tells nothing about the token, not even its length.
             if (!timingSafeEqual(hash('sha256', token ?? '', 'buffer'), hash('sha256', feedToken, 'buffer'))) {
@@ -47,8 +47,8 @@ export function createFeedService(ingest: IngestService, clock: Clock, feedToken
 
         take: (body) =>
             take(body).catch((error) => {
-                const isRefusal = error instanceof UnreadableFile || error instanceof RefusedCall;
-                throw isRefusal ? new HttpError('invalidRequest', error.message) : error;
+                const isBadCall = error instanceof UnreadableFile || error instanceof RefusedCall;
+                throw isBadCall ? new HttpError('invalidRequest', error.message) : error;
             }),
     };
 }

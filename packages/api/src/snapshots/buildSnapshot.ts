@@ -1,4 +1,5 @@
 import {
+    compareText,
     currentStage,
     figureColumns,
     historyCutoff,
@@ -12,7 +13,6 @@ import {
 } from '@football-filter/shared';
 import { formatOf, type CatalogueLeague } from '../catalogue';
 import { distinct, groupBy } from '../utils/collections';
-import { ascending } from './ascending';
 import type { LeagueMatch, LeagueRecords } from './leagueSource';
 import { handoversOf, phaseOf } from './phases';
 import { listReferees } from './referees';
@@ -52,7 +52,7 @@ export function buildSnapshot(league: CatalogueLeague, records: LeagueRecords, c
     const { now, sample, rewound = false } = context;
     const known = (rewound ? rewind(records.matches, now) : records.matches)
         .map(withoutLiveScore)
-        .sort((one, other) => one.kickoff - other.kickoff || ascending(one.id, other.id));
+        .sort((one, other) => one.kickoff - other.kickoff || compareText(one.id, other.id));
 
     const bySeason = groupBy(known, (match) => match.season);
     const labels = [...bySeason.keys()].sort();
@@ -65,10 +65,10 @@ export function buildSnapshot(league: CatalogueLeague, records: LeagueRecords, c
     const seasons = distinct(matches.map((match) => match.season)).sort();
     const published = records.publishedTables
         .filter((table) => withTables.includes(table.season))
-        .sort((one, other) => ascending(`${one.stage} ${one.group}`, `${other.stage} ${other.group}`));
+        .sort((one, other) => compareText(`${one.stage} ${one.group}`, `${other.stage} ${other.group}`));
     const players = records.players
         .filter((player) => player.season === season)
-        .sort((one, other) => ascending(one.teamId, other.teamId) || ascending(one.name, other.name));
+        .sort((one, other) => compareText(one.teamId, other.teamId) || compareText(one.name, other.name));
 
     const withoutMatches = [...players, ...published.flatMap(({ rows }) => rows)].map(({ teamId }) => teamId);
     const teams = listTeams(id, matches, withoutMatches, records);

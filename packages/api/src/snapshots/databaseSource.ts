@@ -1,8 +1,8 @@
+import { compareText } from '@football-filter/shared';
 import { CATALOGUE, rankOf } from '../catalogue';
 import type { Database } from '../db/database';
 import { readLeagueRecords, readLeagues, readRevisionTotal } from '../ingest';
 import { coalesce } from '../utils/coalesce';
-import { ascending } from './ascending';
 import type { LeagueSource, RevisedLeague } from './leagueSource';
 
 const COUNTRIES = [...new Set(CATALOGUE.map(({ countryCode }) => countryCode))];
@@ -20,7 +20,9 @@ function inListOrder(leagues: RevisedLeague[]): Map<string, RevisedLeague> {
             rank: rankOf(revised.league),
         };
     });
-    placed.sort((a, b) => a.place - b.place || ascending(a.countryCode, b.countryCode) || a.rank - b.rank || ascending(a.id, b.id));
+    placed.sort(
+        (a, b) => a.place - b.place || compareText(a.countryCode, b.countryCode) || a.rank - b.rank || compareText(a.id, b.id)
+    );
     return new Map(placed.map(({ id, revised }) => [id, revised]));
 }
 

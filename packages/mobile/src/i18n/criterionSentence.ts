@@ -29,7 +29,7 @@ import { isCounted, isPercentage, unitOf, type Unit } from './measureUnits';
  * Each language decides which part carries a preposition, a case ending, the auxiliary verb and the negation.
  */
 
-export type KnownCriterion = Criterion & { measureKey: MeasureKey };
+type KnownCriterion = Criterion & { measureKey: MeasureKey };
 
 type Topic = 'team' | 'match';
 

@@ -10,7 +10,7 @@ const HAS_SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
 /** A computer on the user's own network, which has no certificate. */
 const LOCAL_HOST = /^(localhost|\d+(\.\d+){3}|\[[\da-f:]+\]|[\w.-]+\.local)([:/]|$)/i;
 
-/** What was typed, as an address to put paths after; `null` if it is none. */
+/** The base URL that the typed text means; `null` if it is not a usable address. */
 export function parseServerAddress(typed: string): string | null {
     const text = typed.trim();
     if (/\s/.test(text)) return null;

@@ -64,7 +64,7 @@ export interface LinkOptions {
     allLeagueIds?: readonly string[];
 }
 
-export type EncodedLink = { status: 'ok'; link: string } | { status: 'tooLong' };
+type EncodedLink = { status: 'ok'; link: string } | { status: 'tooLong' };
 
 /**
  * An `ok` filter is well formed, but its criteria may still break a rule, which the builder then shows.

@@ -4,7 +4,7 @@ import { MAX_THRESHOLD } from './limits';
 import type { Criterion } from './types';
 
 /** `fraction` is the average of a yes/no measure: it is stored as 0.6, and shown and typed as 60%. */
-export type ValueUnit = 'matches' | 'percent' | 'fraction' | 'measure';
+type ValueUnit = 'matches' | 'percent' | 'fraction' | 'measure';
 
 /** What a criterion's value and threshold count. `measure` is the measure's own unit, such as goals. */
 export function valueUnitOf(criterion: Criterion): ValueUnit {

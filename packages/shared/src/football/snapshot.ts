@@ -10,7 +10,7 @@ export interface SnapshotLeague extends League {
     stage: string | null;
 }
 
-export type FigureColumns = Partial<Record<MatchFigure, (number | null)[]>>;
+type FigureColumns = Partial<Record<MatchFigure, (number | null)[]>>;
 
 /** One array per field, all of one length, ordered by kick-off and then id. A figure that no match has may have no columns. */
 export interface MatchColumns extends FigureColumns {

@@ -63,7 +63,7 @@ export interface MatchEnding {
     shootOut: Score | null;
 }
 
-export type EndingFigures = Pick<MatchFigures, 'homeGoalsAET' | 'awayGoalsAET' | 'homeShootOut' | 'awayShootOut'>;
+type EndingFigures = Pick<MatchFigures, 'homeGoalsAET' | 'awayGoalsAET' | 'homeShootOut' | 'awayShootOut'>;
 
 const scoreOf = (home: number | null, away: number | null): Score | null => (home === null || away === null ? null : [home, away]);
 

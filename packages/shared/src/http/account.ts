@@ -37,7 +37,7 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-export interface CredentialProblems {
+interface CredentialProblems {
     email?: 'emailInvalid';
     password?: 'passwordTooShort' | 'passwordTooLong';
 }

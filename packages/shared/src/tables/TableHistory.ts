@@ -3,7 +3,7 @@ import { StageTally } from './StageTally';
 
 const GOALS = 0;
 
-export interface PastTables {
+interface PastTables {
     /** A position in the league's `stages`. */
     stage: number;
     tables: readonly StageTable[];

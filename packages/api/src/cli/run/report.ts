@@ -9,7 +9,7 @@ import {
     type Snapshot,
 } from '@football-filter/shared';
 
-export interface RunRequest {
+interface RunRequest {
     filter: NamedFilter;
     now: number;
     /** Also list the candidates that fail. */

@@ -81,7 +81,7 @@ export function counted(count: number, one: string, many = `${one}s`): string {
     return `${count} ${count === 1 ? one : many}`;
 }
 
-/** Paths and headings are other people's text, which must not steer a terminal. */
+/** Paths and headings are other people's text, so control characters must not reach a terminal. */
 export function printable(text: string): string {
     return text.replace(/\p{Cc}/gu, '?');
 }

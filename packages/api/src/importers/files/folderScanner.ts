@@ -1,13 +1,13 @@
 import { stat } from 'node:fs/promises';
 import { listFiles } from './listFiles';
 
-export interface FolderChanges {
-    /** New or changed files that have since stood still, so that they are no longer being written. */
+interface FolderChanges {
+    /** New or changed files that have not changed again since the last scan, and so are fully written. */
     written: string[];
     deleted: string[];
 }
 
-/** For each file, a text that differs whenever the file may. */
+/** For each file, a fingerprint that changes whenever its content may have. */
 type FileStamps = Map<string, string>;
 
 async function stampsIn(folder: string): Promise<FileStamps> {

@@ -19,7 +19,7 @@ export interface ImportProgress {
 interface ForgetOutcome {
     /** The paths of the sources that are withdrawn. */
     forgotten: string[];
-    /** The names that mean no source. */
+    /** The names that match no source. */
     unknown: string[];
     /** The team names that are in doubt without these sources. */
     doubts: string[];
@@ -36,12 +36,12 @@ export interface ImportService {
 
 export function createImportService(ingest: IngestService, clock: Clock): ImportService {
     async function read(file: string, options: ReadOptions, leagues: CatalogueLeague[]): Promise<SourceFile | FileOutcome> {
-        const bytes = await readContent(file).catch((error) => refusal(file, error));
+        const bytes = await readContent(file).catch((error) => refused(file, error));
         if ('state' in bytes) return bytes;
 
         const reading = JSON.stringify([options.league, options.timezone, options.encoding]);
         const version = { path: path.resolve(file), contentHash: hash('sha256', bytes), reading };
-        const earlier = await ingest.recall(version);
+        const earlier = await ingest.findReport(version);
         if (earlier) return { path: file, state: 'unchanged', report: asUnchanged(earlier) };
 
         try {
@@ -49,7 +49,7 @@ export function createImportService(ingest: IngestService, clock: Clock): Import
             // A record that was built field by field takes five times the memory of its copy, and all of them are held.
             return { ...version, batch: { ...batch, matches: batch.matches.map((match) => ({ ...match })) } };
         } catch (error) {
-            return refusal(file, error as Error);
+            return refused(file, error as Error);
         }
     }
 
@@ -58,31 +58,35 @@ export function createImportService(ingest: IngestService, clock: Clock): Import
             const leagues = await ingest.leagues();
             checkReadOptions(options, leagues);
             const files = await listFiles(paths);
-            const readings: (SourceFile | FileOutcome)[] = [];
+            const results: (SourceFile | FileOutcome)[] = [];
             for (const file of files) {
-                onProgress?.({ step: 'Reading', position: readings.length + 1, total: files.length });
-                readings.push(await read(file, options, leagues));
+                onProgress?.({ step: 'Reading', position: results.length + 1, total: files.length });
+                results.push(await read(file, options, leagues));
             }
 
-            const changed = readings.filter((reading) => 'batch' in reading);
+            const changed = results.filter((result) => 'batch' in result);
             const stored = await ingest.store(changed, (position) =>
                 onProgress?.({ step: 'Storing', position, total: changed.length })
             );
-            return readings.map((reading, index) =>
-                'batch' in reading ? { path: files[index], ...stored.get(reading.path)! } : reading
+            return results.map((result, index) =>
+                'batch' in result ? { path: files[index], ...stored.get(result.path)! } : result
             );
         },
 
         sources: () => ingest.sources(),
 
         async forget(names) {
-            const { paths, doubts } = await ingest.forget((source) => names.some((name) => means(name, source)));
-            return { forgotten: paths, unknown: names.filter((name) => !paths.some((source) => means(name, source))), doubts };
+            const { paths, doubts } = await ingest.forget((source) => names.some((name) => isOrContains(name, source)));
+            return {
+                forgotten: paths,
+                unknown: names.filter((name) => !paths.some((source) => isOrContains(name, source))),
+                doubts,
+            };
         },
     };
 }
 
-function means(name: string, source: string): boolean {
+function isOrContains(name: string, source: string): boolean {
     return source === name || (name !== '' && source.startsWith(path.join(name, path.sep)));
 }
 
@@ -93,7 +97,7 @@ async function readContent(file: string): Promise<Buffer> {
     return readFile(file);
 }
 
-function refusal(file: string, error: NodeJS.ErrnoException): FileOutcome {
+function refused(file: string, error: NodeJS.ErrnoException): FileOutcome {
     return { path: file, state: 'refused', reason: error.code === 'ENOENT' ? 'there is no such file or folder' : error.message };
 }
 

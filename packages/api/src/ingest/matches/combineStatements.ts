@@ -44,7 +44,7 @@ export function combineStatements(ranked: Statement[]): CombinedMatch {
             season: record.season,
             stage: named('stage'),
             group: named('group'),
-            // Most sources name no rounds, so their silence does not make a match a regular one.
+            // Most sources name no rounds, so one source that calls it a play-off is enough.
             playOff: ranked.some((each) => each.record.playOff),
             kickoff: start.kickoff,
             timeKnown: start.timeKnown,

@@ -45,12 +45,12 @@ function isOnOneDay([one]: Statement[], [other]: Statement[]): boolean {
 
 function movedMatchTest(statements: Statement[]): SameMatchTest {
     const byLeague = groupBy(statements, ({ leagueId }) => leagueId);
-    const habitsOf = memoize((leagueId: string) => {
+    const scheduleOf = memoize((leagueId: string) => {
         const listings = [...groupBy(byLeague.get(leagueId)!, ({ source }) => source)];
         const recordsOf = (listed: Statement[]): MatchRecord[] => listed.map(({ record }) => record);
         return {
             hasRepeats: listings.some(([, listed]) => showsRepeats(recordsOf(listed), pairingKey)),
-            // The feed may send only chosen matches, so its silence says nothing.
+            // The feed may send only chosen matches, so one that it lacks proves nothing.
             coverage: new Map(
                 listings.map(([source, listed]) => [source, coverageOf(source.kind === 'feed' ? [] : recordsOf(listed))])
             ),
@@ -58,15 +58,18 @@ function movedMatchTest(statements: Statement[]): SameMatchTest {
     });
 
     return (one, other) => {
-        const [known, news] = hasResult(one) ? [one, other] : [other, one];
-        const [first, second] = [known, news].map((set) => set.find(({ record }) => isResult(record)) ?? set[0]);
+        const [known, candidate] = hasResult(one) ? [one, other] : [other, one];
+        const [first, second] = [known, candidate].map((set) => set.find(({ record }) => isResult(record)) ?? set[0]);
         if (first.leagueId !== second.leagueId || first.home !== second.home || first.record.season !== second.record.season)
             return false;
 
-        const { hasRepeats, coverage } = habitsOf(first.leagueId);
+        const { hasRepeats, coverage } = scheduleOf(first.leagueId);
         const covers = (set: Statement[], { record }: Statement): boolean =>
             set.some(({ source }) => coverage.get(source)?.(record));
-        return hasMoved(first.record, second.record, { hasRepeats, isContradicted: covers(known, second) || covers(news, first) });
+        return hasMoved(first.record, second.record, {
+            hasRepeats,
+            isContradicted: covers(known, second) || covers(candidate, first),
+        });
     };
 }
 

@@ -7,7 +7,7 @@ import { dayOf, isCalledOff, isResult, timeBetween } from './match';
 /** Whether a source lists a league's matches around this date, and so would have listed one more. */
 type Coverage = (date: Kickoff) => boolean;
 
-interface Circumstances {
+interface MoveEvidence {
     /** Whether the source of one date covers the other date, and has no such match there. */
     isContradicted: boolean;
     /** Whether the league's teams meet at the same ground more than once in a season. */
@@ -16,18 +16,18 @@ interface Circumstances {
 
 const SHORT_MOVE = 21 * DAY;
 const DAYS_AROUND = 7;
-/** A stray repeat or two, such as a replayed match, does not make a habit. */
+/** A stray repeat or two, such as a replayed match, does not count. */
 const LEAST_SHARE_OF_REPEATS = 0.03;
 
 /** Whether two dates for the same home and away team are one match that moved, rather than two meetings. */
-export function hasMoved(known: MatchRecord, news: MatchRecord, { isContradicted, hasRepeats }: Circumstances): boolean {
-    if (known.season !== news.season || known.playOff !== news.playOff || haveOwnIds(known, news)) return false;
-    if (known.stage !== null && news.stage !== null && known.stage !== news.stage) return false;
+export function hasMoved(known: MatchRecord, candidate: MatchRecord, { isContradicted, hasRepeats }: MoveEvidence): boolean {
+    if (known.season !== candidate.season || known.playOff !== candidate.playOff || haveOwnIds(known, candidate)) return false;
+    if (known.stage !== null && candidate.stage !== null && known.stage !== candidate.stage) return false;
 
     // One result under two dates: a match that was interrupted and resumed, or a source that missed its postponement.
-    if (isResult(known) && isResult(news)) return isContradicted && (!hasRepeats || haveSameScore(known, news));
-    if (isResult(known) && news.kickoff > known.kickoff) return isContradicted;
-    return isContradicted || !hasRepeats || [known, news].some(isCalledOff) || timeBetween(known, news) <= SHORT_MOVE;
+    if (isResult(known) && isResult(candidate)) return isContradicted && (!hasRepeats || haveSameScore(known, candidate));
+    if (isResult(known) && candidate.kickoff > known.kickoff) return isContradicted;
+    return isContradicted || !hasRepeats || [known, candidate].some(isCalledOff) || timeBetween(known, candidate) <= SHORT_MOVE;
 }
 
 function haveOwnIds({ providerId: one }: MatchRecord, { providerId: other }: MatchRecord): boolean {

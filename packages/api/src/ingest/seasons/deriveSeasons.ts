@@ -1,6 +1,5 @@
-import { isInPlay, NO_FIGURES } from '@football-filter/shared';
+import { compareText, isInPlay, NO_FIGURES } from '@football-filter/shared';
 import { distinct, groupBy } from '../../utils/collections';
-import { compareText } from '../compare';
 import type { CombinedMatch } from '../matches/combineStatements';
 import type { DeductionRecord, PlayerRecord } from '../records';
 import type { Names, Team } from '../resolveNames';
@@ -78,7 +77,7 @@ function remarkOnStrangers(rows: Placed<PlayerRecord | DeductionRecord>[], playi
     );
 }
 
-/** A remark on the first row of a source that has each reason. */
+/** One remark for each source and reason, on the first row concerned. */
 function firstOfEach<Row extends Placed<{ line: number }>>(rows: Row[], reasonOf: (row: Row) => string): SourceRemark[] {
     const alike = groupBy(rows, (row) => `${row.source.path} ${reasonOf(row)}`);
     return [...alike.values()].map(([row]) => ({

@@ -1,7 +1,6 @@
-import { foldText } from '@football-filter/shared';
+import { compareText, foldText } from '@football-filter/shared';
 import { nameKey } from '../../catalogue';
 import { groupBy } from '../../utils/collections';
-import { compareText } from '../compare';
 import type { PlayerRecord } from '../records';
 import type { LeaguePlayer } from '../served/leagueRecords';
 import { ownTeamId, type Placed } from './placed';

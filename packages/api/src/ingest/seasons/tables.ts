@@ -1,10 +1,10 @@
+import { compareText } from '@football-filter/shared';
 import { groupBy } from '../../utils/collections';
-import { compareText } from '../compare';
 import type { DeductionRecord, StandingsRecord } from '../records';
 import type { Deduction, PublishedTable } from '../served/leagueRecords';
 import { ownTeamId, type Placed } from './placed';
 
-/** A team's rows in its highest source add up. */
+/** Each team's deductions are added up from the highest source that has any. */
 export function combineDeductions(rows: Placed<DeductionRecord>[], season: string): Deduction[] {
     const totals = [...groupBy(rows, ownTeamId)].map(([teamId, ofTeam]) => {
         const highest = ofTeam.filter(({ source }) => source === ofTeam[0].source);

@@ -7,7 +7,7 @@ import type { DerivedRegion } from '../derive';
 import type { CombinedMatch } from '../matches/combineStatements';
 import type { KnownMatch } from '../registry/matchIds';
 
-/** What those who follow a match by its id want to know. */
+/** A match's state with its teams' names, as `/live` and notifications need it. */
 export interface FollowedMatch extends MatchState {
     home: string;
     away: string;
@@ -67,7 +67,7 @@ export async function readMatchStates(database: Queryable, ids: string[]): Promi
     return (rows ?? []).map(({ ending, ...match }) => (ending ? { ...match, ending } : match));
 }
 
-/** A match that another source has seen to its end stays as it is. */
+/** Changes only matches in play, since another source may have the result already. */
 export async function saveLiveScores(database: Queryable, scores: LiveScore[]): Promise<void> {
     if (scores.length === 0) return;
     await database.query(

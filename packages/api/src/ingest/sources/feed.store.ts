@@ -47,7 +47,7 @@ export function loadFeedAtKickoffs(database: Queryable, matches: MatchRecord[]):
     ]);
 }
 
-/** Every row that these matches could be news of. */
+/** Every row that could be an earlier state of one of these matches. */
 export function loadFeedOfLeagues(database: Queryable, matches: MatchRecord[]): Promise<FeedRow[]> {
     return loadRows(database, '(league_id = ANY($1) OR provider_id = ANY($2))', [
         distinct(matches.map(({ leagueId }) => leagueId)),

@@ -9,7 +9,7 @@ import type { MatchRecord } from '../records';
 import { pairingKey } from './names';
 import { NO_LINE } from './source';
 
-/** The feed's latest word on one match. */
+/** The latest that the feed has sent about one match. */
 export interface FeedRecord extends MatchRecord {
     /** Stays the same when the match moves. */
     key: string;
@@ -22,19 +22,19 @@ export interface FeedUpdate {
     /** Only a change to the `match` needs deriving. */
     change: 'none' | 'updatedAt' | 'liveScore' | 'match';
     /** Why what was sent is not taken. */
-    refusal?: string;
+    whyIgnored?: string;
 }
 
 /** What changes while a match is in play, and changes no snapshot. */
 const LIVE_FIELDS = { status: null, minute: null, updatedAt: null, ...NO_FIGURES };
 
-/** Finds the stored record that each sent match is news of, and brings it up to date. */
+/** Finds the stored record of each sent match, and brings it up to date. */
 export function updateFeed(stored: FeedRecord[], call: MatchRecord[], leaguesWithRepeats: Set<string>): FeedUpdate[] {
     const earlier = findEarlier(stored, call, leaguesWithRepeats);
     return call.map((sent): FeedUpdate => {
         const before = earlier.get(sent);
-        const refusal = before && refusalOf(before, sent);
-        if (refusal) return { sent, before, after: before, change: 'none', refusal };
+        const whyIgnored = before && reasonToIgnore(before, sent);
+        if (whyIgnored) return { sent, before, after: before, change: 'none', whyIgnored };
         const after = { ...(before ? withGapsFilled(sent, before) : sent), line: NO_LINE, key: before?.key ?? randomUUID() };
         return { sent, before, after, change: before ? changeBetween(before, after) : 'match' };
     });
@@ -75,7 +75,7 @@ function findEarlier(stored: FeedRecord[], call: MatchRecord[], leaguesWithRepea
     return earlier;
 }
 
-function refusalOf(before: FeedRecord, sent: MatchRecord): string | undefined {
+function reasonToIgnore(before: FeedRecord, sent: MatchRecord): string | undefined {
     if ((sent.updatedAt ?? Infinity) < (before.updatedAt ?? -Infinity)) {
         return `it is older than the stored update of ${new Date(before.updatedAt!).toISOString()}, and is not taken`;
     }

@@ -26,13 +26,13 @@ export interface SourceFile extends FileVersion {
     batch: Batch;
 }
 
-/** Makes the file its source's present version, and reports what that replaces. Returns the regions that it speaks of, or did. */
+/** Makes the file its source's present version, and reports what that replaces. Returns the regions that this version or the last has records of. */
 export async function saveVersion(database: Queryable, { batch, ...file }: SourceFile, report: IngestReport): Promise<string[]> {
     const [before] = await versionTable.select(database, 'path = $1', [file.path]);
     const stored = before ? await loadRegionsOfSource(database, file.path) : [];
     if (!before) await versionTable.insert(database, [{ ...file, kind: batch.kind, storedAt: 0, report: null }]);
 
-    // The same bytes with other options replace the old reading whole.
+    // The same bytes with other options replace all that was read from them before.
     const older = before?.contentHash === file.contentHash ? earlierVersions(joinRegions(stored)) : joinRegions(stored);
     const { records, outdated, withdrawn } = nextVersion(older, batch);
     report.withdrawn = withdrawn;

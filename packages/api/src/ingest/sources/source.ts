@@ -3,7 +3,7 @@ import type { SourceRecords } from '../competitions';
 import { lastResultOf } from '../matches/match';
 import { SOURCE_KINDS, type Batch, type LineRemark, type SourceKind, type StatisticsRecord } from '../records';
 
-/** The operator's own word, which outranks every file. A file's path is absolute, so it is never this. */
+/** The feed's name among the sources. It cannot clash with a file's path, which is absolute. */
 export const FEED_PATH = 'feed';
 
 /** What version 1.1 stored has no paths. It stands under such names as `release:csv/eng.1` until files take its place. */

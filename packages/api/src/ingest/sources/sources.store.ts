@@ -7,7 +7,7 @@ import type { IngestReport } from '../report';
 import { noRecords, RELEASE_PREFIX, type Records, type Source } from './source';
 
 /** A source's present version. */
-export interface Version {
+interface Version {
     path: string;
     kind: SourceKind;
     storedAt: number;

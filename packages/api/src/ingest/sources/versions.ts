@@ -6,7 +6,7 @@ import { NO_LINE, type Records } from './source';
 
 /** A new version replaces what the old one said of the same days or season if it repeats this share of it. */
 const VERSION_SHARE = 1 / 2;
-/** The release merged many files of a league into one, so a file that repeats half of that may be one of two conferences. */
+/** Version 1.1 merged many files of a league into one, so a file that repeats half of that may be one of two conferences. */
 const RELEASE_SHARE = 3 / 4;
 
 interface NextVersion extends Omit<VersionChange, 'kept'> {
@@ -50,7 +50,7 @@ export function earlierVersions(records: Records): Records {
     };
 }
 
-/** What a file leaves of the records that the release stored from files of its kind. */
+/** What a file leaves of the records that version 1.1 stored from files of its kind. */
 export function remainderOfRelease(released: Records, file: Records): Records {
     const seasons = new Set(file.players.map(({ leagueId, season }) => season ?? leagueId));
     const dated = (player: PlayerRecord): PlayerRecord => (seasons.has(player.leagueId) ? { ...player, season: null } : player);

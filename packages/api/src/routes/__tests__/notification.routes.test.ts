@@ -65,7 +65,7 @@ describe('events', () => {
         expect(await kinds()).toEqual([]);
     });
 
-    it.each(['unstarring', 'silencing'])('are taken back, and stop, after %s', async (change) => {
+    it.each(['unstarring', 'turning the bell off'])('are taken back, and stop, after %s', async (change) => {
         const { app, phone, matchId, kinds } = await followOneMatch();
         await feedMatch(app, LIVE);
         const undo = () => (change === 'unstarring' ? phone.unstar(matchId) : phone.star(matchId, false));
@@ -75,19 +75,23 @@ describe('events', () => {
         expect(await kinds()).toEqual([]);
     });
 
-    it.each(['unstars', 'silences'])('go on where a second phone %s the match, until the first does too', async (change) => {
-        const { app, phone, matchId, kinds } = await followOneMatch();
-        const undoOn = (one: typeof phone) => (change === 'unstars' ? one.unstar(matchId) : one.star(matchId, false)).expect(204);
-        const tablet = await enter(app, 'signin');
-        await tablet.star(matchId).expect(204);
-        await feedMatch(app, LIVE);
-        await undoOn(tablet);
-        await feedMatch(app, FINISHED);
-        expect(await kinds()).toEqual(['kickoff', 'fullTime']);
+    it.each(['unstars', 'turns off the bell of'])(
+        'go on where a second phone %s the match, until the first does too',
+        async (change) => {
+            const { app, phone, matchId, kinds } = await followOneMatch();
+            const undoOn = (one: typeof phone) =>
+                (change === 'unstars' ? one.unstar(matchId) : one.star(matchId, false)).expect(204);
+            const tablet = await enter(app, 'signin');
+            await tablet.star(matchId).expect(204);
+            await feedMatch(app, LIVE);
+            await undoOn(tablet);
+            await feedMatch(app, FINISHED);
+            expect(await kinds()).toEqual(['kickoff', 'fullTime']);
 
-        await undoOn(phone);
-        expect([await kinds(), await kinds(tablet)]).toEqual([[], []]);
-    });
+            await undoOn(phone);
+            expect([await kinds(), await kinds(tablet)]).toEqual([[], []]);
+        }
+    );
 
     it('can be stopped once the phone that asked for them has signed out', async () => {
         const { app, phone, matchId, kinds } = await followOneMatch();

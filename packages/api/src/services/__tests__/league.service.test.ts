@@ -10,7 +10,7 @@ import { createLeagueService } from '../league.service';
 const database = sharedTestDatabase();
 const SEASON = from('2025-08-01', roundRobins(teams(8), 2));
 
-/** Records that a test changes, and whose reading it counts or holds up. */
+/** A source whose records a test can change, and whose reads it can count or delay. */
 class ChangingSource implements LeagueSource {
     readonly sample = false;
     readonly reads: string[] = [];

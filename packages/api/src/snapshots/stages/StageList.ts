@@ -4,7 +4,7 @@ import { distinct } from '../../utils/collections';
 import type { Deduction, LeagueMatch, PublishedTable } from '../leagueSource';
 import { handoversOf, phaseOf } from '../phases';
 import { groupsOf } from './groups';
-import { inferRounds, isSectionName, type Round } from './inferRounds';
+import { inferStages, isSectionName, type InferredStage } from './inferStages';
 import { adjustmentOf, preferPublished, type CarriedRow } from './published';
 import { splitTable } from './split';
 import { pairOf, teamsOf } from './teamsOf';
@@ -12,7 +12,7 @@ import { pairOf, teamsOf } from './teamsOf';
 /** A stage with no more of the league's teams than this share cannot stand for the whole league. */
 const FULL_STAGE_SHARE = 0.75;
 
-export interface SeasonRecords {
+interface SeasonRecords {
     /** A position in the snapshot's seasons. */
     season: number;
     format?: SeasonFormat;
@@ -45,11 +45,11 @@ const isRoundRobin = (matches: LeagueMatch[]): boolean => distinct(matches.map(p
 const inOrder = (matches: LeagueMatch[]): LeagueMatch[] => matches.sort((one, other) => one.kickoff - other.kickoff);
 
 /** Named stages that share no team are played side by side, and make one. */
-function joinParallel(rounds: Round[]): Round[] {
-    if (rounds.length < 2 || rounds.some(({ name }) => name === null)) return rounds;
-    const matches = inOrder(rounds.flatMap((round) => round.matches));
-    const areApart = rounds.flatMap((round) => teamsOf(round.matches)).length === teamsOf(matches).length;
-    return areApart ? [{ name: null, matches, afterwards: [] }] : rounds;
+function joinParallel(inferredStages: InferredStage[]): InferredStage[] {
+    if (inferredStages.length < 2 || inferredStages.some(({ name }) => name === null)) return inferredStages;
+    const matches = inOrder(inferredStages.flatMap((inferred) => inferred.matches));
+    const areApart = inferredStages.flatMap((inferred) => teamsOf(inferred.matches)).length === teamsOf(matches).length;
+    return areApart ? [{ name: null, matches, afterwards: [] }] : inferredStages;
 }
 
 /** Works out a league's stages and their tables, season by season. */
@@ -68,35 +68,37 @@ export class StageList {
 
     addSeason(records: SeasonRecords): void {
         const first = this.stages.length;
-        const all = inferRounds(
+        const all = inferStages(
             records.matches.filter((match) => this.mayCount(match)),
             records.format
         );
         const hasMainStage = all.some(({ name }) => !isSectionName(name));
-        const rounds = joinParallel(all.filter(({ name }) => !hasMainStage || !isSectionName(name)));
-        const teamCounts = rounds.map(({ matches }) => teamsOf(matches).length);
+        const inferredStages = joinParallel(all.filter(({ name }) => !hasMainStage || !isSectionName(name)));
+        const teamCounts = inferredStages.map(({ matches }) => teamsOf(matches).length);
         const mostTeams = Math.max(...teamCounts);
-        const full = rounds.filter((_, round) => teamCounts[round] > mostTeams * FULL_STAGE_SHARE);
+        const full = inferredStages.filter((_, position) => teamCounts[position] > mostTeams * FULL_STAGE_SHARE);
         const deducted = full.findLast(({ matches }) => matches.some(hasResult)) ?? full[0];
 
-        for (const round of rounds.filter((each) => full.includes(each) || isRoundRobin(each.matches))) {
-            const names = new Set([round.name, ...round.matches.map(({ stage }) => stage)]);
-            const published = records.published.filter(({ stage }) => names.has(stage) || (stage === null && rounds.length === 1));
-            const isWholeSeason = all.length === 1 && round.afterwards.length === 0;
+        for (const inferred of inferredStages.filter((each) => full.includes(each) || isRoundRobin(each.matches))) {
+            const names = new Set([inferred.name, ...inferred.matches.map(({ stage }) => stage)]);
+            const published = records.published.filter(
+                ({ stage }) => names.has(stage) || (stage === null && inferredStages.length === 1)
+            );
+            const isWholeSeason = all.length === 1 && inferred.afterwards.length === 0;
             this.addFresh(records, {
-                name: round.name ?? (isWholeSeason || round.matches[0].stage !== null ? null : STAGE_NAMES.regularSeason),
-                matches: round.matches,
+                name: inferred.name ?? (isWholeSeason || inferred.matches[0].stage !== null ? null : STAGE_NAMES.regularSeason),
+                matches: inferred.matches,
                 published,
-                deductions: round === deducted ? records.deductions : [],
+                deductions: inferred === deducted ? records.deductions : [],
             });
-            if (round !== full.at(-1) || !hasMainStage) continue;
+            if (inferred !== full.at(-1) || !hasMainStage) continue;
             const named = all.filter(({ name }) => isSectionName(name)).flatMap(({ matches }) => matches);
             // Some leagues call the groups of their split play-offs.
-            const end = round.matches.at(-1)!.kickoff;
+            const end = inferred.matches.at(-1)!.kickoff;
             const playOffs = records.matches.filter(
                 ({ playOff, status, kickoff }) => playOff && status !== 'cancelled' && kickoff > end
             );
-            this.addSplit(records, inOrder([...round.afterwards, ...named, ...(records.format?.split ? playOffs : [])]));
+            this.addSplit(records, inOrder([...inferred.afterwards, ...named, ...(records.format?.split ? playOffs : [])]));
         }
         this.setHandovers(first, mostTeams);
     }

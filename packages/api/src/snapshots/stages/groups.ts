@@ -1,11 +1,11 @@
+import { compareText } from '@football-filter/shared';
 import type { SeasonFormat } from '../../catalogue';
 import { addTo, distinct, groupBy } from '../../utils/collections';
-import { ascending } from '../ascending';
 import type { LeagueMatch, PublishedTable } from '../leagueSource';
 import { findConferences } from './conferences';
 import { linkedTeams, pairOf, teamsOf } from './teamsOf';
 
-export interface Group {
+interface Group {
     name: string | null;
     teamIds: string[];
 }
@@ -36,7 +36,7 @@ function unnamedGroups(matches: LeagueMatch[], format?: SeasonFormat): string[][
 }
 
 function numbered(name: string | null, sets: string[][]): Group[] {
-    const inOrder = sets.map((teamIds) => teamIds.toSorted()).sort((one, other) => ascending(one[0], other[0]));
+    const inOrder = sets.map((teamIds) => teamIds.toSorted()).sort((one, other) => compareText(one[0], other[0]));
     return inOrder.map((teamIds, place) => ({ name: sets.length > 1 ? `${name ?? 'Group'} ${place + 1}` : name, teamIds }));
 }
 

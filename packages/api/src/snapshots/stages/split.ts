@@ -2,10 +2,10 @@ import type { TableSection } from '@football-filter/shared';
 import type { SectionFormat } from '../../catalogue';
 import { groupBy } from '../../utils/collections';
 import type { LeagueMatch } from '../leagueSource';
-import { isSectionName } from './inferRounds';
+import { isSectionName } from './inferStages';
 import { linkedTeams, pairOf } from './teamsOf';
 
-export interface Section extends Omit<TableSection, 'size'> {
+interface Section extends Omit<TableSection, 'size'> {
     teamIds: string[];
     /** How often its teams meet, where the format says. Any further meeting is a play-off. */
     meetings?: number;

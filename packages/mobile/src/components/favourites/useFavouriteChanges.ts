@@ -4,7 +4,7 @@ import { useSnackbar } from '@/hooks/useSnackbar';
 import type { Favourite } from '@/services/following/favouriteStorage';
 import { osNotifications } from '@/services/push/osNotifications';
 import { askPermission } from '@/state/account/accountThunks';
-import { changeFavourite, setBell, starMatch, type FavouriteRefusal } from '@/state/favourites/favouriteThunks';
+import { changeFavourite, setBell, starMatch, type FavouriteProblem } from '@/state/favourites/favouriteThunks';
 import { useAppDispatch } from '@/state/hooks';
 
 interface FavouriteChanges {
@@ -22,9 +22,9 @@ export function useFavouriteChanges(): FavouriteChanges {
     const dispatch = useAppDispatch();
     const tell = useSnackbar();
 
-    function report(refusal: FavouriteRefusal | null): boolean {
-        if (refusal) tell(refusal === 'tooMany' ? t('favourites.tooMany', { limit: MAX_FAVOURITES }) : t('common.saveFailed'));
-        return refusal === null;
+    function report(problem: FavouriteProblem | null): boolean {
+        if (problem) tell(problem === 'tooMany' ? t('favourites.tooMany', { limit: MAX_FAVOURITES }) : t('common.saveFailed'));
+        return problem === null;
     }
 
     async function turnBellOn(matchId: string): Promise<boolean> {

@@ -12,7 +12,7 @@ import { inSections, type FavouriteListItem } from '@/state/favourites/sections'
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { centredColumn, space } from '@/styles';
 import { FavouriteRow } from './FavouriteRow';
-import { SilencedNote } from './SilencedNote';
+import { NotificationsOffNote } from './NotificationsOffNote';
 
 const keyOf = (item: FavouriteListItem): string => (typeof item === 'string' ? item : `match ${item.match.id}`);
 const typeOf = (item: FavouriteListItem): string => typeof item;
@@ -52,7 +52,7 @@ export default function FavouriteList(): ReactElement {
                         )}
                     </View>
                 )}
-                ListHeaderComponent={SilencedNote}
+                ListHeaderComponent={NotificationsOffNote}
                 refreshing={refreshing}
                 onRefresh={refresh}
                 tabIndex={0}

@@ -14,7 +14,7 @@ export interface AccountClient {
     /** Both give the session's token. */
     signUp(credentials: Credentials): Promise<string>;
     signIn(credentials: Credentials): Promise<string>;
-    /** Takes the token and its server, since the app has let go of them by then. */
+    /** Takes the token and its server, since the app has already left that session. */
     signOut(token: string, server: string): Promise<void>;
     erase(): Promise<void>;
     putFavourite(matchId: string, choice: FavouriteChoice): Promise<void>;
@@ -24,7 +24,7 @@ export interface AccountClient {
     acknowledge(eventIds: number[]): Promise<void>;
 }
 
-export function isRefusal(error: unknown, ...codes: ErrorCode[]): boolean {
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
     return error instanceof BackendFailure && codes.some((code) => code === error.code);
 }
 

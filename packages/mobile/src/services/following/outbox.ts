@@ -2,7 +2,7 @@ import { favouriteChoiceSchema } from '@football-filter/shared';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { readStored, writeStored } from '../storage';
-import { isRefusal, type AccountClient } from './accountClient';
+import { hasErrorCode, type AccountClient } from './accountClient';
 
 const STORAGE_KEY = 'outbox';
 
@@ -50,7 +50,7 @@ export class Outbox {
             await (choice ? this.client.putFavourite(matchId, choice) : this.client.removeFavourite(matchId));
         } catch (error) {
             // What the backend will never take must not hold up the rest.
-            if (!isRefusal(error, 'invalidRequest', 'tooLarge')) throw error;
+            if (!hasErrorCode(error, 'invalidRequest', 'tooLarge')) throw error;
         }
     }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Server } from '../server';
-import { isRefusal, type AccountClient } from './accountClient';
+import { hasErrorCode, type AccountClient } from './accountClient';
 import { secureStorage } from './secureStorage';
 
 /** A token is only ever sent to the server that gave it. Version 1.1 stored none, and knew only the built-in one. */
@@ -59,7 +59,7 @@ export class SessionKeeper {
         for (const token of this.sessionsAt(address).abandoned) {
             await this.client
                 .signOut(token, address)
-                .catch((error) => (isRefusal(error, 'unauthorized') ? null : Promise.reject(error)));
+                .catch((error) => (hasErrorCode(error, 'unauthorized') ? null : Promise.reject(error)));
             const { abandoned } = this.sessionsAt(address);
             if (abandoned.includes(token)) await this.change(address, { abandoned: abandoned.filter((other) => other !== token) });
         }

@@ -11,7 +11,7 @@ const LATE = { from: MINUTE / 2, until: 20 * MINUTE };
 
 interface AnnounceOptions {
     now: number;
-    /** What it accepts is noted as told without being shown. */
+    /** Whether the user knows this already. Its notice is then recorded as shown, without being shown. */
     isKnown(match: MatchSummary): boolean;
     /** Android still lists the notifications whose alarms a force-stop has cleared, so each start of the app sets them anew. */
     scheduleAnew: boolean;
@@ -21,15 +21,15 @@ interface AnnounceOptions {
 export async function announce(matches: MatchSummary[], { now, isKnown, scheduleAnew }: AnnounceOptions): Promise<MatchSummary[]> {
     const noticeLog = await NoticeLog.open(now);
     const pending = new Map((await osNotifications.pending()).map((request) => [request.id, request]));
-    const untold = matches
+    const notShown = matches
         .flatMap((match) => noticeOf(match, now) ?? [])
-        .filter((notice) => pending.has(notice.id) || !noticeLog.hasTold(notice));
+        .filter((notice) => pending.has(notice.id) || !noticeLog.wasShown(notice));
 
     const isPendingOnTime = ({ id, at }: Notice): boolean => pending.get(id)?.at === at;
     const isInPlace = (notice: Notice): boolean => isPendingOnTime(notice) && pending.get(notice.id)?.text === notice.text;
     const delayOf = ({ match }: Notice): number => now - match.kickoff;
 
-    const timed = untold.filter((notice) => notice.at !== null && (notice.at > now || isPendingOnTime(notice)));
+    const timed = notShown.filter((notice) => notice.at !== null && (notice.at > now || isPendingOnTime(notice)));
     const upcoming = timed
         .filter((notice) => delayOf(notice) < LATE.from)
         .sort((a, b) => a.match.kickoff - b.match.kickoff)
@@ -39,14 +39,14 @@ export async function announce(matches: MatchSummary[], { now, isKnown, schedule
     for (const id of pending.keys()) {
         if (upcoming.some((notice) => notice.id === id)) continue;
         await osNotifications.cancel(id);
-        await noticeLog.strike(id);
+        await noticeLog.remove(id);
     }
 
-    const due = [...untold.filter(({ at }) => at === null), ...late.map((notice) => ({ ...notice, at: null }))];
+    const due = [...notShown.filter(({ at }) => at === null), ...late.map((notice) => ({ ...notice, at: null }))];
     const toSchedule = upcoming.filter((notice) => delayOf(notice) < 0 && (scheduleAnew || !isInPlace(notice)));
     for (const notice of [...due, ...toSchedule]) {
         if (!isKnown(notice.match)) await osNotifications.post(notice);
-        await noticeLog.note(notice);
+        await noticeLog.record(notice);
     }
     return due.map(({ match }) => match).filter((match) => !isKnown(match));
 }

@@ -23,7 +23,7 @@ export function createLocalPush(session: SessionKeeper, clock: Clock): PushServi
 
     const bringUpToDate = (updates: MatchState[], justFollowedId?: string): Promise<void> =>
         turns.runExclusive(async () => {
-            // Whoever rings the bell during a match knows that it has begun.
+            // Whoever turns the bell on during a match knows that it has begun.
             const isKnown = ({ id, status }: MatchState): boolean => id === justFollowedId && isInPlay(status);
             const announced = await announce(await followedMatches(updates), { now: clock(), isKnown, scheduleAnew });
             scheduleAnew = false;

@@ -23,18 +23,18 @@ export class NoticeLog {
         return new NoticeLog(Object.fromEntries(stored.filter(([, { kickoff }]) => now - kickoff < 2 * EVENT_LIFETIME)), now);
     }
 
-    hasTold({ id, kind, match }: Notice): boolean {
+    wasShown({ id, kind, match }: Notice): boolean {
         const entry = this.entries[id];
         if (!entry || (entry.at !== null && entry.at > this.now)) return false;
         return kind === 'fullTime' || match.kickoff - entry.kickoff < REARRANGED;
     }
 
-    note({ id, match, at }: Notice): Promise<void> {
+    record({ id, match, at }: Notice): Promise<void> {
         this.entries[id] = { kickoff: match.kickoff, at };
         return writeStored(STORAGE_KEY, this.entries);
     }
 
-    strike(id: string): Promise<void> {
+    remove(id: string): Promise<void> {
         delete this.entries[id];
         return writeStored(STORAGE_KEY, this.entries);
     }

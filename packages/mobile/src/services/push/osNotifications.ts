@@ -7,7 +7,7 @@ import { i18n } from '@/i18n';
 const ownChannel = (): { channelId: string } | null =>
     Platform.OS === 'android' && !isRunningInExpoGo() ? { channelId: 'matches' } : null;
 
-/** From Android 12 on, an app needs leave for exact alarms, and the others may come an hour late. */
+/** From Android 12 on, an app needs permission for exact alarms, and the others may come an hour late. */
 const RESTRICTS_ALARMS = Platform.OS === 'android' && Platform.Version >= 31;
 
 export type NotificationPermission = 'granted' | 'undetermined' | 'denied' | 'unsupported';
@@ -26,7 +26,7 @@ export interface OsNotifications {
     askPermission(): Promise<NotificationPermission>;
     /** `null` where an app cannot open them. */
     openSettings: (() => Promise<void>) | null;
-    /** Where the user can allow alarms on the minute. `null` where the system needs no such leave. */
+    /** Where the user can allow alarms on the minute. `null` where the system needs no such permission. */
     openAlarmSettings: (() => Promise<void>) | null;
     /** Replaces a request with the same id. */
     post(request: OsRequest): Promise<void>;

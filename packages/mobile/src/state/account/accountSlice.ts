@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { NotificationPermission } from '@/services/push/osNotifications';
-import { selectRingingMatches } from '../favourites/favouritesSlice';
+import { selectMatchesWithBell } from '../favourites/favouritesSlice';
 import type { RootState } from '../store';
 
 /** The token is not here: it stays with the session keeper. */
@@ -27,8 +27,8 @@ export const selectAccountEmail = (state: RootState): string | null => state.acc
 
 export const selectIsSignedIn = (state: RootState): boolean => state.account.email !== null;
 
-/** A bell that is on without a session tells of its loss too. */
+/** A bell that is on while nobody is signed in also means that the session was lost. */
 export const selectHasExpired = (state: RootState): boolean =>
-    state.account.expired || (!selectIsSignedIn(state) && selectRingingMatches(state).length > 0);
+    state.account.expired || (!selectIsSignedIn(state) && selectMatchesWithBell(state).length > 0);
 
 export const selectPermission = (state: RootState): NotificationPermission => state.account.permission;

@@ -1,5 +1,5 @@
 import { credentialsSchema, type Credentials } from '@football-filter/shared';
-import { isRefusal } from '@/services/following/accountClient';
+import { hasErrorCode } from '@/services/following/accountClient';
 import { osNotifications, type NotificationPermission } from '@/services/push/osNotifications';
 import { restoreFavourites } from '../favourites/storeFavourite';
 import type { AppThunk } from '../store';
@@ -55,7 +55,7 @@ export const eraseAccount =
         try {
             await accounts.erase();
         } catch (error) {
-            if (isRefusal(error, 'unauthorized')) await dispatch(leaveSession('expired'));
+            if (hasErrorCode(error, 'unauthorized')) await dispatch(leaveSession('expired'));
             throw error;
         }
         await dispatch(leaveSession('erased'));

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { isOver } from '@/services/following/matchProgress';
 import { readStored, writeStored } from '@/services/storage';
-import { selectFavourites, selectRingingMatches } from '../favourites/favouritesSlice';
+import { selectFavourites, selectMatchesWithBell } from '../favourites/favouritesSlice';
 import { storeFavourite } from '../favourites/storeFavourite';
 import type { AppThunk } from '../store';
 import { accountChanged } from './accountSlice';
@@ -13,13 +13,13 @@ import { accountChanged } from './accountSlice';
 const STORAGE_KEY = 'bells';
 
 /** Match ids. */
-const setAsideSchema = z.object({ ringing: z.array(z.string()), knownToServer: z.array(z.string()) });
+const setAsideSchema = z.object({ withBell: z.array(z.string()), knownToServer: z.array(z.string()) });
 type SetAside = z.infer<typeof setAsideSchema>;
 
 /** An account is named by its server and e-mail address. */
 const bellOwnersSchema = z.object({
     owner: z.string().nullable(),
-    /** The last owner's bells fell silent without a sign-out. */
+    /** The last owner's session ended without a sign-out, while bells were on. */
     lost: z.boolean(),
     setAside: z.record(z.string(), setAsideSchema),
 });
@@ -33,21 +33,21 @@ const currentBells =
     (): AppThunk<SetAside> =>
     (_dispatch, getState, { outbox }) => {
         return {
-            ringing: selectRingingMatches(getState()).map(({ id }) => id),
+            withBell: selectMatchesWithBell(getState()).map(({ id }) => id),
             knownToServer: [...new Set([...Object.keys(getState().favourites), ...outbox.matchIds])],
         };
     };
 
-const ringOnly =
+const setBellsTo =
     (matchIds: string[]): AppThunk =>
     async (dispatch, getState) => {
-        const ringing = new Set(matchIds);
-        const wrong = selectFavourites(getState()).filter(({ match, notify }) => notify !== ringing.has(match.id));
+        const withBell = new Set(matchIds);
+        const wrong = selectFavourites(getState()).filter(({ match, notify }) => notify !== withBell.has(match.id));
         await Promise.all(wrong.map((each) => dispatch(storeFavourite(each.match.id, { ...each, notify: !each.notify }))));
     };
 
 /** Queues the stars as they are now, and the removal of those that went while the account was signed out. */
-const tellServer =
+const queueAllFavourites =
     (knownToServer: string[]): AppThunk =>
     (_dispatch, getState, { outbox }) => {
         const gone = knownToServer.filter((matchId) => !(matchId in getState().favourites));
@@ -74,9 +74,9 @@ export const handOverBells =
             const theirs = stored ? setAside[owner ?? ''] : before;
             delete setAside[owner ?? ''];
 
-            const lost = owner === null && end === 'expired' && before.ringing.length > 0;
+            const lost = owner === null && end === 'expired' && before.withBell.length > 0;
             if (lost) dispatch(accountChanged({ expired: true }));
             await writeStored(STORAGE_KEY, { owner, lost, setAside } satisfies z.infer<typeof bellOwnersSchema>);
-            await Promise.all([outbox.clear(), dispatch(ringOnly(theirs?.ringing ?? []))]);
-            if (owner) await dispatch(tellServer(theirs?.knownToServer ?? []));
+            await Promise.all([outbox.clear(), dispatch(setBellsTo(theirs?.withBell ?? []))]);
+            if (owner) await dispatch(queueAllFavourites(theirs?.knownToServer ?? []));
         });

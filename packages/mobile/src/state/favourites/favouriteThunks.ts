@@ -7,10 +7,10 @@ import type { AppThunk } from '../store';
 import { selectFavourite, selectFavourites } from './favouritesSlice';
 import { storeFavourite } from './storeFavourite';
 
-export type FavouriteRefusal = 'tooMany' | 'storageFailed';
-type FavouriteThunk = AppThunk<Promise<FavouriteRefusal | null>>;
+export type FavouriteProblem = 'tooMany' | 'storageFailed';
+type FavouriteThunk = AppThunk<Promise<FavouriteProblem | null>>;
 
-/** A minute is worth nothing after a restart, and storing it would mean a write each minute. */
+/** The match minute is not stored: it is stale after a restart, and would mean a write each minute. */
 const copyOf = (match: MatchSummary): MatchSummary => ({ ...match, minute: null });
 
 /** The user's own change, which the notifications and the backend then follow. Without a favourite, it unstars. */
@@ -42,14 +42,14 @@ export const setBell =
         return favourite ? dispatch(changeFavourite(matchId, { ...favourite, notify })) : null;
     };
 
-/** They are worked out anew every minute, so a failure heals by itself. */
+/** A failure is ignored, since notifications are worked out again every minute. */
 export const renewNotifications =
     (): AppThunk =>
     (_dispatch, _getState, { push }) =>
         push.deliver().catch(() => undefined);
 
 /** Brings the favourites' own copies of these matches up to date, and announces what has happened to them. */
-export const renewCopies =
+export const updateFavouriteMatches =
     (matches: MatchSummary[]): AppThunk =>
     async (dispatch, getState, { session }) => {
         const writes = matches.flatMap((liveUpdate) => {

@@ -30,6 +30,6 @@ export const selectFavourites = createSelector([(state: RootState) => state.favo
 export const selectStarredMatches = createSelector([selectFavourites], (favourites) => favourites.map(({ match }) => match));
 
 /** The matches whose bell is on, and that are still to end. */
-export const selectRingingMatches = createSelector([selectFavourites], (favourites) =>
+export const selectMatchesWithBell = createSelector([selectFavourites], (favourites) =>
     favourites.filter(({ match, notify }) => notify && !isOver(match)).map(({ match }) => match)
 );

@@ -11,7 +11,7 @@ import { restorePreferences } from '../preferences/preferencesSlice';
 import type { AppThunk, RootState } from '../store';
 import { sampleWorldLeft, selectIsOffline } from '../sync';
 import { checkOnline } from '../sync/downloads';
-import { selectRingingMatches, selectStarredMatches } from './favouritesSlice';
+import { selectMatchesWithBell, selectStarredMatches } from './favouritesSlice';
 import { dropAllFavourites, renewNotifications } from './favouriteThunks';
 
 const refreshOnline =
@@ -23,11 +23,11 @@ const refreshOnline =
 /** Asks about every favourite, since a result can be corrected and a match far ahead can move. */
 export const refreshFavourites = (): AppThunk => refreshOnline(selectStarredMatches);
 
-/** On any screen, a match with its bell on is looked at, so that no kick-off is announced that has been called off or moved. */
-const keepBellsTrue = (): AppThunk => async (dispatch, getState) => {
+/** On any screen, matches with their bell on are refreshed, so that no kick-off is announced that has been called off or moved. */
+const checkMatchesWithBell = (): AppThunk => async (dispatch, getState) => {
     await dispatch(exchangeWithBackend());
     if (!selectIsSignedIn(getState())) return;
-    await dispatch(refreshOnline(selectRingingMatches));
+    await dispatch(refreshOnline(selectMatchesWithBell));
     await dispatch(renewNotifications());
 };
 
@@ -51,7 +51,7 @@ export const startFollowing =
         const onOpened = (): void => void dispatch(catchUp());
         const reword = (): void => void dispatch(renewNotifications());
 
-        const timer = setInterval(() => AppState.currentState !== 'background' && void dispatch(keepBellsTrue()), MINUTE);
+        const timer = setInterval(() => AppState.currentState !== 'background' && void dispatch(checkMatchesWithBell()), MINUTE);
         i18n.on('languageChanged', reword);
         const stops = [
             () => clearInterval(timer),

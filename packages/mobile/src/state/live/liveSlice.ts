@@ -25,7 +25,7 @@ export const liveSlice = createSlice({
             }
         },
 
-        /** A minute that cannot be renewed is soon wrong. */
+        /** Clears the match minutes, which are soon wrong without updates. */
         contactLost(state, { payload: asked }: PayloadAction<readonly MatchSummary[]>) {
             for (const match of Object.values(state.matches)) match.minute = null;
             state.interrupted ||= asked.some((match) => isInPlay((state.matches[match.id] ?? match).status));

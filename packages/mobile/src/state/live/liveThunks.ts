@@ -1,7 +1,7 @@
 import { isInPlay, type MatchState, type MatchSummary } from '@football-filter/shared';
 import { isLiveOrDue, isSameResult, withLiveUpdate } from '@/services/following/matchProgress';
 import { selectFavourite, selectStarredMatches } from '../favourites/favouritesSlice';
-import { renewCopies } from '../favourites/favouriteThunks';
+import { updateFavouriteMatches } from '../favourites/favouriteThunks';
 import type { AppThunk } from '../store';
 import { resyncLeague } from '../sync';
 import { liveSlice, selectFreshest, selectLiveUpdate } from './liveSlice';
@@ -13,10 +13,10 @@ const takeLiveUpdates =
     (matches: MatchSummary[]): AppThunk =>
     (dispatch) => {
         dispatch(matchesSeen(matches));
-        return dispatch(renewCopies(matches));
+        return dispatch(updateFavouriteMatches(matches));
     };
 
-/** A result changes its league's table and every record in it, so a league that has another for the match is downloaded again. */
+/** A result changes its league's table and every record in it, so a league whose snapshot lacks this result is downloaded again. */
 const takeBackendUpdates =
     (matches: MatchSummary[]): AppThunk =>
     (dispatch, getState, { football }) => {

@@ -41,7 +41,7 @@ it('reports each file, and knows unchanged content again', async () => {
     expect(await revisions()).toEqual({ 'eng.1': 1 });
 });
 
-it('replaces a reading with wrong options whole, and keeps the file’s earlier versions', async () => {
+it('replaces all that was read with wrong options, and keeps the file’s earlier versions', async () => {
     const file = path.join(temporaryFolder(), 'latest.csv');
     writeFileSync(file, 'date,time,home,away,score\n2025-08-16,15:00,Alder,Birch,1-0');
     await imports.importPaths([file], { league: 'eng.1' });
@@ -81,7 +81,7 @@ it('refuses what is too large, not data or not there, and goes on', async () => 
     ]);
 });
 
-it('exits with 1 after a refusal, and when asked to forget what is no source', async () => {
+it('exits with 1 when a file is refused, and when asked to forget an unknown source', async () => {
     const [location, folder] = [temporaryFolder(), temporaryFolder({ 'a.csv': LATER, 'bad.csv': '<html>' })];
     const cli = commandLine({ DATA_DIR: location });
     expect(await cli.attempt('import', path.relative('.', folder))).toMatchObject({

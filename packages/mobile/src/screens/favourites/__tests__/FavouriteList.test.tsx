@@ -161,7 +161,7 @@ describe('the bell', () => {
         expect(phone.scheduledTimes()).toEqual([]);
     });
 
-    it('says why it is silent where the session was lost while the app was closed', async () => {
+    it('says why no notifications come where the session was lost while the app was closed', async () => {
         await favouriteStorage.write({ match: matchWith(), starredAt: TEST_NOW, notify: true });
         await openWith([]);
         expect(screen.getByText(/Your session has ended/)).toBeTruthy();

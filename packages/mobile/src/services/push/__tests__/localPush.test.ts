@@ -90,7 +90,7 @@ it('shows a kick-off itself, and once, where the system is late with it', async 
     expect(phone.shown).toEqual([KICKOFF_TEXT]);
 });
 
-it('tells only of full time where the bell is rung during the match', async () => {
+it('tells only of full time where the bell is turned on during the match', async () => {
     await store(IN_PLAY);
     await push.setNotify(matchWith().id, true);
     await learn(IN_PLAY);

@@ -148,7 +148,7 @@ describe('with the backend', () => {
         expect([...keychain.values()].join()).not.toContain(token);
     });
 
-    it('notices a session that has ended, and rings again after the next sign-in', async () => {
+    it('notices a session that has ended, and notifies again after the next sign-in', async () => {
         const { app, credentials } = await followMatch('backend');
         await app.services.accounts.signOut(app.services.session.token!, app.services.server.address);
         await app.dispatch(exchangeWithBackend());

@@ -88,7 +88,7 @@ it('never turns a finished match back, but takes a corrected score', async () =>
     expect([app.onScreen(), ...app.starred()]).toMatchObject([{ homeGoals: 3 }, { homeGoals: 3 }]);
 });
 
-it('takes a moved kick-off from a snapshot, but not its older word on a match in play', async () => {
+it('takes a moved kick-off from a snapshot, but not its older state of a match in play', async () => {
     const app = await openApp();
     await app.dispatch(starMatch(match));
     await app.download({ kickoff: TEST_NOW });
@@ -99,7 +99,7 @@ it('takes a moved kick-off from a snapshot, but not its older word on a match in
     expect(app.onScreen()).toMatchObject(IN_PLAY);
 });
 
-it('keeps the score and lets go of the minute when the backend stops answering', async () => {
+it('keeps the score and clears the minute when the backend stops answering', async () => {
     const app = await openApp();
     await app.hear(IN_PLAY);
     app.services.backend.failure = new BackendFailure('timeout');

@@ -5,9 +5,9 @@ import { SeededRandom } from './seededRandom';
 export type Pair = [home: number, away: number];
 
 /** All that will ever happen in a match, known before it starts. */
-export interface Story {
-    /** A `lateResult` match is played, but nothing is heard of it for some days. */
-    fate: 'played' | 'lateResult' | 'postponed' | 'cancelled';
+export interface SimulatedMatch {
+    /** A `lateResult` match is played, but its result arrives some days late. */
+    course: 'played' | 'lateResult' | 'postponed' | 'cancelled';
     /** The minute of each goal. */
     goalMinutes: [home: number[], away: number[]];
     corners?: Pair;
@@ -25,7 +25,7 @@ const FIRST_HALF_SHARE = 0.45;
 const RED_CARDS_PER_TEAM = 0.1;
 const GAP_RATE = 0.02;
 
-function fateOf(roll: number): Story['fate'] {
+function courseOf(roll: number): SimulatedMatch['course'] {
     if (roll < 0.01) return 'postponed';
     if (roll < 0.012) return 'cancelled';
     return roll < 0.03 ? 'lateResult' : 'played';
@@ -36,7 +36,7 @@ export function drawPair(random: SeededRandom, mean: number, tilt: number): Pair
     return [random.events(mean * Math.exp(tilt)), random.events(mean * Math.exp(-tilt))];
 }
 
-export function play({ season: { league }, home, away, kickoff }: Fixture): Story {
+export function simulate({ season: { league }, home, away, kickoff }: Fixture): SimulatedMatch {
     const traits = traitsOf(league);
     const random = new SeededRandom(home.seed, away.seed, kickoff);
     const edge = HOME_ADVANTAGE + home.strength - away.strength;
@@ -50,7 +50,7 @@ export function play({ season: { league }, home, away, kickoff }: Fixture): Stor
     const referee = random.below(traits.referees.length);
     const strictness = 0.8 + (0.4 * referee) / traits.referees.length;
     return {
-        fate: league.kind === 'cup' ? 'played' : fateOf(random.fraction()),
+        course: league.kind === 'cup' ? 'played' : courseOf(random.fraction()),
         goalMinutes: [minutes(homeGoals), minutes(awayGoals)],
         corners: recorded && traits.hasCorners ? both(traits.cornersPerTeam, edge / 2) : undefined,
         yellowCards: hasCards ? both(traits.yellowCardsPerTeam * strictness, -edge / 3) : undefined,

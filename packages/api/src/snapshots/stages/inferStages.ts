@@ -8,7 +8,7 @@ import { opponentsOf, teamsOf } from './teamsOf';
 const FEWEST_TEAMS = 8;
 /** A team with under this share of the usual number of matches is no member of the league. */
 const MEMBER_SHARE = 1 / 8;
-/** In the last rounds it is a lower division's guest in a play-off. Before them it is a misspelt member, whose match counts. */
+/** In this many last rounds, a non-member is a play-off guest from a lower division. Earlier it is a misspelt member, whose match counts. */
 const GUEST_ROUNDS = 2;
 /** When so many teams have stopped while others play on, it is not for a postponement. */
 const STOPPED_SHARE = 1 / 4;
@@ -25,7 +25,7 @@ const SECTION_NAMES = new Set<string | null>([
 export const isSectionName = (stage: string | null): boolean => SECTION_NAMES.has(stage);
 
 /** The matches of one stage, in order of kick-off. */
-export interface Round {
+export interface InferredStage {
     name: string | null;
     matches: LeagueMatch[];
     /** Those that a source gave as part of it, but that come after its end: play-offs, or the groups of a split. */
@@ -33,18 +33,18 @@ export interface Round {
 }
 
 /** Sorts a season's matches into its stages, with what the format implies and the source left unnamed. */
-export function inferRounds(matches: LeagueMatch[], format: SeasonFormat | undefined): Round[] {
+export function inferStages(matches: LeagueMatch[], format: SeasonFormat | undefined): InferredStage[] {
     const tournaments = format?.tournaments && membersOf(matches).size >= FEWEST_TEAMS ? format.tournaments : undefined;
     const nameOf = ({ stage, kickoff }: LeagueMatch): string | null =>
         tournaments && !tournaments.includes(stage ?? '') ? tournaments[Math.floor(new Date(kickoff).getUTCMonth() / 6)] : stage;
 
-    const rounds = [...groupBy(matches, nameOf)].map(([name, all]) => {
+    const inferredStages = [...groupBy(matches, nameOf)].map(([name, all]) => {
         const late = findLateMatches(all, format);
         return { name, matches: all.filter((match) => !late.has(match)), afterwards: all.filter((match) => late.has(match)) };
     });
     // A match that was brought forward does not move its stage.
-    const middle = (round: Round): number => round.matches[round.matches.length >> 1].kickoff;
-    return rounds.filter((round) => round.matches.length > 0).sort((one, other) => middle(one) - middle(other));
+    const middle = (inferred: InferredStage): number => inferred.matches[inferred.matches.length >> 1].kickoff;
+    return inferredStages.filter((inferred) => inferred.matches.length > 0).sort((one, other) => middle(one) - middle(other));
 }
 
 /** The league's own teams, each with its number of matches, fewest first. */

@@ -8,8 +8,8 @@ import { selectHasExpired, selectIsSignedIn, selectPermission } from '@/state/ac
 import { useAppSelector } from '@/state/hooks';
 import { centredColumn, space } from '@/styles';
 
-/** Says why the bells are silent, where that was not the user's choice in the app. */
-export function SilencedNote(): ReactElement | null {
+/** Says why no notifications will come: the session has expired, or the system's permission is denied. */
+export function NotificationsOffNote(): ReactElement | null {
     const { t } = useTranslation();
     const expired = useAppSelector(selectHasExpired);
     const denied = useAppSelector((state) => selectIsSignedIn(state) && selectPermission(state) === 'denied');
