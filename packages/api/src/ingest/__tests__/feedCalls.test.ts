@@ -78,6 +78,11 @@ describe('a result', () => {
         ]);
         expect(await lines()).toEqual([`${FIXTURE} 1-1`]);
     });
+
+    it('is replaced by a later call with the same updatedAt', async () => {
+        for (const score of ['1-1', '1-0']) await feed(match(`${FIXTURE} ${score}`, { updatedAt: 2000 }));
+        expect(await lines()).toEqual([`${FIXTURE} 1-0`]);
+    });
 });
 
 describe('a fixture', () => {

@@ -128,6 +128,22 @@ describe('a result in several sources', () => {
         expect(remarks).toEqual([{ line: 1, reason: 'goals 1-1 differs from goals 1-0 in /a.csv, which is kept', skipped: false }]);
     });
 
+    it('stands although a higher file has the match as postponed', async () => {
+        await store('openfootball', [`${FIXTURE} 2-1`]);
+        await store('api-football', [match(FIXTURE, { status: 'postponed' })]);
+        expect(await lines()).toEqual([`${FIXTURE} 2-1`]);
+    });
+
+    it('takes no separate statistics after extra time, since they count its corners too', async () => {
+        const providerId = 'api-football:7';
+        const home = { name: 'Alder', providerId: 'api-football:1' } as const;
+        const figures = { homeCorners: 11, awayCorners: 9 };
+        await store('api-football', [match(`${FIXTURE} 1-1`, { providerId, home, homeGoalsAET: 2, awayGoalsAET: 1 })]);
+        const statistics = [{ line: 1, providerId, homeProviderId: home.providerId, figures } as const];
+        await storeBatch(ingest, batch('api-football', [], { statistics }), '/statistics.json');
+        expect(await matches()).toMatchObject([{ homeGoals: 1, homeCorners: null }]);
+    });
+
     it('takes no corners from a source that did not know of the extra time', async () => {
         await store('api-football', [match(`${FIXTURE} 1-1`, { homeGoalsAET: 2, awayGoalsAET: 1 })]);
         await store('csv', [match(`${FIXTURE} 2-1`, { homeCorners: 11, awayCorners: 9 })]);

@@ -26,6 +26,7 @@ describe('a correction takes effect', () => {
         ['home and away in the last row', ALL.with(5, '08-16 D v B 1-1')],
         ['a name in the first row', ALL.with(0, '08-02 A v Bee 1-0')],
         ['a row that is deleted', ALL.toSpliced(2, 1)],
+        ['half of the rows, deleted', [WEEK_1[0], WEEK_1[1], WEEK_3[1]]],
         ['a score that is taken out', ALL.with(2, unplayed(ALL[2]))],
     ])('%s', (_, corrected) => expect(afterVersions(ALL, corrected)).toEqual(corrected.map(dated).sort()));
 
@@ -51,6 +52,7 @@ describe('nothing is lost to', () => {
     it.each([
         ['a file for each week', [WEEK_1, WEEK_2, WEEK_3]],
         ['a window of three rows', [ALL.slice(0, 3), ALL.slice(1, 4), ALL.slice(3)]],
+        ['a version that repeats under half of its days’ rows', [ALL, [WEEK_1[0], WEEK_3[1]]]],
         ['an older copy', [ALL, [...WEEK_1, ...WEEK_2, ...WEEK_3.map(unplayed)]]],
         ['a copy from the middle of the last day', [ALL, ALL.with(4, unplayed(ALL[4]))]],
         ['a copy from before a match was moved', [ALL, [...WEEK_1, '08-09 A v C']]],

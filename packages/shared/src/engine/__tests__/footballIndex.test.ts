@@ -66,6 +66,20 @@ test('a fixture is a candidate for four hours, or through its day where the time
     expect(counts).toEqual([0, 2, 2, 1, 1, 1, 0]);
 });
 
+test.each([
+    ['in the west, until its local midnight', 5 * HOUR, 17 * HOUR],
+    ['in the east, until midnight UTC', -9 * HOUR, 12 * HOUR],
+])('a fixture of unknown time stays a candidate %s', (_, localNoon, end) => {
+    const index = buildIndex({ matches: [fixture('Dated', { kickoff: NOW + localNoon, timeKnown: false })] });
+    expect([end - MINUTE, end].map((offset) => index.run(query(), NOW + offset).candidateCount)).toEqual([1, 0]);
+});
+
+test("the mean of two teams' values is rounded away from zero, also below it", () => {
+    const index = buildIndex({ matches: [...form('One', 'DDL'), ...form('Two', 'DDD'), fixture('One', { away: 'Two' })] });
+    const mean = criterionWith({ subject: 'mean', measureKey: 'goalDifference', venue: 'all', window: 3, aggregation: 'avg' });
+    expect(index.verdict([mean], 'One', NOW)!.criteria).toMatchObject([{ value: -0.17, parts: [{ value: -0.33 }, { value: 0 }] }]);
+});
+
 test("a run's values are in step with its matches, with each team's beside the one that decides", () => {
     const index = buildIndex({
         matches: [
