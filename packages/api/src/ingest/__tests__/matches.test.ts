@@ -186,6 +186,14 @@ it('reports what cannot be true, and keeps the rest', async () => {
     expect(remarks.map(({ line, skipped }) => `${line} ${skipped}`)).toEqual(['1 true', '2 false', '3 true', '4 false']);
 });
 
+it('replaces all that was read from a file when the same bytes come with other options, even if nothing is repeated', async () => {
+    const read = (reading: string, row: string) =>
+        ingest.store([{ path: '/csv', contentHash: 'same', reading, batch: batch('csv', [row]) }]);
+    await read('one way', '2025-03-08 Alder v Birch 1-0');
+    await read('another way', '2025-08-03 Cedar v Damson 2-0');
+    expect(await lines()).toEqual(['2025-08-03 Cedar v Damson 2-0']);
+});
+
 describe('forgetting', () => {
     it('takes a league off the list, and its ids come back with the file', async () => {
         await store('csv', [FIXTURE]);
