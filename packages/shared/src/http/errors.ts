@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Every way the backend refuses a call. The app translates the code; the message is for operators. */
-export const ERROR_CODES = [
+const ERROR_CODES = [
     'invalidRequest',
     'notFound',
     'tooLarge',
