@@ -6,7 +6,7 @@ const PROSE = /^(readme|licen[cs]e|copying|changelog|notes|sources)(\.(txt|rst))
 /** openfootball keeps these beside its matches and club lists. They hold neither matches nor aliases. */
 export const REFERENCE_LIST = /(^|\.)(leagues|seasons|stadiums|clubs\.(props|history|wiki|lang)(\.\w+)?)\.txt$/i;
 
-/** Its folders of squads and of regions, likewise. */
+/** openfootball's folders of squads and of regions, which hold no matches or aliases either. */
 const REFERENCE_FOLDER = /(^|[\\/])(squads|0-world)[\\/][^\\/]+\.txt$/;
 
 /** Whether the import of a folder leaves out this file or subfolder, as one that was never meant as data. */

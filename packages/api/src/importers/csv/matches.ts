@@ -23,7 +23,7 @@ interface Dialect {
     timeZone?: string;
     /** A lone year is a calendar season. In other files it may be either half of a split one. */
     namesSeasonsInFull?: boolean;
-    /** That of the whole file. */
+    /** The season of the whole file. */
     season?: Season;
     leagueOf?: (row: Row) => CatalogueLeague;
 }

@@ -39,7 +39,7 @@ function slotsOf({ columns, keys }: Headings): Slots {
 
 /** The cells of one line that stand in known columns. The rest, odds among them, are let go at once. */
 export class Row {
-    /** Those past the last heading, as when a list in the last column was typed with commas and no quotes. */
+    /** The cells past the last heading, as when a list in the last column was typed with commas and no quotes. */
     readonly extraCells: string[];
     private readonly cells: string[];
 

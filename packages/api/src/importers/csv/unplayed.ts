@@ -14,7 +14,7 @@ export function mayBeUnplayed(match: MatchFigures & Pick<Outcome, 'status'>): bo
     return match.status === 'finished' && match.homeGoals === 0 && !SIGNS_OF_PLAY.some((figure) => match[figure]);
 }
 
-/** But not a whole round of them, after a league's last goal. */
+/** A whole round of bare 0-0s after a league's last played match is fixtures, and not results. */
 export function reopenTrailingGoalless({ matches, remarks }: Batch): void {
     const results = matches.filter(({ status }) => status === 'finished');
     for (const ofLeague of groupBy(results, ({ leagueId }) => leagueId).values()) {

@@ -16,7 +16,7 @@ export function dropUncollectedZeros(figures: Partial<MatchFigures>): void {
     }
 }
 
-/** And this takes out the columns that hold nothing but zeros, in the whole file or in one league's season. */
+/** Takes out the columns that hold nothing but zeros, in the whole file or in one league's season. */
 export function dropColumnsOfZeros({ matches, remarks }: Batch, hasColumn: (figure: MatchFigure) => boolean): void {
     const seasons = [...groupBy(matches, ({ leagueId, season }) => `${leagueId} ${season}`).values()];
     const figures = FIGURES.filter(({ name }) => !OFTEN_ZERO.includes(name));

@@ -28,7 +28,7 @@ interface TwinCount {
     twins: number;
 }
 
-/** Of a season's matches, this many spread over it tell as much as all. */
+/** How many of a season's matches are compared. Spread over the season, they tell as much as all would. */
 const MOST_MATCHES_TRIED = 30;
 /** How many of the smaller season's teams the other must have. Fewer might have gone up or down, or also play in a regional league. */
 const TEAMS_NEEDED = {
@@ -52,7 +52,7 @@ export function evidenceFor(one: NamedLeague, other: NamedLeague): Evidence | un
     const [ours, theirs] = [countTwins(pairs), countTwins(pairs.map(([a, b]) => [b, a]))];
     if (ours.matches === 0 || theirs.matches === 0) return sharedTeams(one, other, pairs);
 
-    // One that has only some of the other's matches, although it has shown all its teams, is one of the other's groups.
+    // A league that has only some of the other's matches, although it has shown all its teams, is one of the other's groups.
     const isSameGroup = one.title.group !== '' && one.title.group === other.title.group;
     const isWithin = ({ matches, twins }: TwinCount): boolean => 2 * twins > matches;
     const isSampleOf = (named: NamedLeague, count: TwinCount): boolean =>

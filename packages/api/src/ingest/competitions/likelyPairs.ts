@@ -4,7 +4,7 @@ import type { NamedLeague } from './namedLeagues';
 
 export type LeaguePair = [NamedLeague, NamedLeague];
 
-/** What the teams of this many leagues share, such as a capital's name, singles out none of them. */
+/** A word that the teams of more leagues share, such as a capital's name, is too common to pair leagues by. */
 const MOST_LEAGUES_TO_A_WORD = 30;
 const SHORTEST_WORD = 3;
 const SHARE_OF_TEAMS = 0.3;

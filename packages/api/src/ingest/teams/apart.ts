@@ -7,7 +7,7 @@ import type { Appearance } from './types';
 /** Files have the odd wrong date or score, so one clash does not outweigh this many days on which the two agree. */
 const DAYS_PER_CLASH = 5;
 
-/** What the matches themselves rule out, whatever an alias list says. */
+/** Whether their matches show two clubs to be different, whatever an alias list says. */
 export function cannotBeOne(one: Club, other: Club): boolean {
     // Only divisions of a known tier count, since a club may also play in a state or a winter league.
     return playInTwoLeagues(one, other, ({ regular, tier }) => regular && tier !== null) || playOnTheSameDays(one, other);
@@ -24,7 +24,7 @@ function haveSameProviderId(one: Club, other: Club): boolean {
     return anyPair(one.spellings, other.spellings, (a, b) => a.providerId !== undefined && a.providerId === b.providerId);
 }
 
-/** What no name may overrule. */
+/** Whether two clubs are certainly different, however alike their names. */
 export function areKnownApart(one: Club, other: Club): boolean {
     return (
         (one.domestic !== undefined && other.domestic !== undefined) ||
@@ -35,7 +35,7 @@ export function areKnownApart(one: Club, other: Club): boolean {
     );
 }
 
-/** What like names may not overrule, although the same name or an alias list does. */
+/** Whether two clubs seem different. Like names do not overrule this, although the same name or an alias list does. */
 export function areToldApart(one: Club, other: Club): boolean {
     return areOnOneRoster(one, other) || areUsedSideBySide(one, other) || playInTwoLeagues(one, other, ({ regular }) => regular);
 }

@@ -11,7 +11,7 @@ import type { Appearance, ResolvedTeam, Spelling } from './types';
 /** One team's side of a reported match. */
 export interface TeamMatch {
     match: ReportedMatch;
-    /** As it was before any join. */
+    /** The opponent as it was before any join. */
     opponent: Club;
     atHome: boolean;
 }
@@ -21,7 +21,7 @@ export interface Club {
     spellings: Spelling[];
     keys: string[];
     names: NameParts[];
-    /** The most exact that its spellings have. */
+    /** The narrowest region that its spellings have: a country, else a confederation, else `INT`. */
     region: string;
     appearances: Appearance[];
     listings: Listing[];

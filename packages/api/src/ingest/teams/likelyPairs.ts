@@ -3,7 +3,7 @@ import type { Club, ClubPair } from './clubs';
 import { haveSameWords, resemble } from './likeness';
 import type { NameParts } from './names';
 
-/** What this many names share, such as `Real`, singles out none of them. */
+/** A word that more names share, such as `Real`, is too common to pair clubs by. */
 const MAX_BUCKET = 100;
 
 /** The pairs whose names could be alike. Only names that share the start or end of a word are compared, rather than all with all. */

@@ -101,7 +101,7 @@ export function endsFullName(one: NameParts, other: NameParts): boolean {
     );
 }
 
-/** The forms `UD` and `CD` do, and the states `SP` and `RJ`. But `FC` and `AFC` do not, and nor does a name with none. */
+/** The legal forms `UD` and `CD` clash, as do the states `SP` and `RJ`. `FC` and `AFC` do not, and nor does a name with neither. */
 export function haveClashingMarks(one: NameParts, other: NameParts): boolean {
     return areClashing(one.form, other.form) || areClashing(one.state, other.state);
 }

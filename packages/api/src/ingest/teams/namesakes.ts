@@ -5,7 +5,7 @@ import { haveSameScore } from './calendars';
 import type { ReportedMatch, SpellingIndex } from './spellings';
 import type { Spelling } from './types';
 
-/** Fewer could be matches that stand on the dates from before they were moved. */
+/** Fewer clashes could come from moved matches that a file still lists on their old dates. */
 const FEWEST_CLASHES = 5;
 
 /**

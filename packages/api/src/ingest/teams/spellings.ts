@@ -147,7 +147,7 @@ function nationNamed(name: string): string | undefined {
     return plain.length > 3 || plain === 'USA' ? countryNamed(plain) : undefined;
 }
 
-/** Those in which most teams are named after countries. `Monaco` in the Champions League is a club. */
+/** The competitions in which most teams are named after countries. `Monaco` in the Champions League is a club. */
 function competitionsBetweenNations(sources: SourceRecords[], leagueOf: (id: string) => CatalogueLeague): Set<CatalogueLeague> {
     const abroad = sources.flatMap(({ matches }) =>
         matches.filter(({ leagueId }) => leagueOf(leagueId).countryCode === INTERNATIONAL)

@@ -44,7 +44,7 @@ function pairUp(clubs: Clubs, ones: ReportedMatch[], others: ReportedMatch[]): M
     });
 }
 
-/** Those that are still unpaired after more clubs have been joined. */
+/** The pairs of matches that are still unpaired after more clubs have been joined. */
 export function stillUnpaired(clubs: Clubs, pairs: MatchPair[]): MatchPair[] {
     return pairs.filter(([one, other]) => !has(clubs, other.source, one) && !has(clubs, one.source, other));
 }
