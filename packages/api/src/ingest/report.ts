@@ -17,7 +17,7 @@ export interface IngestReport extends Pick<Batch, 'figuresRead' | 'columnsPassed
     matches: ChangeCounts;
     /** The matches of the file's earlier version that this one took back. */
     withdrawn: number;
-    /** The matches whose figures came apart from their fixture. */
+    /** The matches whose figures came separately, in a provider's statistics reply. */
     statistics: number;
     tables: number;
     players: number;
@@ -80,7 +80,7 @@ function reportConflict({ kept, keptText, overruled, overruledText }: Conflict, 
     place?.report.remarks.push({ line: place.line, reason, skipped: false });
 }
 
-/** Adds the leagues that these sources speak of, and what a region has to say about their lines. */
+/** Adds each source's leagues, and the remarks that deriving the region made on its lines. */
 export function reportSources({ sources, names, remarks }: RefreshedRegion, reports: Map<string, IngestReport>): void {
     for (const { path, matches, standings, players, deductions } of sources.filter((source) => reports.has(source.path))) {
         const listed = [...matches, ...standings, ...players, ...deductions].filter(({ line }) => line !== NO_LINE);

@@ -1,5 +1,6 @@
 import {
     hasMatchCondition,
+    isLead,
     isStreakWithinWindow,
     joinsTwoTeams,
     MEASURES,
@@ -40,7 +41,6 @@ interface Phrasing {
     amount?: string;
 }
 
-const isLead = (subject: Subject): boolean => subject === 'homeLead' || subject === 'awayLead';
 const readsOneMatch = (criterion: Criterion): boolean => criterion.window === 1 && scopeOf(criterion) !== 'season';
 const asksForZero = ({ subject, comparator, threshold }: Criterion): boolean =>
     threshold === 0 && comparator !== 'gte' && !joinsTwoTeams(subject);

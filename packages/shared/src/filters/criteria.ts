@@ -31,6 +31,11 @@ export function joinsTwoTeams(subject: Subject): subject is JoinedSubject {
     return (JOINED_SUBJECTS as readonly Subject[]).includes(subject);
 }
 
+/** Whether the value is one team's minus the other's. */
+export function isLead(subject: Subject): boolean {
+    return subject === 'homeLead' || subject === 'awayLead';
+}
+
 /** Whether the value is a number of matches. */
 export function countsMatches(criterion: Criterion): boolean {
     const mode = modeOf(criterion);
@@ -43,7 +48,7 @@ export function hasMatchCondition(criterion: Criterion): boolean {
     return mode === 'count' || mode === 'share';
 }
 
-/** Whether the window may cut a run short in a way that changes the verdict. Its sentence then says "within its last 5 matches". */
+/** Whether the window may cut a streak short in a way that changes the verdict. Its sentence then says "within its last 5 matches". */
 export function isStreakWithinWindow(criterion: Criterion): boolean {
     const { subject, comparator, threshold, window } = criterion;
     if (modeOf(criterion) !== 'streak' || scopeOf(criterion) === 'season') return false;

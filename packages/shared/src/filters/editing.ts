@@ -1,6 +1,6 @@
 import { findMeasure, MEASURES, type Measure } from '../measures';
 import { scopesFor, takesMeasure, usefulAggregations, venuesFor } from './choices';
-import { countsMatches, hasMatchCondition, joinsTwoTeams, modeOf, scopeOf } from './criteria';
+import { countsMatches, hasMatchCondition, isLead, joinsTwoTeams, modeOf, scopeOf } from './criteria';
 import { MAX_WINDOW } from './limits';
 import { isWholeBetween, roundToStep } from './numbers';
 import { thresholdRange } from './thresholds';
@@ -13,8 +13,6 @@ const DEFAULT_SHARE = 0.6;
 const LEAD_PART = 1 / 3;
 /** Stands in for a measure that the new subject does not take. */
 const FALLBACK_MEASURE = 'totalGoals';
-
-const isLead = (subject: Subject): boolean => subject === 'homeLead' || subject === 'awayLead';
 
 /** How much of one team's number a subject's threshold stands for. */
 function weightOf(subject: Subject): number {
@@ -92,7 +90,7 @@ function withAnotherSubject(before: Criterion, subject: Subject): Criterion {
     return keepsNumbers ? after : withStartingNumbers(after, hasMatchCondition(before));
 }
 
-/** The smallest window that the builder allows. A run that fills its window may be longer, so "=" and "≤" need one match more. */
+/** The smallest window that the builder allows. A streak that fills its window may be longer, so "=" and "≤" need one match more. */
 export function leastWindow(criterion: Criterion): number {
     const { subject, comparator, threshold } = criterion;
     const needsRoom = modeOf(criterion) === 'streak' && comparator !== 'gte' && scopeOf(criterion) !== 'season';

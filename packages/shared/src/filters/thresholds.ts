@@ -1,5 +1,5 @@
 import { findMeasure, type Measure } from '../measures';
-import { countsMatches, modeOf, scopeOf } from './criteria';
+import { countsMatches, isLead, modeOf, scopeOf } from './criteria';
 import { MAX_THRESHOLD } from './limits';
 import type { Criterion } from './types';
 
@@ -48,7 +48,7 @@ function partRange(criterion: Criterion, measure: Measure): NumberRange {
 function subjectRange({ subject }: Criterion, { least, most, step }: NumberRange): NumberRange {
     if (subject === 'combined') return { least: 2 * least, most: 2 * most, step };
     if (subject === 'mean') return { least, most, step: step === 1 ? 0.5 : step };
-    return subject === 'homeLead' || subject === 'awayLead' ? { least: 0, most: most - least, step } : { least, most, step };
+    return isLead(subject) ? { least: 0, most: most - least, step } : { least, most, step };
 }
 
 /** The thresholds that this criterion's value can reach, as they are stored. */

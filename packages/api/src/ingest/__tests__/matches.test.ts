@@ -151,7 +151,7 @@ describe('a result in several sources', () => {
         expect(await matches()).toMatchObject([{ homeCorners: null }]);
     });
 
-    it.each([false, true])('takes statistics that came apart from it (before it: %s), until they are forgotten', async (first) => {
+    it.each([false, true])('takes statistics that came separately (before it: %s), until they are forgotten', async (first) => {
         const [alder, birch] = [
             { name: 'Alder', providerId: 'api-football:1' },
             { name: 'Birch', providerId: 'api-football:2' },

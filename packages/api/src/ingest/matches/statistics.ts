@@ -5,7 +5,7 @@ import { withSidesSwapped } from './figures';
 import { isResult } from './match';
 import type { Statement } from './statement';
 
-/** Gives the function that adds to a match's statements the figures that came apart from it, by its provider's id. */
+/** Gives the function that adds to a match's statements the figures that came separately, under its provider's id. */
 export function statisticsAdder(sources: RankedSource[]): (statements: Statement[]) => Statement[] {
     const given = sources.flatMap((source) => source.statistics.map((statistics) => ({ source, statistics })));
     const byMatch = groupBy(given, ({ statistics }) => statistics.providerId);

@@ -50,7 +50,7 @@ export async function saveRegion(
     );
 }
 
-/** So that they are derived even if this process ends before it gets to them. */
+/** Marks regions for deriving, so that it happens even if this process ends before it gets to them. */
 export async function markStale(database: Queryable, regions: string[]): Promise<void> {
     if (regions.length === 0) return;
     await database.query(

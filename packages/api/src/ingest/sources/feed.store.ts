@@ -4,6 +4,7 @@ import { distinct } from '../../utils/collections';
 import { bulkTable } from '../bulkTable';
 import type { MatchRecord } from '../records';
 import type { FeedRecord } from './feedUpdates';
+import { NULLABLE_FIELDS } from './source';
 
 /** The feed's matches are a row each, so that a call reads and writes only its own. */
 export interface FeedRow {
@@ -27,7 +28,7 @@ async function loadRows(database: Queryable, condition: string, values: unknown[
     const rows = await feedTable.select(database, `${condition} ORDER BY kickoff, key`, values);
     return rows.map((row) => ({
         ...row,
-        record: { ...NO_FIGURES, ...{ stage: null, minute: null, referee: null }, ...row.record },
+        record: { ...NO_FIGURES, ...NULLABLE_FIELDS, ...row.record },
     }));
 }
 
@@ -56,10 +57,10 @@ export function loadFeedOfLeagues(database: Queryable, matches: MatchRecord[]): 
 }
 
 export function saveFeedRows(database: Queryable, rows: FeedRow[]): Promise<void> {
-    const withoutGaps = (record: FeedRecord): FeedRecord =>
+    const withoutNulls = (record: FeedRecord): FeedRecord =>
         Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null)) as FeedRecord;
     return feedTable.upsert(
         database,
-        rows.map((row) => ({ ...row, record: withoutGaps(row.record) }))
+        rows.map((row) => ({ ...row, record: withoutNulls(row.record) }))
     );
 }

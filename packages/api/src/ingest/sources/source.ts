@@ -12,6 +12,9 @@ export const RELEASE_PREFIX = 'release:';
 /** The `line` of a record that the source's present version no longer lists. */
 export const NO_LINE = 0;
 
+/** The fields of a match record, besides its figures, that storage leaves out when they are `null`. */
+export const NULLABLE_FIELDS = { stage: null, minute: null, referee: null };
+
 export const RECORD_LISTS = ['competitions', 'matches', 'standings', 'players', 'deductions', 'aliases'] as const;
 
 /** What one source says of one region. */

@@ -4,7 +4,7 @@ import { bulkTable } from '../bulkTable';
 import { fromColumns, toColumns } from '../columns';
 import type { MatchRecord, SourceKind, StatisticsRecord } from '../records';
 import type { IngestReport } from '../report';
-import { noRecords, RELEASE_PREFIX, type Records, type Source } from './source';
+import { noRecords, NULLABLE_FIELDS, RELEASE_PREFIX, type Records, type Source } from './source';
 
 /** A source's present version. */
 interface Version {
@@ -31,7 +31,7 @@ const statisticsTable = bulkTable<{ path: string; providerId: string; record: St
 
 type RegionalSource = Source & { region: string };
 
-async function loadStatements(database: Queryable, condition: string, values: unknown[]): Promise<RegionalSource[]> {
+async function loadSources(database: Queryable, condition: string, values: unknown[]): Promise<RegionalSource[]> {
     const rows = await database.query<Pick<RegionalSource, 'path' | 'kind' | 'storedAt' | 'region'> & { records: string }>(
         `SELECT path, kind, stored_at AS "storedAt", region, records FROM statements JOIN sources USING (path) WHERE ${condition}`,
         values
@@ -41,22 +41,22 @@ async function loadStatements(database: Queryable, condition: string, values: un
         const records = {
             ...noRecords(),
             ...lists,
-            matches: fromColumns<MatchRecord>(matches, { stage: null, minute: null, referee: null }),
+            matches: fromColumns<MatchRecord>(matches, NULLABLE_FIELDS),
         };
         return { ...source, ...records, statistics: [] };
     });
 }
 
 export function loadSourcesOfRegion(database: Queryable, region: string): Promise<Source[]> {
-    return loadStatements(database, 'region = $1', [region]);
+    return loadSources(database, 'region = $1', [region]);
 }
 
 export function loadRegionsOfSource(database: Queryable, path: string): Promise<RegionalSource[]> {
-    return loadStatements(database, 'path = $1', [path]);
+    return loadSources(database, 'path = $1', [path]);
 }
 
 export function loadReleasedSources(database: Queryable, kind: SourceKind, regions: string[]): Promise<RegionalSource[]> {
-    return loadStatements(database, 'starts_with(path, $1) AND region = ANY($2)', [`${RELEASE_PREFIX}${kind}/`, regions]);
+    return loadSources(database, 'starts_with(path, $1) AND region = ANY($2)', [`${RELEASE_PREFIX}${kind}/`, regions]);
 }
 
 export async function saveRecords(database: Queryable, path: string, region: string, records: Records): Promise<void> {
@@ -97,7 +97,7 @@ export async function withStatistics(database: Queryable, sources: Source[]): Pr
     return [...byPath.values()];
 }
 
-/** Returns the regions that they spoke of. */
+/** Returns the regions that they had records of. */
 export async function deleteSources(database: Queryable, paths: string[]): Promise<string[]> {
     const found = await database.query<{ region: string }>(
         `SELECT region FROM statements WHERE path = ANY($1)
