@@ -1,7 +1,7 @@
 import type { RequestHandler } from 'express';
 import type { Services } from '../services';
-import type { Session } from '../services/session.service';
 import { HttpError } from '../services/httpError';
+import type { Session } from '../services/session.service';
 import { bearerToken } from './bearerToken';
 
 /** A handler that stands after `signedIn`, and so finds the session in `response.locals`. */

@@ -1,7 +1,7 @@
 import { FIGURES, type FigureName, type MatchFigures } from '@football-filter/shared';
 import { traitsOf } from './leagueTraits';
-import { drawPair, type Pair, type SimulatedMatch } from './simulate';
 import type { Fixture } from './seasons';
+import { drawPair, type Pair, type SimulatedMatch } from './simulate';
 
 const FIRST_HALF_CORNERS = 0.46;
 const SAVED_SHOTS = 0.27;

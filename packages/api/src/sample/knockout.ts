@@ -1,10 +1,10 @@
 import { DAY, INTERNATIONAL } from '@football-filter/shared';
 import { CATALOGUE, CONTINENTS, type CatalogueLeague } from '../catalogue';
 import { clubsOf, type Club } from './clubs';
-import { simulate } from './simulate';
 import { leagueFixtures } from './roundRobin';
 import { kickoffOn, seasonsDuring, type Fixture, type Season } from './seasons';
 import { SeededRandom } from './seededRandom';
+import { simulate } from './simulate';
 
 const ENTRANTS = 16;
 const WEEKS_BETWEEN_ROUNDS = 11;

@@ -4,11 +4,11 @@ import type { LeaguePlayer } from '../ingest/served/leagueRecords';
 import { clubsOf } from './clubs';
 import { traitsOf } from './leagueTraits';
 import { peopleNames } from './names';
-import { simulate } from './simulate';
 import { progressAt } from './progress';
 import { leagueFixtures } from './roundRobin';
 import { seasonAt } from './seasons';
 import { SeededRandom } from './seededRandom';
+import { simulate } from './simulate';
 
 /** The most that a club's striker, playmaker and defender each take of its goals, assists and yellow cards. */
 const ROLES = [

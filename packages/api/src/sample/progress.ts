@@ -1,6 +1,6 @@
 import { DAY, MINUTE, type MatchState, type MatchStatus } from '@football-filter/shared';
-import type { SimulatedMatch } from './simulate';
 import type { Fixture } from './seasons';
+import type { SimulatedMatch } from './simulate';
 
 /** How long before its kick-off a match is called off, and how long after it a late result comes in. */
 export const UPDATE_DELAY = 3 * DAY;

@@ -3,11 +3,11 @@ import type { CatalogueLeague } from '../catalogue';
 import type { LeagueMatch, LeagueRecords } from '../ingest/served/leagueRecords';
 import type { Club } from './clubs';
 import { withFinalFigures } from './figures';
-import { simulate } from './simulate';
 import { playersOf } from './players';
 import { progressAt } from './progress';
 import { archiveStart, fixtureId, fixturesDuring, horizonAt, startOfDay } from './schedule';
 import type { Fixture } from './seasons';
+import { simulate } from './simulate';
 
 /** Copies of one object share its shape, which makes them several times quicker to make and to read. */
 const BLANK_MATCH: LeagueMatch = {

@@ -4,11 +4,11 @@ import type { FollowedMatch, MatchChange } from '../ingest';
 import type { RevisedLeague } from '../ingest/served/leagueRecords';
 import type { LeagueSource } from '../snapshots/leagueSource';
 import { goalsBetween, withFinalFigures } from './figures';
-import { simulate, type SimulatedMatch } from './simulate';
 import { changeTimes, progressAt, UPDATE_DELAY } from './progress';
 import { sampleRecords } from './records';
 import { archiveStart, fixtureId, fixturesDuring, horizonAt, startOfDay } from './schedule';
 import type { Fixture, Period } from './seasons';
+import { simulate, type SimulatedMatch } from './simulate';
 
 /** Invented leagues, worked out from the clock whenever they are asked for. Nothing of them is stored. */
 export interface SampleWorld extends LeagueSource {

@@ -9,12 +9,12 @@ import { databaseSnapshotStore } from '../snapshots/snapshotStore';
 import { createAccountService, type AccountService } from './account.service';
 import { createFavouriteService, type FavouriteService } from './favourite.service';
 import { createFeedService, type FeedService } from './feed.service';
-import { queueEvents } from './queueEvents';
 import { createHealthService, type HealthService } from './health.service';
 import { createLeagueService, type LeagueService } from './league.service';
 import { createLiveService, type LiveService } from './live.service';
 import { createNotificationService, type NotificationService } from './notification.service';
 import { createPruningService, type PruningService } from './pruning.service';
+import { queueEvents } from './queueEvents';
 import { createSessionService, type SessionService } from './session.service';
 
 /** All that the services take from outside. */
