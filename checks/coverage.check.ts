@@ -1,16 +1,22 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { DAY, leagueListSchema, type LeagueList } from '@football-filter/shared';
 import { IANAZone } from 'luxon';
-import type { CommandLine } from '../packages/api/src/__tests__/support/commandLine';
+import { commandLine, type CommandLine } from '../packages/api/src/__tests__/support/commandLine';
 import { countryNamed, findLeague, leagueFor } from '../packages/api/src/catalogue';
+import { defaultDatabaseFolder } from '../packages/api/src/config/locations';
+import { openDatabase } from '../packages/api/src/db/open';
 import { distinct, groupBy } from '../packages/api/src/utils/collections';
-import { importing, type ServedMatch } from './importing';
-import { dataFile, fetchSnapshot, freshBackend } from './support';
+import { importing, servedMatches, type ServedMatch } from './importing';
+import { dataFile, fetchSnapshot, freshBackend, scratchFolder } from './support';
 
 const NOW = '2027-01-06T12:00:00Z';
-const SAO_PAULO = 'America/Sao_Paulo';
+const IN_SAO_PAULO = ['--timezone', 'America/Sao_Paulo'];
+const OTHER_SOURCES = [
+    ...['2023-24', '2024-25', '2025-26', 'extra'].map((name) => `football-data/${name}`),
+    ...['openfootball', 'api-football', 'football-data-org'],
+].map(dataFile);
 
 /** The list of leagues, once the app has accepted each one's snapshot. */
 async function servedLeagues(backend: CommandLine): Promise<LeagueList['leagues']> {
@@ -25,16 +31,55 @@ async function servedLeagues(backend: CommandLine): Promise<LeagueList['leagues'
     }
 }
 
+/** A backend whose database can be read between its commands. */
+function readableBackend(): { backend: CommandLine; matches(): Promise<ServedMatch[]> } {
+    const DATA_DIR = scratchFolder();
+    return {
+        backend: commandLine({ DATA_DIR, FIXED_TIME: NOW }),
+        async matches() {
+            const database = await openDatabase(defaultDatabaseFolder(DATA_DIR));
+            return servedMatches(database).finally(() => database.close());
+        },
+    };
+}
+
+async function importPublicFiles(): Promise<{ report: string; leagues: LeagueList['leagues'] }> {
+    const backend = freshBackend(NOW);
+    const report = await backend.run('import', ...['openfootball', 'schochastics'].map(dataFile));
+    return { report, leagues: await servedLeagues(backend) };
+}
+
+type Steps = Record<'analysts' | 'overlapped' | 'all', ServedMatch[]> & { analystsLeagues: LeagueList['leagues'] };
+
+/** What is served after each of three imports. */
+async function importAnalystFirst(): Promise<Steps> {
+    const { backend, matches } = readableBackend();
+    await backend.run('import', dataFile('analyst'), ...IN_SAO_PAULO);
+    const [analystsLeagues, analysts] = [await servedLeagues(backend), await matches()];
+    await backend.run('import', dataFile('analyst-overlap'), ...IN_SAO_PAULO);
+    const overlapped = await matches();
+    await backend.run('import', ...OTHER_SOURCES);
+    return { analystsLeagues, analysts, overlapped, all: await matches() };
+}
+
+async function importAnalystLast(): Promise<ServedMatch[]> {
+    const { backend, matches } = readableBackend();
+    await backend.run('import', ...OTHER_SOURCES);
+    await backend.run('import', dataFile('analyst-overlap'), dataFile('analyst'), ...IN_SAO_PAULO);
+    return matches();
+}
+
+// The long imports run side by side, each in its own process. `run` throws if a file is refused.
+const [publicFiles, analystFirst, analystLast] = [importPublicFiles(), importAnalystFirst(), importAnalystLast()];
+// A failure belongs to the tests that wait for that import.
+void Promise.allSettled([publicFiles, analystFirst, analystLast]);
+
 describe('the public files', () => {
     /** These list twelve fixtures twice, and their headers count them once. */
     const MISCOUNTED = /england.2025-26.(4-league2|5-nationalleague)/;
-    const backend = freshBackend(NOW);
-    let report: string;
 
-    // `run` throws if a file is refused.
-    before(async () => (report = await backend.run('import', ...['openfootball', 'schochastics'].map(dataFile))));
-
-    it('are stored or reported, row for row, as their "# Matches" headers say', () => {
+    it('are stored or reported, row for row, as their "# Matches" headers say', async () => {
+        const { report } = await publicFiles;
         const headed = report.split(/\n(?! )/).flatMap((entry) => {
             const [, path, ...counts] = /^(.+\.txt): .*?(\d+) match(?:es)? added, (\d+) changed, (\d+) unchanged/.exec(entry) ?? [];
             const header = path && /^# Matches\s+(\d+)/m.exec(readFileSync(path, 'utf8'));
@@ -47,16 +92,15 @@ describe('the public files', () => {
     });
 
     it('give over 200 leagues of over 100 countries', async () => {
-        const leagues = await servedLeagues(backend);
+        const { leagues } = await publicFiles;
         assert(leagues.length > 200, `${leagues.length} leagues`);
         assert(new Set(leagues.map(({ countryCode }) => countryCode)).size > 100);
     });
 });
 
 it("an analyst's folder gives 200 current competitions, 170 of them with corners", async (test) => {
-    const backend = freshBackend(NOW);
-    await backend.run('import', dataFile('analyst'), '--timezone', SAO_PAULO);
-    const current = (await servedLeagues(backend)).filter(({ latestResult }) => (latestResult ?? 0) >= Date.parse('2025-07-01'));
+    const { analystsLeagues } = await analystFirst;
+    const current = analystsLeagues.filter(({ latestResult }) => (latestResult ?? 0) >= Date.parse('2025-07-01'));
     const withCorners = current.filter(({ figures }) => figures?.includes('Corners'));
     test.diagnostic(`${current.length} competitions, ${withCorners.length} with corners`);
     assert(current.length >= 200 && withCorners.length >= 170);
@@ -93,30 +137,14 @@ describe('API-Football', () => {
 });
 
 describe('five sources of the same seasons', () => {
-    const OTHERS = [
-        ...['2023-24', '2024-25', '2025-26', 'extra'].map((name) => `football-data/${name}`),
-        ...['openfootball', 'api-football', 'football-data-org'],
-    ];
-    const [forwards, backwards] = [importing(), importing()];
-    const asAnalyst = { timezone: SAO_PAULO };
-    let analysts: ServedMatch[];
-    let all: ServedMatch[];
-
-    before(async () => {
-        await forwards.take(['analyst'], asAnalyst);
-        analysts = await forwards.matches();
-    });
-
     it("the analyst's leagues under other names add no league and no match twice", async () => {
-        await forwards.take(['analyst-overlap'], asAnalyst);
-        const overlapped = await forwards.matches();
+        const { analysts, overlapped } = await analystFirst;
         assert.deepEqual(leagueIdsOf(overlapped), leagueIdsOf(analysts));
         assert.deepEqual(repeatedResults(overlapped), repeatedResults(analysts));
     });
 
     it('together count no result twice', async () => {
-        await forwards.take(OTHERS);
-        all = await forwards.matches();
+        const { analysts, all } = await analystFirst;
         const inTheAnalystsFiles = repeatedResults(analysts);
         assert.deepEqual(
             repeatedResults(all).filter((repeat) => !inTheAnalystsFiles.includes(repeat)),
@@ -124,7 +152,8 @@ describe('five sources of the same seasons', () => {
         );
     });
 
-    it('double no league: none outside the catalogue shares most of its teams with another of its season', () => {
+    it('double no league: none outside the catalogue shares most of its teams with another of its season', async () => {
+        const { all } = await analystFirst;
         const regular = all.filter(({ playOff, leagueId }) => !playOff && !leagueId.startsWith('int.'));
         const seasons = [...groupBy(regular, ({ leagueId, season }) => `${leagueId} ${season}`).values()].map((season) => ({
             ...season[0],
@@ -148,9 +177,7 @@ describe('five sources of the same seasons', () => {
     });
 
     it('serve the same in the opposite order, ids aside', async () => {
-        await backwards.take(OTHERS);
-        await backwards.take(['analyst-overlap', 'analyst'], asAnalyst);
-        const [ours, theirs] = [all, await backwards.matches()].map((served) => served.map(withoutIds).sort());
+        const [ours, theirs] = [(await analystFirst).all, await analystLast].map((served) => served.map(withoutIds).sort());
         const known = new Set(ours);
         assert.deepEqual([theirs.length, theirs.filter((line) => !known.has(line)).slice(0, 5)], [ours.length, []]);
     });

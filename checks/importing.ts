@@ -17,6 +17,20 @@ interface Importing {
     take(names: string[], options?: ReadOptions): Promise<Exclude<FileOutcome, { state: 'refused' }>[]>;
 }
 
+export async function servedMatches(database: Database): Promise<ServedMatch[]> {
+    const leagues = (await readLeagues(database)).map(async ({ league }) => {
+        const { matches, teams } = (await readLeagueRecords(database, league.id, Date.UTC(1800, 0)))!;
+        const byId = new Map(teams.map((team) => [team.id, team]));
+        return matches.map((match) => ({
+            ...match,
+            leagueId: league.id,
+            homeTeam: byId.get(match.home)!,
+            awayTeam: byId.get(match.away)!,
+        }));
+    });
+    return (await Promise.all(leagues)).flat();
+}
+
 /** The import service on an empty database, open for the enclosing `describe` block. */
 export function importing(): Importing {
     let database: Database;
@@ -26,19 +40,7 @@ export function importing(): Importing {
     after(() => database.close());
 
     return {
-        async matches() {
-            const leagues = (await readLeagues(database)).map(async ({ league }) => {
-                const { matches, teams } = (await readLeagueRecords(database, league.id, Date.UTC(1800, 0)))!;
-                const byId = new Map(teams.map((team) => [team.id, team]));
-                return matches.map((match) => ({
-                    ...match,
-                    leagueId: league.id,
-                    homeTeam: byId.get(match.home)!,
-                    awayTeam: byId.get(match.away)!,
-                }));
-            });
-            return (await Promise.all(leagues)).flat();
-        },
+        matches: () => servedMatches(database),
         async take(names, options) {
             const imports = createImportService(createIngestService({ database, clock: Date.now }), Date.now);
             const outcomes = await imports.importPaths(names.map(dataFile), options);
