@@ -134,13 +134,13 @@ describe('a result in several sources', () => {
         expect(await lines()).toEqual([`${FIXTURE} 2-1`]);
     });
 
-    it('takes no separate statistics after extra time, since they count its corners too', async () => {
+    it('takes no separate statistics after extra time, even from a higher source', async () => {
         const providerId = 'api-football:7';
         const home = { name: 'Alder', providerId: 'api-football:1' } as const;
         const figures = { homeCorners: 11, awayCorners: 9 };
         await store('api-football', [match(`${FIXTURE} 1-1`, { providerId, home, homeGoalsAET: 2, awayGoalsAET: 1 })]);
         const statistics = [{ line: 1, providerId, homeProviderId: home.providerId, figures } as const];
-        await storeBatch(ingest, batch('api-football', [], { statistics }), '/statistics.json');
+        await ingest.takeFeedCall(batch('feed', [], { statistics }), { everyMatch: false });
         expect(await matches()).toMatchObject([{ homeGoals: 1, homeCorners: null }]);
     });
 
