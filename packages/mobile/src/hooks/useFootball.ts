@@ -8,10 +8,6 @@ export function useFootballIndex(): FootballIndex {
     return useSyncExternalStore(football.subscribe, football.announced);
 }
 
-export function useLeagues(): readonly StoredLeague[] {
-    return useFootballIndex().leagues;
-}
-
 /** `null` until the league is downloaded. Other leagues' downloads cause no render. */
 export function useLeague(id: string): StoredLeague | null {
     const { football } = useServices();

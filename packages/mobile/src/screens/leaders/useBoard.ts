@@ -25,7 +25,7 @@ interface ShownBoard {
  * Other choices stay out of the address, since changing it redraws the navigators.
  *
  * Ranking reads every match of every league, so it never runs during a render: a choice ranks at once, and a new address
- * or new data just after the screen is drawn, and only while it is in front.
+ * or new data just after the screen is drawn, and after the first time only while it is in front.
  */
 export function useBoard(): ShownBoard {
     const index = useFootballIndex();
@@ -36,7 +36,7 @@ export function useBoard(): ShownBoard {
     const wanted = useMemo(() => (board ? { board, measure } : chosen), [board, measure, chosen]);
     const query = useMemo(() => fitBoardQuery({ ...wanted, leagueId }), [wanted, leagueId]);
 
-    const isDue = focused && !(ranked?.index === index && shallowEqual(ranked.ranking.query, query));
+    const isDue = (focused || !ranked) && !(ranked?.index === index && shallowEqual(ranked.ranking.query, query));
     useEffect(() => {
         if (!isDue) return;
         const timer = setTimeout(() => setRanked({ index, ranking: rankLeaders(index, query) }));
