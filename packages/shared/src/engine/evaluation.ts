@@ -29,13 +29,14 @@ function keyOf({ subject, venue, scope, criterion }: Part): string {
 
 /** Criteria's values for some fixtures, each worked out when it is first needed. No value is `NaN`, which fails every comparison. */
 export class Evaluation {
-    readonly histories: Histories;
     readonly tables: TableFinder;
     private readonly columns = new RecentlyUsed<ValueColumn>();
     private readonly seasonTotals = new RecentlyUsed<SeasonTotals>();
 
-    constructor(readonly fixtures: FixtureColumns) {
-        this.histories = new Histories(fixtures);
+    constructor(
+        readonly fixtures: FixtureColumns,
+        readonly histories = new Histories(fixtures)
+    ) {
         this.tables = new TableFinder(fixtures);
     }
 

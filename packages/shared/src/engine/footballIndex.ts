@@ -4,7 +4,7 @@ import { MEASURES, type MatchMeasureKey, type Measure, type MeasureKey } from '.
 import { SeasonAverages } from './averages';
 import { DayContext, dayOf } from './context';
 import type { Positions } from './fixtureColumns';
-import { lookBack } from './lookBack';
+import { LookBacks } from './lookBack';
 import { rankMisses } from './misses';
 import { proofOf, verdictOn, type FoundMatch } from './proof';
 import { findTeam, matchHistory, teamMatches } from './teams';
@@ -42,6 +42,7 @@ export class FootballIndex {
     readonly leagues: readonly StoredLeague[];
     private readonly averages = new SeasonAverages();
     private latest?: UpcomingFixtures;
+    private lookBacks?: LookBacks;
 
     constructor(leagues: Iterable<StoredLeague>) {
         this.leagues = [...leagues].sort((a, b) => compareText(a.countryCode, b.countryCode) || compareText(a.id, b.id));
@@ -111,7 +112,9 @@ export class FootballIndex {
 
     /** Runs the filter over the matches of the last `days` days. `daysAhead` plays no part. */
     lookBack(query: FilterQuery, days: number, now: number): LookBackSteps {
-        return lookBack(this.upcoming(now).context, query, days, now);
+        const { context } = this.upcoming(now);
+        if (this.lookBacks?.context !== context) this.lookBacks = new LookBacks(context);
+        return this.lookBacks.run(query, days, now);
     }
 
     findMatch(matchId: string, leagueId?: string): MatchSummary | null {

@@ -1,5 +1,5 @@
 import { DAY, MINUTE, type MatchSummary, type StoredLeague } from '../football';
-import type { FixtureColumns, Positions } from './fixtureColumns';
+import type { LeagueRange, Positions } from './fixtureColumns';
 
 /** One league's matches that are not listed yet: `positions` from `first` up to `end`, oldest first. */
 interface Unlisted {
@@ -31,7 +31,7 @@ export class FoundMatches {
     private unlisted: Unlisted[] = [];
     private readonly listed: MatchSummary[] = [];
 
-    add({ ranges, matches }: FixtureColumns, positions: Positions): void {
+    add(ranges: LeagueRange[], matches: Uint16Array, positions: Positions): void {
         let first = 0;
         for (const range of ranges) {
             const end = countBelow(positions, range.end);

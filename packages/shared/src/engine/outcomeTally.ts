@@ -2,7 +2,7 @@ import { rangeOf } from '../filters';
 import { FIGURES, type FigureName } from '../football';
 import { MEASURES, type MatchMeasure } from '../measures';
 import { averageOf } from './averages';
-import type { Fixture, FixtureColumns, LeagueRange, Positions } from './fixtureColumns';
+import { forEachRange, type Fixture, type FixtureColumns, type LeagueRange, type Positions } from './fixtureColumns';
 import { OUTCOMES, type Outcome, type OutcomeTally } from './types';
 import { matchReadersOf, type Counted } from './values/matchScorer';
 import { NO_DATA } from './values/rangeReaders';
@@ -29,89 +29,60 @@ const [GOALS, CORNERS, YELLOW_CARDS, RED_CARDS] = (['Goals', 'Corners', 'YellowC
 /** Both sides' values of a figure, as one number, have one of these bits where a side's is missing. */
 const LACKS_ONE = 0x8080;
 
-/** Running totals, of the matches that were found and of all. */
-interface Counts {
-    /** By twice the score's pair of figures, plus 1 for a match that was found. Each score is worked out once, at the end. */
-    byScore: Int32Array;
-    /** A match for each key of `byScore` that is in use. */
-    examples: Map<number, Fixture>;
-    sums: Record<'found' | 'all', Partial<Record<Outcome, number>>>;
-}
-
-/** Reads each match of the range once. `next` is the place in `found` of the first that may be in it, and the new one is returned. */
-function countRange(
-    { byScore, examples, sums }: Counts,
-    { matches }: FixtureColumns,
-    { league, start, end }: LeagueRange,
-    found: Positions,
-    next: number
-): number {
-    const goals = league.pairsOf(GOALS);
-    const corners = league.pairsOf(CORNERS);
-    const yellows = league.pairsOf(YELLOW_CARDS);
-    const reds = league.pairsOf(RED_CARDS);
-    const lacksOne = LACKS_ONE;
-    const noData = NO_DATA;
-    let allCorners = 0;
-    let allCards = 0;
-    let foundCorners = 0;
-    let foundCards = 0;
-
-    for (let position = start, nextFound = found[next]; position < end; position++) {
-        const match = matches[position];
-        const cornerPair = corners[match];
-        const yellowPair = yellows[match];
-        const redPair = reds[match];
-        const cardPair = yellowPair + redPair;
-        const cornerTotal = cornerPair & lacksOne ? noData : (cornerPair & 0xff) + (cornerPair >> 8);
-        const cardTotal = (yellowPair | redPair) & lacksOne ? noData : (cardPair & 0xff) + (cardPair >> 8);
-        let key = 2 * goals[match];
-        allCorners += cornerTotal;
-        allCards += cardTotal;
-        if (position === nextFound) {
-            key++;
-            foundCorners += cornerTotal;
-            foundCards += cardTotal;
-            nextFound = found[++next];
-        }
-        if (byScore[key]++ === 0) examples.set(key, { league, match });
-    }
-    sums.all.corners! += allCorners;
-    sums.all.cards! += allCards;
-    sums.found.corners! += foundCorners;
-    sums.found.cards! += foundCards;
-    return next;
-}
-
 /** Adds up how matches ended. */
 export class OutcomeCounter {
-    private readonly counts: Counts = {
-        byScore: new Int32Array(2 ** 17),
-        examples: new Map(),
-        sums: { found: { corners: 0, cards: 0 }, all: { corners: 0, cards: 0 } },
-    };
+    /** By the score's pair of figures. Each score is worked out once, at the end. */
+    private readonly byScore = new Int32Array(2 ** 16);
+    /** A match for each key of `byScore` that is in use. */
+    private readonly examples: (Fixture & { key: number })[] = [];
+    private readonly sums: Partial<Record<Outcome, number>> = { corners: 0, cards: 0 };
 
-    /** Takes all the fixtures, of which those at the positions were found. */
-    add(fixtures: FixtureColumns, found: Positions): void {
-        fixtures.ranges.reduce((next, range) => countRange(this.counts, fixtures, range, found, next), 0);
+    add(fixtures: FixtureColumns, positions: Positions): void {
+        forEachRange(fixtures, positions, (range, next) => this.addRange(fixtures, range, positions, next));
     }
 
-    tallyOf(which: 'found' | 'all'): OutcomeTally {
-        const { byScore, examples, sums } = this.counts;
-        const keys = [...examples.keys()].filter((key) => which === 'all' || key % 2 === 1);
-        const matches = keys.reduce((count, key) => count + byScore[key], 0);
+    tally(): OutcomeTally {
+        const { byScore, examples, sums } = this;
+        const matches = examples.reduce((count, { key }) => count + byScore[key], 0);
         const averages = OUTCOMES.map((outcome) => {
             const [measure, counted] = DEFINITIONS[outcome];
             const fromScores = (): number => {
                 const { scoreOf } = matchReadersOf(measure, counted);
-                const scoreAt = ({ league, match }: Fixture): number => scoreOf(league, 2 * match);
-                return keys.reduce((sum, key) => sum + byScore[key] * scoreAt(examples.get(key)!), 0);
+                return examples.reduce((sum, { key, league, match }) => sum + byScore[key] * scoreOf(league, 2 * match), 0);
             };
             return [
                 outcome,
-                averageOf(sums[which][outcome] ?? fromScores(), matches, counted ? shareAggregate : averageAggregate(measure)),
+                averageOf(sums[outcome] ?? fromScores(), matches, counted ? shareAggregate : averageAggregate(measure)),
             ];
         });
         return { matches, ...Object.fromEntries(averages) };
+    }
+
+    private addRange({ matches }: FixtureColumns, { league, end }: LeagueRange, positions: Positions, next: number): number {
+        const { byScore, examples, sums } = this;
+        const { figurePairs } = league;
+        const goals = figurePairs[GOALS] || league.pairsOf(GOALS);
+        const corners = figurePairs[CORNERS] || league.pairsOf(CORNERS);
+        const yellows = figurePairs[YELLOW_CARDS] || league.pairsOf(YELLOW_CARDS);
+        const reds = figurePairs[RED_CARDS] || league.pairsOf(RED_CARDS);
+        const lacksOne = LACKS_ONE;
+        const noData = NO_DATA;
+        let cornerTotal = 0;
+        let cardTotal = 0;
+
+        for (let position = positions[next]; position < end; position = positions[++next]) {
+            const match = matches[position];
+            const cornerPair = corners[match];
+            const yellowPair = yellows[match];
+            const redPair = reds[match];
+            const cardPair = yellowPair + redPair;
+            cornerTotal += cornerPair & lacksOne ? noData : (cornerPair & 0xff) + (cornerPair >> 8);
+            cardTotal += (yellowPair | redPair) & lacksOne ? noData : (cardPair & 0xff) + (cardPair >> 8);
+            const key = goals[match];
+            if (byScore[key]++ === 0) examples.push({ key, league, match });
+        }
+        sums.corners! += cornerTotal;
+        sums.cards! += cardTotal;
+        return next;
     }
 }

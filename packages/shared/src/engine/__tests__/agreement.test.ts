@@ -117,6 +117,9 @@ test('looking back finds and tallies the matches that a naive evaluator does', (
                 ).toEqual(found.map(({ id }) => id).sort());
                 expect([back.found, back.all]).toEqual([tallyOf(found), tallyOf(all)]);
             }
+            // Neither what the index has kept nor a look-back that was left half done changes another period's answer.
+            index.lookBack(question, days + 3, now).next();
+            expect(lookBack(index, question, days + 3, now).all).toEqual(tallyOf(pastCandidates(world, question, days + 3, now)));
             for (const match of all.slice(0, 20)) {
                 expectAgreement(index.proof(question.criteria, match.id, now)!, naively(world, match, question.criteria, now));
             }

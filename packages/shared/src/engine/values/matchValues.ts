@@ -5,6 +5,7 @@ import { forEachRange, type FixtureColumns, type Positions } from '../fixtureCol
 import type { HistoryColumns } from '../histories/types';
 import type { Part } from '../parts';
 import { scorerFor } from './matchScorer';
+import { overSlidingWindows } from './rangeReaders';
 import { runOverScorelines } from './scorelineReaders';
 import {
     copyFromTwins,
@@ -16,6 +17,9 @@ import {
     type SeasonTotals,
 } from './valueLoops';
 import { aggregateOf, walkOf } from './walk';
+
+/** A shorter window is as quickly read whole. */
+const SHORTEST_SLIDING_WINDOW = 6;
 
 /** Writes the part's value at each position, or `NaN` where there are too few matches. */
 export function readMatchValues(
@@ -54,12 +58,15 @@ export function readMatchValues(
         walkAt,
     };
     const hasShortCut = scope === 'season' ? !isStreak && histories.listNumbers : !isStreak || scorelines;
+    const windowsOverlap = fixtures.isPast && !histories.list && positions.length > 1;
     if (!hasShortCut) {
         forEachRange(fixtures, job.positions, (range, next) => readByWalking(job, range, next));
     } else if (scope === 'season') {
         forEachRange(fixtures, job.positions, (range, next) => readSeasons(job, seasonTotals, range, next));
     } else if (scorelines && !isStreak) {
         readWindowsOfScores(job, scorelines);
+    } else if (windowsOverlap && !isStreak && window >= SHORTEST_SLIDING_WINDOW) {
+        readWindows({ ...job, readRange: overSlidingWindows(totalOf) });
     } else {
         readWindows(job);
     }

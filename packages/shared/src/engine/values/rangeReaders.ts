@@ -111,3 +111,21 @@ export function overFigures(scoreOf: ScoreOf, places: number[], ofWholeMatch: bo
     if (ofWholeMatch) return overWholeMatch(scoreOf, one);
     return places.every((place) => place === 2 * one) ? overOwnFigure(scoreOf, one) : overOneFigure(scoreOf, one);
 }
+
+/**
+ * For windows of one length in stored lists, oldest first. A past match's window is the one before it with a match added and
+ * a match dropped, so only those two are read.
+ */
+export function overSlidingWindows(totalOf: RangeReader): RangeReader {
+    let latest: SideList | undefined;
+    // By the start of a window. A total of 0 is simply read again.
+    let known = new Float64Array(0);
+    return (league, list, from, to) => {
+        if (list !== latest) known = known.length > list.sides.length ? known.fill(0) : new Float64Array(2 * list.sides.length);
+        latest = list;
+        const earlier = known[from + 1];
+        return (known[from] = earlier
+            ? earlier + totalOf(league, list, from, from + 1) - totalOf(league, list, to, to + 1)
+            : totalOf(league, list, from, to));
+    };
+}
