@@ -7,10 +7,11 @@ import { selectLeaguesOpened } from '@/state/sync';
 /** Shows a filter's results. With an `id`, their number becomes that filter's last match count. */
 export function useRunFilter(): (filter: OpenedFilter) => void {
     const dispatch = useAppDispatch();
-    return async (filter) => {
+    async function run(filter: OpenedFilter): Promise<void> {
         await dispatch(until(selectLeaguesOpened));
         dispatch(openResults(filter));
         // Unlike a push, this opens one screen for a double tap.
         router.navigate('/results');
-    };
+    }
+    return (filter) => void run(filter);
 }
