@@ -18,8 +18,8 @@ import {
 } from './valueLoops';
 import { aggregateOf, walkOf } from './walk';
 
-/** A shorter window is as quickly read whole. */
-const SHORTEST_SLIDING_WINDOW = 6;
+/** A window with fewer figures than this, over all its matches, is as quickly read whole. */
+const FIGURES_WORTH_SLIDING = 30;
 
 /** Writes the part's value at each position, or `NaN` where there are too few matches. */
 export function readMatchValues(
@@ -65,7 +65,7 @@ export function readMatchValues(
         forEachRange(fixtures, job.positions, (range, next) => readSeasons(job, seasonTotals, range, next));
     } else if (scorelines && !isStreak) {
         readWindowsOfScores(job, scorelines);
-    } else if (windowsOverlap && !isStreak && window >= SHORTEST_SLIDING_WINDOW) {
+    } else if (windowsOverlap && !isStreak && window * measure.needs.length >= FIGURES_WORTH_SLIDING) {
         readWindows({ ...job, readRange: overSlidingWindows(totalOf) });
     } else {
         readWindows(job);
