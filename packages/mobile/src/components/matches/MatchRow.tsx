@@ -14,6 +14,7 @@ const SCORE_WIDTH = 20;
 
 interface MatchRowProps {
     match: MatchSummary;
+    disabled?: boolean;
     /** Shown under the teams. */
     values?: ReactNode;
     /** What they show, for screen readers, which hear a row as one label. */
@@ -23,7 +24,7 @@ interface MatchRowProps {
 }
 
 /** Opens the match's page. The clock and the score have their room from the start, so a row keeps its height from kick-off to full time. */
-export function MatchRow({ match, values, valuesLabel, trailing }: MatchRowProps): ReactElement {
+export function MatchRow({ match, disabled, values, valuesLabel, trailing }: MatchRowProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const formats = useFormats();
@@ -38,6 +39,7 @@ export function MatchRow({ match, values, valuesLabel, trailing }: MatchRowProps
             <Tappable
                 role="button"
                 aria-label={label}
+                disabled={disabled}
                 onPress={() => openMatch(match)}
                 style={[styles.content, !trailing && styles.inset]}
             >

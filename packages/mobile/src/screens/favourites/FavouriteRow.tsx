@@ -1,5 +1,5 @@
 import { awaitsResult, isOverdue } from '@football-filter/shared';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MutedText, ToneChip, useTapShield } from '@/components/common';
@@ -23,6 +23,8 @@ export function FavouriteRow({ favourite, now }: { favourite: Favourite; now: nu
     const { unstar, putBack } = useFavouriteChanges();
     const match = useLiveMatch(favourite.match);
     const { status } = match;
+    // A mouse ends a drag with a click, which would open the match. The list reuses rows, so this names which.
+    const [draggedId, setDraggedId] = useState<string | null>(null);
 
     const league = `${formats.country(match.countryCode)} · ${match.leagueName}`;
     const awaited = awaitsResult(status) && isOverdue(match, now) ? t('favourites.awaitingResult') : null;
@@ -31,14 +33,16 @@ export function FavouriteRow({ favourite, now }: { favourite: Favourite; now: nu
     async function remove(): Promise<void> {
         // The next row's star comes to lie under the finger.
         shieldTaps();
+        setDraggedId(null);
         if (await unstar(match.id))
             tell(t('favourites.unstarred'), { label: t('favourites.undo'), onPress: () => putBack(favourite) });
     }
 
     return (
-        <SwipeToUnstar key={match.id} onSwiped={remove}>
+        <SwipeToUnstar key={match.id} onDrag={(isDragged) => setDraggedId(isDragged ? match.id : null)} onSwiped={remove}>
             <MatchRow
                 match={match}
+                disabled={draggedId === match.id}
                 values={
                     <View style={styles.details}>
                         {remark && <ToneChip tone="warning" label={remark} />}

@@ -1,4 +1,4 @@
-import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -7,18 +7,22 @@ import { space, useAppTheme } from '@/styles';
 
 const SWIPE_DISTANCE = 96;
 
+interface SwipeToUnstarProps {
+    onDrag(isDragged: boolean): void;
+    onSwiped(): Promise<void>;
+}
+
 /** The row's star does the same without a swipe, so screen readers pass over what lies behind the row. */
-export function SwipeToUnstar({ onSwiped, children }: PropsWithChildren<{ onSwiped(): Promise<void> }>): ReactElement {
+export function SwipeToUnstar({ onDrag, onSwiped, children }: PropsWithChildren<SwipeToUnstarProps>): ReactElement {
     const { t } = useTranslation();
     const { fill, text } = useAppTheme().tints.fail;
     const row = useRef<SwipeableMethods>(null);
-    const [isDragged, setIsDragged] = useState(false);
     return (
         <Swipeable
             ref={row}
             rightThreshold={SWIPE_DISTANCE}
-            onSwipeableOpenStartDrag={() => setIsDragged(true)}
-            onSwipeableClose={() => setIsDragged(false)}
+            onSwipeableOpenStartDrag={() => onDrag(true)}
+            onSwipeableClose={() => onDrag(false)}
             // The row is still there if the change could not be stored.
             onSwipeableOpen={() => void onSwiped().then(() => row.current?.close())}
             renderRightActions={() => (
@@ -30,13 +34,11 @@ export function SwipeToUnstar({ onSwiped, children }: PropsWithChildren<{ onSwip
                 </View>
             )}
         >
-            {/* A mouse ends a drag with a click, which would open the match. */}
-            <View style={isDragged && styles.untouchable}>{children}</View>
+            {children}
         </Swipeable>
     );
 }
 
 const styles = StyleSheet.create({
-    untouchable: { pointerEvents: 'none' },
     behind: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.s, padding: space.page },
 });
