@@ -8,7 +8,7 @@ import { openDatabase } from '../db/open';
 import { createTestApp } from './support/app';
 import { commandLine } from './support/commandLine';
 import { temporaryFolder } from './support/folders';
-import { batchOf, matchOn } from './support/football';
+import { batchOf, matchOn, storeBatch } from './support/football';
 import { createServerDatabase, TEST_SERVER_URL } from './support/serverDatabase';
 
 const WAITING_FOR_LOCK = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
@@ -58,7 +58,7 @@ async function startRelay(url: string) {
         return {
             database,
             http: request(app),
-            store: (text: string) => services.ingest.store(batchOf([matchOn('2026-03-01', text)])),
+            store: (text: string) => storeBatch(services.ingest, batchOf([matchOn('2026-03-01', text)])),
         };
     }
 
