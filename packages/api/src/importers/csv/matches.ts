@@ -60,8 +60,11 @@ export function readMatches(rows: Row[], builder: BatchBuilder, header: Header, 
         });
     }
     matches.finish();
-    reopenTrailingGoalless(builder.batch);
-    if (hasStatistics) setAsideLeftoverRows(builder.batch);
+    // Where a file gives only goals, a 0-0 has no other figure to lack.
+    if (hasStatistics) {
+        reopenTrailingGoalless(builder.batch);
+        setAsideLeftoverRows(builder.batch);
+    }
     dropColumnsOfZeros(builder.batch, (figure) => figure in header.columns);
 }
 
